@@ -1,0 +1,35 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const TEST_TIMEOUT_MS = 60_000;
+
+// @noble/ciphers ships only ES modules, so Babel must transform it.
+const transformIgnorePatterns = iosPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@noble|'),
+);
+
+/** Runs the tests that render components (*.test.tsx) under the preset of `platform`. */
+function createRenderProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test'],
+    testMatch: ['**/*.test.tsx'],
+    setupFiles: ['<rootDir>/test/support/setupNativeModules.ts'],
+    transformIgnorePatterns,
+  };
+}
+
+/** Runs the tests that need no React Native (*.test.ts), including those on real sockets. */
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/client/$1', '^@shared/(.*)$': '<rootDir>/shared/$1' },
+  transformIgnorePatterns: ['/node_modules/(?!@noble)'],
+};
+
+module.exports = {
+  projects: [nodeProject, createRenderProject('ios'), createRenderProject('android')],
+  testTimeout: TEST_TIMEOUT_MS,
+};
