@@ -1,0 +1,72 @@
+import type { Body } from './controllerState';
+import { convertForDisplay, type TemperatureUnit } from './temperature';
+
+/** The highest water temperature that the app sends, whatever the controller allows. */
+const MAX_SAFE_TARGET: Record<TemperatureUnit, number> = { F: 104, C: 40 };
+
+type TargetLimits = Pick<Body, 'minTarget' | 'maxTarget'>;
+
+export interface TargetViolation {
+  code: 'targetOutOfRange' | 'unitMismatch';
+  message: string;
+}
+
+export function getTargetLimits(body: TargetLimits, controllerUnit: TemperatureUnit): TargetLimits {
+  return { minTarget: body.minTarget, maxTarget: Math.min(body.maxTarget, MAX_SAFE_TARGET[controllerUnit]) };
+}
+
+export function validateTarget(
+  { targetTemp, unit }: { targetTemp: number; unit: TemperatureUnit },
+  body: TargetLimits,
+  controllerUnit: TemperatureUnit,
+): TargetViolation | null {
+  if (unit !== controllerUnit) {
+    return { code: 'unitMismatch', message: `unit ${unit} differs from controllerUnits ${controllerUnit}` };
+  }
+  const { minTarget, maxTarget } = getTargetLimits(body, controllerUnit);
+  if (!Number.isInteger(targetTemp) || targetTemp < minTarget || targetTemp > maxTarget) {
+    const message = `targetTemp ${targetTemp} is not a whole number in ${minTarget}..${maxTarget} °${unit}`;
+    return { code: 'targetOutOfRange', message };
+  }
+  return null;
+}
+
+export interface TargetOption {
+  /** The value to send, in the controller's unit. */
+  targetTemp: number;
+  displayTemp: number;
+}
+
+/** Lists the selectable targets in ascending order. Neighbours differ in both `targetTemp` and `displayTemp`. */
+export function listTargetOptions(
+  body: TargetLimits,
+  controllerUnit: TemperatureUnit,
+  displayUnit: TemperatureUnit,
+): TargetOption[] {
+  const { minTarget, maxTarget } = getTargetLimits(body, controllerUnit);
+  const options: TargetOption[] = [];
+  for (let targetTemp = minTarget; targetTemp <= maxTarget; targetTemp += 1) {
+    const displayTemp = convertForDisplay(targetTemp, controllerUnit, displayUnit);
+    // Up to two °F values display as one °C value; keep the one that converts back to itself.
+    if (convertForDisplay(displayTemp, displayUnit, controllerUnit) === targetTemp) {
+      options.push({ targetTemp, displayTemp });
+    }
+  }
+  return options;
+}
+
+/** Returns the target one step above (1) or below (-1) `targetTemp` in the controller's unit, or null at a limit. */
+export function stepTarget(
+  body: TargetLimits & Pick<Body, 'targetTemp'>,
+  direction: 1 | -1,
+  controllerUnit: TemperatureUnit,
+  displayUnit: TemperatureUnit,
+): number | null {
+  const options = listTargetOptions(body, controllerUnit, displayUnit);
+  const displayTemp = convertForDisplay(body.targetTemp, controllerUnit, displayUnit);
+  const nextOption =
+    direction === 1
+      ? options.find((option) => option.displayTemp > displayTemp)
+      : options.reverse().find((option) => option.displayTemp < displayTemp);
+  return nextOption?.targetTemp ?? null;
+}
