@@ -1,0 +1,57 @@
+export const CONTROLLER_ERROR_CODES = [
+  // Opening a connection
+  'adapterNotFound',
+  'adapterMismatch',
+  'passwordRejected',
+  'remoteNotConfigured',
+  'dispatcherUnreachable',
+  'remoteUnreachable',
+  'unsupportedSystem',
+  // An open connection
+  'offline',
+  'timeout',
+  'connectionClosed',
+  'protocolError',
+  'requestRefused',
+  'notReady',
+  'notSupportedByAdapter',
+  // Commands
+  'unknownCircuit',
+  'unknownBody',
+  'unsupportedHeatMode',
+  'targetOutOfRange',
+  'unitMismatch',
+  'superseded',
+  'cancelled',
+  'expired',
+  'notConfirmed',
+  // Schedules
+  'invalidSchedule',
+  'scheduleSlotsFull',
+  'scheduleNotFound',
+  'scheduleReadOnly',
+  'scheduleChanged',
+] as const;
+
+export type ControllerErrorCode = (typeof CONTROLLER_ERROR_CODES)[number];
+
+/** `code` is for programs and translations; `message` names the values and never holds a secret. */
+export class ControllerError extends Error {
+  override readonly name = 'ControllerError';
+  readonly code: ControllerErrorCode;
+
+  constructor(code: ControllerErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.code = code;
+  }
+}
+
+/** Returns `error` when it is a ControllerError, otherwise wraps it with `fallbackCode`. */
+export function toControllerError(error: unknown, fallbackCode: ControllerErrorCode): ControllerError {
+  if (error instanceof ControllerError) {
+    return error;
+  }
+  return new ControllerError(fallbackCode, error instanceof Error ? error.message : String(error), {
+    cause: error,
+  });
+}

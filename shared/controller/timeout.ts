@@ -1,0 +1,47 @@
+import { ControllerError } from './ControllerError';
+
+export function sleep(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
+/** Calls `listener` when `signal` aborts, or at once if it has. Returns a function that removes the listener. */
+export function addAbortListener(signal: AbortSignal, listener: () => void): () => void {
+  if (signal.aborted) {
+    listener();
+  } else {
+    signal.addEventListener('abort', listener);
+  }
+  return () => signal.removeEventListener('abort', listener);
+}
+
+/**
+ * Runs `task` with a signal that aborts after `timeoutMs` or when `parentSignal` aborts, and rejects at that
+ * moment with 'timeout' or 'cancelled'. React Native has no AbortSignal.timeout or AbortSignal.any.
+ */
+export function runWithTimeout<T>(
+  timeoutMs: number,
+  parentSignal: AbortSignal,
+  task: (signal: AbortSignal) => Promise<T>,
+): Promise<T> {
+  const abortController = new AbortController();
+  return new Promise<T>((resolve, reject) => {
+    const abortWith = (error: ControllerError): void => {
+      clearTimeout(timer);
+      reject(error);
+      abortController.abort();
+    };
+    const timer = setTimeout(
+      () => abortWith(new ControllerError('timeout', `No result within timeoutMs ${timeoutMs}`)),
+      timeoutMs,
+    );
+    const removeAbortListener = addAbortListener(parentSignal, () =>
+      abortWith(new ControllerError('cancelled', 'parentSignal aborted')),
+    );
+    void task(abortController.signal)
+      .then(resolve, reject)
+      .finally(() => {
+        clearTimeout(timer);
+        removeAbortListener();
+      });
+  });
+}
