@@ -1,0 +1,103 @@
+import type { ServiceContext } from '@/services/ServiceContext';
+import { updateConfig, type ControllerConfig } from '@/stores/configStore';
+import { ControllerError, toControllerError } from '@shared/controller/ControllerError';
+import type { OpenedPath } from '@shared/controller/ReconnectingClient';
+import type { ConnectionPath } from '@shared/domain/adapter';
+import { findMovedAdapter } from './findMovedAdapter';
+import { openPath, type ConnectionTarget } from './openPath';
+import { listPaths, openConcurrently, openInOrder } from './selectPath';
+
+const REDISCOVERY_INTERVAL_MS = 60_000;
+
+/** Makes connection attempts with the saved config, and keeps the config current with what they find. */
+export class ConfiguredClientOpener {
+  private rediscovery: AbortController | null = null;
+  private lastRediscoveryAt = -Infinity;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly onAdapterMoved: () => void,
+  ) {}
+
+  async openClient(signal: AbortSignal): Promise<OpenedPath> {
+    const { platform, stores, remotePassword } = this.context;
+    const { config } = stores.config.getState();
+    if (!config) {
+      throw new ControllerError('offline', 'No controller is configured');
+    }
+    const [networkType, password] = await Promise.all([
+      platform.network.getType(),
+      config.hasRemotePassword ? remotePassword.read() : null,
+    ]);
+    const target: ConnectionTarget = { ...config, password: password ?? '' };
+    const openConfiguredPath = async (path: ConnectionPath, pathSignal: AbortSignal): Promise<OpenedPath> => {
+      if (config.rejectedPaths.includes(path)) {
+        throw new ControllerError('passwordRejected', `The ${path} path has rejected the saved password`);
+      }
+      try {
+        return await openPath(this.context, path, target, pathSignal);
+      } catch (thrown) {
+        const error = toControllerError(thrown, 'offline');
+        if (!pathSignal.aborted) {
+          this.handlePathFailure(path, error, target, networkType === 'lan');
+        }
+        throw error;
+      }
+    };
+    // On cellular the local path works only through a VPN, so the remote path does not wait for its timeout.
+    const isLocalUnlikely = networkType === 'cellular' || stores.connection.getState().isLocalNetworkDenied;
+    const openFirstPath = isLocalUnlikely ? openConcurrently : openInOrder;
+    const opened = await openFirstPath(listPaths(config), openConfiguredPath, signal);
+    if (!signal.aborted) {
+      this.recordConnection(opened);
+    }
+    return opened;
+  }
+
+  /** Ends a running search for the adapter's new address, and allows the next one at once. */
+  cancelRediscovery(): void {
+    this.rediscovery?.abort();
+    this.lastRediscoveryAt = -Infinity;
+  }
+
+  private recordConnection({ client, path }: OpenedPath): void {
+    const { stores } = this.context;
+    updateConfig(stores.config, { adapter: client.adapter, lastPath: path, lastConnectedAt: Date.now() });
+    if (path === 'local') {
+      stores.connection.setState({ isLocalNetworkDenied: false });
+    }
+  }
+
+  private handlePathFailure(
+    path: ConnectionPath,
+    error: ControllerError,
+    target: ConnectionTarget,
+    isOnLan: boolean,
+  ): void {
+    const configStore = this.context.stores.config;
+    if (error.code === 'passwordRejected') {
+      const rejectedPaths: ControllerConfig['rejectedPaths'] =
+        configStore.getState().config?.rejectedPaths ?? [];
+      updateConfig(configStore, { rejectedPaths: [...rejectedPaths, path] });
+    }
+    const isAddressWrong = error.code === 'adapterNotFound' || error.code === 'adapterMismatch';
+    if (path === 'local' && isAddressWrong && isOnLan && target.adapter) {
+      void this.rediscoverAdapter(target);
+    }
+  }
+
+  private async rediscoverAdapter(target: ConnectionTarget): Promise<void> {
+    if (Date.now() - this.lastRediscoveryAt < REDISCOVERY_INTERVAL_MS) {
+      return;
+    }
+    this.lastRediscoveryAt = Date.now();
+    this.rediscovery = new AbortController();
+    const { signal } = this.rediscovery;
+    // A search that cannot open its socket has the same consequence as one that finds nothing.
+    const endpoint = await findMovedAdapter(this.context, target, signal).catch(() => null);
+    if (endpoint && !signal.aborted) {
+      updateConfig(this.context.stores.config, { localHost: endpoint.host, localPort: endpoint.port });
+      this.onAdapterMoved();
+    }
+  }
+}

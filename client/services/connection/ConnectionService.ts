@@ -1,0 +1,117 @@
+import type { ServiceContext } from '@/services/ServiceContext';
+import { updateConfig } from '@/stores/configStore';
+import { cacheState } from '@/stores/stateCacheStore';
+import { ControllerConnection } from '@shared/controller/ControllerConnection';
+import type { ControllerError } from '@shared/controller/ControllerError';
+import type { ConnectionStatus } from '@shared/controller/ReconnectingClient';
+import type { ControllerSnapshot } from '@shared/domain/controllerState';
+import { ConfiguredClientOpener } from './ConfiguredClientOpener';
+import { listPaths } from './selectPath';
+
+/** Keeps the app's one connection open while a controller is configured and the app is in the foreground. */
+export class ConnectionService {
+  readonly controller: ControllerConnection;
+  private readonly opener: ConfiguredClientOpener;
+
+  constructor(private readonly context: ServiceContext) {
+    const { platform, stores, hooks } = context;
+    this.opener = new ConfiguredClientOpener(context, () => this.reconnectIfIdle());
+    this.controller = new ControllerConnection({
+      openClient: (signal) => this.opener.openClient(signal),
+      shouldRetry: (error) => this.shouldRetry(error),
+    });
+    this.controller.events.on('status', (status) => this.handleStatus(status));
+    this.controller.events.on('snapshot', (snapshot) => this.handleSnapshot(snapshot));
+    this.controller.events.on('pendingCommands', (pendingCommands) =>
+      stores.connection.setState({ pendingCommands }),
+    );
+
+    hooks.start.add(() => {
+      hooks.dispose.add(platform.appState.subscribe(() => this.followAppState()));
+      hooks.dispose.add(platform.network.subscribe(() => this.reconnect()));
+      this.followAppState();
+    });
+    hooks.dispose.add(() => this.controller.stop());
+  }
+
+  /** Reads the state again, or when offline tries every path at once. Resolves when that has ended. */
+  async refresh(): Promise<void> {
+    if (this.controller.getStatus().phase === 'connected') {
+      // A failed read starts a reconnection, whose result the connection store reports.
+      await this.controller.reloadSnapshot().catch(() => undefined);
+    } else {
+      updateConfig(this.context.stores.config, { rejectedPaths: [] });
+      this.reconnect();
+    }
+    await this.controller.waitForAttempt();
+  }
+
+  /** Ends the connection and its commands, runs `changeConfig`, and connects with the resulting config, if any. */
+  async reconfigure(changeConfig: () => Promise<void>): Promise<void> {
+    this.opener.cancelRediscovery();
+    try {
+      await this.controller.suspendDuring(changeConfig);
+    } finally {
+      this.followAppState();
+    }
+  }
+
+  private followAppState(): void {
+    const { platform, stores } = this.context;
+    if (platform.appState.isForeground() && stores.config.getState().config) {
+      this.controller.start();
+    } else {
+      this.controller.stop();
+    }
+  }
+
+  private reconnect(): void {
+    this.opener.cancelRediscovery();
+    this.controller.reconnect();
+  }
+
+  private reconnectIfIdle(): void {
+    if (this.context.stores.connection.getState().pendingCommands.length === 0) {
+      this.controller.reconnect();
+    }
+  }
+
+  private shouldRetry(error: ControllerError): boolean {
+    const { config } = this.context.stores.config.getState();
+    const hasUsablePath =
+      config !== null && listPaths(config).some((path) => !config.rejectedPaths.includes(path));
+    return hasUsablePath && error.code !== 'unsupportedSystem';
+  }
+
+  private handleStatus(status: ConnectionStatus): void {
+    const controllerStatus = this.controller.getSnapshot()?.status ?? null;
+    this.context.stores.connection.setState({ status, controllerStatus });
+    if (status.phase === 'connecting') {
+      void this.checkLocalNetworkPermission();
+    } else if (status.phase === 'closed') {
+      this.opener.cancelRediscovery();
+    }
+  }
+
+  private handleSnapshot(snapshot: ControllerSnapshot): void {
+    const { stores } = this.context;
+    if (snapshot.status === 'ready') {
+      const { status: _status, ...state } = snapshot;
+      cacheState(stores.stateCache, state, Date.now());
+    }
+    if (stores.connection.getState().controllerStatus !== snapshot.status) {
+      stores.connection.setState({ controllerStatus: snapshot.status });
+    }
+  }
+
+  /** Runs beside the connection attempt, because iOS takes 5 s to report a denial. */
+  private async checkLocalNetworkPermission(): Promise<void> {
+    const { platform, stores } = this.context;
+    const { config } = stores.config.getState();
+    const usesLocalPath = config !== null && listPaths(config).includes('local');
+    const isDenied = usesLocalPath && (await platform.checkLocalNetworkPermission()) === 'denied';
+    const status = this.controller.getStatus();
+    const isConnectedLocally = status.phase === 'connected' && status.path === 'local';
+    stores.connection.setState({ isLocalNetworkDenied: isDenied && !isConnectedLocally });
+  }
+}

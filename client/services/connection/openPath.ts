@@ -1,0 +1,60 @@
+import type { ServiceContext } from '@/services/ServiceContext';
+import type { ControllerConfig } from '@/stores/configStore';
+import { addLogEntry, type ConnectionLogEntry } from '@/stores/connectionLogStore';
+import type { OpenedClient } from '@shared/controller/ControllerClient';
+import { toControllerError } from '@shared/controller/ControllerError';
+import { openLocalAdapter } from '@shared/controller/openLocalAdapter';
+import type { OpenedPath } from '@shared/controller/ReconnectingClient';
+import { openRemoteScreenLogic } from '@shared/controller/screenlogic/openScreenLogic';
+import type { ConnectionPath } from '@shared/domain/adapter';
+
+/** With `adapter` null, any adapter is accepted and its type is detected. */
+export type ConnectionTarget = Pick<
+  ControllerConfig,
+  'localHost' | 'localPort' | 'systemName' | 'adapter'
+> & {
+  password: string;
+};
+
+/** Makes one attempt on `path`, and records it in the connection log unless `signal` aborts it. */
+export async function openPath(
+  context: ServiceContext,
+  path: ConnectionPath,
+  target: ConnectionTarget,
+  signal: AbortSignal,
+): Promise<OpenedPath> {
+  const startedAt = Date.now();
+  const logResult = (result: ConnectionLogEntry['result']): void => {
+    if (!signal.aborted) {
+      addLogEntry(context.stores.connectionLog, {
+        startedAt,
+        path,
+        durationMs: Date.now() - startedAt,
+        result,
+      });
+    }
+  };
+  try {
+    const opened = await openClient(context, path, target, signal);
+    logResult('connected');
+    return { ...opened, path };
+  } catch (thrown) {
+    const error = toControllerError(thrown, 'offline');
+    logResult(error.code);
+    throw error;
+  }
+}
+
+function openClient(
+  { platform: { connectTcp, dispatcher, http } }: ServiceContext,
+  path: ConnectionPath,
+  { localHost, localPort, systemName, password, adapter }: ConnectionTarget,
+  signal: AbortSignal,
+): Promise<OpenedClient> {
+  const options = { connectTcp, password, expectedAdapterId: adapter?.adapterId ?? null, signal };
+  if (path === 'remote') {
+    return openRemoteScreenLogic({ ...options, dispatcher, systemName });
+  }
+  const endpoint = { host: localHost, port: localPort };
+  return openLocalAdapter({ ...options, http, endpoint, adapterType: adapter?.adapterType ?? null });
+}

@@ -1,0 +1,28 @@
+import type { ConnectionStatus } from '@shared/controller/ReconnectingClient';
+import type { PendingCommand } from '@shared/domain/command';
+import type { ControllerStatus } from '@shared/domain/controllerState';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface ConnectionState {
+  /** Phase 'closed' occurs before the first attempt and in the background; screens show it as connecting. */
+  status: ConnectionStatus;
+  /** Null unless connected. */
+  controllerStatus: ControllerStatus | null;
+  pendingCommands: PendingCommand[];
+  isLocalNetworkDenied: boolean;
+}
+
+export type ConnectionStore = StoreApi<ConnectionState>;
+
+export function createConnectionStore(): ConnectionStore {
+  return createStore<ConnectionState>(() => ({
+    status: { phase: 'closed' },
+    controllerStatus: null,
+    pendingCommands: [],
+    isLocalNetworkDenied: false,
+  }));
+}
+
+export function selectCanControl({ status, controllerStatus }: ConnectionState): boolean {
+  return status.phase === 'connected' && controllerStatus === 'ready';
+}

@@ -1,0 +1,35 @@
+import { controllerStateSchema, type ControllerState } from '@shared/domain/controllerState';
+import isEqual from 'fast-deep-equal';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Persistence } from './Persistence';
+
+const MINUTE_MS = 60_000;
+
+const stateCacheSchema = z.object({
+  /** The latest state with status 'ready'. Its identity changes only when a value does. */
+  state: controllerStateSchema.nullable(),
+  /** Epoch milliseconds, exact to the minute. */
+  fetchedAt: z.number().nullable(),
+});
+
+export type StateCacheStore = StoreApi<z.infer<typeof stateCacheSchema>>;
+
+export function createStateCacheStore(persistence: Persistence): StateCacheStore {
+  return persistence.createStore({
+    name: 'stateCache',
+    version: 1,
+    schema: stateCacheSchema,
+    initialState: { state: null, fetchedAt: null },
+  });
+}
+
+/** An unchanged `state` updates the store, and so the storage, at most once a minute. */
+export function cacheState(store: StateCacheStore, state: ControllerState, fetchedAt: number): void {
+  const cache = store.getState();
+  if (!isEqual(cache.state, state)) {
+    store.setState({ state, fetchedAt });
+  } else if (Math.floor((cache.fetchedAt ?? 0) / MINUTE_MS) !== Math.floor(fetchedAt / MINUTE_MS)) {
+    store.setState({ fetchedAt });
+  }
+}
