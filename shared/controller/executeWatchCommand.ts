@@ -1,0 +1,106 @@
+import type { CircuitSettings } from '../domain/circuitSettings';
+import type { Command } from '../domain/command';
+import { buildSwitchCommands } from '../domain/control';
+import type { ControllerState } from '../domain/controllerState';
+import { WATCH_COMMAND_EXPIRY_MS, type WatchCommand, type WatchCommandReply } from '../domain/watchCommand';
+import { listWatchControls } from '../domain/watchState';
+import type { CommandOptions, CommandResult } from './CommandQueue';
+import type { ControllerConnection } from './ControllerConnection';
+import { ControllerError, toControllerError, type ControllerErrorCode } from './ControllerError';
+import { runWithTimeout } from './timeout';
+
+/** The watch expects its reply within 8 s. The remaining 500 ms are for building and sending it. */
+const RESULT_TIMEOUT_MS = 7_500;
+
+export interface WatchCommandOptions {
+  /** The caller keeps it open until the result. */
+  connection: ControllerConnection;
+  circuitSettings: CircuitSettings;
+  /** The value of `performance.now()` when the command arrived. */
+  receivedAt: number;
+  /** Defaults to `connection.sendCommand`. Must pass `options` on. */
+  sendCommand?: (command: Command, options: CommandOptions) => Promise<CommandResult>;
+  /** Runs before each write. A rejection drops that write. */
+  beforeWrite?: () => Promise<void>;
+}
+
+export interface WatchCommandResult {
+  outcome: WatchCommandReply['outcome'];
+  errorCode: ControllerErrorCode | null;
+}
+
+/** Executes `watchCommand` at most once, and resolves within RESULT_TIMEOUT_MS of `receivedAt`. Never rejects. */
+export async function executeWatchCommand(
+  watchCommand: WatchCommand,
+  options: WatchCommandOptions,
+): Promise<WatchCommandResult> {
+  const { connection, circuitSettings, receivedAt } = options;
+  let commands: Command[];
+  try {
+    const status = await waitUntil(receivedAt + WATCH_COMMAND_EXPIRY_MS, connection.waitForAttempt());
+    if (status === null) {
+      return { outcome: 'notWritten', errorCode: 'expired' };
+    }
+    if (status.phase === 'offline') {
+      return { outcome: 'notWritten', errorCode: status.error.code };
+    }
+    commands = buildCommands(watchCommand, connection.getReadyState(), circuitSettings);
+  } catch (error) {
+    return { outcome: 'notWritten', errorCode: toControllerError(error, 'offline').code };
+  }
+  return combineResults(await Promise.all(commands.map((command) => sendBeforeExpiry(command, options))));
+}
+
+/** Resolves with the value of `promise`, which must not reject, or with null at `deadline` (`performance.now()`). */
+export function waitUntil<T>(deadline: number, promise: Promise<T>): Promise<T | null> {
+  const timeoutMs = Math.max(0, deadline - performance.now());
+  return runWithTimeout(timeoutMs, new AbortController().signal, () => promise).catch(() => null);
+}
+
+function buildCommands(
+  watchCommand: WatchCommand,
+  state: ControllerState,
+  circuitSettings: CircuitSettings,
+): Command[] {
+  if (watchCommand.type !== 'setControl') {
+    const { version: _version, ...command } = watchCommand;
+    return [command];
+  }
+  const { controlId, isOn } = watchCommand;
+  const control = listWatchControls(state, circuitSettings).find((item) => item.controlId === controlId);
+  if (!control) {
+    throw new ControllerError('unknownCircuit', `controlId ${controlId} is not selected for the watch`);
+  }
+  return buildSwitchCommands(control, isOn);
+}
+
+async function sendBeforeExpiry(command: Command, options: WatchCommandOptions): Promise<WatchCommandResult> {
+  const { connection, receivedAt, sendCommand = connection.sendCommand.bind(connection) } = options;
+  let hasWriteStarted = false;
+  const beforeWrite = async (): Promise<void> => {
+    await options.beforeWrite?.();
+    // options.beforeWrite may take any time, so the expiry is checked after it.
+    const ageMs = performance.now() - receivedAt;
+    if (ageMs >= WATCH_COMMAND_EXPIRY_MS) {
+      throw new ControllerError('expired', `ageMs ${ageMs} has reached ${WATCH_COMMAND_EXPIRY_MS}`);
+    }
+    hasWriteStarted = true;
+  };
+  const result = await waitUntil(receivedAt + RESULT_TIMEOUT_MS, sendCommand(command, { beforeWrite }));
+  if (result) {
+    return { outcome: result.outcome, errorCode: result.outcome === 'confirmed' ? null : result.error.code };
+  }
+  return hasWriteStarted
+    ? { outcome: 'unconfirmed', errorCode: 'notConfirmed' }
+    : { outcome: 'notWritten', errorCode: 'expired' };
+}
+
+/** A group of circuits that changed only in part is 'unconfirmed'. */
+function combineResults(results: WatchCommandResult[]): WatchCommandResult {
+  const failure = results.find(({ outcome }) => outcome !== 'confirmed');
+  if (!failure) {
+    return { outcome: 'confirmed', errorCode: null };
+  }
+  const isAnyWritten = results.some(({ outcome }) => outcome !== 'notWritten');
+  return { outcome: isAnyWritten ? 'unconfirmed' : 'notWritten', errorCode: failure.errorCode };
+}
