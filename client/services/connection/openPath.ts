@@ -6,15 +6,13 @@ import { toControllerError } from '@shared/controller/ControllerError';
 import { openLocalAdapter } from '@shared/controller/openLocalAdapter';
 import type { OpenedPath } from '@shared/controller/ReconnectingClient';
 import { openRemoteScreenLogic } from '@shared/controller/screenlogic/openScreenLogic';
-import type { ConnectionPath } from '@shared/domain/adapter';
+import type { AdapterType, ConnectionPath } from '@shared/domain/adapter';
 
-/** With `adapter` null, any adapter is accepted and its type is detected. */
-export type ConnectionTarget = Pick<
-  ControllerConfig,
-  'localHost' | 'localPort' | 'systemName' | 'adapter'
-> & {
+export interface ConnectionTarget extends Pick<ControllerConfig, 'localHost' | 'localPort' | 'systemName'> {
   password: string;
-};
+  /** Null accepts any adapter. A null `adapterType` is detected. */
+  adapter: { adapterType: AdapterType | null; adapterId: string } | null;
+}
 
 /** Makes one attempt on `path`, and records it in the connection log unless `signal` aborts it. */
 export async function openPath(
