@@ -1,10 +1,7 @@
 import { z } from 'zod';
-
-export const MAX_ALIAS_LENGTH = 24;
+import type { Circuit, ControllerState } from './controllerState';
 
 export const controlSettingSchema = z.object({
-  /** The controller's name when the setting was saved. After an adapter change, it identifies the same circuit. */
-  controllerName: z.string(),
   alias: z.string().optional(),
   showOnDashboard: z.boolean().optional(),
   showOnWatch: z.boolean().optional(),
@@ -26,3 +23,84 @@ export const DEFAULT_CIRCUIT_SETTINGS: CircuitSettings = {
   spaJetsCircuitIds: null,
   poolLightsCircuitIds: null,
 };
+
+/** The roles that the protocol does not identify, so that the owner may choose their circuits. */
+export const ASSIGNABLE_ROLES = ['spaJets', 'poolLights'] as const;
+export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number];
+
+export type NamedCircuit = Pick<Circuit, 'controllerId' | 'controllerName'>;
+
+/** An undefined value in `changes` restores its default. */
+export function updateControlSetting(
+  settings: CircuitSettings,
+  controlId: string,
+  changes: ControlSetting,
+): CircuitSettings {
+  const setting = { ...settings.controls[controlId], ...changes };
+  return { ...settings, controls: { ...settings.controls, [controlId]: setting } };
+}
+
+/** "Spa jets" requires a spa. */
+export function listAssignableRoles(state: ControllerState): AssignableRole[] {
+  const hasSpa = state.bodies.some((body) => body.kind === 'spa');
+  return ASSIGNABLE_ROLES.filter((role) => role !== 'spaJets' || hasSpa);
+}
+
+/** Excludes the circuits that circulate a body, which have a role of their own. */
+export function listAssignableCircuits(state: ControllerState): Circuit[] {
+  return state.circuits.filter(
+    (circuit) =>
+      circuit.function !== 'pool' &&
+      circuit.function !== 'spa' &&
+      !state.bodies.some((body) => body.circuitId === circuit.controllerId),
+  );
+}
+
+export function getAssignedCircuitIds(settings: CircuitSettings, role: AssignableRole): number[] | null {
+  return settings[`${role}CircuitIds`];
+}
+
+/** Gives `role` the circuits `circuitIds`, or its default circuits for null, and removes them from the other role. */
+export function assignCircuits(
+  settings: CircuitSettings,
+  role: AssignableRole,
+  circuitIds: number[] | null,
+): CircuitSettings {
+  const getNextIds = (updatedRole: AssignableRole): number[] | null =>
+    updatedRole === role
+      ? circuitIds
+      : (getAssignedCircuitIds(settings, updatedRole)?.filter((id) => !circuitIds?.includes(id)) ?? null);
+  return {
+    ...settings,
+    spaJetsCircuitIds: getNextIds('spaJets'),
+    poolLightsCircuitIds: getNextIds('poolLights'),
+  };
+}
+
+/** Keeps the settings whose circuits all have the same id and name in `previousCircuits` and `currentCircuits`. */
+export function retainMatchingSettings(
+  settings: CircuitSettings,
+  previousCircuits: NamedCircuit[],
+  currentCircuits: NamedCircuit[],
+): CircuitSettings {
+  const matchingIds = currentCircuits
+    .filter(({ controllerId, controllerName }) =>
+      previousCircuits.some(
+        (previous) => previous.controllerId === controllerId && previous.controllerName === controllerName,
+      ),
+    )
+    .map((circuit) => circuit.controllerId);
+  const areAllMatching = (circuitIds: number[]): boolean =>
+    circuitIds.every((id) => matchingIds.includes(id));
+  // An empty assignment names no circuit that could identify the installation, so it returns to the default.
+  const retainAssignment = (circuitIds: number[] | null): number[] | null =>
+    circuitIds?.length && areAllMatching(circuitIds) ? circuitIds : null;
+  const matchingEntries = Object.entries(settings.controls).filter(([controlId]) =>
+    areAllMatching(controlId.split('+').map(Number)),
+  );
+  return {
+    controls: Object.fromEntries(matchingEntries),
+    spaJetsCircuitIds: retainAssignment(settings.spaJetsCircuitIds),
+    poolLightsCircuitIds: retainAssignment(settings.poolLightsCircuitIds),
+  };
+}

@@ -1,0 +1,74 @@
+import type { ServiceContext } from '@/services/ServiceContext';
+import { createKnownCircuitsStore, type KnownCircuitsStore } from '@/stores/knownCircuitsStore';
+import type { ControllerConnection } from '@shared/controller/ControllerConnection';
+import { parseAlias } from '@shared/domain/alias';
+import {
+  assignCircuits,
+  retainMatchingSettings,
+  updateControlSetting,
+  type AssignableRole,
+  type CircuitSettings,
+  type ControlSetting,
+} from '@shared/domain/circuitSettings';
+import type { ControllerState } from '@shared/domain/controllerState';
+import isEqual from 'fast-deep-equal';
+
+/** Edits the owner's names, visibility choices and role assignments. None of them is written to the controller. */
+export class CircuitSettingsService {
+  private readonly knownCircuits: KnownCircuitsStore;
+
+  constructor(
+    private readonly context: ServiceContext,
+    controller: ControllerConnection,
+  ) {
+    this.knownCircuits = createKnownCircuitsStore(context.persistence);
+    controller.events.on('snapshot', (snapshot) => {
+      if (snapshot.status === 'ready') {
+        this.recordCircuits(snapshot);
+      }
+    });
+  }
+
+  /** Blank `text` restores the default name. Has no effect when `text` is too long. */
+  renameControl(controlId: string, text: string): void {
+    const { alias, isTooLong } = parseAlias(text);
+    if (!isTooLong) {
+      this.updateSettings((settings) =>
+        updateControlSetting(settings, controlId, { alias: alias ?? undefined }),
+      );
+    }
+  }
+
+  setVisibility(controlId: string, visibility: Omit<ControlSetting, 'alias'>): void {
+    this.updateSettings((settings) => updateControlSetting(settings, controlId, visibility));
+  }
+
+  /** `circuitIds` null restores automatic detection; an empty array hides the control. */
+  assignCircuits(role: AssignableRole, circuitIds: number[] | null): void {
+    this.updateSettings((settings) => assignCircuits(settings, role, circuitIds));
+  }
+
+  private updateSettings(update: (settings: CircuitSettings) => CircuitSettings): void {
+    const store = this.context.stores.circuitSettings;
+    const settings = update(store.getState());
+    if (!isEqual(settings, store.getState())) {
+      store.setState(settings);
+    }
+  }
+
+  /** The stored adapter id reveals an adapter change, even when the app was closed before this state arrived. */
+  private recordCircuits(state: ControllerState): void {
+    const adapterId = this.context.stores.config.getState().config?.adapter?.adapterId ?? null;
+    const circuits = state.circuits.map(({ controllerId, controllerName }) => ({
+      controllerId,
+      controllerName,
+    }));
+    const previous = this.knownCircuits.getState();
+    if (previous.adapterId !== null && previous.adapterId !== adapterId) {
+      this.updateSettings((settings) => retainMatchingSettings(settings, previous.circuits, circuits));
+    }
+    if (!isEqual(previous, { adapterId, circuits })) {
+      this.knownCircuits.setState({ adapterId, circuits });
+    }
+  }
+}
