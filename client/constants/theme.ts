@@ -1,0 +1,149 @@
+import type { TextStyle } from 'react-native';
+
+export type Tone = 'primary' | 'heat' | 'success' | 'light' | 'water' | 'danger' | 'neutral';
+
+export interface ToneColors {
+  /** Text and icons, on `background` or on a surface. */
+  foreground: string;
+  background: string;
+}
+
+const LIGHT_COLORS = {
+  background: '#F4F7FB',
+  surface: '#FFFFFF',
+  mutedSurface: '#EBEFF5',
+  raisedSurface: '#FFFFFF',
+  border: '#E2E8F0',
+  text: '#0F172A',
+  secondaryText: '#56657A',
+  primary: '#0A6FCB',
+  danger: '#C62828',
+  /** The background of a filled button or a selected chip. */
+  primaryFill: '#0A6FCB',
+  /** Text and icons on `primaryFill` and on GRADIENTS. */
+  onFill: '#FFFFFF',
+  switchOnTrack: '#0A7AE0',
+  switchOffTrack: '#CBD5E1',
+  scrim: 'rgba(10, 22, 40, 0.45)',
+  tabBar: 'rgba(255, 255, 255, 0.86)',
+};
+
+export type ColorName = keyof typeof LIGHT_COLORS;
+
+export interface Theme {
+  scheme: 'light' | 'dark';
+  colors: Record<ColorName, string>;
+  tones: Record<Tone, ToneColors>;
+}
+
+export const LIGHT_THEME: Theme = {
+  scheme: 'light',
+  colors: LIGHT_COLORS,
+  tones: {
+    primary: { foreground: '#0860B3', background: '#E3F0FC' },
+    heat: { foreground: '#B8400A', background: '#FFEEDF' },
+    success: { foreground: '#087A55', background: '#DDF6EC' },
+    light: { foreground: '#8A5A00', background: '#FFF3D1' },
+    water: { foreground: '#0B7480', background: '#DAF4F6' },
+    danger: { foreground: '#C62828', background: '#FDEAEA' },
+    neutral: { foreground: '#56657A', background: '#EBEFF5' },
+  },
+};
+
+export const DARK_THEME: Theme = {
+  scheme: 'dark',
+  colors: {
+    background: '#0A1628',
+    surface: '#15243B',
+    mutedSurface: '#1F314D',
+    raisedSurface: '#2B4162',
+    border: '#263955',
+    text: '#F8FAFC',
+    secondaryText: '#9FB0C7',
+    primary: '#5AB0FF',
+    danger: '#FF8A80',
+    primaryFill: '#0A6FCB',
+    onFill: '#FFFFFF',
+    switchOnTrack: '#0A7AE0',
+    switchOffTrack: '#3F5069',
+    scrim: 'rgba(0, 0, 0, 0.6)',
+    tabBar: 'rgba(21, 36, 59, 0.88)',
+  },
+  tones: {
+    primary: { foreground: '#5AB0FF', background: '#14375C' },
+    heat: { foreground: '#FFA866', background: '#43281A' },
+    success: { foreground: '#4ADEA8', background: '#113B36' },
+    light: { foreground: '#FFD166', background: '#3D341B' },
+    water: { foreground: '#5FDDE6', background: '#123C48' },
+    danger: { foreground: '#FF8A80', background: '#45212B' },
+    neutral: { foreground: '#9FB0C7', background: '#1F314D' },
+  },
+};
+
+/** Backgrounds for `onFill` content, the same in both themes. */
+export const GRADIENTS = {
+  pool: ['#0A6FCB', '#08468A'],
+  spa: ['#CC480B', '#962B0C'],
+  offline: ['#64748B', '#475569'],
+  welcome: ['#0A6FCB', '#0B3568', '#0A1628'],
+} as const;
+
+/** Shapes drawn over GRADIENTS. */
+export const OVERLAYS = {
+  wave: 'rgba(20, 10, 30, 0.13)',
+  pill: 'rgba(20, 10, 30, 0.26)',
+  button: 'rgba(255, 255, 255, 0.2)',
+  dialTrack: 'rgba(255, 255, 255, 0.22)',
+  dialValue: 'rgba(255, 255, 255, 0.82)',
+  bubble: 'rgba(95, 221, 230, 0.18)',
+  bubbleBorder: 'rgba(95, 221, 230, 0.32)',
+} as const;
+
+/** Saturated fills for bars and charts, the same in both themes. They never carry text. */
+export const CHART_COLORS: Record<Tone, string> = {
+  primary: '#2699F5',
+  heat: '#FF8A1F',
+  success: '#1FB981',
+  light: '#F5B301',
+  water: '#17BEBB',
+  danger: '#E5484D',
+  neutral: '#8494AB',
+};
+
+export const SHADOWS = {
+  card: '0 2px 8px rgba(15, 23, 42, 0.06)',
+  thumb: '0 1px 3px rgba(15, 23, 42, 0.28)',
+  floating: '0 8px 24px rgba(10, 22, 40, 0.24)',
+} as const;
+
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
+
+export const RADII = { bodyCard: 28, card: 24, button: 18, icon: 14, pill: 10, full: 999 } as const;
+
+export const SIZES = {
+  touchTarget: 44,
+  button: 56,
+  row: 60,
+  formMaxWidth: 640,
+  screenMaxWidth: 1200,
+  wideLayoutMinWidth: 768,
+} as const;
+
+export const DISABLED_OPACITY = 0.5;
+
+export const TYPOGRAPHY = {
+  display: { fontSize: 60, lineHeight: 68, fontWeight: '700', letterSpacing: -2 },
+  largeTitle: { fontSize: 32, lineHeight: 40, fontWeight: '700', letterSpacing: -0.8 },
+  title: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.4 },
+  headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
+  bodyStrong: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
+  secondary: { fontSize: 14, lineHeight: 19, fontWeight: '400' },
+  secondaryStrong: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 17, fontWeight: '400' },
+  captionStrong: { fontSize: 13, lineHeight: 17, fontWeight: '600' },
+  label: { fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
+  tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TYPOGRAPHY;

@@ -1,0 +1,15 @@
+import { convertForDisplay, resolveDisplayUnit } from '@shared/domain/temperature';
+import { useStore } from 'zustand';
+import { useFormatters } from './useFormatters';
+import { useServices } from './useServices';
+
+/** Returns a function that formats a temperature in the controller's unit in the unit that the user chose. */
+export function useTemperatureFormatter(): (controllerTemp: number) => string {
+  const { stores } = useServices();
+  const formatters = useFormatters();
+  const preference = useStore(stores.preferences, ({ units }) => units);
+  const controllerUnit = useStore(stores.stateCache, ({ state }) => state?.controllerUnits ?? 'F');
+  const displayUnit = resolveDisplayUnit(preference, controllerUnit);
+  return (controllerTemp) =>
+    formatters.formatTemperature(convertForDisplay(controllerTemp, controllerUnit, displayUnit));
+}
