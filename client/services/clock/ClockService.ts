@@ -1,0 +1,110 @@
+import { subscribeToReady } from '@/services/schedules/subscribeToReady';
+import type { ServiceContext } from '@/services/ServiceContext';
+import {
+  createClockActivityStore,
+  createClockStore,
+  INITIAL_CLOCK_STATE,
+  type ClockStore,
+} from '@/stores/clockStore';
+import { updateConfig } from '@/stores/configStore';
+import type { ControllerConnection } from '@shared/controller/ControllerConnection';
+import { toControllerError } from '@shared/controller/ControllerError';
+import { setClock } from '@shared/controller/schedules/setClock';
+import { VerifiedOperation } from '@shared/controller/schedules/VerifiedOperation';
+import {
+  changeOffsetZone,
+  createExactOffset,
+  measureClockOffset,
+  type ClockOffset,
+} from '@shared/domain/clockOffset';
+import { getSyncTime, shouldSyncClock } from '@shared/domain/clockSync';
+import type { ControllerClock, WallClockTime } from '@shared/domain/wallClockTime';
+
+/** Measures the controller's clock at each connection, and corrects or sets it. */
+export class ClockService {
+  readonly store: ClockStore;
+  readonly activityStore = createClockActivityStore();
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly controller: ControllerConnection,
+  ) {
+    this.store = createClockStore(context.persistence);
+    subscribeToReady(controller, () => void this.refresh());
+    context.hooks.adapterChange.add(() => {
+      // Auto sync is reset too, so that the first correction of another controller is confirmed by the user.
+      this.store.setState(INITIAL_CLOCK_STATE);
+      this.activityStore.setState({ failure: null });
+    });
+    context.hooks.forget.add(() => this.activityStore.setState({ failure: null }));
+  }
+
+  /** Returns the measured offset or, before the first read, that of an exact clock in the pool's time zone. */
+  getOffset(): ClockOffset {
+    return this.store.getState().offset ?? createExactOffset(this.getPoolTimeZone());
+  }
+
+  /** Reads the clock, and corrects it when auto sync is on. Never rejects: `activityStore` reports a failure. */
+  async refresh(): Promise<void> {
+    let operation: 'read' | 'sync' = 'read';
+    try {
+      const reading = new VerifiedOperation(this.controller);
+      const clock = await reading.read((reader) => reader.readClock());
+      const { driftMs } = this.recordClock(clock);
+      const canSync = reading.adapter.capabilities.canSetClock && !this.activityStore.getState().isWriting;
+      if (this.store.getState().autoSync && canSync && shouldSyncClock(driftMs, clock)) {
+        operation = 'sync';
+        await this.writeClock(() => getSyncTime(Date.now(), this.getPoolTimeZone()));
+        this.store.setState({ lastSyncedAt: Date.now() });
+      }
+    } catch (error) {
+      // The connection store reports a connection that has dropped or is not ready.
+      if (this.controller.getSnapshot()?.status === 'ready') {
+        const errorCode = toControllerError(error, 'protocolError').code;
+        this.activityStore.setState({ failure: { operation, errorCode } });
+      }
+    }
+  }
+
+  async setAutoSync(autoSync: boolean): Promise<void> {
+    this.store.setState({ autoSync });
+    if (autoSync) {
+      await this.refresh();
+    }
+  }
+
+  /** Resolves when the controller shows `time`. Rejects with a ControllerError. */
+  setTime(time: WallClockTime): Promise<void> {
+    return this.writeClock(() => time);
+  }
+
+  /** Makes the phone's time zone the pool's. With auto sync on, this moves the controller's clock. */
+  async adoptDeviceTimeZone(): Promise<void> {
+    const { timeZone } = this.context.platform.getDeviceLocale();
+    const { offset } = this.store.getState();
+    updateConfig(this.context.stores.config, { timeZone });
+    this.store.setState({ offset: offset && changeOffsetZone(offset, timeZone) });
+    await this.refresh();
+  }
+
+  private async writeClock(getTime: () => WallClockTime): Promise<void> {
+    this.activityStore.setState({ isWriting: true });
+    try {
+      this.recordClock(await setClock(this.controller, getTime));
+    } finally {
+      this.activityStore.setState({ isWriting: false });
+    }
+  }
+
+  private recordClock(clock: ControllerClock): ClockOffset {
+    const offset = measureClockOffset(clock, Date.now(), this.getPoolTimeZone());
+    this.store.setState({ offset, isSetByAdapter: clock.isSetByAdapter });
+    this.activityStore.setState({ failure: null });
+    return offset;
+  }
+
+  private getPoolTimeZone(): string {
+    const { stores, platform } = this.context;
+    return stores.config.getState().config?.timeZone ?? platform.getDeviceLocale().timeZone;
+  }
+}

@@ -1,0 +1,163 @@
+import type { Schedule, ScheduleList } from '../../domain/schedule';
+import { findSchedule, hasDefinition, isDefinitionApplied } from '../../domain/scheduleComparison';
+import { hasFreeSlot, type ScheduleRequest } from '../../domain/scheduleValidation';
+import type { ControllerConnection } from '../ControllerConnection';
+import { ControllerError } from '../ControllerError';
+import type { PendingCreate, PendingCreateStorage } from './pendingCreate';
+import { ScheduleCreation, type CreationResult } from './ScheduleCreation';
+import { assertEditable, assertUnchanged, ScheduleOperation } from './ScheduleOperation';
+
+export interface ScheduleWriterListener {
+  /** Receives every list that an operation reads. */
+  onList(list: ScheduleList): void;
+  /** A create has ended without its schedule, and may have left a record that the user must check. */
+  onCreateAbandoned(outcome: 'notCreated' | 'needsReview'): void;
+}
+
+/**
+ * Creates, updates and deletes schedules, one operation at a time. Each resolves when the controller's list shows
+ * its result, and can be repeated after a failure without a duplicate.
+ */
+export class ScheduleWriter {
+  private tail: Promise<unknown> = Promise.resolve();
+  private lastCreated: { pendingCreate: PendingCreate; scheduleId: number } | null = null;
+
+  constructor(
+    private readonly connection: ControllerConnection,
+    private readonly storage: PendingCreateStorage,
+    private readonly listener: ScheduleWriterListener,
+  ) {}
+
+  /** When an earlier call with `draftId` has failed and its schedule has appeared since, this call updates it. */
+  createSchedule(request: ScheduleRequest, draftId: string): Promise<void> {
+    return this.enqueue(async (operation) => {
+      await this.finishPendingCreate(operation);
+      await operation.assertValid(request);
+      const list = await operation.listSchedules();
+      const draftRecord = this.findDraftRecord(list, draftId);
+      if (draftRecord) {
+        await this.writeUpdate(operation, draftRecord, request);
+      } else if (!list.schedules.some((record) => hasDefinition(record, request.definition))) {
+        await this.writeCreate(operation, list, request, draftId);
+      }
+    });
+  }
+
+  /** Rejects with 'scheduleChanged', before any write, when the controller no longer holds `shownRecord`. */
+  updateSchedule(shownRecord: Schedule, request: ScheduleRequest): Promise<void> {
+    return this.enqueue(async (operation) => {
+      assertEditable(shownRecord);
+      await operation.assertValid(request);
+      const record = findSchedule(await operation.listSchedules(), shownRecord.controllerScheduleId);
+      if (!record || !hasDefinition(record, request.definition)) {
+        assertUnchanged(shownRecord, record);
+        await this.writeUpdate(operation, shownRecord, request);
+      }
+    });
+  }
+
+  /** Compares like `updateSchedule`. A schedule that is already gone counts as deleted. */
+  deleteSchedule(shownRecord: Schedule): Promise<void> {
+    const scheduleId = shownRecord.controllerScheduleId;
+    return this.enqueue(async (operation) => {
+      assertEditable(shownRecord);
+      const record = findSchedule(await operation.listSchedules(), scheduleId);
+      if (!record) {
+        return;
+      }
+      assertUnchanged(shownRecord, record);
+      await operation.write((writer) => writer.deleteSchedule(scheduleId));
+      await operation.waitUntil(`the deletion of scheduleId ${scheduleId}`, async () =>
+        findSchedule(await operation.listSchedules(), scheduleId) ? undefined : true,
+      );
+    });
+  }
+
+  /** Finishes the create that `storage` holds, if any. After a rejection it is still there. */
+  async resumeCreate(): Promise<void> {
+    if (this.storage.read()) {
+      await this.enqueue((operation) => this.finishPendingCreate(operation));
+    }
+  }
+
+  private async enqueue(task: (operation: ScheduleOperation) => Promise<void>): Promise<void> {
+    // Created before its turn, so that it is bound to the adapter that the caller saw.
+    const operation = new ScheduleOperation(this.connection, (list) => this.listener.onList(list));
+    const previous = this.tail;
+    const result = this.connection.keepOpenDuring(() => previous.then(() => task(operation)));
+    this.tail = result.catch(() => undefined);
+    return result;
+  }
+
+  private async writeCreate(
+    operation: ScheduleOperation,
+    list: ScheduleList,
+    request: ScheduleRequest,
+    draftId: string,
+  ): Promise<void> {
+    if (!hasFreeSlot(list)) {
+      const message = `${list.schedules.length} of ${list.totalSlotCount} schedule slots are used`;
+      throw new ControllerError('scheduleSlotsFull', message);
+    }
+    const pendingCreate: PendingCreate = {
+      adapterId: operation.adapter.adapterId,
+      draftId,
+      request,
+      existingIds: list.schedules.map((record) => record.controllerScheduleId),
+      addedAt: Date.now(),
+      scheduleId: null,
+      isRollingBack: false,
+    };
+    const creation = new ScheduleCreation(operation, this.storage, pendingCreate);
+    await creation.begin();
+    const result = await creation.finish();
+    this.handleCreationResult(pendingCreate, result);
+    if (result.outcome !== 'created') {
+      throw new ControllerError('notConfirmed', `The create ended with outcome ${result.outcome}`);
+    }
+  }
+
+  private async writeUpdate(
+    operation: ScheduleOperation,
+    previousRecord: Schedule,
+    { definition }: ScheduleRequest,
+  ): Promise<void> {
+    const scheduleId = previousRecord.controllerScheduleId;
+    if (hasDefinition(previousRecord, definition)) {
+      return;
+    }
+    await operation.write((writer) => writer.updateSchedule(scheduleId, definition));
+    await operation.waitUntil(`the update of scheduleId ${scheduleId}`, async () => {
+      const record = findSchedule(await operation.listSchedules(), scheduleId);
+      return record && isDefinitionApplied(record, definition, previousRecord) ? record : undefined;
+    });
+  }
+
+  private async finishPendingCreate(operation: ScheduleOperation): Promise<void> {
+    const pendingCreate = this.storage.read();
+    if (pendingCreate?.adapterId === operation.adapter.adapterId) {
+      const result = await new ScheduleCreation(operation, this.storage, pendingCreate).finish();
+      this.handleCreationResult(pendingCreate, result);
+    } else if (pendingCreate) {
+      await this.storage.write(null);
+      this.listener.onCreateAbandoned('needsReview');
+    }
+  }
+
+  private handleCreationResult(pendingCreate: PendingCreate, result: CreationResult): void {
+    if (result.outcome === 'created') {
+      this.lastCreated = { pendingCreate, scheduleId: result.scheduleId };
+    } else {
+      this.listener.onCreateAbandoned(result.outcome);
+    }
+  }
+
+  private findDraftRecord(list: ScheduleList, draftId: string): Schedule | undefined {
+    if (this.lastCreated?.pendingCreate.draftId !== draftId) {
+      return undefined;
+    }
+    const { scheduleId, pendingCreate } = this.lastCreated;
+    const record = findSchedule(list, scheduleId);
+    return record && isDefinitionApplied(record, pendingCreate.request.definition, null) ? record : undefined;
+  }
+}

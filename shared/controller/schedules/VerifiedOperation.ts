@@ -1,0 +1,106 @@
+import type { AdapterInfo } from '../../domain/adapter';
+import type { ControllerReader, ControllerWriter } from '../ControllerClient';
+import type { ControllerConnection } from '../ControllerConnection';
+import { ControllerError, toControllerError, type ControllerErrorCode } from '../ControllerError';
+import { sleep } from '../timeout';
+
+/** Adapters have taken 20 s to show a schedule write. */
+export const VERIFICATION_TIMEOUT_MS = 30_000;
+const FIRST_READ_BACK_DELAY_MS = 250;
+const MAX_READ_BACK_DELAY_MS = 1_000;
+
+/** A reconnection or the end of a restart can cure these errors. They do not prove that a write had no effect. */
+const TRANSIENT_ERROR_CODES: ControllerErrorCode[] = [
+  'offline',
+  'notReady',
+  'timeout',
+  'connectionClosed',
+  'protocolError',
+];
+
+/** The reads and writes of one operation. They all reach the same adapter, across reconnections, by one deadline. */
+export class VerifiedOperation {
+  readonly adapter: AdapterInfo;
+  private readonly deadlineMs = Date.now() + VERIFICATION_TIMEOUT_MS;
+
+  /** Throws 'offline' or 'notReady' unless `connection` accepts writes. */
+  constructor(readonly connection: ControllerConnection) {
+    const status = connection.getStatus();
+    if (status.phase !== 'connected') {
+      throw new ControllerError('offline', `Connection phase is ${status.phase}`);
+    }
+    connection.getReadyState();
+    this.adapter = status.adapter;
+  }
+
+  /** Rejects with 'notReady' unless the controller is ready before and after: a restarting one lists nothing. */
+  read<T>(operation: (reader: ControllerReader) => Promise<T>): Promise<T> {
+    return this.connection.read(async (reader, adapter) => {
+      this.assertSameAdapter(adapter);
+      this.connection.getReadyState();
+      const result = await operation(reader);
+      this.connection.getReadyState();
+      return result;
+    });
+  }
+
+  /**
+   * Sends one write. Resolves with null when it was sent but not acknowledged, so that only a read can tell its
+   * effect. Rejects only when it certainly had none.
+   */
+  async write<T>(operation: (writer: ControllerWriter) => Promise<T>): Promise<{ result: T } | null> {
+    let isSent = false;
+    try {
+      const result = await this.connection.write((writer, adapter) => {
+        this.assertSameAdapter(adapter);
+        isSent = true;
+        return operation(writer);
+      });
+      return { result };
+    } catch (error) {
+      if (isSent && isTransientError(error)) {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  /** Repeats `check` through transient errors until it returns a value. Rejects with 'notConfirmed' at the deadline. */
+  async waitUntil<T>(description: string, check: () => Promise<T | undefined>): Promise<T> {
+    let lastError: unknown;
+    let delayMs = FIRST_READ_BACK_DELAY_MS;
+    for (;;) {
+      try {
+        const result = await check();
+        if (result !== undefined) {
+          return result;
+        }
+      } catch (error) {
+        if (!isTransientError(error)) {
+          throw error;
+        }
+        lastError = error;
+      }
+      if (this.connection.getStatus().phase === 'closed') {
+        throw new ControllerError('cancelled', `The connection was closed before ${description}`);
+      }
+      if (Date.now() + delayMs > this.deadlineMs) {
+        const message = `No read within ${VERIFICATION_TIMEOUT_MS} ms showed ${description}`;
+        throw new ControllerError('notConfirmed', message, { cause: lastError });
+      }
+      await sleep(delayMs);
+      delayMs = Math.min(delayMs * 2, MAX_READ_BACK_DELAY_MS);
+    }
+  }
+
+  private assertSameAdapter({ adapterId }: AdapterInfo): void {
+    if (adapterId !== this.adapter.adapterId) {
+      const message = `adapterId changed from ${this.adapter.adapterId} to ${adapterId} during the operation`;
+      throw new ControllerError('adapterMismatch', message);
+    }
+  }
+}
+
+export function isTransientError(error: unknown): boolean {
+  return TRANSIENT_ERROR_CODES.includes(toControllerError(error, 'cancelled').code);
+}

@@ -1,0 +1,37 @@
+import { MINUTE_MS } from '../../domain/clockZone';
+import { toWallClockMs, type ControllerClock, type WallClockTime } from '../../domain/wallClockTime';
+import type { ControllerConnection } from '../ControllerConnection';
+import { ControllerError } from '../ControllerError';
+import { VerifiedOperation } from './VerifiedOperation';
+
+/**
+ * Writes the controller's clock once, with its daylight saving flag unchanged, and resolves with the first read that
+ * shows the new time. `getTime` runs immediately before the write, so a wait in the queue does not make it stale.
+ */
+export async function setClock(
+  connection: ControllerConnection,
+  getTime: () => WallClockTime,
+): Promise<ControllerClock> {
+  const operation = new VerifiedOperation(connection);
+  if (!operation.adapter.capabilities.canSetClock) {
+    throw new ControllerError('notSupportedByAdapter', 'The adapter has canSetClock false');
+  }
+  return connection.keepOpenDuring(async () => {
+    const { adjustsForDst } = await operation.read((reader) => reader.readClock());
+    let writtenMs = 0;
+    let writtenAt = 0;
+    await operation.write((writer) => {
+      const time = { ...getTime(), second: 0 };
+      writtenMs = toWallClockMs(time);
+      writtenAt = Date.now();
+      return writer.writeClock({ time, adjustsForDst });
+    });
+    return operation.waitUntil('the written time', async () => {
+      const clock = await operation.read((reader) => reader.readClock());
+      const advanceMs = toWallClockMs(clock.time) - writtenMs;
+      // A controller may keep its running seconds when it takes the new minute.
+      const isApplied = advanceMs >= 0 && advanceMs < Date.now() - writtenAt + MINUTE_MS;
+      return isApplied ? clock : undefined;
+    });
+  });
+}

@@ -1,0 +1,40 @@
+import { floorToMinute, MINUTE_MS, toZonedWallClockMs } from './clockZone';
+import { fromWallClockMs, type WallClockTime } from './wallClockTime';
+
+const MAX_TOLERATED_DRIFT_MS = MINUTE_MS;
+
+/** A correction this large suggests a wrong time zone or a deliberate offset, so the user confirms it. */
+const LARGE_CORRECTION_MS = 30 * MINUTE_MS;
+
+/** A controller stores a two-digit year. */
+export const MIN_CLOCK_YEAR = 2000;
+export const MAX_CLOCK_YEAR = 2099;
+
+export type DriftStatus = { direction: 'none' } | { direction: 'ahead' | 'behind'; minuteCount: number };
+
+export function classifyDrift(driftMs: number): DriftStatus {
+  if (Math.abs(driftMs) <= MAX_TOLERATED_DRIFT_MS) {
+    return { direction: 'none' };
+  }
+  return {
+    direction: driftMs > 0 ? 'ahead' : 'behind',
+    minuteCount: Math.round(Math.abs(driftMs) / MINUTE_MS),
+  };
+}
+
+export function shouldSyncClock(driftMs: number, clock: { isSetByAdapter: boolean }): boolean {
+  return !clock.isSetByAdapter && classifyDrift(driftMs).direction !== 'none';
+}
+
+export function isLargeCorrection(driftMs: number): boolean {
+  return Math.round(Math.abs(driftMs) / MINUTE_MS) * MINUTE_MS >= LARGE_CORRECTION_MS;
+}
+
+/** Returns the time in `timeZone` at the minute nearest to `epochMs`: a controller accepts only second 0. */
+export function getSyncTime(epochMs: number, timeZone: string): WallClockTime {
+  return fromWallClockMs(toZonedWallClockMs(floorToMinute(epochMs + MINUTE_MS / 2), timeZone));
+}
+
+export function isSettableYear(year: number): boolean {
+  return year >= MIN_CLOCK_YEAR && year <= MAX_CLOCK_YEAR;
+}

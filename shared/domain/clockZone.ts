@@ -1,0 +1,55 @@
+import { toWallClockMs } from './wallClockTime';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** Constructing an Intl.DateTimeFormat takes milliseconds on Hermes. */
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    });
+  formattersByZone.set(timeZone, formatter);
+  return formatter;
+}
+
+/** Returns the wall-clock time in the IANA zone `timeZone` at `epochMs`, on the axis of `toWallClockMs`. */
+export function toZonedWallClockMs(epochMs: number, timeZone: string): number {
+  const fields = getFormatter(timeZone).format(epochMs).match(/\d+/g) ?? [];
+  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN, second = NaN] = fields.map(Number);
+  // With hour12 false, en-US formats the first hour of a day as 24.
+  return toWallClockMs({ year, month, day, hour: hour % 24, minute, second }) + (epochMs % 1000);
+}
+
+export function getZoneOffsetMs(epochMs: number, timeZone: string): number {
+  return toZonedWallClockMs(epochMs, timeZone) - epochMs;
+}
+
+/**
+ * Returns the epoch milliseconds at which `timeZone` shows `wallClockMs`. A time that daylight saving repeats gives
+ * its first occurrence; a time that it skips moves forward by the length of the gap.
+ */
+export function fromZonedWallClockMs(wallClockMs: number, timeZone: string): number {
+  const withEarlierOffset = wallClockMs - getZoneOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const withLaterOffset = wallClockMs - getZoneOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const isMatch = (epochMs: number): boolean => toZonedWallClockMs(epochMs, timeZone) === wallClockMs;
+  return [withEarlierOffset, withLaterOffset].find(isMatch) ?? withEarlierOffset;
+}
+
+export function floorToMinute(timeMs: number): number {
+  return Math.floor(timeMs / MINUTE_MS) * MINUTE_MS;
+}
+
+export function floorToDay(wallClockMs: number): number {
+  return Math.floor(wallClockMs / DAY_MS) * DAY_MS;
+}

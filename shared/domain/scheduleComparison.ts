@@ -1,0 +1,33 @@
+import { WEEKDAYS, type Schedule, type ScheduleDefinition, type ScheduleList } from './schedule';
+
+export function findSchedule(list: ScheduleList, scheduleId: number): Schedule | undefined {
+  return list.schedules.find((schedule) => schedule.controllerScheduleId === scheduleId);
+}
+
+/** True when `record` is a recurring schedule with exactly the fields of `definition`. */
+export function hasDefinition(record: Schedule, definition: ScheduleDefinition): boolean {
+  return isDefinitionApplied(record, definition, record);
+}
+
+/**
+ * True when `record` shows the result of writing `definition` over `previous`. A heat field that is null in both is
+ * not compared, because a controller may read back any value for it.
+ */
+export function isDefinitionApplied(
+  record: Schedule,
+  definition: ScheduleDefinition,
+  previous: ScheduleDefinition | null,
+): boolean {
+  const isHeatFieldApplied = (field: 'heatMode' | 'heatSetpoint'): boolean =>
+    record[field] === definition[field] ||
+    (definition[field] === null && (previous?.[field] ?? null) === null);
+  return (
+    record.kind === 'recurring' &&
+    record.circuitId === definition.circuitId &&
+    record.startMinute === definition.startMinute &&
+    record.endMinute === definition.endMinute &&
+    WEEKDAYS.every((weekday) => record.days.includes(weekday) === definition.days.includes(weekday)) &&
+    isHeatFieldApplied('heatMode') &&
+    isHeatFieldApplied('heatSetpoint')
+  );
+}
