@@ -1,0 +1,174 @@
+import type { ClockService } from '@/services/clock/ClockService';
+import type { LocaleService } from '@/services/locale/LocaleService';
+import type { ScheduleService } from '@/services/schedules/ScheduleService';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { createRemindersStore, type RemindersStore } from '@/stores/remindersStore';
+import type { ControllerConnection } from '@shared/controller/ControllerConnection';
+import type { Command } from '@shared/domain/command';
+import {
+  REMINDER_TARGETS,
+  resetReminder,
+  setReminderDelay,
+  setReminderEnabled,
+  type Reminder,
+  type ReminderDelay,
+  type ReminderTarget,
+} from '@shared/domain/reminder';
+import { applyCommand, applyObservation, type Observation } from '@shared/domain/reminderArming';
+import { listExpectedNotifications } from '@shared/domain/reminderNotifications';
+import type { CircuitRun } from '@shared/domain/reminderRuns';
+import { listTargetStatuses, type TargetStatus } from '@shared/domain/reminderTarget';
+import isEqual from 'fast-deep-equal';
+import { CircuitRunCache } from './CircuitRunCache';
+import { NotificationPermissionMonitor, selectIsPermissionMissing } from './NotificationPermissionMonitor';
+import { NotificationReconciler } from './NotificationReconciler';
+import type { ScheduledNotification } from './Notifier';
+import { buildNotification, REMINDER_ID_PREFIX } from './reminderText';
+
+interface Dependencies {
+  /** Read-only, because a reminder never sends a command. */
+  controller: Pick<ControllerConnection, 'events' | 'getSnapshot'>;
+  locale: LocaleService;
+  schedules: Pick<ScheduleService, 'store'>;
+  clock: Pick<ClockService, 'store' | 'getOffset'>;
+}
+
+/** Arms and cancels reminders from commands and statuses, and keeps their notifications scheduled. */
+export class ReminderService {
+  readonly store: RemindersStore;
+  readonly permission: NotificationPermissionMonitor;
+  readonly reconciler: NotificationReconciler;
+  private readonly runCache = new CircuitRunCache();
+  private hasStatusSinceWrite = false;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly dependencies: Dependencies,
+  ) {
+    const { platform, persistence, hooks } = context;
+    this.store = createRemindersStore(persistence);
+    this.permission = new NotificationPermissionMonitor(context);
+    this.reconciler = new NotificationReconciler(platform.notifier, REMINDER_ID_PREFIX, () =>
+      this.listNotifications(),
+    );
+    this.followController();
+    hooks.start.add(() => this.start());
+    hooks.beforeCommandWrite.add((command) => this.armBeforeWrite(command));
+    hooks.forget.add(() => this.reconciler.cancelAll());
+    hooks.adapterChange.add(() => {
+      REMINDER_TARGETS.forEach((target) => this.updateReminder(target, resetReminder));
+      return this.reconciler.cancelAll();
+    });
+  }
+
+  /** Enabling asks for the notification permission. The reminder stays enabled when it is denied. */
+  async setEnabled(target: ReminderTarget, enabled: boolean): Promise<void> {
+    this.updateReminder(target, (reminder) => setReminderEnabled(reminder, enabled, Date.now()));
+    this.observeTargets();
+    if (enabled) {
+      await this.permission.requestPermission();
+    }
+  }
+
+  setDelay(target: ReminderTarget, delayMinutes: ReminderDelay): void {
+    this.updateReminder(target, (reminder) => setReminderDelay(reminder, delayMinutes, Date.now()));
+  }
+
+  private followController(): void {
+    this.dependencies.controller.events.on('snapshot', () => {
+      this.hasStatusSinceWrite = true;
+      this.observeTargets();
+    });
+    this.context.events.on('commandSettled', (_command, { outcome }) => {
+      // An unconfirmed command may have taken effect, which a status from before its write cannot show.
+      if (outcome !== 'unconfirmed' || this.hasStatusSinceWrite) {
+        this.observeTargets();
+      }
+    });
+  }
+
+  private start(): void {
+    const { platform, stores, hooks } = this.context;
+    const { locale, schedules, clock } = this.dependencies;
+    const reconcile = (): void => void this.reconciler.reconcile();
+    const nameChannel = (): void => {
+      // A failure leaves the channel with its previous name.
+      platform.notifier.setChannelName(locale.t('reminders:notification.channelName')).catch(() => undefined);
+    };
+    const inputs = [this.store, this.permission.store, stores.stateCache, stores.circuitSettings];
+    for (const input of [...inputs, schedules.store, clock.store, locale, platform.appState]) {
+      hooks.dispose.add(input.subscribe(reconcile));
+    }
+    hooks.dispose.add(schedules.store.subscribe(() => this.observeTargets()));
+    hooks.dispose.add(locale.subscribe(nameChannel));
+    nameChannel();
+    reconcile();
+  }
+
+  /** Resolves once a new timer is scheduled and stored, so that closing the app after the write cannot lose it. */
+  private async armBeforeWrite(command: Command): Promise<void> {
+    this.hasStatusSinceWrite = false;
+    const previousReminders = this.store.getState();
+    this.updateFromStatus((reminder, observation) => applyCommand(reminder, command, observation));
+    if (this.store.getState() !== previousReminders) {
+      await this.reconciler.reconcile();
+      await this.context.persistence.flush();
+    }
+  }
+
+  private observeTargets(): void {
+    this.updateFromStatus(applyObservation);
+  }
+
+  /** Has no effect without a live status that is 'ready': cached values neither arm nor cancel. */
+  private updateFromStatus(update: (reminder: Reminder, observation: Observation) => Reminder): void {
+    const { stores } = this.context;
+    const snapshot = this.dependencies.controller.getSnapshot();
+    const enabledTargets = REMINDER_TARGETS.filter((target) => this.store.getState()[target].enabled);
+    if (snapshot?.status !== 'ready' || enabledTargets.length === 0) {
+      return;
+    }
+    const now = Date.now();
+    const statuses = listTargetStatuses(snapshot, stores.circuitSettings.getState());
+    const runs = this.listRuns(statuses, now);
+    const { pendingCommands } = stores.connection.getState();
+    const { isFreezeProtectionOn } = snapshot;
+    for (const target of enabledTargets) {
+      const status = statuses.find((candidate) => candidate.target === target);
+      const observation = { status, pendingCommands, isFreezeProtectionOn, runs, now };
+      this.updateReminder(target, (reminder) => update(reminder, observation));
+    }
+  }
+
+  private updateReminder(target: ReminderTarget, update: (reminder: Reminder) => Reminder): void {
+    const previousReminder = this.store.getState()[target];
+    const reminder = update(previousReminder);
+    if (!isEqual(reminder, previousReminder)) {
+      this.store.setState({ [target]: reminder });
+    }
+  }
+
+  private listNotifications(): ScheduledNotification[] {
+    const { stores } = this.context;
+    const { state } = stores.stateCache.getState();
+    if (!state || selectIsPermissionMissing(this.permission.store.getState())) {
+      return [];
+    }
+    const now = Date.now();
+    const statuses = listTargetStatuses(state, stores.circuitSettings.getState());
+    return listExpectedNotifications(this.store.getState(), statuses, this.listRuns(statuses, now), now).map(
+      (notification) => buildNotification(notification, this.dependencies.locale.t),
+    );
+  }
+
+  private listRuns(statuses: TargetStatus[], now: number): CircuitRun[] {
+    const { schedules, clock } = this.dependencies;
+    const circuitIds = statuses
+      .filter(({ target }) => this.store.getState()[target].enabled)
+      .flatMap(({ control }) => control.circuitIds);
+    const targetSchedules = (schedules.store.getState().list?.schedules ?? []).filter(({ circuitId }) =>
+      circuitIds.includes(circuitId),
+    );
+    return this.runCache.listRuns(targetSchedules, clock.getOffset(), now);
+  }
+}
