@@ -1,0 +1,94 @@
+import type { TemperatureUnit } from '../../../shared/domain/temperature';
+import {
+  findSimulatedBody,
+  findSimulatedCircuit,
+  HEAT_MODE,
+  HEAT_STATUS,
+  type Equipment,
+  type SimulatedBody,
+} from './Equipment';
+
+/** After circulation starts, the sensor reads the water left in the pipes for this long. */
+export const PIPE_FLUSH_MS = 120_000;
+const HOUR_MS = 3_600_000;
+/** IntelliTouch i10+3D, the only model with a pump for each body. */
+const DUAL_EQUIPMENT_CONTROLLER_TYPE = 5;
+
+export function hasSharedPump(equipment: Equipment): boolean {
+  return equipment.controllerType !== DUAL_EQUIPMENT_CONTROLLER_TYPE && equipment.bodies.length > 1;
+}
+
+export function isBodyOn(equipment: Equipment, body: SimulatedBody | undefined): boolean {
+  return body !== undefined && findSimulatedCircuit(equipment, body.circuitId)?.isOn === true;
+}
+
+/** Spa Mode takes a shared pump, although the pool circuit stays on. */
+export function isCirculating(equipment: Equipment, body: SimulatedBody): boolean {
+  const isPumpTaken =
+    body.kind === 'pool' &&
+    hasSharedPump(equipment) &&
+    isBodyOn(equipment, findSimulatedBody(equipment, 'spa'));
+  return isBodyOn(equipment, body) && !isPumpTaken;
+}
+
+function isHeatEnabled(equipment: Equipment, body: SimulatedBody): boolean {
+  return body.heatMode !== HEAT_MODE.off && isCirculating(equipment, body);
+}
+
+export function getHeatStatus(equipment: Equipment, body: SimulatedBody): number {
+  if (!isHeatEnabled(equipment, body) || body.waterTemp >= body.targetTemp) {
+    return HEAT_STATUS.idle;
+  }
+  const usesSolar = body.heatMode === HEAT_MODE.solar || body.heatMode === HEAT_MODE.solarPreferred;
+  return usesSolar ? HEAT_STATUS.solar : HEAT_STATUS.heater;
+}
+
+function moveToward(value: number, limit: number, step: number): number {
+  return value < limit ? Math.min(limit, value + step) : Math.max(limit, value - step);
+}
+
+/** Heated water settles at its target, and other water at the air temperature. */
+function getNextWaterTemp(equipment: Equipment, body: SimulatedBody, elapsedMs: number): number {
+  const degreeHours = (elapsedMs / HOUR_MS) * (equipment.unit === 'C' ? 5 / 9 : 1);
+  if (getHeatStatus(equipment, body) !== HEAT_STATUS.idle) {
+    return moveToward(body.waterTemp, body.targetTemp, body.heatingRateFPerHour * degreeHours);
+  }
+  const restingTemp = isHeatEnabled(equipment, body)
+    ? Math.max(body.targetTemp, equipment.airTemp)
+    : equipment.airTemp;
+  return moveToward(body.waterTemp, restingTemp, body.coolingRateFPerHour * degreeHours);
+}
+
+/** Advances every body by `elapsedMs`, during which no circuit switches. */
+export function advanceWater(equipment: Equipment, elapsedMs: number): void {
+  for (const body of equipment.bodies) {
+    body.waterTemp = getNextWaterTemp(equipment, body, elapsedMs);
+    if (!isCirculating(equipment, body)) {
+      body.circulatedMs = 0;
+      continue;
+    }
+    body.circulatedMs += elapsedMs;
+    if (body.circulatedMs >= PIPE_FLUSH_MS) {
+      equipment.pipeTemp = body.waterTemp;
+    }
+    body.reading = Math.round(equipment.pipeTemp);
+  }
+}
+
+export function convertEquipmentUnit(equipment: Equipment, unit: TemperatureUnit): void {
+  if (equipment.unit === unit) {
+    return;
+  }
+  const convert = (value: number): number => (unit === 'C' ? ((value - 32) * 5) / 9 : (value * 9) / 5 + 32);
+  equipment.unit = unit;
+  equipment.airTemp = Math.round(convert(equipment.airTemp));
+  equipment.pipeTemp = convert(equipment.pipeTemp);
+  for (const body of equipment.bodies) {
+    body.waterTemp = convert(body.waterTemp);
+    body.reading = Math.round(convert(body.reading));
+    body.targetTemp = Math.round(convert(body.targetTemp));
+  }
+  for (const record of equipment.schedules) {
+    record.heatSetpoint = Math.round(convert(record.heatSetpoint));
+  }
+}
