@@ -1,0 +1,143 @@
+import type { AdapterCapabilities, AdapterInfo } from '../../domain/adapter';
+import type { Command } from '../../domain/command';
+import type { ControllerSnapshot } from '../../domain/controllerState';
+import type { EquipmentReadings } from '../../domain/equipment';
+import type { LightShow } from '../../domain/lightShow';
+import type { ScheduleDefinition, ScheduleList } from '../../domain/schedule';
+import type { ControllerClock } from '../../domain/wallClockTime';
+import type { ControllerClient, ControllerEvent } from '../ControllerClient';
+import { ControllerError } from '../ControllerError';
+import { readEquipment } from './equipment';
+import { CLOCK_REQUEST, createSetClockRequest } from './messages/clock';
+import { CANCEL_DELAYS_REQUEST, createCommandRequest } from './messages/command';
+import { createLightShowRequest } from './messages/lightCommand';
+import {
+  ADD_SCHEDULE_REQUEST,
+  createDeleteScheduleRequest,
+  createListSchedulesRequest,
+  createSetScheduleRequest,
+} from './messages/schedule';
+import type { Push } from './messages/subscription';
+import { buildScheduleList, buildScheduleRecord } from './schedules';
+import type { Session } from './Session';
+import { StateCache } from './StateCache';
+
+const CAPABILITIES: AdapterCapabilities = {
+  hasRemoteAccess: true,
+  hasPermanentId: true,
+  canEditSchedules: true,
+  runsScheduleHeatOnController: true,
+  canSetClock: true,
+};
+
+/** The ControllerClient for a logged-in ScreenLogic session. */
+export class ScreenLogicClient implements ControllerClient {
+  readonly adapter: AdapterInfo;
+  private readonly cache: StateCache;
+  private listener: ((event: ControllerEvent) => void) | null = null;
+
+  constructor(
+    private readonly session: Session,
+    macAddress: string,
+  ) {
+    this.adapter = { adapterType: 'screenlogic', adapterId: macAddress, capabilities: CAPABILITIES };
+    this.cache = new StateCache(session);
+    session.listener = {
+      onPush: (push) => this.handlePush(push),
+      onFailure: (error) => this.listener?.({ type: 'closed', error }),
+    };
+  }
+
+  setEventListener(listener: (event: ControllerEvent) => void): void {
+    this.listener = listener;
+  }
+
+  close(): void {
+    this.session.close();
+  }
+
+  readSnapshot(): Promise<ControllerSnapshot> {
+    return this.cache.readSnapshot();
+  }
+
+  reloadSnapshot(): Promise<ControllerSnapshot> {
+    return this.cache.reloadSnapshot();
+  }
+
+  /** Reads the configuration too, because it holds the egg timers. */
+  async listSchedules(): Promise<ScheduleList> {
+    const [snapshot, recurringRecords, runOnceRecords] = await Promise.all([
+      this.cache.reloadSnapshot(),
+      this.session.read(createListSchedulesRequest('recurring')),
+      this.session.read(createListSchedulesRequest('runOnce')),
+    ]);
+    if (snapshot.status === 'synchronizing') {
+      throw new ControllerError('notReady', 'The schedule list is incomplete while the adapter synchronizes');
+    }
+    return buildScheduleList(this.cache.getInstallation(), recurringRecords, runOnceRecords);
+  }
+
+  readClock(): Promise<ControllerClock> {
+    return this.session.read(CLOCK_REQUEST);
+  }
+
+  readEquipment(): Promise<EquipmentReadings> {
+    return readEquipment(this.session, this.cache.getInstallation());
+  }
+
+  writeCommand(command: Command): Promise<void> {
+    return this.session.write(createCommandRequest(command));
+  }
+
+  async addSchedule(): Promise<{ scheduleId: number; isFilled: boolean }> {
+    return { scheduleId: await this.session.write(ADD_SCHEDULE_REQUEST), isFilled: false };
+  }
+
+  updateSchedule(scheduleId: number, definition: ScheduleDefinition): Promise<void> {
+    const record = buildScheduleRecord(scheduleId, definition, this.cache.getInstallation().config.unit);
+    return this.session.write(createSetScheduleRequest(record));
+  }
+
+  deleteSchedule(scheduleId: number): Promise<void> {
+    return this.session.write(createDeleteScheduleRequest(scheduleId));
+  }
+
+  writeClock({ time, adjustsForDst }: Pick<ControllerClock, 'time' | 'adjustsForDst'>): Promise<void> {
+    return this.session.write(createSetClockRequest(time, adjustsForDst));
+  }
+
+  startLightShow(lightShow: LightShow): Promise<void> {
+    return this.session.write(createLightShowRequest(lightShow));
+  }
+
+  cancelDelays(): Promise<void> {
+    return this.session.write(CANCEL_DELAYS_REQUEST);
+  }
+
+  private handlePush(push: Push): void {
+    switch (push.type) {
+      case 'status':
+        this.cache.setStatus(push.status);
+        this.emitSnapshot();
+        break;
+      case 'eggTimerChanged':
+        this.cache.invalidateConfig();
+        this.listener?.({ type: 'schedulesChanged' });
+        break;
+      case 'schedulesChanged':
+        this.listener?.({ type: 'schedulesChanged' });
+        break;
+      case 'lightShowProgress':
+        this.listener?.(push);
+        break;
+    }
+  }
+
+  /** Emits nothing while the configuration is out of date; the next poll reads it. */
+  private emitSnapshot(): void {
+    const snapshot = this.listener && this.cache.getSnapshot();
+    if (snapshot) {
+      this.listener?.({ type: 'snapshot', snapshot });
+    }
+  }
+}

@@ -1,0 +1,98 @@
+import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedule';
+import type { TemperatureUnit } from '../../domain/temperature';
+import { buildEggTimerSchedule, DEFAULT_EGG_TIMER_MINUTES } from '../eggTimer';
+import { decodeDayMask, encodeDayMask, hasValidTiming, type DayBits } from '../scheduleFields';
+import { decodeHeatMode, HEAT_MODE_CODES } from './heatMode';
+import type { ScheduleRecord } from './messages/schedule';
+import type { Installation } from './snapshot';
+
+const DAY_BITS: DayBits = { Mon: 0x01, Tue: 0x02, Wed: 0x04, Thu: 0x08, Fri: 0x10, Sat: 0x20, Sun: 0x40 };
+const RUN_ONCE_FLAG = 0x1;
+const APPLY_SETPOINT_FLAG = 0x2;
+const KNOWN_FLAGS = RUN_ONCE_FLAG | APPLY_SETPOINT_FLAG;
+
+/** Heat command 0 would switch the heat off. */
+const UNCHANGED_HEAT_COMMAND = 4;
+
+/** A record needs a valid setpoint even when APPLY_SETPOINT_FLAG is clear. */
+const UNUSED_SETPOINTS: Record<TemperatureUnit, number> = { F: 70, C: 21 };
+
+/** A newly allocated record runs the pool daily from 08:00 to 17:00. */
+const DEFAULT_RECORD: Partial<ScheduleRecord> = {
+  circuitId: 505,
+  startMinute: 480,
+  endMinute: 1020,
+  dayMask: 0x7f,
+  flags: 0,
+  heatCommand: UNCHANGED_HEAT_COMMAND,
+};
+
+export function buildScheduleList(
+  installation: Installation,
+  recurringRecords: ScheduleRecord[],
+  runOnceRecords: ScheduleRecord[],
+): ScheduleList {
+  const eggTimers = installation.config.circuits
+    .filter(({ eggTimerMinutes }) => eggTimerMinutes !== DEFAULT_EGG_TIMER_MINUTES && eggTimerMinutes !== 0)
+    .map(({ circuitId, eggTimerMinutes }) => buildEggTimerSchedule(circuitId, circuitId, eggTimerMinutes));
+  const schedules = [
+    ...recurringRecords.map((record) =>
+      buildSchedule(record, (record.flags & RUN_ONCE_FLAG) !== 0, installation),
+    ),
+    ...runOnceRecords.map((record) => buildSchedule(record, true, installation)),
+    ...eggTimers,
+  ];
+  return { schedules, totalSlotCount: installation.model.scheduleSlotCount };
+}
+
+export function buildScheduleRecord(
+  scheduleId: number,
+  { circuitId, days, startMinute, endMinute, heatMode, heatSetpoint }: ScheduleDefinition,
+  unit: TemperatureUnit,
+): ScheduleRecord {
+  return {
+    scheduleId,
+    circuitId,
+    startMinute,
+    endMinute,
+    dayMask: encodeDayMask(days, DAY_BITS),
+    flags: heatSetpoint === null ? 0 : APPLY_SETPOINT_FLAG,
+    heatCommand: heatMode === null ? UNCHANGED_HEAT_COMMAND : HEAT_MODE_CODES[heatMode],
+    heatSetpoint: heatSetpoint ?? UNUSED_SETPOINTS[unit],
+  };
+}
+
+function buildSchedule(record: ScheduleRecord, isRunOnce: boolean, installation: Installation): Schedule {
+  const { circuitId, startMinute, endMinute, dayMask, flags, heatCommand } = record;
+  const circuit = installation.circuits.find(({ controllerId }) => controllerId === circuitId);
+  // Other circuits read back arbitrary heat fields.
+  const isBodyCircuit = circuit?.function === 'pool' || circuit?.function === 'spa';
+  const changesHeatMode = isBodyCircuit && heatCommand !== UNCHANGED_HEAT_COMMAND;
+  const heatMode = changesHeatMode ? decodeHeatMode(heatCommand, installation.config) : null;
+  const isRepresentable =
+    circuit !== undefined &&
+    flags <= KNOWN_FLAGS &&
+    heatMode !== 'other' &&
+    hasValidTiming(startMinute, endMinute, dayMask);
+  const recurringKind = isRepresentable ? 'recurring' : 'unrecognized';
+  const kind = isRunOnce ? 'runOnce' : recurringKind;
+  return {
+    controllerScheduleId: record.scheduleId,
+    circuitId,
+    days: decodeDayMask(dayMask, DAY_BITS),
+    startMinute,
+    endMinute,
+    heatMode: heatMode === 'other' ? null : heatMode,
+    heatSetpoint: isBodyCircuit && (flags & APPLY_SETPOINT_FLAG) !== 0 ? record.heatSetpoint : null,
+    kind,
+    isSpecial: kind !== 'recurring',
+    readOnly: kind !== 'recurring',
+    eggTimerMinutes: null,
+    isDefaultRecord: !isRunOnce && isDefaultRecord(record),
+  };
+}
+
+function isDefaultRecord(record: ScheduleRecord): boolean {
+  const fieldNames = Object.keys(DEFAULT_RECORD) as (keyof ScheduleRecord)[];
+  return fieldNames.every((fieldName) => record[fieldName] === DEFAULT_RECORD[fieldName]);
+}
