@@ -1,0 +1,44 @@
+import type { ControllerConnection } from '../../shared/controller/ControllerConnection';
+import { ControllerError } from '../../shared/controller/ControllerError';
+import type { EquipmentReadings } from '../../shared/domain/equipment';
+import { lightShowSchema } from '../../shared/domain/lightShow';
+import type { CliCommand } from './CliCommand';
+import { parseChoice } from './parseArgument';
+
+export const EQUIPMENT_COMMANDS: CliCommand[] = [
+  {
+    name: 'get-equipment',
+    parameters: [],
+    description: 'Print the pump, chlorinator and chemistry readings and the active delays',
+    parseArguments: () => readEquipment,
+  },
+  {
+    name: 'set-light-show',
+    parameters: ['SHOW'],
+    description: `Set all colour lights: ${lightShowSchema.options.join(', ')}`,
+    parseArguments: ([showText]) => {
+      const lightShow = parseChoice('SHOW', lightShowSchema.options, showText);
+      return async (connection) => {
+        if (!connection.getReadyState().hasLightShows) {
+          throw new ControllerError('notSupportedByAdapter', 'The controller reports no IntelliBrite lights');
+        }
+        await connection.write((writer) => writer.startLightShow(lightShow));
+        // No status reports the current show, so the acknowledgement is the only confirmation.
+        return { lightShow };
+      };
+    },
+  },
+  {
+    name: 'cancel-delays',
+    parameters: [],
+    description: 'Cancel the valve, cool-down and cleaner delays',
+    parseArguments: () => async (connection) => {
+      await connection.write((writer) => writer.cancelDelays());
+      return readEquipment(connection);
+    },
+  },
+];
+
+function readEquipment(connection: ControllerConnection): Promise<EquipmentReadings> {
+  return connection.read((reader) => reader.readEquipment());
+}
