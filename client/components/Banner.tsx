@@ -1,0 +1,77 @@
+import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import type { ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+import { TextButton } from './TextButton';
+
+/** A longer action title would squeeze the text, so it goes below it. */
+const MAX_INLINE_TITLE_LENGTH = 8;
+
+export interface BannerProps {
+  icon: IconName;
+  tone?: Tone;
+  title?: string;
+  message?: string;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+  /** Reads the text to a screen reader when it appears or changes. */
+  isAnnounced?: boolean;
+}
+
+export function Banner({
+  icon,
+  tone = 'neutral',
+  title,
+  message,
+  action,
+  secondaryAction,
+  isAnnounced,
+}: BannerProps): ReactElement {
+  const { foreground, background } = useTheme().tones[tone];
+  const isLargeText = useIsLargeText();
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
+
+  const buttons = [action, secondaryAction]
+    .filter((button) => button !== undefined)
+    .map((button) => <TextButton key={button.title} variant="secondaryStrong" tone={tone} {...button} />);
+  const isInline = !isLargeText && !secondaryAction && (action?.title.length ?? 0) <= MAX_INLINE_TITLE_LENGTH;
+  return (
+    <View style={[styles.banner, { backgroundColor: background }]}>
+      <Icon name={icon} color={foreground} />
+      <View style={styles.content}>
+        <View accessible role={isAnnounced ? 'alert' : undefined} style={styles.texts}>
+          {title ? (
+            <AppText variant="secondaryStrong" tone={tone}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant="secondary" tone={tone}>
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {isInline ? null : <View style={styles.buttons}>{buttons}</View>}
+      </View>
+      {isInline ? buttons : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    borderRadius: RADII.button,
+  },
+  content: { flex: 1 },
+  texts: { gap: SPACING.xxs, paddingVertical: SPACING.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, marginTop: -SPACING.md },
+});

@@ -1,0 +1,87 @@
+import { RADII, SHADOWS, SIZES, SPACING, type Theme, type Tone, type ToneColors } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
+import { SpringPressable } from './SpringPressable';
+
+type ButtonVariant = 'primary' | 'tinted' | 'destructive' | 'text';
+
+export interface ButtonAction {
+  title: string;
+  onPress(): void;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+}
+
+interface ButtonProps extends ButtonAction {
+  variant?: ButtonVariant;
+  /** The colour of variant 'tinted'. */
+  tone?: Tone;
+  icon?: IconName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  title,
+  onPress,
+  isLoading = false,
+  isDisabled = false,
+  variant = 'primary',
+  tone = 'primary',
+  icon,
+  style,
+}: ButtonProps): ReactElement {
+  const { foreground, background } = getButtonColors(useTheme(), variant, tone);
+  return (
+    <SpringPressable
+      aria-label={title}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      isDimmed={isDisabled && !isLoading}
+      onPress={onPress}
+      style={[
+        styles.button,
+        variant === 'destructive' && styles.raised,
+        { backgroundColor: background },
+        style,
+      ]}
+    >
+      {isLoading ? <Spinner color={foreground} /> : null}
+      {icon && !isLoading ? <Icon name={icon} color={foreground} /> : null}
+      <AppText variant="headline" isCentered style={{ color: foreground }}>
+        {title}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant, tone: Tone): ToneColors {
+  switch (variant) {
+    case 'primary':
+      return { foreground: colors.onFill, background: colors.primaryFill };
+    case 'tinted':
+      return tones[tone];
+    case 'destructive':
+      return { foreground: colors.danger, background: colors.surface };
+    case 'text':
+      return { foreground: colors.primary, background: 'transparent' };
+  }
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.button,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.button,
+  },
+  raised: { boxShadow: SHADOWS.card },
+});

@@ -1,0 +1,73 @@
+import { useFormatTimestamp } from '@/hooks/useFormatTimestamp';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useNavigation } from '@react-navigation/native';
+import type { ControllerErrorCode } from '@shared/controller/ControllerError';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Banner } from './Banner';
+
+/** Errors that a change in Connection setup resolves. */
+const SETUP_ERROR_CODES: ControllerErrorCode[] = [
+  'adapterMismatch',
+  'passwordRejected',
+  'remoteNotConfigured',
+];
+
+export function ConnectionErrorBanner({ errorCode }: { errorCode: ControllerErrorCode }): ReactElement {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const { connection, stores } = useServices();
+  const formatTimestamp = useFormatTimestamp();
+  const fetchedAt = useStore(stores.stateCache, (cache) => cache.fetchedAt);
+  const hasPermanentId = useStore(
+    stores.config,
+    ({ config }) => config?.adapter?.capabilities.hasPermanentId ?? true,
+  );
+
+  const retry = { title: t('actions.retry'), onPress: () => void connection.refresh() };
+  const openSetup = {
+    title: t('connection.openSetup'),
+    onPress: () => navigation.navigate('ConnectionSetup'),
+  };
+  if (errorCode === 'unsupportedSystem') {
+    return (
+      <Banner
+        isAnnounced
+        tone="danger"
+        icon="slash"
+        title={t('errors:unsupportedSystem')}
+        message={t('connection.unsupportedMessage')}
+        action={openSetup}
+      />
+    );
+  }
+  if (errorCode === 'adapterMismatch' && !hasPermanentId) {
+    return (
+      <Banner
+        isAnnounced
+        tone="heat"
+        icon="help-circle"
+        title={t('connection.changedTitle')}
+        message={t('connection.changedMessage')}
+        action={{ ...openSetup, title: t('connection.review') }}
+      />
+    );
+  }
+  const needsSetup = fetchedAt === null || SETUP_ERROR_CODES.includes(errorCode);
+  return (
+    <Banner
+      isAnnounced
+      tone="heat"
+      icon="cloud-off"
+      title={
+        fetchedAt === null
+          ? t('connection.notConnected')
+          : t('connection.lastUpdated', { time: formatTimestamp(fetchedAt) })
+      }
+      message={t(`errors:${errorCode}`)}
+      action={retry}
+      secondaryAction={needsSetup ? openSetup : undefined}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { Tone } from '@/constants/theme';
+import type { ControlCategory } from '@shared/domain/control';
+import type { ReactElement } from 'react';
+import type { IconName } from './Icon';
+import { IconContainer } from './IconContainer';
+
+const CATEGORY_ICONS: Record<ControlCategory, IconName> = {
+  pool: 'material:pump',
+  spa: 'material:hot-tub',
+  jets: 'material:chart-bubble',
+  light: 'material:lightbulb-on-outline',
+  cleaner: 'material:robot-vacuum',
+  waterFeature: 'material:waterfall',
+  generic: 'material:power-plug-outline',
+};
+
+export const CATEGORY_TONES: Record<ControlCategory, Tone> = {
+  pool: 'primary',
+  spa: 'heat',
+  jets: 'water',
+  light: 'light',
+  cleaner: 'water',
+  waterFeature: 'water',
+  generic: 'primary',
+};
+
+interface ControlIconProps {
+  category: ControlCategory;
+  /** False draws the icon in grey. */
+  isActive?: boolean;
+}
+
+export function ControlIcon({ category, isActive = true }: ControlIconProps): ReactElement {
+  return (
+    <IconContainer icon={CATEGORY_ICONS[category]} tone={isActive ? CATEGORY_TONES[category] : 'neutral'} />
+  );
+}

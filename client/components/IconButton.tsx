@@ -1,0 +1,59 @@
+import { OVERLAYS, RADII, SIZES } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { SpringPressable } from './SpringPressable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  /** 'overlay' is the large button for a gradient. */
+  variant?: 'filled' | 'muted' | 'plain' | 'overlay';
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  isDisabled,
+}: IconButtonProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const { foreground, background } = {
+    filled: { foreground: colors.onFill, background: colors.primaryFill },
+    muted: tones.neutral,
+    plain: { foreground: colors.secondaryText, background: 'transparent' },
+    overlay: { foreground: colors.onFill, background: OVERLAYS.button },
+  }[variant];
+  return (
+    <SpringPressable
+      aria-label={label}
+      disabled={isDisabled}
+      isDimmed={isDisabled}
+      onPress={onPress}
+      style={[
+        styles.button,
+        variant === 'muted' && styles.square,
+        variant === 'overlay' && styles.large,
+        { backgroundColor: background },
+      ]}
+    >
+      <Icon name={icon} size={variant === 'overlay' ? 28 : 22} color={foreground} />
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
+  square: { borderRadius: RADII.icon },
+  large: { width: 60, height: 60 },
+});

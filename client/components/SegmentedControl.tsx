@@ -1,0 +1,62 @@
+import { RADII, SIZES, TYPOGRAPHY } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { playSelectionHaptic } from '@/lib/haptics';
+import NativeSegmentedControl from '@react-native-segmented-control/segmented-control';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Option } from './PickerRow';
+
+const FONT = {
+  fontSize: TYPOGRAPHY.secondaryStrong.fontSize,
+  fontWeight: TYPOGRAPHY.secondaryStrong.fontWeight,
+};
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors, scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const labels = options.map((option) => option.label);
+  const handleChange = (selectedLabel: string): void => {
+    const option = options[labels.indexOf(selectedLabel)];
+    if (option) {
+      playSelectionHaptic();
+      onChange(option.value);
+    }
+  };
+  return (
+    <View role="group" aria-label={label}>
+      <NativeSegmentedControl
+        values={labels}
+        // On Android the library reads a segment's test id as its accessible name.
+        testIDS={labels}
+        accessibilityHintSeperator="/"
+        selectedIndex={options.findIndex((option) => option.value === value)}
+        onValueChange={handleChange}
+        apportionsSegmentWidthsByContent
+        appearance={scheme}
+        backgroundColor={colors.mutedSurface}
+        tintColor={colors.raisedSurface}
+        fontStyle={{ ...FONT, color: colors.text }}
+        activeFontStyle={{ ...FONT, color: colors.text }}
+        sliderStyle={styles.slider}
+        style={[styles.control, { height: SIZES.touchTarget * Math.max(1, fontScale) }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { borderRadius: RADII.icon },
+  slider: { borderRadius: RADII.icon - 2 },
+});

@@ -1,0 +1,51 @@
+import { SPACING } from '@/constants/theme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useValueAnnouncement } from '@/hooks/useAnnouncement';
+import { playSelectionHaptic } from '@/lib/haptics';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface StepperProps {
+  label: string;
+  valueText: string;
+  onStep(direction: 1 | -1): void;
+  canDecrease: boolean;
+  canIncrease: boolean;
+}
+
+export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: StepperProps): ReactElement {
+  const t = useTranslate();
+  useValueAnnouncement(valueText);
+  const step = (direction: 1 | -1): void => {
+    playSelectionHaptic();
+    onStep(direction);
+  };
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        variant="muted"
+        icon="minus"
+        label={t('stepper.decrease', { label })}
+        isDisabled={!canDecrease}
+        onPress={() => step(-1)}
+      />
+      <AppText variant="headline" isCentered style={styles.value}>
+        {valueText}
+      </AppText>
+      <IconButton
+        variant="muted"
+        icon="plus"
+        label={t('stepper.increase', { label })}
+        isDisabled={!canIncrease}
+        onPress={() => step(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: -SPACING.xs },
+  value: { minWidth: 48, fontVariant: ['tabular-nums'] },
+});

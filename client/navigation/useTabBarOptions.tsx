@@ -1,0 +1,49 @@
+import { RADII, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useIsWideLayout } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const TAB_BAR_HEIGHT = 56;
+const SIDEBAR_WIDTH = 230;
+
+/** In a narrower window the sidebar puts its labels below the icons, to leave room for two columns. */
+const FULL_SIDEBAR_MIN_WINDOW_WIDTH = 1_000;
+
+/** Returns the options of a blurred bottom bar, or of a sidebar in the wide layout. */
+export function useTabBarOptions(): BottomTabNavigationOptions {
+  const { colors, tones, scheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const isFullSidebar = useWindowDimensions().width >= FULL_SIDEBAR_MIN_WINDOW_WIDTH;
+
+  if (isWide) {
+    return {
+      tabBarPosition: 'left',
+      tabBarVariant: 'material',
+      tabBarLabelPosition: isFullSidebar ? 'beside-icon' : 'below-icon',
+      tabBarLabelStyle: isFullSidebar ? TYPOGRAPHY.bodyStrong : TYPOGRAPHY.tabLabel,
+      tabBarActiveTintColor: tones.primary.foreground,
+      tabBarActiveBackgroundColor: tones.primary.background,
+      tabBarItemStyle: styles.sidebarItem,
+      tabBarStyle: { paddingTop: insets.top + SPACING.xxl, minWidth: isFullSidebar ? SIDEBAR_WIDTH : 0 },
+    };
+  }
+  return {
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: TYPOGRAPHY.tabLabel,
+    tabBarStyle: [styles.bottomBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+    tabBarBackground: () => (
+      <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill}>
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.tabBar }]} />
+      </BlurView>
+    ),
+  };
+}
+
+const styles = StyleSheet.create({
+  bottomBar: { position: 'absolute', paddingTop: SPACING.xxs, elevation: 0 },
+  sidebarItem: { borderRadius: RADII.button },
+});

@@ -1,0 +1,3 @@
+export function BodyDetailScreen(): null {
+  return null;
+}
