@@ -1,0 +1,53 @@
+import { sql } from 'drizzle-orm';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import { createAuthRouter } from './auth/authRouter';
+import { ApiError } from './http/ApiError';
+import { handleError } from './http/handleError';
+import { parseJsonBody } from './http/request';
+import { createRelayRouter } from './relay/relayRouter';
+import type { Services } from './services';
+import { createLinkRouter } from './watch-link/linkRouter';
+
+export function createApp(
+  services: Services,
+  trustedProxyCount: number,
+  middleware: RequestHandler[],
+): Express {
+  const app = express();
+  app.set('trust proxy', trustedProxyCount);
+  app.set('etag', false);
+
+  app.use((_request, response, next) => {
+    response.locals.receivedAt = performance.now();
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(
+    pinoHttp({
+      logger: services.logger,
+      // The default serializers log the headers, which hold the token, and the client's address.
+      serializers: {
+        req: ({ id, method, url }) => ({ id, method, path: url.split('?')[0] }),
+        res: ({ statusCode }) => ({ statusCode }),
+        // handleError has logged the cause of a 5xx; pino-http would add a placeholder error.
+        err: () => undefined,
+      },
+    }),
+    helmet(),
+    ...middleware,
+    parseJsonBody,
+  );
+
+  app.get('/health', async (_request, response) => {
+    await services.db.execute(sql`select 1`);
+    response.json({ status: 'ok' });
+  });
+  app.use(createRelayRouter(services), createAuthRouter(services), createLinkRouter(services));
+  app.use((request) => {
+    throw new ApiError('notFound', `No ${request.method} route has this path`);
+  });
+  app.use(handleError);
+  return app;
+}

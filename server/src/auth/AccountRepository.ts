@@ -1,0 +1,48 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { createToken, hashToken } from '../crypto/tokens';
+import { UNUSED_CUTOFF, type Database } from '../db/database';
+import { accounts, sessions } from '../db/schema';
+import { ApiError } from '../http/ApiError';
+
+export class AccountRepository {
+  constructor(private readonly db: Database) {}
+
+  /** Creates the account at its first sign-in. Returns the account token. */
+  async createSession(email: string): Promise<string> {
+    const accountToken = createToken();
+    const account = this.db.$with('account').as(
+      this.db
+        .insert(accounts)
+        .values({ email })
+        .onConflictDoUpdate({ target: accounts.email, set: { lastSignInAt: sql`now()` } })
+        .returning({ id: accounts.id }),
+    );
+    await this.db
+      .with(account)
+      .insert(sessions)
+      .values({ tokenHash: hashToken(accountToken), accountId: sql`(select id from ${account})` });
+    return accountToken;
+  }
+
+  /** Returns the account id, and extends the session. Throws 'unauthorized'. */
+  async authenticate(accountToken: string): Promise<string> {
+    const [session] = await this.db
+      .update(sessions)
+      .set({ lastUsedAt: sql`now()` })
+      .where(and(eq(sessions.tokenHash, hashToken(accountToken)), gt(sessions.lastUsedAt, UNUSED_CUTOFF)))
+      .returning({ accountId: sessions.accountId });
+    if (!session) {
+      throw new ApiError('unauthorized', 'The account token is unknown or expired');
+    }
+    return session.accountId;
+  }
+
+  async deleteSession(accountToken: string): Promise<void> {
+    await this.db.delete(sessions).where(eq(sessions.tokenHash, hashToken(accountToken)));
+  }
+
+  /** The foreign keys delete the account's sessions and link with it. */
+  async deleteAccount(accountId: string): Promise<void> {
+    await this.db.delete(accounts).where(eq(accounts.id, accountId));
+  }
+}

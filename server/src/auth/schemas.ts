@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { languageSchema } from '../../../shared/domain/language';
+import { emailSchema, signInCodeSchema } from '../../../shared/domain/signIn';
+
+export const codeRequestSchema = z
+  .object({ email: emailSchema, language: languageSchema.optional() })
+  .meta({ id: 'CodeRequest' });
+
+export const verifyRequestSchema = z
+  .object({ email: emailSchema, code: signInCodeSchema })
+  .meta({ id: 'VerifyRequest' });
+
+export const sessionSchema = z
+  .object({ accountToken: z.string(), email: z.string() })
+  .meta({ id: 'Session' });
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,27 @@
+import type { ErrorRequestHandler } from 'express';
+import { isDatabaseOutage } from '../db/database';
+import { ApiError, createDatabaseOutageError, ERROR_STATUSES, type ErrorBody } from './ApiError';
+
+export const handleError: ErrorRequestHandler = (thrown: unknown, request, response, _next) => {
+  const { code, message, details } = toApiError(thrown);
+  const status = ERROR_STATUSES[code];
+  if (status >= 500) {
+    request.log.error({ code, error: details.cause }, message);
+  }
+  if (details.retryAfterSeconds !== undefined) {
+    response.set('Retry-After', String(details.retryAfterSeconds));
+  }
+  if (code === 'unauthorized') {
+    response.set('WWW-Authenticate', 'Bearer');
+  }
+  response.status(status).json({ error: { code, message, field: details.field } } satisfies ErrorBody);
+};
+
+function toApiError(thrown: unknown): ApiError {
+  if (thrown instanceof ApiError) {
+    return thrown;
+  }
+  return isDatabaseOutage(thrown)
+    ? createDatabaseOutageError(thrown)
+    : new ApiError('internalError', 'The request failed unexpectedly', { cause: thrown });
+}

@@ -1,0 +1,83 @@
+import type { Logger } from 'pino';
+import { ControllerConnection, POLL_INTERVAL_MS } from '../../../shared/controller/ControllerConnection';
+import { ControllerError } from '../../../shared/controller/ControllerError';
+import type { OpenedPath } from '../../../shared/controller/ReconnectingClient';
+import { buildWatchState, type WatchSettings, type WatchState } from '../../../shared/domain/watchState';
+import type { LinkRepository } from '../watch-link/LinkRepository';
+import type { OpenAdapter } from './adapterAccess';
+
+/** A snapshot older than this has missed a poll, so the socket may be open but silent. */
+const MAX_SNAPSHOT_AGE_MS = POLL_INTERVAL_MS + 1_500;
+
+export interface ConnectionDependencies {
+  links: LinkRepository;
+  openAdapter: OpenAdapter;
+  logger: Logger;
+}
+
+/** The adapter connection of one link. Pushes and polls keep its snapshot current. */
+export class LinkConnection {
+  readonly controller: ControllerConnection;
+  /** `performance.now()` at the latest snapshot. */
+  private snapshotReceivedAt = 0;
+
+  constructor(
+    private readonly linkId: string,
+    private readonly dependencies: ConnectionDependencies,
+  ) {
+    this.controller = new ControllerConnection({
+      openClient: (signal) => this.openClient(signal),
+      shouldRetry: ({ code }) => code !== 'passwordRejected' && code !== 'unsupportedSystem',
+    });
+    this.controller.events.on('snapshot', () => (this.snapshotReceivedAt = performance.now()));
+    this.controller.start();
+  }
+
+  /** Resolves when the snapshot is current or the connection has failed. Never rejects. */
+  async waitForCurrentSnapshot(): Promise<void> {
+    if (this.controller.getSnapshot() && !this.hasCurrentSnapshot()) {
+      // A failed read starts a reconnection, which is awaited below.
+      await this.controller.reloadSnapshot().catch(() => undefined);
+    }
+    await this.controller.waitForAttempt();
+  }
+
+  /** Has status 'offline' and no readings unless the snapshot is current. */
+  buildState(settings: WatchSettings): WatchState {
+    const snapshot = this.hasCurrentSnapshot() ? this.controller.getSnapshot() : null;
+    return buildWatchState({
+      status: snapshot?.status ?? 'offline',
+      state: snapshot?.status === 'ready' ? snapshot : null,
+      fetchedAt: Date.now() - Math.round(performance.now() - this.snapshotReceivedAt),
+      settings,
+    });
+  }
+
+  private hasCurrentSnapshot(): boolean {
+    return performance.now() - this.snapshotReceivedAt <= MAX_SNAPSHOT_AGE_MS;
+  }
+
+  /** Reads the link for each attempt, so a revoked or rejected password is not sent again by any instance. */
+  private async openClient(signal: AbortSignal): Promise<OpenedPath> {
+    const { links, openAdapter, logger } = this.dependencies;
+    const link = await links.findById(this.linkId);
+    if (!link) {
+      throw new ControllerError('cancelled', `linkId ${this.linkId} is revoked`);
+    }
+    if (link.isPasswordRejected) {
+      throw new ControllerError('passwordRejected', 'The adapter has rejected the stored password');
+    }
+    try {
+      return { ...(await openAdapter(links.decryptCredentials(link), signal)), path: 'remote' };
+    } catch (thrown) {
+      if (thrown instanceof ControllerError && thrown.code === 'passwordRejected') {
+        await links
+          .recordPasswordRejection(link)
+          .catch((error: unknown) =>
+            logger.error({ error, linkId: link.id }, 'A rejection was not recorded'),
+          );
+      }
+      throw thrown;
+    }
+  }
+}

@@ -1,0 +1,162 @@
+import { and, eq, notLike, or, sql, type SQL } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Logger } from 'pino';
+import { watchSettingsSchema, type WatchSettings } from '../../../shared/domain/watchState';
+import type { Cipher } from '../crypto/Cipher';
+import { createToken, hashToken } from '../crypto/tokens';
+import type { Database } from '../db/database';
+import { watchLinks } from '../db/schema';
+import { pinnedCredentialsSchema, type PinnedCredentials } from './schemas';
+
+export type LinkRow = typeof watchLinks.$inferSelect;
+type LinkIdentity = Pick<LinkRow, 'id' | 'accountId'>;
+
+const ENCRYPTED_COLUMNS = ['encryptedCredentials', 'encryptedSettings'] as const;
+type EncryptedColumn = (typeof ENCRYPTED_COLUMNS)[number];
+
+/** Stores links. Each encrypted value is bound to its account, link and column, so it is useless in another. */
+export class LinkRepository {
+  /** Prepared once, because every relay request runs it. */
+  private readonly selectByTokenHash;
+
+  constructor(
+    private readonly db: Database,
+    private readonly cipher: Cipher,
+  ) {
+    this.selectByTokenHash = db
+      .select()
+      .from(watchLinks)
+      .where(eq(watchLinks.tokenHash, sql.placeholder('tokenHash')))
+      .prepare('select_link_by_token_hash');
+  }
+
+  async findByToken(relayToken: string): Promise<LinkRow | undefined> {
+    const [link] = await this.selectByTokenHash.execute({ tokenHash: hashToken(relayToken) });
+    return link;
+  }
+
+  findById(linkId: string): Promise<LinkRow | undefined> {
+    return this.findOne(eq(watchLinks.id, linkId));
+  }
+
+  findByAccount(accountId: string): Promise<LinkRow | undefined> {
+    return this.findOne(eq(watchLinks.accountId, accountId));
+  }
+
+  /** Overwrites the account's previous link in the same statement. */
+  async replaceLink(
+    accountId: string,
+    credentials: PinnedCredentials,
+    settings: WatchSettings,
+  ): Promise<{ linkId: string; relayToken: string }> {
+    const identity = { id: randomUUID(), accountId };
+    const relayToken = createToken();
+    const row: LinkRow = {
+      ...identity,
+      tokenHash: hashToken(relayToken),
+      encryptedCredentials: this.encrypt(identity, 'encryptedCredentials', credentials),
+      encryptedSettings: this.encrypt(identity, 'encryptedSettings', settings),
+      credentialsVersion: 1,
+      isPasswordRejected: false,
+      linkedAt: new Date(),
+      lastContactAt: null,
+    };
+    await this.db
+      .insert(watchLinks)
+      .values(row)
+      .onConflictDoUpdate({ target: watchLinks.accountId, set: row });
+    return { linkId: row.id, relayToken };
+  }
+
+  /** Returns false when the link no longer exists. */
+  async updateLink(
+    link: LinkIdentity,
+    { credentials, settings }: { credentials?: PinnedCredentials; settings?: WatchSettings },
+  ): Promise<boolean> {
+    const { rowCount } = await this.db
+      .update(watchLinks)
+      .set({
+        ...(settings && { encryptedSettings: this.encrypt(link, 'encryptedSettings', settings) }),
+        ...(credentials && {
+          encryptedCredentials: this.encrypt(link, 'encryptedCredentials', credentials),
+          credentialsVersion: sql`${watchLinks.credentialsVersion} + 1`,
+          isPasswordRejected: false,
+        }),
+      })
+      .where(eq(watchLinks.id, link.id));
+    return rowCount === 1;
+  }
+
+  /** Deletes the account's link, if `linkId` is undefined or names it. Returns the id of the deleted link. */
+  async deleteLink(accountId: string, linkId?: string): Promise<string | undefined> {
+    const [deleted] = await this.db
+      .delete(watchLinks)
+      .where(and(eq(watchLinks.accountId, accountId), linkId ? eq(watchLinks.id, linkId) : undefined))
+      .returning({ id: watchLinks.id });
+    return deleted?.id;
+  }
+
+  /** Has no effect when newer credentials have been stored since `link` was read. */
+  async recordPasswordRejection({ id, credentialsVersion }: LinkRow): Promise<void> {
+    await this.db
+      .update(watchLinks)
+      .set({ isPasswordRejected: true })
+      .where(and(eq(watchLinks.id, id), eq(watchLinks.credentialsVersion, credentialsVersion)));
+  }
+
+  async recordContact(linkId: string): Promise<void> {
+    await this.db.update(watchLinks).set({ lastContactAt: new Date() }).where(eq(watchLinks.id, linkId));
+  }
+
+  decryptCredentials(link: LinkRow): PinnedCredentials {
+    return pinnedCredentialsSchema.parse(this.decrypt(link, 'encryptedCredentials'));
+  }
+
+  decryptSettings(link: LinkRow): WatchSettings {
+    return watchSettingsSchema.parse(this.decrypt(link, 'encryptedSettings'));
+  }
+
+  /** Encrypts again, with the current key, every value that is under another. */
+  async rotateKeys(logger: Logger): Promise<void> {
+    const pattern = `${this.cipher.currentPrefix}%`;
+    const links = await this.db
+      .select()
+      .from(watchLinks)
+      .where(or(...ENCRYPTED_COLUMNS.map((column) => notLike(watchLinks[column], pattern))));
+    let failureCount = 0;
+    for (const link of links) {
+      await this.reencryptLink(link).catch((error: unknown) => {
+        failureCount += 1;
+        logger.error({ error, linkId: link.id }, 'A link could not be encrypted with the current key');
+      });
+    }
+    logger.info({ linkCount: links.length, failureCount }, 'Key rotation finished');
+  }
+
+  private async reencryptLink(link: LinkRow): Promise<void> {
+    for (const column of ENCRYPTED_COLUMNS) {
+      // The condition on the previous envelope preserves a concurrent update.
+      await this.db
+        .update(watchLinks)
+        .set({ [column]: this.encrypt(link, column, this.decrypt(link, column)) })
+        .where(and(eq(watchLinks.id, link.id), eq(watchLinks[column], link[column])));
+    }
+  }
+
+  private async findOne(condition: SQL): Promise<LinkRow | undefined> {
+    const [link] = await this.db.select().from(watchLinks).where(condition);
+    return link;
+  }
+
+  private encrypt(link: LinkIdentity, column: EncryptedColumn, value: unknown): string {
+    return this.cipher.encrypt(JSON.stringify(value), getAssociatedData(link, column));
+  }
+
+  private decrypt(link: LinkRow, column: EncryptedColumn): unknown {
+    return JSON.parse(this.cipher.decrypt(link[column], getAssociatedData(link, column)));
+  }
+}
+
+function getAssociatedData({ accountId, id }: LinkIdentity, column: EncryptedColumn): string {
+  return `${accountId}/${id}/${column}`;
+}

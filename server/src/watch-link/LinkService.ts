@@ -1,0 +1,69 @@
+import { ApiError } from '../http/ApiError';
+import type { ConnectionPool } from '../relay/ConnectionPool';
+import type { LinkRepository } from './LinkRepository';
+import type { LoginVerifier, Requester } from './LoginVerifier';
+import type { CreatedLink, CreateLinkRequest, Link, UpdateLinkRequest } from './schemas';
+
+/** What an account can do with its one link. */
+export class LinkService {
+  constructor(
+    private readonly links: LinkRepository,
+    private readonly verifier: LoginVerifier,
+    private readonly connections: ConnectionPool,
+  ) {}
+
+  async getLink(accountId: string): Promise<Link | null> {
+    const link = await this.links.findByAccount(accountId);
+    if (!link) {
+      return null;
+    }
+    return {
+      linkId: link.id,
+      linkedAt: link.linkedAt.toISOString(),
+      lastContactAt: link.lastContactAt?.toISOString() ?? null,
+      isPasswordRejected: link.isPasswordRejected,
+    };
+  }
+
+  /** The previous link keeps working unless the login succeeds. */
+  async createLink(request: CreateLinkRequest, requester: Requester): Promise<CreatedLink> {
+    const credentials = await this.verifier.verifyLogin(
+      request.credentials,
+      request.adapterId ?? null,
+      requester,
+    );
+    const previousLink = await this.links.findByAccount(requester.accountId);
+    const createdLink = await this.links.replaceLink(requester.accountId, credentials, request.settings);
+    if (previousLink) {
+      this.connections.close(previousLink.id);
+    }
+    return createdLink;
+  }
+
+  /** Credentials must open the adapter that was seen at linking. Nothing is stored when they do not. */
+  async updateLink(request: UpdateLinkRequest, requester: Requester): Promise<void> {
+    const { linkId, settings } = request;
+    const link = await this.links.findByAccount(requester.accountId);
+    if (link?.id !== linkId) {
+      throw createLinkNotFoundError(linkId);
+    }
+    const { adapterId } = this.links.decryptCredentials(link);
+    const credentials =
+      request.credentials && (await this.verifier.verifyLogin(request.credentials, adapterId, requester));
+    if (!(await this.links.updateLink(link, { credentials, settings }))) {
+      throw createLinkNotFoundError(linkId);
+    }
+  }
+
+  /** With `linkId`, a delayed request cannot revoke a newer link. Succeeds when there is nothing to revoke. */
+  async revokeLink(accountId: string, linkId?: string): Promise<void> {
+    const deletedLinkId = await this.links.deleteLink(accountId, linkId);
+    if (deletedLinkId) {
+      this.connections.close(deletedLinkId);
+    }
+  }
+}
+
+function createLinkNotFoundError(linkId: string): ApiError {
+  return new ApiError('linkNotFound', `linkId ${linkId} is not the link of this account`);
+}
