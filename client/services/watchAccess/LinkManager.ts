@@ -1,0 +1,154 @@
+import type { LocaleService } from '@/services/locale/LocaleService';
+import type { ServiceContext } from '@/services/ServiceContext';
+import type { Secret } from '@/stores/Persistence';
+import { isCurrentLink, updateLink, type LocalLink, type WatchAccessStore } from '@/stores/watchAccessStore';
+import type { WatchSettings } from '@shared/domain/watchState';
+import type { AccountSession } from './AccountSession';
+import type { ApiSchemas, ServerApi } from './ServerApi';
+import { hasErrorCode, ServerError, type ServerErrorCode } from './ServerError';
+
+/** Sending the same credentials again cannot succeed, and would count as another password guess. */
+const REFUSAL_CODES: ServerErrorCode[] = ['passwordRejected', 'adapterMismatch', 'invalidRequest'];
+
+interface Dependencies {
+  store: WatchAccessStore;
+  api: ServerApi;
+  session: AccountSession;
+  locale: LocaleService;
+}
+
+/** Creates, updates and drops this phone's link, together with its keychain entries. */
+export class LinkManager {
+  readonly relayToken: Secret;
+  /** The JSON of the credentials that the server last accepted or refused, to detect a change. */
+  private readonly sentCredentials: Secret;
+  private creation: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly dependencies: Dependencies,
+  ) {
+    this.relayToken = context.persistence.createSecret('relayToken');
+    this.sentCredentials = context.persistence.createSecret('sentLinkCredentials');
+  }
+
+  /** Replaces any link of the account. */
+  createLink(): Promise<void> {
+    const creation = this.requestLink();
+    this.creation = Promise.allSettled([this.creation, creation]);
+    return creation;
+  }
+
+  /** Waits for a running `createLink`, so that a revocation cannot miss its link. */
+  async getSettledLink(): Promise<LocalLink | null> {
+    await this.creation;
+    return this.dependencies.store.getState().link;
+  }
+
+  /** Removes the link from the phone only. Has no effect unless `linkId` is the current link. */
+  async dropLink(linkId: string): Promise<void> {
+    if ((await this.getSettledLink())?.linkId === linkId) {
+      this.dependencies.store.setState({ link: null });
+      await Promise.all([this.relayToken.remove(), this.sentCredentials.remove()]);
+    }
+  }
+
+  /** Sends the settings and the credentials, each only if it differs from what the server last received. */
+  async sendChanges(): Promise<void> {
+    const link = await this.getSettledLink();
+    if (!link) {
+      return;
+    }
+    const settings = this.getSettings();
+    const settingsJson = JSON.stringify(settings);
+    if (settingsJson !== link.sentSettingsJson) {
+      await this.requestUpdate({ linkId: link.linkId, settings });
+      updateLink(this.dependencies.store, link.linkId, { sentSettingsJson: settingsJson });
+    }
+    const credentials = await this.readCredentials();
+    if (credentials && JSON.stringify(credentials) !== (await this.sentCredentials.read())) {
+      await this.sendCredentials(link.linkId);
+    }
+  }
+
+  async sendCredentials(linkId: string): Promise<void> {
+    const credentials = await this.requireCredentials();
+    try {
+      await this.requestUpdate({ linkId, credentials });
+    } catch (error) {
+      if (hasErrorCode(error, ...REFUSAL_CODES)) {
+        await this.recordCredentials(linkId, credentials, true);
+      }
+      throw error;
+    }
+    await this.recordCredentials(linkId, credentials, false);
+  }
+
+  private async requestLink(): Promise<void> {
+    const { store, api, session } = this.dependencies;
+    const credentials = await this.requireCredentials();
+    const settings = this.getSettings();
+    const adapterId = this.context.stores.config.getState().config?.adapter?.adapterId ?? null;
+    const { linkId, relayToken } = await session.authorize((token) =>
+      api.createLink(token, { credentials, settings, adapterId }),
+    );
+    // The previous link is dropped first, so that the new token is never handed over under its id.
+    store.setState({ link: null, pendingRevocationLinkId: null });
+    await Promise.all([
+      this.relayToken.write(relayToken),
+      this.sentCredentials.write(JSON.stringify(credentials)),
+    ]);
+    const sentSettingsJson = JSON.stringify(settings);
+    store.setState({ link: { linkId, isHandedOver: false, sentSettingsJson, areCredentialsRefused: false } });
+  }
+
+  private async requestUpdate(update: ApiSchemas['UpdateLinkRequest']): Promise<void> {
+    const { api, session } = this.dependencies;
+    try {
+      await session.authorize((token) => api.updateLink(token, update));
+    } catch (error) {
+      if (hasErrorCode(error, 'linkNotFound')) {
+        await this.dropLink(update.linkId);
+      }
+      throw error;
+    }
+  }
+
+  private async recordCredentials(
+    linkId: string,
+    credentials: ApiSchemas['Credentials'],
+    areCredentialsRefused: boolean,
+  ): Promise<void> {
+    if (isCurrentLink(this.dependencies.store, linkId)) {
+      await this.sentCredentials.write(JSON.stringify(credentials));
+      updateLink(this.dependencies.store, linkId, { areCredentialsRefused });
+    }
+  }
+
+  private getSettings(): WatchSettings {
+    const { circuitSettings, preferences } = this.context.stores;
+    return {
+      circuitSettings: circuitSettings.getState(),
+      units: preferences.getState().units,
+      language: this.dependencies.locale.language,
+    };
+  }
+
+  /** Returns null when the remote path is not set up. */
+  private async readCredentials(): Promise<ApiSchemas['Credentials'] | null> {
+    const { config } = this.context.stores.config.getState();
+    if (!config?.systemName) {
+      return null;
+    }
+    const password = config.hasRemotePassword ? await this.context.remotePassword.read() : '';
+    return password === null ? null : { systemName: config.systemName, password };
+  }
+
+  private async requireCredentials(): Promise<ApiSchemas['Credentials']> {
+    const credentials = await this.readCredentials();
+    if (!credentials) {
+      throw new ServerError('remoteNotConfigured', 'The system name or the remote password is missing');
+    }
+    return credentials;
+  }
+}

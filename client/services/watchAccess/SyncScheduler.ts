@@ -1,0 +1,53 @@
+import { getBackoffDelayMs } from '@shared/controller/backoff';
+import { createStore } from 'zustand/vanilla';
+import { hasErrorCode, ServerError } from './ServerError';
+
+/** Changes closer together than this produce one request. */
+const DEBOUNCE_MS = 1_000;
+
+/** Each remote login by the server counts against the account's hourly limit. */
+const LOGIN_RETRY_DELAY_MS = 15 * 60_000;
+
+/** Runs `sync` shortly after each request, never concurrently, and again after a failure. */
+export class SyncScheduler {
+  /** `hasFailed` is true from a failed run until the next successful one. */
+  readonly store = createStore(() => ({ hasFailed: false }));
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private lastRun: Promise<void> = Promise.resolve();
+  private failureCount = 0;
+  private isStopped = false;
+
+  constructor(private readonly sync: () => Promise<void>) {}
+
+  requestSync(delayMs = DEBOUNCE_MS): void {
+    clearTimeout(this.timer);
+    if (!this.isStopped) {
+      this.timer = setTimeout(() => (this.lastRun = this.lastRun.then(() => this.run())), delayMs);
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.timer);
+  }
+
+  private async run(): Promise<void> {
+    try {
+      await this.sync();
+      this.failureCount = 0;
+    } catch (error) {
+      this.requestSync(this.getRetryDelayMs(error));
+      this.failureCount += 1;
+    }
+    this.store.setState({ hasFailed: this.failureCount > 0 });
+  }
+
+  private getRetryDelayMs(error: unknown): number {
+    if (error instanceof ServerError && error.retryAfterSeconds !== null) {
+      return error.retryAfterSeconds * 1_000;
+    }
+    return hasErrorCode(error, 'adapterUnreachable', 'remoteNotConfigured', 'unsupportedSystem')
+      ? LOGIN_RETRY_DELAY_MS
+      : getBackoffDelayMs(this.failureCount);
+  }
+}

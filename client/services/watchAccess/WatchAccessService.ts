@@ -1,0 +1,177 @@
+import type { LocaleService } from '@/services/locale/LocaleService';
+import type { ServiceContext } from '@/services/ServiceContext';
+import {
+  createWatchAccessStore,
+  isCurrentLink,
+  updateLink,
+  type WatchAccessStore,
+} from '@/stores/watchAccessStore';
+import { AccountSession } from './AccountSession';
+import { LinkManager } from './LinkManager';
+import { ServerApi, type ApiSchemas } from './ServerApi';
+import { SyncScheduler } from './SyncScheduler';
+
+export interface RelayCredentials {
+  linkId: string;
+  relayUrl: string;
+  relayToken: string;
+}
+
+/** The account and the link that give the watch independent access. A failed request rejects with a ServerError. */
+export class WatchAccessService {
+  readonly store: WatchAccessStore;
+  readonly syncStore: SyncScheduler['store'];
+  private readonly api: ServerApi;
+  private readonly session: AccountSession;
+  private readonly links: LinkManager;
+  private readonly scheduler = new SyncScheduler(() => this.sync());
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly locale: LocaleService,
+  ) {
+    const { platform, persistence, hooks } = context;
+    this.store = createWatchAccessStore(persistence);
+    this.syncStore = this.scheduler.store;
+    this.api = new ServerApi(platform.http, platform.serverUrl);
+    this.session = new AccountSession(persistence, this.store, this.api);
+    this.links = new LinkManager(context, {
+      store: this.store,
+      api: this.api,
+      session: this.session,
+      locale,
+    });
+    hooks.start.add(() => this.start());
+    hooks.adapterChange.add(() => this.abandonLink());
+    hooks.dispose.add(() => this.scheduler.stop());
+  }
+
+  requestCode(email: string): Promise<void> {
+    return this.api.requestCode({ email, language: this.locale.language });
+  }
+
+  async signIn(email: string, code: string): Promise<void> {
+    await this.session.signIn(email, code);
+    this.requestSync();
+  }
+
+  /** Revokes this phone's link first. Nothing changes on the phone when that fails. */
+  async signOut(): Promise<void> {
+    await this.revokeOwnLink();
+    // The account token is deleted below, so a session that the server could not end is unusable.
+    await this.session.authorize((token) => this.api.signOut(token)).catch(() => undefined);
+    await this.session.discard();
+  }
+
+  /** Signs out without the server. The link is revoked when the account next signs in on this phone. */
+  async signOutLocally(): Promise<void> {
+    await this.abandonLink();
+    await this.session.discard();
+  }
+
+  async deleteAccount(): Promise<void> {
+    await this.session.authorize((token) => this.api.deleteAccount(token));
+    await this.signOutLocally();
+    this.store.setState({ pendingRevocationLinkId: null });
+  }
+
+  /** Creates a link, which replaces any other of the account. */
+  async enableAccess(): Promise<void> {
+    await this.links.createLink();
+    this.requestSync();
+  }
+
+  /** Returns the account's link, which another phone may have created, and drops a link that no longer exists. */
+  async fetchLink(): Promise<ApiSchemas['Link'] | null> {
+    const localLink = await this.links.getSettledLink();
+    const { link } = await this.session.authorize((token) => this.api.getLink(token));
+    if (localLink && localLink.linkId !== link?.linkId) {
+      await this.links.dropLink(localLink.linkId);
+    }
+    return link;
+  }
+
+  /** Has the server verify the saved credentials again, even if they have not changed. */
+  resendCredentials(linkId: string): Promise<void> {
+    return this.links.sendCredentials(linkId);
+  }
+
+  /** Nothing changes on the phone when the request fails. */
+  async revokeLink(linkId: string): Promise<void> {
+    await this.session.authorize((token) => this.api.revokeLink(token, linkId));
+    await this.links.dropLink(linkId);
+    if (this.store.getState().pendingRevocationLinkId === linkId) {
+      this.store.setState({ pendingRevocationLinkId: null });
+    }
+  }
+
+  /** Revokes this phone's link, or the one whose revocation is pending. Makes no request without either. */
+  async revokeOwnLink(): Promise<void> {
+    const link = await this.links.getSettledLink();
+    const linkId = link?.linkId ?? this.store.getState().pendingRevocationLinkId;
+    if (linkId !== null) {
+      await this.revokeLink(linkId);
+    }
+  }
+
+  /** Drops this phone's link at once, and revokes it when the server can be reached. */
+  async abandonLink(): Promise<void> {
+    const link = await this.links.getSettledLink();
+    if (link) {
+      this.store.setState({ pendingRevocationLinkId: link.linkId });
+      this.requestSync();
+      await this.links.dropLink(link.linkId);
+    }
+  }
+
+  /** Returns null without a link, and after the handover. */
+  async readRelayCredentials(): Promise<RelayCredentials | null> {
+    const { link } = this.store.getState();
+    const relayToken = link && !link.isHandedOver ? await this.links.relayToken.read() : null;
+    return link && relayToken !== null && isCurrentLink(this.store, link.linkId)
+      ? { linkId: link.linkId, relayUrl: this.api.baseUrl, relayToken }
+      : null;
+  }
+
+  /** Deletes the phone's copy of the relay token. Has no effect unless `linkId` is the current link. */
+  async acknowledgeHandover(linkId: string): Promise<void> {
+    if (isCurrentLink(this.store, linkId)) {
+      await this.links.relayToken.remove();
+      updateLink(this.store, linkId, { isHandedOver: true });
+    }
+  }
+
+  private start(): void {
+    const { platform, stores, hooks } = this.context;
+    // A new password has no event of its own, but the config is saved with it.
+    const sources = [
+      stores.circuitSettings,
+      stores.preferences,
+      stores.config,
+      platform.network,
+      platform.appState,
+    ];
+    for (const source of sources) {
+      hooks.dispose.add(source.subscribe(() => this.requestSync()));
+    }
+    this.requestSync();
+  }
+
+  private requestSync(): void {
+    const { link, pendingRevocationLinkId } = this.store.getState();
+    if (link !== null || pendingRevocationLinkId !== null) {
+      this.scheduler.requestSync();
+    }
+  }
+
+  private async sync(): Promise<void> {
+    if (!this.session.isActive()) {
+      return;
+    }
+    const { pendingRevocationLinkId } = this.store.getState();
+    if (pendingRevocationLinkId !== null) {
+      await this.revokeLink(pendingRevocationLinkId);
+    }
+    await this.links.sendChanges();
+  }
+}
