@@ -1,0 +1,52 @@
+import { AppText } from '@/components/AppText';
+import { TextField } from '@/components/TextField';
+import type { NamedControl } from '@/hooks/useControls';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import { MAX_ALIAS_LENGTH, parseAlias } from '@shared/domain/alias';
+import { useState, type ReactElement } from 'react';
+
+interface AliasFieldProps {
+  control: NamedControl;
+  /** Text that was too long to save. The screen holds it, because this field unmounts with its row. */
+  unsavedText: string | undefined;
+  onUnsavedTextChange(controlId: string, text: string | undefined): void;
+}
+
+/** Saves each valid edit at once, so leaving the field or closing the app loses nothing. */
+export function AliasField({ control, unsavedText, onUnsavedTextChange }: AliasFieldProps): ReactElement {
+  const t = useTranslate();
+  const { circuitSettings } = useServices();
+  const [text, setText] = useState(unsavedText ?? control.alias ?? '');
+  const [aliasBeforeEdit, setAliasBeforeEdit] = useState(control.alias ?? '');
+  const { characterCount, isTooLong } = parseAlias(text);
+
+  const handleChange = (nextText: string): void => {
+    const isRejected = parseAlias(nextText).isTooLong;
+    setText(nextText);
+    // Earlier keystrokes have saved a prefix of `nextText`, which must not remain as a truncated alias.
+    circuitSettings.renameControl(control.controlId, isRejected ? aliasBeforeEdit : nextText);
+    onUnsavedTextChange(control.controlId, isRejected ? nextText : undefined);
+  };
+
+  return (
+    <TextField
+      appearance="outlined"
+      label={t('circuits:alias.label')}
+      placeholder={t('circuits:alias.placeholder')}
+      accessibilityHint={t('circuits:alias.hint')}
+      value={text}
+      onChangeText={handleChange}
+      onFocus={() => setAliasBeforeEdit(control.alias ?? '')}
+      error={isTooLong ? t('circuits:alias.tooLong', { max: MAX_ALIAS_LENGTH }) : undefined}
+      accessory={
+        <AppText variant="secondary" color={isTooLong ? 'danger' : 'secondaryText'}>
+          {`${characterCount}/${MAX_ALIAS_LENGTH}`}
+        </AppText>
+      }
+      autoCapitalize="sentences"
+      autoComplete="off"
+      returnKeyType="done"
+    />
+  );
+}

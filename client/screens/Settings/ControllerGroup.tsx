@@ -1,0 +1,74 @@
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { useClockSummary } from '@/hooks/useClockSummary';
+import { useConnection } from '@/hooks/useConnection';
+import { useControllerState } from '@/hooks/useControllerState';
+import { useReminderTargets } from '@/hooks/useReminderTargets';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import { selectIsPermissionMissing } from '@/services/reminders/NotificationPermissionMonitor';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+export function ControllerGroup(): ReactElement {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const { stores, platform, watchAccess } = useServices();
+  const model = useControllerState()?.model;
+  const mode = useStore(stores.config, ({ config }) => config?.mode);
+  const isOffline = useConnection(({ status }) => status.phase === 'offline');
+  const isWatchLinked = useStore(watchAccess.store, ({ link }) => link !== null);
+  const clockSummary = useClockSummary();
+  const reminderSummary = useReminderSummary();
+  const connectionDetails = [model, mode && t(`setup:modes.${mode}`), isOffline && t('connection.offline')];
+  return (
+    <ListGroup>
+      <ListRow
+        icon={isOffline ? 'wifi-off' : 'wifi'}
+        tone={isOffline ? 'neutral' : 'success'}
+        title={t('routes.ConnectionSetup')}
+        subtitle={connectionDetails.filter(Boolean).join(' · ')}
+        onPress={() => navigation.navigate('ConnectionSetup')}
+      />
+      <ListRow
+        icon="clock"
+        tone="primary"
+        title={t('routes.Clock')}
+        value={clockSummary}
+        onPress={() => navigation.navigate('Clock')}
+      />
+      <ListRow
+        icon="bell"
+        tone="heat"
+        title={t('routes.Reminders')}
+        value={reminderSummary}
+        onPress={() => navigation.navigate('Reminders')}
+      />
+      {platform.watchSession && (
+        <ListRow
+          icon="watch"
+          tone="water"
+          title={t('routes.WatchAccess')}
+          value={t(isWatchLinked ? 'settings:watchAccess.online' : 'settings:watchAccess.off')}
+          onPress={() => navigation.navigate('WatchAccess')}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+function useReminderSummary(): string {
+  const t = useTranslate();
+  const { store, permission } = useServices().reminders;
+  const statuses = useReminderTargets();
+  const count = useStore(
+    store,
+    (reminders) => statuses.filter(({ target }) => reminders[target].enabled).length,
+  );
+  const isPermissionMissing = useStore(permission.store, selectIsPermissionMissing);
+  if (count === 0) {
+    return t('settings:reminders.off');
+  }
+  return isPermissionMissing ? t('settings:reminders.blocked') : t('settings:reminders.count', { count });
+}

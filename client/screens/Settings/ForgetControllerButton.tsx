@@ -1,0 +1,50 @@
+import { Button } from '@/components/Button';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useRevokeBeforeReset } from '@/hooks/useRevokeBeforeReset';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import { showToast } from '@/lib/toast';
+import { useState, type ReactElement } from 'react';
+
+export function ForgetControllerButton(): ReactElement {
+  const t = useTranslate();
+  const confirm = useConfirm();
+  const revokeBeforeReset = useRevokeBeforeReset();
+  const { setup } = useServices();
+  const [isForgetting, setIsForgetting] = useState(false);
+
+  const forgetController = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('settings:forget.title'),
+      message: t('settings:forget.message'),
+      confirmLabel: t('settings:forget.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    setIsForgetting(true);
+    try {
+      if (await revokeBeforeReset()) {
+        await setup.forgetController();
+      }
+    } catch {
+      // A toast outlives this screen, which a partial failure has already replaced with Welcome.
+      showToast({
+        type: 'error',
+        title: t('settings:forget.failed'),
+        message: t('settings:forget.failedAdvice'),
+      });
+    }
+    setIsForgetting(false);
+  };
+
+  return (
+    <Button
+      variant="destructive"
+      title={t('settings:forget.action')}
+      isLoading={isForgetting}
+      onPress={() => void forgetController()}
+    />
+  );
+}
