@@ -1,0 +1,131 @@
+import type { CommandService } from '@/services/CommandService';
+import type { LocaleService } from '@/services/locale/LocaleService';
+import type { Stores } from '@/services/ServiceContext';
+import type { WatchAccessService } from '@/services/watchAccess/WatchAccessService';
+import type { ControllerConnection } from '@shared/controller/ControllerConnection';
+import { ControllerError } from '@shared/controller/ControllerError';
+import { executeWatchCommand, waitUntil } from '@shared/controller/executeWatchCommand';
+import {
+  WATCH_COMMAND_EXPIRY_MS,
+  type WatchCommand,
+  type WatchCommandReply,
+} from '@shared/domain/watchCommand';
+import { parseWatchRequest, type WatchContext, type WatchReply } from '@shared/domain/watchMessage';
+import { buildWatchState, type WatchState } from '@shared/domain/watchState';
+
+export interface WatchDependencies {
+  controller: ControllerConnection;
+  commands: CommandService;
+  locale: LocaleService;
+  watchAccess: WatchAccessService;
+}
+
+/** Answers the watch's requests. In the background, each one opens the connection and closes it again. */
+export class WatchResponder {
+  constructor(
+    private readonly stores: Stores,
+    private readonly dependencies: WatchDependencies,
+    /** Resolves when the stored data has loaded. */
+    private readonly startup: Promise<void>,
+  ) {}
+
+  /** Resolves with the reply's JSON and never rejects. */
+  async respond(json: unknown): Promise<string> {
+    const reply = await this.buildReply(json).catch((error: unknown): WatchReply => {
+      console.error('A watch request failed', error);
+      return { error: { code: 'internalError', message: 'The phone could not handle the request' } };
+    });
+    return JSON.stringify(reply);
+  }
+
+  buildContext(status: WatchState['status']): WatchContext {
+    const { link } = this.dependencies.watchAccess.store.getState();
+    return {
+      createdAt: Date.now(),
+      link: link && { linkId: link.linkId, isHandedOver: link.isHandedOver },
+      state: this.stores.config.getState().config ? this.buildState(status) : null,
+    };
+  }
+
+  private async buildReply(json: unknown): Promise<WatchReply> {
+    const receivedAt = performance.now();
+    const parsed = parseWatchRequest(json);
+    if ('error' in parsed) {
+      return parsed;
+    }
+    await this.startup;
+    const { request } = parsed;
+    const { watchAccess } = this.dependencies;
+    switch (request.type) {
+      case 'getContext':
+        return { result: await this.readContext(receivedAt) };
+      case 'command':
+        return isExpired(request.sentAt)
+          ? { error: { code: 'expired', message: describeExpiry(request.sentAt) } }
+          : { result: await this.executeCommand(request.command, request.sentAt, receivedAt) };
+      case 'getRelayCredentials':
+        return { result: await watchAccess.readRelayCredentials() };
+      case 'acknowledgeHandover':
+        await watchAccess.acknowledgeHandover(request.linkId);
+        return { result: true };
+    }
+  }
+
+  private readContext(receivedAt: number): Promise<WatchContext> {
+    const { controller } = this.dependencies;
+    return controller.keepOpenDuring(async () => {
+      // A connection that takes longer could not carry a command either.
+      await waitUntil(receivedAt + WATCH_COMMAND_EXPIRY_MS, controller.waitForAttempt());
+      return this.buildContext(this.getStatus());
+    });
+  }
+
+  private executeCommand(
+    command: WatchCommand,
+    sentAt: number,
+    receivedAt: number,
+  ): Promise<WatchCommandReply> {
+    const { controller, commands } = this.dependencies;
+    return controller.keepOpenDuring(async () => {
+      const result = await executeWatchCommand(command, {
+        connection: controller,
+        circuitSettings: this.stores.circuitSettings.getState(),
+        receivedAt,
+        sendCommand: (controllerCommand, options) =>
+          commands.sendCommand(controllerCommand, 'watch', options),
+        beforeWrite: async () => {
+          if (isExpired(sentAt)) {
+            throw new ControllerError('expired', describeExpiry(sentAt));
+          }
+        },
+      });
+      return { ...result, state: this.buildState(this.getStatus()) };
+    });
+  }
+
+  private getStatus(): WatchState['status'] {
+    return this.dependencies.controller.getSnapshot()?.status ?? 'offline';
+  }
+
+  private buildState(status: WatchState['status']): WatchState {
+    const { stateCache, circuitSettings, preferences } = this.stores;
+    const settings = {
+      circuitSettings: circuitSettings.getState(),
+      units: preferences.getState().units,
+      language: this.dependencies.locale.language,
+    };
+    return buildWatchState({ status, ...stateCache.getState(), settings });
+  }
+}
+
+/**
+ * The monotonic clock sees neither the time that a message waits for JavaScript to run nor the time that the phone
+ * sleeps, so `sentAt` is checked too. A paired watch shares the phone's wall clock.
+ */
+function isExpired(sentAt: number): boolean {
+  return Math.abs(Date.now() - sentAt) >= WATCH_COMMAND_EXPIRY_MS;
+}
+
+function describeExpiry(sentAt: number): string {
+  return `sentAt ${sentAt} is not within ${WATCH_COMMAND_EXPIRY_MS} ms of the phone's time`;
+}
