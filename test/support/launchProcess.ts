@@ -1,0 +1,34 @@
+import { createServices } from '@/services/createServices';
+import type { Platform } from '@/services/Platform';
+import type { TcpSocket } from '@shared/controller/transport';
+
+/** Starts the app's services on `platform`. After `forceQuit` they reach no storage, notifier or TCP socket. */
+export function launchProcess(platform: Platform) {
+  let isRunning = true;
+  const sockets: TcpSocket[] = [];
+  const createPendingPromise = () => new Promise<never>(() => undefined);
+  const guardMethods = <Target extends object>(target: Target): Target =>
+    new Proxy(target, {
+      get: (_target, name) => (isRunning ? Reflect.get(target, name) : createPendingPromise),
+    });
+
+  const services = createServices({
+    ...platform,
+    storage: guardMethods(platform.storage),
+    secureStorage: guardMethods(platform.secureStorage),
+    notifier: guardMethods(platform.notifier),
+    async connectTcp(...connectArguments) {
+      const socket = await (isRunning ? platform.connectTcp(...connectArguments) : createPendingPromise());
+      sockets.push(socket);
+      return socket;
+    },
+  });
+  const forceQuit = () => {
+    if (isRunning) {
+      isRunning = false;
+      void services.dispose();
+      sockets.forEach((socket) => socket.close());
+    }
+  };
+  return { services, forceQuit };
+}
