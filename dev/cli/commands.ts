@@ -1,5 +1,12 @@
 import type { CliCommand } from './CliCommand';
+import { CLOCK_COMMANDS } from './clockCommands';
 import { EQUIPMENT_COMMANDS } from './equipmentCommands';
+import { SCHEDULE_COMMANDS } from './scheduleCommands';
 import { STATE_COMMANDS } from './stateCommands';
 
-export const COMMANDS: CliCommand[] = [...STATE_COMMANDS, ...EQUIPMENT_COMMANDS];
+export const COMMANDS: CliCommand[] = [
+  ...STATE_COMMANDS,
+  ...SCHEDULE_COMMANDS,
+  ...CLOCK_COMMANDS,
+  ...EQUIPMENT_COMMANDS,
+];

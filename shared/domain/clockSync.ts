@@ -4,7 +4,7 @@ import { fromWallClockMs, type WallClockTime } from './wallClockTime';
 const MAX_TOLERATED_DRIFT_MS = MINUTE_MS;
 
 /** A correction this large suggests a wrong time zone or a deliberate offset, so the user confirms it. */
-const LARGE_CORRECTION_MS = 30 * MINUTE_MS;
+const LARGE_CORRECTION_MINUTES = 30;
 
 /** A controller stores a two-digit year. */
 export const MIN_CLOCK_YEAR = 2000;
@@ -12,13 +12,17 @@ export const MAX_CLOCK_YEAR = 2099;
 
 export type DriftStatus = { direction: 'none' } | { direction: 'ahead' | 'behind'; minuteCount: number };
 
+export function toMinuteCount(driftMs: number): number {
+  return Math.round(Math.abs(driftMs) / MINUTE_MS);
+}
+
 export function classifyDrift(driftMs: number): DriftStatus {
   if (Math.abs(driftMs) <= MAX_TOLERATED_DRIFT_MS) {
     return { direction: 'none' };
   }
   return {
     direction: driftMs > 0 ? 'ahead' : 'behind',
-    minuteCount: Math.round(Math.abs(driftMs) / MINUTE_MS),
+    minuteCount: toMinuteCount(driftMs),
   };
 }
 
@@ -27,7 +31,7 @@ export function shouldSyncClock(driftMs: number, clock: { isSetByAdapter: boolea
 }
 
 export function isLargeCorrection(driftMs: number): boolean {
-  return Math.round(Math.abs(driftMs) / MINUTE_MS) * MINUTE_MS >= LARGE_CORRECTION_MS;
+  return toMinuteCount(driftMs) >= LARGE_CORRECTION_MINUTES;
 }
 
 /** Returns the time in `timeZone` at the minute nearest to `epochMs`: a controller accepts only second 0. */

@@ -53,3 +53,8 @@ export function floorToMinute(timeMs: number): number {
 export function floorToDay(wallClockMs: number): number {
   return Math.floor(wallClockMs / DAY_MS) * DAY_MS;
 }
+
+/** "America/Los_Angeles" gives "Los Angeles". */
+export function getZoneCityName(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}

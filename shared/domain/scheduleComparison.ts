@@ -1,4 +1,5 @@
-import { WEEKDAYS, type Schedule, type ScheduleDefinition, type ScheduleList } from './schedule';
+import type { Schedule, ScheduleDefinition, ScheduleList } from './schedule';
+import { hasSameDays } from './scheduleDays';
 
 export function findSchedule(list: ScheduleList, scheduleId: number): Schedule | undefined {
   return list.schedules.find((schedule) => schedule.controllerScheduleId === scheduleId);
@@ -26,7 +27,7 @@ export function isDefinitionApplied(
     record.circuitId === definition.circuitId &&
     record.startMinute === definition.startMinute &&
     record.endMinute === definition.endMinute &&
-    WEEKDAYS.every((weekday) => record.days.includes(weekday) === definition.days.includes(weekday)) &&
+    hasSameDays(record.days, definition.days) &&
     isHeatFieldApplied('heatMode') &&
     isHeatFieldApplied('heatSetpoint')
   );

@@ -1,4 +1,5 @@
 import { validateHeatMode } from './command';
+import type { Control } from './control';
 import { findCircuit, type Body, type ControllerState } from './controllerState';
 import type { ScheduleDefinition, ScheduleList } from './schedule';
 import { MINUTES_PER_DAY } from './scheduleRuns';
@@ -56,6 +57,11 @@ export function listScheduleViolations(
 /** Returns the body that the circuit `circuitId` circulates. Only its schedules have heat fields. */
 export function findCircuitBody(state: ControllerState, circuitId: number): Body | undefined {
   return state.bodies.find((body) => body.circuitId === circuitId);
+}
+
+/** A schedule drives one circuit, so a control that groups several is eligible only through its members. */
+export function listSchedulableCircuitIds(controls: Control[]): number[] {
+  return controls.flatMap(({ circuitIds }) => (circuitIds.length === 1 ? circuitIds : []));
 }
 
 export function hasFreeSlot({ schedules, totalSlotCount }: ScheduleList): boolean {

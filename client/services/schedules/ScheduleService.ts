@@ -59,7 +59,7 @@ export class ScheduleService {
   /** Reads the list again. Never rejects: `loadStore` reports a failure. Calls during a read share one further read. */
   refresh(): Promise<void> {
     this.isLoadRequested = true;
-    this.runningLoad ??= this.loadWhileRequested().finally(() => (this.runningLoad = null));
+    this.runningLoad ??= this.loadWhileRequested();
     return this.runningLoad;
   }
 
@@ -96,17 +96,18 @@ export class ScheduleService {
   private async loadWhileRequested(): Promise<void> {
     while (this.isLoadRequested) {
       this.isLoadRequested = false;
-      try {
-        this.handleList(
-          await new VerifiedOperation(this.controller).read((reader) => reader.listSchedules()),
-        );
-      } catch (error) {
-        // The connection store reports a connection that has dropped or is not ready.
-        const isReady = this.controller.getSnapshot()?.status === 'ready';
-        this.loadStore.setState({
-          errorCode: isReady ? toControllerError(error, 'protocolError').code : null,
-        });
-      }
+      await this.load();
+    }
+    this.runningLoad = null;
+  }
+
+  private async load(): Promise<void> {
+    try {
+      this.handleList(await new VerifiedOperation(this.controller).read((reader) => reader.listSchedules()));
+    } catch (error) {
+      // The connection store reports a connection that has dropped or is not ready.
+      const isReady = this.controller.getSnapshot()?.status === 'ready';
+      this.loadStore.setState({ errorCode: isReady ? toControllerError(error, 'protocolError').code : null });
     }
   }
 

@@ -9,7 +9,7 @@ import { assertEditable, assertUnchanged, ScheduleOperation } from './ScheduleOp
 
 export interface ScheduleWriterListener {
   /** Receives every list that an operation reads. */
-  onList(list: ScheduleList): void;
+  onList?(list: ScheduleList): void;
   /** A create has ended without its schedule, and may have left a record that the user must check. */
   onCreateAbandoned(outcome: 'notCreated' | 'needsReview'): void;
 }
@@ -30,7 +30,7 @@ export class ScheduleWriter {
 
   /** When an earlier call with `draftId` has failed and its schedule has appeared since, this call updates it. */
   createSchedule(request: ScheduleRequest, draftId: string): Promise<void> {
-    return this.enqueue(async (operation) => {
+    return this.runOperation(async (operation) => {
       await this.finishPendingCreate(operation);
       await operation.assertValid(request);
       const list = await operation.listSchedules();
@@ -45,7 +45,7 @@ export class ScheduleWriter {
 
   /** Rejects with 'scheduleChanged', before any write, when the controller no longer holds `shownRecord`. */
   updateSchedule(shownRecord: Schedule, request: ScheduleRequest): Promise<void> {
-    return this.enqueue(async (operation) => {
+    return this.runOperation(async (operation) => {
       assertEditable(shownRecord);
       await operation.assertValid(request);
       const record = findSchedule(await operation.listSchedules(), shownRecord.controllerScheduleId);
@@ -59,7 +59,7 @@ export class ScheduleWriter {
   /** Compares like `updateSchedule`. A schedule that is already gone counts as deleted. */
   deleteSchedule(shownRecord: Schedule): Promise<void> {
     const scheduleId = shownRecord.controllerScheduleId;
-    return this.enqueue(async (operation) => {
+    return this.runOperation(async (operation) => {
       assertEditable(shownRecord);
       const record = findSchedule(await operation.listSchedules(), scheduleId);
       if (!record) {
@@ -76,15 +76,25 @@ export class ScheduleWriter {
   /** Finishes the create that `storage` holds, if any. After a rejection it is still there. */
   async resumeCreate(): Promise<void> {
     if (this.storage.read()) {
-      await this.enqueue((operation) => this.finishPendingCreate(operation));
+      this.connection.getReadyState();
+      // The operation is created at its turn, so that it has the whole timeout to fill or delete the slot.
+      await this.enqueue(() => this.finishPendingCreate(this.createOperation()));
     }
   }
 
-  private async enqueue(task: (operation: ScheduleOperation) => Promise<void>): Promise<void> {
-    // Created before its turn, so that it is bound to the adapter that the caller saw.
-    const operation = new ScheduleOperation(this.connection, (list) => this.listener.onList(list));
+  /** Binds `task` to the adapter and the deadline of this moment, however long it waits for its turn. */
+  private async runOperation(task: (operation: ScheduleOperation) => Promise<void>): Promise<void> {
+    const operation = this.createOperation();
+    await this.enqueue(() => task(operation));
+  }
+
+  private createOperation(): ScheduleOperation {
+    return new ScheduleOperation(this.connection, (list) => this.listener.onList?.(list));
+  }
+
+  private enqueue(task: () => Promise<void>): Promise<void> {
     const previous = this.tail;
-    const result = this.connection.keepOpenDuring(() => previous.then(() => task(operation)));
+    const result = this.connection.keepOpenDuring(() => previous.then(task));
     this.tail = result.catch(() => undefined);
     return result;
   }

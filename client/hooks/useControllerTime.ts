@@ -1,0 +1,26 @@
+import { toControllerWallClockMs } from '@shared/domain/clockOffset';
+import { floorToMinute } from '@shared/domain/clockZone';
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from './useServices';
+
+const TICK_INTERVAL_MS = 1_000;
+
+function subscribeToTicks(onTick: () => void): () => void {
+  const timer = setInterval(onTick, TICK_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+/** Returns the current minute in epoch milliseconds, and renders again when it changes. */
+export function useCurrentMinute(): number {
+  return useSyncExternalStore(subscribeToTicks, () => floorToMinute(Date.now()));
+}
+
+/** Returns the minute that the controller shows, as wall-clock milliseconds, and renders again when it changes. */
+export function useControllerTime(): number {
+  const { clock } = useServices();
+  const offset = useStore(clock.store, (state) => state.offset) ?? clock.getOffset();
+  return useSyncExternalStore(subscribeToTicks, () =>
+    floorToMinute(toControllerWallClockMs(Date.now(), offset)),
+  );
+}

@@ -1,0 +1,96 @@
+import { Button } from '@/components/Button';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { Footnote } from '@/components/Footnote';
+import { Screen } from '@/components/Screen';
+import { TextButton } from '@/components/TextButton';
+import { useCanControl } from '@/hooks/useConnection';
+import { useTranslate } from '@/hooks/useTranslate';
+import { playErrorHaptic } from '@/lib/haptics';
+import { useNavigation } from '@react-navigation/native';
+import type { ControllerState } from '@shared/domain/controllerState';
+import type { Schedule } from '@shared/domain/schedule';
+import { findCircuitBody } from '@shared/domain/scheduleValidation';
+import isEqual from 'fast-deep-equal';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { CircuitField } from './CircuitField';
+import { DaysField } from './DaysField';
+import { HeatFields } from './HeatFields';
+import { resolveScheduleForm, type ScheduleFormValues } from './scheduleForm';
+import { TimeFields } from './TimeFields';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
+import { useScheduleWrites } from './useScheduleWrites';
+import { WriteStatusBanner } from './WriteStatusBanner';
+
+interface ScheduleEditorFormProps {
+  /** Null for a new schedule. */
+  initialRecord: Schedule | null;
+  state: ControllerState;
+}
+
+export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormProps): ReactElement {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const canControl = useCanControl();
+  const { status, baseValues, saveSchedule, deleteSchedule } = useScheduleWrites(
+    initialRecord,
+    state.controllerUnits,
+  );
+  const form = useForm<ScheduleFormValues, ControllerState>({
+    defaultValues: baseValues,
+    resolver: resolveScheduleForm,
+    context: state,
+    mode: 'onChange',
+    shouldFocusError: false,
+  });
+  const values = useWatch({ control: form.control });
+  const body = typeof values.circuitId === 'number' ? findCircuitBody(state, values.circuitId) : undefined;
+  const runningAction = status.phase === 'writing' ? status.action : null;
+  const isBusy = runningAction !== null || status.phase === 'done';
+  const submit = form.handleSubmit((validValues) => saveSchedule(validValues, form.reset), playErrorHaptic);
+  useLeaveConfirmation(!isEqual(values, baseValues), status.phase);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerLeft: () => (
+        <TextButton title={t('actions.cancel')} isEmphasized={false} onPress={() => navigation.goBack()} />
+      ),
+      headerRight: () => (
+        <TextButton
+          title={t('actions.save')}
+          onPress={() => void submit()}
+          isLoading={runningAction === 'save'}
+          isDisabled={isBusy || !canControl}
+        />
+      ),
+    });
+  });
+
+  const footer = (
+    <>
+      {initialRecord && (
+        <Button
+          variant="destructive"
+          title={t('schedules:editor.delete')}
+          onPress={() => void deleteSchedule()}
+          isLoading={runningAction === 'delete'}
+          isDisabled={isBusy || !canControl}
+        />
+      )}
+      <Footnote isCentered>{t('schedules:editor.footnote')}</Footnote>
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen footer={footer}>
+        <ConnectionBanner />
+        <WriteStatusBanner status={status} />
+        <CircuitField isDisabled={isBusy} />
+        <DaysField isDisabled={isBusy} />
+        <TimeFields isDisabled={isBusy} />
+        {body && <HeatFields body={body} state={state} isDisabled={isBusy} />}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,106 @@
+import { AppText } from '@/components/AppText';
+import { CATEGORY_TONES } from '@/components/ControlIcon';
+import { CHART_COLORS, RADII, SPACING } from '@/constants/theme';
+import { useControls } from '@/hooks/useControls';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
+import { useTranslate } from '@/hooks/useTranslate';
+import { getScheduledCircuitName } from '@/lib/scheduleText';
+import { findCircuitControl } from '@shared/domain/control';
+import { MINUTES_PER_DAY } from '@shared/domain/scheduleRuns';
+import type { TimelineLane, TimelineSegment } from '@shared/domain/scheduleTimeline';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
+
+const TRACK_HEIGHT = 12;
+const NAME_WIDTH = '32%';
+const DETAILED_AXIS_MIN_WIDTH = 375;
+
+interface TimelineLanesProps {
+  lanes: TimelineLane[];
+  nowMinute: number;
+}
+
+/** One bar for each circuit over 24 hours, crossed by a line at `nowMinute`. */
+export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactElement {
+  const t = useTranslate();
+  const formatters = useFormatters();
+  const controls = useControls();
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const hasDetailedAxis = useWindowDimensions().width >= DETAILED_AXIS_MIN_WIDTH && !isLargeText;
+  const axisHours = hasDetailedAxis ? [0, 6, 12, 18, 24] : [0, 12, 24];
+  const describeSegment = ({ startMinute, endMinute }: TimelineSegment): string =>
+    t('schedules:row.timeRange', {
+      start: formatters.formatMinuteOfDay(startMinute),
+      end: formatters.formatMinuteOfDay(endMinute),
+    });
+
+  return (
+    <View style={styles.chart}>
+      <View style={styles.lanes}>
+        {lanes.map(({ circuitId, segments }) => {
+          const name = getScheduledCircuitName(circuitId, controls, t);
+          const tone = CATEGORY_TONES[findCircuitControl(controls, circuitId)?.category ?? 'generic'];
+          const times = segments.map(describeSegment).join(', ');
+          return (
+            <View
+              key={circuitId}
+              accessible
+              role="img"
+              aria-label={t('schedules:timeline.laneLabel', { name, times })}
+              style={isLargeText ? undefined : styles.lane}
+            >
+              <AppText variant="caption" style={isLargeText ? undefined : styles.name}>
+                {name}
+              </AppText>
+              <View style={[styles.track, { backgroundColor: colors.mutedSurface }]}>
+                {segments.map(({ startMinute, endMinute }) => (
+                  <View
+                    key={startMinute}
+                    style={[
+                      styles.segment,
+                      {
+                        left: toDayPercentage(startMinute),
+                        width: toDayPercentage(endMinute - startMinute),
+                        backgroundColor: CHART_COLORS[tone],
+                      },
+                    ]}
+                  />
+                ))}
+                <View
+                  style={[styles.nowLine, { left: toDayPercentage(nowMinute), backgroundColor: colors.text }]}
+                />
+              </View>
+            </View>
+          );
+        })}
+      </View>
+      <View aria-hidden style={[styles.axis, !isLargeText && styles.indentedAxis]}>
+        {axisHours.map((hour) => (
+          <AppText key={hour} variant="caption" style={styles.axisLabel}>
+            {formatters.formatHour(hour)}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function toDayPercentage(minuteCount: number): DimensionValue {
+  return `${(minuteCount / MINUTES_PER_DAY) * 100}%`;
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.sm },
+  lanes: { gap: SPACING.sm },
+  lane: { flexDirection: 'row', alignItems: 'center' },
+  name: { width: NAME_WIDTH, paddingRight: SPACING.xs },
+  track: { flexGrow: 1, height: TRACK_HEIGHT, borderRadius: RADII.full },
+  segment: { position: 'absolute', height: TRACK_HEIGHT, minWidth: 4, borderRadius: RADII.full },
+  nowLine: { position: 'absolute', top: -7, bottom: -7, width: 2, marginLeft: -1, borderRadius: 1 },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  indentedAxis: { marginLeft: NAME_WIDTH },
+  axisLabel: { fontSize: 11 },
+});

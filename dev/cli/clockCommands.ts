@@ -1,0 +1,18 @@
+import { getWeekday, toWallClockMs } from '../../shared/domain/wallClockTime';
+import type { CliCommand } from './CliCommand';
+
+const ISO_DATE_TIME_LENGTH = '2027-06-11T18:42:00'.length;
+
+export const CLOCK_COMMANDS: CliCommand[] = [
+  {
+    name: 'get-clock',
+    parameters: [],
+    description: "Print the controller's date and time, which have no time zone",
+    parseArguments: () => async (connection) => {
+      connection.getReadyState();
+      const clock = await connection.read((reader) => reader.readClock());
+      const dateTime = new Date(toWallClockMs(clock.time)).toISOString().slice(0, ISO_DATE_TIME_LENGTH);
+      return { dateTime, weekday: getWeekday(clock.time), ...clock };
+    },
+  },
+];
