@@ -12,6 +12,7 @@ import { createAxiosAdapter } from './network/createAxiosAdapter';
 import { createDevice } from './network/createDevice';
 import { Network, type NetworkDevice } from './network/Network';
 import { NjspcServer } from './njspc/NjspcServer';
+import { SIMULATED_DISPATCHER } from './ports';
 import { ScreenLogicAdapter } from './screenlogic/ScreenLogicAdapter';
 import {
   getSystemName,
@@ -43,7 +44,7 @@ const DEFAULT_SETTINGS: SimulatorSettings = {
   localEndpoint: { host: '192.168.1.50', port: 80 },
   njspcEndpoint: { host: '192.168.1.60', port: 4200 },
   remoteEndpoint: { host: '203.0.113.10', port: 20827 },
-  dispatcher: { host: 'dispatcher.test', port: 500 },
+  dispatcher: SIMULATED_DISPATCHER,
   roundTripMs: 0,
   applyDelayMs: 200,
   scheduleWriteDelayMs: 0,

@@ -44,6 +44,10 @@ export class Panel {
     return this.getEquipment().schedules.map((record) => ({ ...record }));
   }
 
+  getAirTemp(): number {
+    return this.controller.getAirTemp();
+  }
+
   getClock(): WallClockTime {
     return this.controller.getClock();
   }
