@@ -1,4 +1,5 @@
 import { OVERLAYS, RADII, SIZES } from '@/constants/theme';
+import { useHoldRepeat } from '@/hooks/useHoldRepeat';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +13,8 @@ interface IconButtonProps {
   /** 'overlay' is the large button for a gradient. */
   variant?: 'filled' | 'muted' | 'plain' | 'overlay';
   isDisabled?: boolean;
+  /** Calls `onPress` repeatedly during a long press. */
+  repeatsWhileHeld?: boolean;
 }
 
 export function IconButton({
@@ -19,8 +22,10 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
-  isDisabled,
+  isDisabled = false,
+  repeatsWhileHeld,
 }: IconButtonProps): ReactElement {
+  const holdHandlers = useHoldRepeat(onPress, isDisabled);
   const { colors, tones } = useTheme();
   const { foreground, background } = {
     filled: { foreground: colors.onFill, background: colors.primaryFill },
@@ -34,6 +39,7 @@ export function IconButton({
       disabled={isDisabled}
       isDimmed={isDisabled}
       onPress={onPress}
+      {...(repeatsWhileHeld ? holdHandlers : undefined)}
       style={[
         styles.button,
         variant === 'muted' && styles.square,

@@ -27,6 +27,8 @@ export function SegmentedControl<Value extends string>({
   const { colors, scheme } = useTheme();
   const { fontScale } = useWindowDimensions();
   const labels = options.map((option) => option.label);
+  // The library's types omit these props. On Android it reads a segment's test id as its accessible name.
+  const androidLabelProps = { testIDS: labels, accessibilityHintSeperator: '/' };
   const handleChange = (selectedLabel: string): void => {
     const option = options[labels.indexOf(selectedLabel)];
     if (option) {
@@ -38,9 +40,7 @@ export function SegmentedControl<Value extends string>({
     <View role="group" aria-label={label}>
       <NativeSegmentedControl
         values={labels}
-        // On Android the library reads a segment's test id as its accessible name.
-        testIDS={labels}
-        accessibilityHintSeperator="/"
+        {...androidLabelProps}
         selectedIndex={options.findIndex((option) => option.value === value)}
         onValueChange={handleChange}
         apportionsSegmentWidthsByContent

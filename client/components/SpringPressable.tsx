@@ -9,13 +9,18 @@ const SPRING = { duration: 220, dampingRatio: 0.7 };
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-interface SpringPressableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+interface SpringPressableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
   isDimmed?: boolean;
 }
 
 /** Shrinks while pressed. With Reduce Motion, Reanimated applies the scale without the spring. */
-export function SpringPressable({ style, isDimmed, ...pressableProps }: SpringPressableProps): ReactElement {
+export function SpringPressable({
+  style,
+  isDimmed,
+  onPressOut,
+  ...pressableProps
+}: SpringPressableProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
   const scaleStyle = useAnimatedStyle(
     () => ({ transform: [{ scale: withSpring(isPressed ? PRESSED_SCALE : 1, SPRING) }] }),
@@ -26,7 +31,10 @@ export function SpringPressable({ style, isDimmed, ...pressableProps }: SpringPr
     <AnimatedPressable
       role="button"
       onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
+      onPressOut={(event) => {
+        setIsPressed(false);
+        onPressOut?.(event);
+      }}
       style={[style, { opacity: isDimmed ? DISABLED_OPACITY : activeOpacity }, scaleStyle]}
       {...pressableProps}
     />

@@ -25,6 +25,7 @@ export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: 
   return (
     <View style={styles.stepper}>
       <IconButton
+        repeatsWhileHeld
         variant="muted"
         icon="minus"
         label={t('stepper.decrease', { label })}
@@ -35,6 +36,7 @@ export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: 
         {valueText}
       </AppText>
       <IconButton
+        repeatsWhileHeld
         variant="muted"
         icon="plus"
         label={t('stepper.increase', { label })}

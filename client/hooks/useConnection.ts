@@ -1,4 +1,5 @@
 import { selectCanControl, type ConnectionState } from '@/stores/connectionStore';
+import type { BodyKind } from '@shared/domain/controllerState';
 import { useStore } from 'zustand';
 import { useServices } from './useServices';
 
@@ -9,4 +10,10 @@ export function useConnection<Selection>(selector: (state: ConnectionState) => S
 /** True while the controller is connected and accepts commands. */
 export function useCanControl(): boolean {
   return useConnection(selectCanControl);
+}
+
+export function useIsCommandPending(type: 'setTarget' | 'setHeatMode', body: BodyKind): boolean {
+  return useConnection(({ pendingCommands }) =>
+    pendingCommands.some(({ command }) => command.type === type && command.body === body),
+  );
 }

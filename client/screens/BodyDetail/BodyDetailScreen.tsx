@@ -1,3 +1,53 @@
-export function BodyDetailScreen(): null {
-  return null;
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { EmptyState } from '@/components/EmptyState';
+import { ReminderChip } from '@/components/ReminderChip';
+import { Screen } from '@/components/Screen';
+import { useConnection } from '@/hooks/useConnection';
+import { useControllerState } from '@/hooks/useControllerState';
+import { useControls } from '@/hooks/useControls';
+import { useTranslate } from '@/hooks/useTranslate';
+import { getBodyName } from '@/lib/displayNames';
+import type { StackScreenProps } from '@/navigation/routes';
+import { applyPendingCommands } from '@shared/domain/command';
+import { findBody } from '@shared/domain/controllerState';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { BodySwitch } from './BodySwitch';
+import { HeatModeSection } from './HeatModeSection';
+import { TargetCard } from './TargetCard';
+
+const BODY_ROLES = { pool: 'poolCirculation', spa: 'spaMode' } as const;
+
+export function BodyDetailScreen({ navigation, route }: StackScreenProps<'BodyDetail'>): ReactElement {
+  const { body: kind } = route.params;
+  const t = useTranslate();
+  const state = useControllerState();
+  const controls = useControls();
+  const pendingCommands = useConnection((connection) => connection.pendingCommands);
+
+  const reportedBody = state && findBody(state, kind);
+  const title = reportedBody ? getBodyName(reportedBody, state, controls, t) : t(`bodies.${kind}`);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  if (!reportedBody) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="droplet"
+          title={t('errors:unknownBody')}
+          message={t('dashboard:detail.missingMessage')}
+        />
+      </Screen>
+    );
+  }
+  const body = applyPendingCommands(reportedBody, pendingCommands);
+  const bodyControl = controls.find((control) => control.role === BODY_ROLES[kind]);
+  return (
+    <Screen>
+      <ConnectionBanner />
+      <TargetCard body={body} controllerUnit={state.controllerUnits} />
+      <HeatModeSection body={body} hasHeatPump={state.hasHeatPump} />
+      {bodyControl ? <BodySwitch control={bodyControl} /> : null}
+      {kind === 'spa' ? <ReminderChip /> : null}
+    </Screen>
+  );
 }

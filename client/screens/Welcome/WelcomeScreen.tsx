@@ -1,3 +1,67 @@
-export function WelcomeScreen(): null {
-  return null;
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { DARK_THEME, GRADIENTS, RADII, SPACING } from '@/constants/theme';
+import { ThemeOverrideContext } from '@/context/ThemeOverrideContext';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Bubbles } from './Bubbles';
+import { CompatibilityHelp } from './CompatibilityHelp';
+import { CompatibilityList } from './CompatibilityList';
+
+export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
+  const t = useTranslate();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const actions = (
+    <View style={styles.actions}>
+      <Button title={t('dashboard:welcome.setUp')} onPress={() => navigation.navigate('ConnectionSetup')} />
+      <Button
+        variant="text"
+        title={t('dashboard:welcome.notCompatible')}
+        onPress={() => setIsHelpVisible(true)}
+      />
+      <AppText variant="caption" isCentered>
+        {t('dashboard:welcome.disclaimer')}
+      </AppText>
+    </View>
+  );
+  return (
+    <LinearGradient
+      colors={GRADIENTS.welcome}
+      locations={[0, 0.38, 0.75]}
+      style={[styles.background, { paddingTop: insets.top }]}
+    >
+      {isFocused ? <StatusBar style="light" /> : null}
+      <Bubbles />
+      <ThemeOverrideContext value={DARK_THEME}>
+        <Screen footer={actions}>
+          <View style={styles.hero}>
+            <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.icon} />
+            <AppText role="heading" variant="largeTitle" isCentered style={styles.name}>
+              {t('appName')}
+            </AppText>
+            <AppText isCentered>{t('dashboard:welcome.tagline')}</AppText>
+          </View>
+          <CompatibilityList />
+        </Screen>
+      </ThemeOverrideContext>
+      <CompatibilityHelp isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
+    </LinearGradient>
+  );
 }
+
+const styles = StyleSheet.create({
+  background: { flex: 1 },
+  hero: { alignItems: 'center', gap: SPACING.xs, marginTop: 'auto', paddingVertical: SPACING.xl },
+  icon: { width: 96, height: 96, marginBottom: SPACING.sm, borderRadius: RADII.card },
+  name: { fontSize: 40, lineHeight: 48 },
+  actions: { gap: SPACING.xs },
+});
