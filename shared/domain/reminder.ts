@@ -19,6 +19,8 @@ export type ReminderTimer = z.infer<typeof reminderTimerSchema>;
 
 const reminderSchema = z.object({
   enabled: z.boolean(),
+  /** Epoch milliseconds of the latest change to `enabled`. */
+  toggledAt: z.number(),
   delayMinutes: z.literal(REMINDER_DELAYS),
   /** Null while disarmed. It remains after `fireAt`, so that one run produces one notification. */
   timer: reminderTimerSchema.nullable(),
@@ -30,7 +32,13 @@ export type Reminder = z.infer<typeof reminderSchema>;
 export const remindersSchema = z.record(reminderTargetSchema, reminderSchema);
 export type Reminders = z.infer<typeof remindersSchema>;
 
-const DEFAULT_REMINDER: Reminder = { enabled: false, delayMinutes: 60, timer: null, ignoreRunsUntil: 0 };
+const DEFAULT_REMINDER: Reminder = {
+  enabled: false,
+  toggledAt: 0,
+  delayMinutes: 60,
+  timer: null,
+  ignoreRunsUntil: 0,
+};
 
 export const DEFAULT_REMINDERS: Reminders = {
   spaHeat: DEFAULT_REMINDER,
@@ -51,12 +59,7 @@ export function resetReminder(reminder: Reminder): Reminder {
 }
 
 export function setReminderEnabled(reminder: Reminder, enabled: boolean, now: number): Reminder {
-  if (enabled === reminder.enabled) {
-    return reminder;
-  }
-  // A scheduled run that started more than the delay ago has had no notification, so it is timed from `now`.
-  const ignoreRunsUntil = Math.max(reminder.ignoreRunsUntil, now - getDelayMs(reminder));
-  return { ...reminder, enabled, timer: null, ignoreRunsUntil };
+  return enabled === reminder.enabled ? reminder : { ...reminder, enabled, toggledAt: now, timer: null };
 }
 
 /** Moves a timer that has not fired. When the new delay has already elapsed, the timer fires in one minute. */

@@ -61,9 +61,10 @@ function observeTargetOn(reminder: Reminder, status: TargetStatus, observation: 
   if (isFreezeProtectionOn) {
     return reminder;
   }
-  const currentInterval = intervals.find(
-    ({ startMs, endMs }) => startMs <= now && now < endMs + RUN_TOLERANCE_MS,
-  );
+  const currentInterval = intervals
+    // A run whose delay elapsed while the reminder was disabled has had no notification, so it counts from `now`.
+    .filter(({ startMs }) => startMs + getDelayMs(reminder) > reminder.toggledAt)
+    .find(({ startMs, endMs }) => startMs <= now && now < endMs + RUN_TOLERANCE_MS);
   return armReminder(reminder, status.control.controlId, currentInterval?.startMs ?? now);
 }
 

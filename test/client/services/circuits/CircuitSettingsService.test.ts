@@ -1,0 +1,67 @@
+import { buildControls, findCircuitControl } from '@shared/domain/control';
+import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
+import { advanceTimers, startServices } from '../../../support/startServices';
+
+function getName({ stores }, circuitId) {
+  const controls = buildControls(stores.stateCache.getState().state, stores.circuitSettings.getState());
+  return findCircuitControl(controls, circuitId).customName;
+}
+
+async function startWithAliases() {
+  const app = await startServices();
+  app.services.circuitSettings.renameControl(String(CIRCUIT.aux3), 'Waterfall');
+  app.services.circuitSettings.renameControl(String(CIRCUIT.fountain), 'Frog 🐸');
+  await advanceTimers(0);
+  return app;
+}
+
+it('keeps an alias through polls and a restart', async () => {
+  const { simulator, relaunch } = await startWithAliases();
+  simulator.panel.setCircuit(CIRCUIT.aux3, true);
+  await advanceTimers(15_000);
+
+  expect(getName(await relaunch(), CIRCUIT.aux3)).toBe('Waterfall');
+});
+
+it('keeps an alias when the circuit is renamed on the same adapter', async () => {
+  const { simulator, relaunch } = await startWithAliases();
+
+  simulator.panel.updateCircuit(CIRCUIT.aux3, { name: 'Slide' });
+
+  expect(getName(await relaunch(), CIRCUIT.aux3)).toBe('Waterfall');
+});
+
+it('restores the controller name for a blank alias', async () => {
+  const { services } = await startWithAliases();
+
+  services.circuitSettings.renameControl(String(CIRCUIT.aux3), '  ');
+
+  expect(getName(services, CIRCUIT.aux3)).toBe('AUX 3');
+});
+
+it('keeps the previous alias when the new one is too long', async () => {
+  const { services } = await startWithAliases();
+
+  services.circuitSettings.renameControl(String(CIRCUIT.aux3), 'a'.repeat(25));
+
+  expect(getName(services, CIRCUIT.aux3)).toBe('Waterfall');
+});
+
+it('keeps only matching aliases when the app restarts before the new adapter answers', async () => {
+  const { services, simulator, relaunch } = await startWithAliases();
+  const { mode, localHost, localPort, systemName } = services.stores.config.getState().config;
+  simulator.setFault('unplugged');
+  await services.setup.saveSettings(
+    { mode, localHost, localPort, systemName, password: simulator.settings.password },
+    { adapter: null, isAdapterChange: true },
+  );
+  await advanceTimers(0);
+  simulator.settings.macAddress = '00-C0-33-AA-BB-CC';
+  simulator.panel.updateCircuit(CIRCUIT.aux3, { name: 'Slide' });
+  simulator.clearFault('unplugged');
+
+  const nextServices = await relaunch();
+
+  expect(getName(nextServices, CIRCUIT.aux3)).toBe('Slide');
+  expect(getName(nextServices, CIRCUIT.fountain)).toBe('Frog 🐸');
+});
