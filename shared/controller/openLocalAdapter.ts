@@ -1,25 +1,30 @@
-import type { AxiosInstance } from 'axios';
 import type { AdapterType } from '../domain/adapter';
 import { NJSPC_PORT, SCREENLOGIC_PORT } from '../domain/address';
 import type { OpenedClient } from './ControllerClient';
 import { toControllerError } from './ControllerError';
-import type { HandshakeOptions } from './screenlogic/handshake';
+import { detectAdapter, type DetectionOptions } from './detectAdapter';
+import { openNjspc } from './njspc/openNjspc';
 import { openLocalScreenLogic } from './screenlogic/openScreenLogic';
-import type { Endpoint } from './transport';
 
-export interface LocalAdapterOptions extends Omit<HandshakeOptions, 'onChallengeFailure'> {
-  http: AxiosInstance;
+export interface LocalAdapterOptions extends DetectionOptions {
   /** Null detects the type. */
   adapterType: AdapterType | null;
 }
 
 export function openLocalAdapter(options: LocalAdapterOptions): Promise<OpenedClient> {
-  return openLocalScreenLogic(options);
+  switch (options.adapterType) {
+    case 'screenlogic':
+      return openLocalScreenLogic(options);
+    case 'njspc':
+      return openNjspc(options);
+    case null:
+      return detectAdapter(options);
+  }
 }
 
 /** Runs `open` on `port`, and on njsPC's port too when `port` is the default and nothing is found there. */
 export async function openWithPortFallback<T>(
-  port: Endpoint['port'],
+  port: number,
   open: (port: number) => Promise<T>,
 ): Promise<T & { port: number }> {
   try {

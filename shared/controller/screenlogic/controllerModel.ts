@@ -1,4 +1,5 @@
 import { ControllerError } from '../ControllerError';
+import { SLOT_COUNTS } from '../scheduleFields';
 import type { ControllerConfig } from './messages/controllerConfig';
 
 export interface ControllerModel {
@@ -9,10 +10,6 @@ export interface ControllerModel {
 }
 
 type Variant = Pick<ControllerModel, 'layout'> & { suffix: string; scheduleSlotCount?: number };
-
-const INTELLITOUCH_SLOT_COUNT = 99;
-const EASYTOUCH_SLOT_COUNT = 12;
-const EASYTOUCH_LITE_SLOT_COUNT = 4;
 
 /** Indexed by controller type. */
 const INTELLITOUCH_VARIANTS: Variant[] = [
@@ -34,9 +31,9 @@ const EASYTOUCH_VARIANTS: Record<number, Variant> = {
   1: { suffix: '8P', layout: 'poolOnly' },
   2: { suffix: '4', layout: 'sharedEquipment' },
   3: { suffix: '4P', layout: 'poolOnly' },
-  5: { suffix: 'PL4', layout: 'poolOnly', scheduleSlotCount: EASYTOUCH_LITE_SLOT_COUNT },
-  6: { suffix: 'PSL4', layout: 'sharedEquipment', scheduleSlotCount: EASYTOUCH_LITE_SLOT_COUNT },
-  7: { suffix: 'PL4', layout: 'poolOnly', scheduleSlotCount: EASYTOUCH_LITE_SLOT_COUNT },
+  5: { suffix: 'PL4', layout: 'poolOnly', scheduleSlotCount: SLOT_COUNTS.easyTouchLite },
+  6: { suffix: 'PSL4', layout: 'sharedEquipment', scheduleSlotCount: SLOT_COUNTS.easyTouchLite },
+  7: { suffix: 'PL4', layout: 'poolOnly', scheduleSlotCount: SLOT_COUNTS.easyTouchLite },
 };
 
 /** Throws 'unsupportedSystem' by controller type alone: an unlisted hardware type only shortens the name. */
@@ -44,7 +41,7 @@ export function identifyModel({ controllerType, hardwareType }: ControllerConfig
   const intelliTouch = INTELLITOUCH_VARIANTS[controllerType];
   if (intelliTouch) {
     const name = `IntelliTouch ${intelliTouch.suffix}`;
-    return { name, layout: intelliTouch.layout, scheduleSlotCount: INTELLITOUCH_SLOT_COUNT };
+    return { name, layout: intelliTouch.layout, scheduleSlotCount: SLOT_COUNTS.intelliTouch };
   }
   const generation = EASYTOUCH_GENERATIONS[controllerType];
   if (!generation) {
@@ -55,6 +52,6 @@ export function identifyModel({ controllerType, hardwareType }: ControllerConfig
   return {
     name: easyTouch ? `${generation} ${easyTouch.suffix}` : generation,
     layout: easyTouch?.layout ?? 'sharedEquipment',
-    scheduleSlotCount: easyTouch?.scheduleSlotCount ?? EASYTOUCH_SLOT_COUNT,
+    scheduleSlotCount: easyTouch?.scheduleSlotCount ?? SLOT_COUNTS.easyTouch,
   };
 }

@@ -1,12 +1,11 @@
 import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedule';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { buildEggTimerSchedule, DEFAULT_EGG_TIMER_MINUTES } from '../eggTimer';
-import { decodeDayMask, encodeDayMask, hasValidTiming, type DayBits } from '../scheduleFields';
+import { decodeDayMask, encodeDayMask, hasValidTiming, MONDAY_FIRST_BITS } from '../scheduleFields';
 import { decodeHeatMode, HEAT_MODE_CODES } from './heatMode';
 import type { ScheduleRecord } from './messages/schedule';
 import type { Installation } from './snapshot';
 
-const DAY_BITS: DayBits = { Mon: 0x01, Tue: 0x02, Wed: 0x04, Thu: 0x08, Fri: 0x10, Sat: 0x20, Sun: 0x40 };
 const RUN_ONCE_FLAG = 0x1;
 const APPLY_SETPOINT_FLAG = 0x2;
 const KNOWN_FLAGS = RUN_ONCE_FLAG | APPLY_SETPOINT_FLAG;
@@ -55,7 +54,7 @@ export function buildScheduleRecord(
     circuitId,
     startMinute,
     endMinute,
-    dayMask: encodeDayMask(days, DAY_BITS),
+    dayMask: encodeDayMask(days, MONDAY_FIRST_BITS),
     flags: heatSetpoint === null ? 0 : APPLY_SETPOINT_FLAG,
     heatCommand: heatMode === null ? UNCHANGED_HEAT_COMMAND : HEAT_MODE_CODES[heatMode],
     heatSetpoint: heatSetpoint ?? UNUSED_SETPOINTS[unit],
@@ -79,7 +78,7 @@ function buildSchedule(record: ScheduleRecord, isRunOnce: boolean, installation:
   return {
     controllerScheduleId: record.scheduleId,
     circuitId,
-    days: decodeDayMask(dayMask, DAY_BITS),
+    days: decodeDayMask(dayMask, MONDAY_FIRST_BITS),
     startMinute,
     endMinute,
     heatMode: heatMode === 'other' ? null : heatMode,

@@ -1,0 +1,119 @@
+import type { ControllerSnapshot } from '../../domain/controllerState';
+import { ControllerError, toControllerError } from '../ControllerError';
+import type { HttpSession } from './HttpSession';
+import { assertSupported, identifyAdapter, isLoaded } from './identity';
+import type { LivenessMonitor } from './LivenessMonitor';
+import {
+  heatOptionsSchema,
+  portSchema,
+  scheduleOptionsSchema,
+  stateSchema,
+  type NjspcHeatOptions,
+  type NjspcScheduleOptions,
+  type NjspcState,
+} from './responses';
+import { buildSnapshot, type NjspcConfig } from './snapshot';
+
+const SCHEDULE_OPTIONS_PATH = '/config/options/schedules';
+
+export interface Poll {
+  state: NjspcState;
+  adapterId: string;
+  /** njsPC reaches the controller through a ScreenLogic adapter, not RS-485. */
+  usesScreenLogic: boolean;
+}
+
+/** Reads njsPC's state. HTTP has no connection to identify the peer, so every read checks the fingerprint. */
+export class StateReader {
+  private config: NjspcConfig | null = null;
+  private firstPoll: Poll | null = null;
+  private latestState: NjspcState | null = null;
+
+  constructor(
+    private readonly session: HttpSession,
+    private readonly liveness: LivenessMonitor,
+    private readonly expectedAdapterId: string | null,
+  ) {}
+
+  async poll(): Promise<Poll> {
+    const [state, port] = await Promise.all([
+      this.session.read('/state/all', stateSchema),
+      this.session.readOptional('/state/rs485Port/0', portSchema),
+    ]);
+    assertSupported(state);
+    const adapterId = identifyAdapter(state, this.firstPoll?.adapterId ?? this.expectedAdapterId);
+    const poll = { state, adapterId, usesScreenLogic: port?.usesScreenLogic ?? false };
+    this.firstPoll ??= poll;
+    if (adapterId !== this.firstPoll.adapterId || poll.usesScreenLogic !== this.firstPoll.usesScreenLogic) {
+      throw new ControllerError('connectionClosed', 'The adapter id or the capabilities changed; reconnect');
+    }
+    this.liveness.recordIndicator(port?.receivedCount ?? state.time);
+    this.latestState = state;
+    if (!isLoaded(state)) {
+      this.config = null;
+    }
+    return poll;
+  }
+
+  /** Rejects with 'notReady' while njsPC is loading, and with 'timeout' when its values are stale. */
+  async readLoadedState(): Promise<NjspcState> {
+    const { state } = await this.poll();
+    if (!isLoaded(state)) {
+      throw new ControllerError(
+        'notReady',
+        `njsPC has not loaded the controller; status is ${state.status.name}`,
+      );
+    }
+    this.liveness.assertLive();
+    return state;
+  }
+
+  /** Returns the state of the latest read, without a request. */
+  getLatestState(): NjspcState {
+    if (!this.latestState || !isLoaded(this.latestState)) {
+      throw new ControllerError('notReady', 'njsPC has not loaded the controller');
+    }
+    return this.latestState;
+  }
+
+  getHeatModes(bodyId: number): NjspcHeatOptions {
+    return this.config?.heatModesByBodyId.get(bodyId) ?? [];
+  }
+
+  readScheduleOptions(): Promise<NjspcScheduleOptions> {
+    return this.session.read(SCHEDULE_OPTIONS_PATH, scheduleOptionsSchema);
+  }
+
+  /** Reads the configuration when `shouldReloadConfig` is true or none is cached. */
+  async buildSnapshot(state: NjspcState, shouldReloadConfig: boolean): Promise<ControllerSnapshot> {
+    if (!isLoaded(state)) {
+      return { status: 'synchronizing' };
+    }
+    const config = this.config && !shouldReloadConfig ? this.config : await this.readConfig(state);
+    this.config = config;
+    return buildSnapshot(state, config);
+  }
+
+  private async readConfig(state: NjspcState): Promise<NjspcConfig> {
+    const readHeatModes = async (bodyId: number): Promise<[number, NjspcHeatOptions]> => [
+      bodyId,
+      (await this.session.readOptional(`/config/body/${bodyId}/heatModes`, heatOptionsSchema)) ?? [],
+    ];
+    const [heatModes, scheduleOptions] = await Promise.all([
+      Promise.all(state.temps.bodies.map(({ id }) => readHeatModes(id))),
+      // Egg timers only annotate circuits, so the state does not depend on this read.
+      this.readScheduleOptions().catch(() => null),
+    ]);
+    return { heatModesByBodyId: new Map(heatModes), eggTimers: scheduleOptions?.eggTimers ?? null };
+  }
+}
+
+/** Awaits a read that precedes a write. Its failure rejects with 'offline', which means that nothing was written. */
+export async function awaitPreflight<T>(read: Promise<T>): Promise<T> {
+  try {
+    return await read;
+  } catch (thrown) {
+    const error = toControllerError(thrown, 'offline');
+    throw error.code === 'notReady' ? error : new ControllerError('offline', `Not written: ${error.message}`);
+  }
+}

@@ -1,0 +1,109 @@
+import type { ReportedHeatMode } from '../../domain/controllerState';
+import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedule';
+import { validateTarget } from '../../domain/target';
+import type { TemperatureUnit } from '../../domain/temperature';
+import { ControllerError } from '../ControllerError';
+import { buildEggTimerSchedule } from '../eggTimer';
+import {
+  decodeDayMask,
+  encodeDayMask,
+  hasValidTiming,
+  MONDAY_FIRST_BITS,
+  SLOT_COUNTS,
+  SUNDAY_FIRST_BITS,
+} from '../scheduleFields';
+import { decodeHeatMode, getHeatOption } from './heatMode';
+import type { NjspcSchedule, NjspcScheduleOptions } from './responses';
+import { TARGET_LIMITS } from './snapshot';
+
+const RECURRING_TYPE = 0;
+const RUN_ONCE_TYPE = 26;
+const FIXED_TIME_TYPE = 0;
+const UNCHANGED_HEAT_SOURCE = 32;
+
+/** Does not filter on `isActive`, which njsPC reports as false for a live schedule that starts at 00:00. */
+export function buildScheduleList(
+  options: NjspcScheduleOptions,
+  model: string,
+  usesScreenLogic: boolean,
+): ScheduleList {
+  const schedules = [
+    ...options.schedules.map((record) => buildSchedule(record, options, usesScreenLogic)),
+    ...options.eggTimers.map(({ id, circuit, runTime }) => buildEggTimerSchedule(id, circuit, runTime)),
+  ];
+  // njsPC reports 12 slots for these models too.
+  const isLiteModel = /PS?L4$/.test(model);
+  return { schedules, totalSlotCount: isLiteModel ? SLOT_COUNTS.easyTouchLite : options.maxSchedules };
+}
+
+/**
+ * Validates every field, because njsPC drops a schedule from its list when it rejects an update, although the
+ * controller keeps running it.
+ */
+export function buildScheduleBody(
+  { circuitId, days, startMinute, endMinute, heatMode, heatSetpoint }: ScheduleDefinition,
+  options: NjspcScheduleOptions,
+  unit: TemperatureUnit,
+): object {
+  const scheduleDays = encodeDayMask(days, SUNDAY_FIRST_BITS);
+  if (!options.circuits.some(({ id }) => id === circuitId)) {
+    throw new ControllerError('unknownCircuit', `circuitId ${circuitId} cannot be scheduled`);
+  }
+  if (!hasValidTiming(startMinute, endMinute, scheduleDays)) {
+    const message = `startMinute ${startMinute}, endMinute ${endMinute} or days [${days.join()}] is invalid`;
+    throw new ControllerError('invalidSchedule', message);
+  }
+  const violation =
+    heatSetpoint !== null && validateTarget({ targetTemp: heatSetpoint, unit }, TARGET_LIMITS[unit], unit);
+  if (violation) {
+    throw new ControllerError(violation.code, violation.message);
+  }
+  const heatSources = options.bodies.find(({ circuit }) => circuit === circuitId)?.heatSources ?? [];
+  return {
+    circuit: circuitId,
+    startTime: startMinute,
+    endTime: endMinute,
+    scheduleDays,
+    scheduleType: RECURRING_TYPE,
+    heatSource: heatMode === null ? UNCHANGED_HEAT_SOURCE : getHeatOption(heatSources, heatMode).val,
+    heatSetpoint: heatSetpoint ?? undefined,
+    changeHeatSetpoint: heatSetpoint !== null,
+  };
+}
+
+function buildSchedule(
+  record: NjspcSchedule,
+  options: NjspcScheduleOptions,
+  usesScreenLogic: boolean,
+): Schedule {
+  const { startTime = NaN, endTime = NaN, scheduleDays, scheduleType } = record;
+  const heatSources = options.bodies.find(({ circuit }) => circuit === record.circuit)?.heatSources;
+  const heatSource = record.heatSource ?? UNCHANGED_HEAT_SOURCE;
+  const heatMode: ReportedHeatMode | null =
+    heatSources && heatSource !== UNCHANGED_HEAT_SOURCE
+      ? decodeHeatMode(heatSources.find(({ val }) => val === heatSource)?.name)
+      : null;
+  const isRepresentable =
+    scheduleType === RECURRING_TYPE &&
+    record.startTimeType === FIXED_TIME_TYPE &&
+    record.endTimeType === FIXED_TIME_TYPE &&
+    heatMode !== 'other' &&
+    options.circuits.some(({ id }) => id === record.circuit) &&
+    hasValidTiming(startTime, endTime, scheduleDays);
+  const specialKind = scheduleType === RUN_ONCE_TYPE ? 'runOnce' : 'unrecognized';
+  return {
+    controllerScheduleId: record.id,
+    circuitId: record.circuit,
+    // njsPC passes a ScreenLogic adapter's day mask through without converting it.
+    days: decodeDayMask(scheduleDays, usesScreenLogic ? MONDAY_FIRST_BITS : SUNDAY_FIRST_BITS),
+    startMinute: record.startTime ?? 0,
+    endMinute: record.endTime ?? 0,
+    heatMode: heatMode === 'other' ? null : heatMode,
+    heatSetpoint: heatSources && record.changeHeatSetpoint ? (record.heatSetpoint ?? null) : null,
+    kind: isRepresentable ? 'recurring' : specialKind,
+    isSpecial: !isRepresentable,
+    readOnly: !isRepresentable || usesScreenLogic,
+    eggTimerMinutes: null,
+    isDefaultRecord: false,
+  };
+}
