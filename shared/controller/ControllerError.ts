@@ -14,6 +14,7 @@ export const CONTROLLER_ERROR_CODES = [
   'protocolError',
   'requestRefused',
   'notReady',
+  'controllerSilent',
   'notSupportedByAdapter',
   // Commands
   'unknownCircuit',
@@ -21,6 +22,7 @@ export const CONTROLLER_ERROR_CODES = [
   'unsupportedHeatMode',
   'targetOutOfRange',
   'unitMismatch',
+  'spaModeOn',
   'superseded',
   'cancelled',
   'expired',
