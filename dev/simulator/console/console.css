@@ -44,9 +44,7 @@ h2 {
 h3 {
   margin-bottom: 4px;
   color: var(--muted);
-  font-size: 12px;
-  letter-spacing: 0.06em;
-  text-transform: uppercase;
+  font-size: 14px;
 }
 main {
   display: grid;
@@ -98,6 +96,9 @@ li {
   justify-content: space-between;
   padding: 4px 0;
   overflow-wrap: anywhere;
+}
+li > .muted {
+  flex: none;
 }
 dt,
 .muted {

@@ -93,7 +93,8 @@ function createSchedule({ circuitName, days, startMinute, endMinute }) {
 }
 
 function createWrite({ timeMs, path, type, ...values }) {
-  return createRow(`${type} ${JSON.stringify(values)}`, `${path} · ${new Date(timeMs).toLocaleTimeString()}`);
+  const valueText = JSON.stringify(values).replace(/["{}]/g, '').replace(/[:,]/g, '$& ');
+  return createRow(`${type} ${valueText}`, `${path} · ${new Date(timeMs).toLocaleTimeString()}`);
 }
 
 async function mountPanel({ name, title }) {

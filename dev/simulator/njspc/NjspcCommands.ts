@@ -7,6 +7,7 @@ import {
   type SimulatedBody,
 } from '../equipment/Equipment';
 import { createCircuit } from '../equipment/scenarios';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../equipment/scheduleRules';
 import { hasSharedPump, isBodyOn } from '../equipment/water';
 import type { WriteHandler } from '../equipment/WriteHandler';
 import type { SimulatorContext } from '../SimulatorContext';
@@ -30,6 +31,8 @@ const MAX_BYTE_VALUE = 255;
 
 /** The requests that wait for the controller's acknowledgement. */
 export class NjspcCommands {
+  /** The clock that njsPC reports minus the controller's. */
+  reportedClockErrorMs = 0;
   private isBodyWriteInFlight = false;
 
   constructor(
@@ -124,9 +127,18 @@ export class NjspcCommands {
       ? controller.getClock()
       : { ...requestedTime, second: 0 };
     const adjustsForDst = dst === undefined ? controller.adjustsForDst : Boolean(dst);
+    const previous = controller.getClock();
     await this.forwardWrite({ type: 'setClock', time, adjustsForDst });
+    // Defect: a day that the previous month lacks overflows, so 31 March set in February reads as 3 March.
+    const previousMonthDayCount = new Date(Date.UTC(previous.year, previous.month, 0)).getUTCDate();
+    this.reportedClockErrorMs =
+      time.day > previousMonthDayCount ? -previousMonthDayCount * MINUTES_PER_DAY * MINUTE_MS : 0;
     const clockSource = context.faults.has('njspcServerClock') ? 'server' : 'manual';
-    return { time: formatTime(controller.getWallClockMs()), adjustDST: adjustsForDst, clockSource };
+    return {
+      time: formatTime(controller.getWallClockMs() + this.reportedClockErrorMs),
+      adjustDST: adjustsForDst,
+      clockSource,
+    };
   }
 
   private getBody(id: unknown): SimulatedBody {

@@ -77,7 +77,7 @@ export class NjspcServer {
       this.staleView ?? {
         equipment: this.controller.getEquipment(),
         airTemp: this.controller.getAirTemp(),
-        wallClockMs: this.controller.getWallClockMs(),
+        wallClockMs: this.controller.getWallClockMs() + this.commands.reportedClockErrorMs,
         receivedMessageCount: 1 + Math.floor((Date.now() - this.startedAtMs) / STATUS_BROADCAST_INTERVAL_MS),
       }
     );
