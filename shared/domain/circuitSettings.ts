@@ -92,9 +92,13 @@ export function retainMatchingSettings(
     .map((circuit) => circuit.controllerId);
   const areAllMatching = (circuitIds: number[]): boolean =>
     circuitIds.every((id) => matchingIds.includes(id));
-  // An empty assignment names no circuit that could identify the installation, so it returns to the default.
-  const retainAssignment = (circuitIds: number[] | null): number[] | null =>
-    circuitIds?.length && areAllMatching(circuitIds) ? circuitIds : null;
+  const retainAssignment = (circuitIds: number[] | null): number[] | null => {
+    // An empty assignment excludes every circuit, so it holds only while every circuit matches.
+    const comparedIds = circuitIds?.length
+      ? circuitIds
+      : currentCircuits.map((circuit) => circuit.controllerId);
+    return areAllMatching(comparedIds) ? circuitIds : null;
+  };
   const matchingEntries = Object.entries(settings.controls).filter(([controlId]) =>
     areAllMatching(controlId.split('+').map(Number)),
   );

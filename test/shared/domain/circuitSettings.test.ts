@@ -65,6 +65,18 @@ describe('retainMatchingSettings', () => {
     });
   });
 
+  it.each([
+    ['the same circuits', circuits, []],
+    ['other circuits', [buildCircuit(501, 'Jets')], null],
+  ])(
+    'keeps an empty assignment only for an identical installation: %s',
+    (_description, current, expected) => {
+      const retained = retainMatchingSettings({ ...settings, spaJetsCircuitIds: [] }, circuits, current);
+
+      expect(retained.spaJetsCircuitIds).toEqual(expected);
+    },
+  );
+
   it('drops a group that has lost one of its circuits', () => {
     const retained = retainMatchingSettings(settings, circuits, circuits.slice(0, 2));
 

@@ -1,0 +1,58 @@
+import { CIRCUIT } from '../../dev/simulator/createSimulator';
+import { expect, test } from '../support/fixtures';
+
+const openTab = (page) => page.getByRole('tab', { name: 'Circuits' }).click();
+
+test('list, alias and assignment', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
+  simulator.panel.setCircuit(CIRCUIT.aux3, true);
+  await openConnectedApp();
+  await openTab(page);
+  await saveScreenshots('circuits');
+
+  await page.getByRole('button', { name: /^AUX 3/ }).click();
+  await page.getByRole('switch', { name: 'Show on dashboard' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Waterfall');
+  await saveScreenshots('circuits-expanded', { isFullHeight: true });
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Waterfall by the big rocks');
+  await saveScreenshots('circuits-alias-too-long', { variants: ['light', 'fr-320'], isFullHeight: true });
+
+  await page.getByRole('button', { name: /^Spa jets/ }).click();
+  await page.getByRole('button', { name: 'Change circuits' }).click();
+  await saveScreenshots('circuit-assignment');
+});
+
+test('offline, with no jets and a long alias', async ({
+  page,
+  simulator,
+  openConnectedApp,
+  saveScreenshots,
+}) => {
+  simulator.panel.updateCircuit(CIRCUIT.jets, { name: 'Air Blower' });
+  const controls = { [CIRCUIT.poolLight]: { alias: 'Underwater colour lights' } };
+  await openConnectedApp({ config: { mode: 'local' }, circuitSettings: { controls } });
+  await openTab(page);
+  await page.getByRole('button', { name: /^Underwater/ }).click();
+  simulator.setFault('unplugged');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await saveScreenshots('circuits-offline', { variants: ['light', 'fr-320'], isFullHeight: true });
+});
+
+test('before the first state', async ({ page, simulator, openApp, saveScreenshots }) => {
+  simulator.setFault('timeout');
+  await openApp({ config: {} });
+  await openTab(page);
+  await saveScreenshots('circuits-loading', { variants: ['light'] });
+
+  await expect(page.getByText("Circuits aren't loaded yet")).toBeVisible();
+  await saveScreenshots('circuits-unavailable', { variants: ['light'] });
+});
+
+test('no circuits', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
+  Object.values(CIRCUIT).forEach((circuitId) =>
+    simulator.panel.updateCircuit(circuitId, { name: 'Not Used' }),
+  );
+  await openConnectedApp();
+  await openTab(page);
+  await saveScreenshots('circuits-empty', { variants: ['light'] });
+});
