@@ -1,0 +1,119 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BUNDLE_ID = 'com.warmside.app';
+const LANGUAGES = ['en', 'fr', 'es'];
+const AZURE = '#0A6FCB';
+const NAVY = '#0A1628';
+
+const LOCAL_NETWORK_USAGE = {
+  en: 'Warmside connects to your pool controller’s adapter on your home network.',
+  fr: 'Warmside se connecte à l’adaptateur de votre contrôleur de piscine sur votre réseau domestique.',
+  es: 'Warmside se conecta al adaptador del controlador de tu piscina en tu red doméstica.',
+};
+
+/** The required-reason APIs that React Native and the Expo modules call, with Apple's reason codes. */
+const ACCESSED_API_REASONS = {
+  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
+  NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1'],
+  NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
+  NSPrivacyAccessedAPICategoryDiskSpace: ['E174.1'],
+};
+
+/** Sent to the server only for independent watch access: the account's email address and the controller's login. */
+const COLLECTED_DATA_TYPES = [
+  'NSPrivacyCollectedDataTypeEmailAddress',
+  'NSPrivacyCollectedDataTypeOtherDataTypes',
+];
+
+/** The server receives the remote password, so only a development build may reach it without TLS. */
+function validateServerUrl({ EXPO_PUBLIC_SERVER_URL, EAS_BUILD_PROFILE, NODE_ENV }: NodeJS.ProcessEnv): void {
+  const isRelease = EAS_BUILD_PROFILE ? EAS_BUILD_PROFILE !== 'development' : NODE_ENV === 'production';
+  if (isRelease && !EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
+    throw new Error(
+      `EXPO_PUBLIC_SERVER_URL must be an https:// URL in a release build, but is "${EXPO_PUBLIC_SERVER_URL ?? ''}"`,
+    );
+  }
+}
+
+export default function createAppConfig(): ExpoConfig {
+  validateServerUrl(process.env);
+  // Apple grants this entitlement on request, and signing fails with it until then.
+  const hasMulticastEntitlement = process.env.IOS_MULTICAST_ENTITLEMENT === 'true';
+  return {
+    name: 'Warmside',
+    slug: 'warmside',
+    scheme: 'warmside',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    locales: Object.fromEntries(
+      Object.entries(LOCAL_NETWORK_USAGE).map(([language, text]) => [
+        language,
+        { ios: { NSLocalNetworkUsageDescription: text } },
+      ]),
+    ),
+    ios: {
+      bundleIdentifier: BUNDLE_ID,
+      buildNumber: '1',
+      appleTeamId: process.env.APPLE_TEAM_ID,
+      supportsTablet: true,
+      entitlements: hasMulticastEntitlement ? { 'com.apple.developer.networking.multicast': true } : {},
+      infoPlist: {
+        NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE.en,
+        NSBonjourServices: ['_poolcontroller._tcp'],
+      },
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: category,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        })),
+        NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+          NSPrivacyCollectedDataType: dataType,
+          NSPrivacyCollectedDataTypeLinked: true,
+          NSPrivacyCollectedDataTypeTracking: false,
+          NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+        })),
+      },
+    },
+    android: {
+      package: BUNDLE_ID,
+      adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFFFFF' },
+      // A restored config would lack its password, which never leaves the device.
+      allowBackup: false,
+      // Without it Android 12 and later may deliver a reminder late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.CHANGE_NETWORK_STATE',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
+        'com.google.android.c2dm.permission.RECEIVE',
+      ],
+    },
+    plugins: [
+      './plugins/withoutPushEntitlement',
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: AZURE }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-localization', { supportedLocales: LANGUAGES }],
+      // nodejs-poolController serves plain HTTP at an address that is unknown at build time.
+      ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash-icon.png',
+          imageWidth: 120,
+          backgroundColor: AZURE,
+          dark: { backgroundColor: NAVY },
+        },
+      ],
+      '@react-native-community/datetimepicker',
+      '@bacons/apple-targets',
+      ['./plugins/withWatchLanguages', { languages: LANGUAGES }],
+    ],
+  };
+}
