@@ -1,0 +1,87 @@
+import { Banner } from '@/components/Banner';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Translate } from '@/lib/i18n';
+import type { PathResult } from '@/services/setup/testConnection';
+import type { ControllerErrorCode } from '@shared/controller/ControllerError';
+import type { ConnectionPath } from '@shared/domain/adapter';
+import { findBody, type ControllerSnapshot, type ControllerState } from '@shared/domain/controllerState';
+import type { ReactElement } from 'react';
+import { LocalNetworkBanner } from './LocalNetworkBanner';
+
+interface ResultBannerProps {
+  result: PathResult;
+  /** The other path has connected, so a mismatch on this one is a conflict rather than a change of adapter. */
+  hasOtherConnection: boolean;
+}
+
+/** The result of testing one path, and what to do about a failure. */
+export function ResultBanner({ result, hasOtherConnection }: ResultBannerProps): ReactElement {
+  const t = useTranslate();
+  switch (result.outcome) {
+    case 'connected':
+      return (
+        <Banner
+          tone="success"
+          icon="check-circle"
+          title={t(`setup:test.connected.${result.path}`)}
+          message={describeController(result.snapshot, t)}
+          isAnnounced
+        />
+      );
+    case 'localNetworkDenied':
+      return <LocalNetworkBanner />;
+    case 'adapterMismatch':
+      return (
+        <Banner
+          tone="heat"
+          icon="alert-triangle"
+          title={t(`setup:otherAdapter.${result.path}`)}
+          message={t(
+            hasOtherConnection ? 'setup:otherAdapter.conflictAdvice' : 'setup:otherAdapter.saveAdvice',
+          )}
+          isAnnounced
+        />
+      );
+    default:
+      return (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title={t(`errors:${result.outcome}`)}
+          message={getAdvice(result.outcome, result.path, t)}
+          isAnnounced
+        />
+      );
+  }
+}
+
+function describeController(snapshot: ControllerSnapshot, t: Translate): string {
+  if (snapshot.status !== 'ready') {
+    return t(`connection.${snapshot.status}Title`);
+  }
+  const count = snapshot.circuits.length;
+  return `${snapshot.model} · ${t(`setup:test.equipment.${getBodiesKey(snapshot)}`, { count })}`;
+}
+
+function getBodiesKey(state: ControllerState): 'poolAndSpa' | 'pool' | 'spa' | 'none' {
+  if (!findBody(state, 'pool')) {
+    return findBody(state, 'spa') ? 'spa' : 'none';
+  }
+  return findBody(state, 'spa') && !state.hasDualSetpoints ? 'poolAndSpa' : 'pool';
+}
+
+function getAdvice(code: ControllerErrorCode, path: ConnectionPath, t: Translate): string {
+  switch (code) {
+    case 'passwordRejected':
+      return t(path === 'local' ? 'setup:advice.passwordRequired' : 'setup:advice.passwordRejected');
+    case 'unsupportedSystem':
+      return t('connection.unsupportedMessage');
+    case 'adapterNotFound':
+    case 'remoteNotConfigured':
+    case 'dispatcherUnreachable':
+    case 'remoteUnreachable':
+      return t(`setup:advice.${code}`);
+    default:
+      return t('setup:advice.other');
+  }
+}

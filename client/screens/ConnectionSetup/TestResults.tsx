@@ -1,0 +1,33 @@
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Spinner } from '@/components/Spinner';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslate } from '@/hooks/useTranslate';
+import { findSuccess, type PathResult } from '@/services/setup/testConnection';
+import type { ConnectionPath } from '@shared/domain/adapter';
+import type { ReactElement } from 'react';
+import { ResultBanner } from './ResultBanner';
+
+interface TestResultsProps {
+  results: PathResult[];
+  activePath: ConnectionPath | null;
+}
+
+export function TestResults({ results, activePath }: TestResultsProps): ReactElement {
+  const t = useTranslate();
+  const progressText = activePath && t(`setup:test.progress.${activePath}`);
+  const hasConnection = findSuccess(results) !== undefined;
+  useAnnouncement(results.length === 0 ? progressText : null);
+  return (
+    <>
+      {results.map((result) => (
+        <ResultBanner key={result.path} result={result} hasOtherConnection={hasConnection} />
+      ))}
+      {progressText && (
+        <ListGroup>
+          <ListRow title={progressText} titleVariant="body" leading={<Spinner />} />
+        </ListGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useServices } from '@/hooks/useServices';
+import {
+  connectionFormSchema,
+  toFormValues,
+  type ConnectionFormValues,
+  type TextFieldName,
+} from '@/services/setup/connectionForm';
+import { findSuccess, type ConnectionSettings } from '@/services/setup/testConnection';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { DiscoveredAdapter } from '@shared/domain/adapter';
+import { parseSystemName } from '@shared/domain/systemName';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useConnectionTest, type ConnectionTest } from './useConnectionTest';
+import { useSaveConnection, type SaveStatus } from './useSaveConnection';
+
+interface ConnectionForm {
+  form: UseFormReturn<ConnectionFormValues, unknown, ConnectionSettings>;
+  test: ConnectionTest;
+  saveStatus: SaveStatus;
+  /** The adapter has asked for the password on the local path, as it does from another subnet. */
+  isLocalPasswordRequired: boolean;
+  startTest(): void;
+  startSave(): void;
+  fillFromAdapter(adapter: DiscoveredAdapter): void;
+}
+
+export function useConnectionForm(savedSettings: ConnectionSettings): ConnectionForm {
+  const { setup, stores } = useServices();
+  const form = useForm({
+    resolver: zodResolver(connectionFormSchema),
+    defaultValues: toFormValues(savedSettings),
+  });
+  const [isLocalPasswordRequired, setIsLocalPasswordRequired] = useState(
+    () => stores.config.getState().config?.rejectedPaths.includes('local') ?? false,
+  );
+  const fillField = (name: TextFieldName, text: string): void =>
+    form.setValue(name, text, { shouldDirty: true });
+
+  const test = useConnectionTest((results) => {
+    const success = findSuccess(results);
+    if (success?.localPort) {
+      fillField('localPort', String(success.localPort));
+    }
+    if (results.some(({ path, outcome }) => path === 'local' && outcome === 'passwordRejected')) {
+      setIsLocalPasswordRequired(true);
+    }
+  });
+  const { status: saveStatus, save } = useSaveConnection(test);
+
+  // A result describes the values that were tested, so an edit cancels it. Only user input has the type 'change'.
+  const handleEdit = useEffectEvent(() => {
+    test.reset();
+    if (form.formState.isSubmitted) {
+      // An edit can resolve another field's error: Automatic mode needs only one path.
+      void form.trigger();
+    }
+  });
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && handleEdit(),
+      }),
+    [form],
+  );
+
+  const submitForm = (action: (settings: ConnectionSettings) => Promise<unknown>): void =>
+    void form.handleSubmit((settings) => {
+      Keyboard.dismiss();
+      const normalizedValues = toFormValues(settings);
+      (['localHost', 'localPort', 'systemName'] as const).forEach((name) =>
+        fillField(name, normalizedValues[name]),
+      );
+      void action(settings);
+    })();
+
+  const fillFromAdapter = ({ host, port, name }: DiscoveredAdapter): void => {
+    test.reset();
+    fillField('localHost', host);
+    fillField('localPort', String(port));
+    const systemName = parseSystemName(name ?? '');
+    if (systemName.isValid) {
+      fillField('systemName', systemName.value);
+    }
+    void form.trigger();
+  };
+
+  return {
+    form,
+    test,
+    saveStatus,
+    isLocalPasswordRequired,
+    startTest: () =>
+      submitForm((settings) =>
+        test.run(settings, { expectedAdapterId: setup.getSavedAdapterId(), scope: 'allPaths' }),
+      ),
+    startSave: () => submitForm(save),
+    fillFromAdapter,
+  };
+}

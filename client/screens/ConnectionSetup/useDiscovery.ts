@@ -1,0 +1,51 @@
+import { useServices } from '@/hooks/useServices';
+import { discoverAdapters } from '@/services/connection/discoverAdapters';
+import type { DiscoveredAdapter } from '@shared/domain/adapter';
+import { useEffect, useRef, useState } from 'react';
+
+interface DiscoveryState {
+  /** 'denied': nothing answered, and the local network permission is denied. */
+  phase: 'idle' | 'searching' | 'finished' | 'denied';
+  adapters: DiscoveredAdapter[];
+}
+
+export interface Discovery extends DiscoveryState {
+  search(): Promise<void>;
+  /** Cancels a running search and clears its results. */
+  reset(): void;
+}
+
+const IDLE_STATE: DiscoveryState = { phase: 'idle', adapters: [] };
+
+export function useDiscovery(): Discovery {
+  const { platform } = useServices();
+  const [state, setState] = useState(IDLE_STATE);
+  const runningSearch = useRef<AbortController | null>(null);
+  useEffect(() => () => runningSearch.current?.abort(), []);
+
+  const search = async (): Promise<void> => {
+    runningSearch.current?.abort();
+    runningSearch.current = new AbortController();
+    const { signal } = runningSearch.current;
+    let adapters: DiscoveredAdapter[] = [];
+    const setPhase = (phase: DiscoveryState['phase']): void => {
+      if (!signal.aborted) {
+        setState({ phase, adapters });
+      }
+    };
+    const addAdapter = (adapter: DiscoveredAdapter): void => {
+      adapters = [...adapters, adapter];
+      setPhase('searching');
+    };
+    setPhase('searching');
+    const permission = platform.checkLocalNetworkPermission();
+    // A search that cannot open its socket gets the same help as one without replies.
+    await discoverAdapters(platform, addAdapter, signal).catch(() => undefined);
+    setPhase(adapters.length === 0 && (await permission) === 'denied' ? 'denied' : 'finished');
+  };
+  const reset = (): void => {
+    runningSearch.current?.abort();
+    setState(IDLE_STATE);
+  };
+  return { ...state, search, reset };
+}
