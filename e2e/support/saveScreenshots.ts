@@ -1,0 +1,77 @@
+import type { Services } from '@/services/createServices';
+import type { Preferences } from '@/stores/preferencesStore';
+import type { Page } from '@playwright/test';
+import { PHONE, SMALL_PHONE, TABLET, type DeviceScreen } from './screens';
+
+/** dev/index.tsx defines it in the page. */
+declare const warmside: Services;
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const LAYOUT_FRAME_COUNT = 12;
+
+const VARIANTS = {
+  light: { screen: PHONE, colorScheme: 'light', language: 'system' },
+  dark: { screen: PHONE, colorScheme: 'dark', language: 'system' },
+  'fr-320': { screen: SMALL_PHONE, colorScheme: 'light', language: 'fr' },
+  tablet: { screen: TABLET, colorScheme: 'light', language: 'system' },
+} as const;
+
+type VariantName = keyof typeof VARIANTS;
+
+export interface ScreenshotOptions {
+  variants?: VariantName[];
+  /** Lengthens the screen until nothing scrolls. */
+  isFullHeight?: boolean;
+}
+
+function setLanguage(page: Page, language: Preferences['language']) {
+  return page.evaluate((language) => warmside.stores.preferences.setState({ language }), language);
+}
+
+/** Views that measure themselves need several frames to follow a new size. */
+function waitForLayout(page: Page) {
+  return page.evaluate(async (frameCount) => {
+    for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, LAYOUT_FRAME_COUNT);
+}
+
+function measureOverflow(page: Page) {
+  return page.evaluate(() => {
+    const scrollViews = [...document.querySelectorAll('div')].filter(
+      (element) => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden="true"]'),
+    );
+    return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
+  });
+}
+
+/** Saves the current state as screenshots/<name>.<variant>.png for each variant, without reloading the page. */
+export async function saveScreenshots(
+  page: Page,
+  emulateScreen: (screen: DeviceScreen) => Promise<void>,
+  name: string,
+  { variants = ['light', 'dark', 'fr-320', 'tablet'], isFullHeight = false }: ScreenshotOptions = {},
+) {
+  const applyVariant = async (variantName: VariantName) => {
+    const { screen, colorScheme, language } = VARIANTS[variantName];
+    await emulateScreen(screen);
+    await page.emulateMedia({ colorScheme });
+    await setLanguage(page, language);
+    await waitForLayout(page);
+  };
+  await page.mouse.move(0, 0);
+  for (const variantName of variants) {
+    await applyVariant(variantName);
+    if (isFullHeight) {
+      const { viewport, insets } = VARIANTS[variantName].screen;
+      await emulateScreen({
+        insets,
+        viewport: { ...viewport, height: viewport.height + (await measureOverflow(page)) },
+      });
+      await waitForLayout(page);
+    }
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png` });
+  }
+  await applyVariant('light');
+}
