@@ -1,5 +1,5 @@
 import { GRADIENTS, RADII } from '@/constants/theme';
-import { useConnection } from '@/hooks/useConnection';
+import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import type { BodyKind } from '@shared/domain/controllerState';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,13 +12,10 @@ interface BodySurfaceProps {
 
 /** The gradient behind a body's readings. It turns grey when the controller has stopped reporting them. */
 export function BodySurface({ kind, children }: BodySurfaceProps): ReactElement {
-  const isStale = useConnection(
-    ({ status, controllerStatus }) =>
-      status.phase === 'offline' || (status.phase === 'connected' && controllerStatus !== 'ready'),
-  );
+  const isUnreachable = useIsUnreachable();
   return (
     <LinearGradient
-      colors={GRADIENTS[isStale ? 'offline' : kind]}
+      colors={GRADIENTS[isUnreachable ? 'offline' : kind]}
       start={{ x: 0.3, y: 0 }}
       end={{ x: 0.7, y: 1 }}
       style={styles.surface}

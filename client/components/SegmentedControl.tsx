@@ -28,7 +28,11 @@ export function SegmentedControl<Value extends string>({
   const { fontScale } = useWindowDimensions();
   const labels = options.map((option) => option.label);
   // The library's types omit these props. On Android it reads a segment's test id as its accessible name.
-  const androidLabelProps = { testIDS: labels, accessibilityHintSeperator: '/' };
+  const untypedProps = {
+    testIDS: labels,
+    accessibilityHintSeperator: '/',
+    apportionsSegmentWidthsByContent: true,
+  };
   const handleChange = (selectedLabel: string): void => {
     const option = options[labels.indexOf(selectedLabel)];
     if (option) {
@@ -40,10 +44,9 @@ export function SegmentedControl<Value extends string>({
     <View role="group" aria-label={label}>
       <NativeSegmentedControl
         values={labels}
-        {...androidLabelProps}
+        {...untypedProps}
         selectedIndex={options.findIndex((option) => option.value === value)}
         onValueChange={handleChange}
-        apportionsSegmentWidthsByContent
         appearance={scheme}
         backgroundColor={colors.mutedSurface}
         tintColor={colors.raisedSurface}

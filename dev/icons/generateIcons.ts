@@ -1,5 +1,6 @@
 import { chromium } from '@playwright/test';
 import { readFile, writeFile } from 'node:fs/promises';
+import { findChromium } from '../../e2e/support/findChromium';
 
 interface IconExport {
   source: string;
@@ -22,7 +23,7 @@ const ICON_EXPORTS: IconExport[] = [
   { source: 'notification-icon.svg', output: 'notification-icon.png', size: 96 },
 ];
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   const page = await browser.newPage();
   for (const { source, output, size, scale = 1, cornerRadius = '0', isOpaque } of ICON_EXPORTS) {

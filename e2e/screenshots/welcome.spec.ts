@@ -1,0 +1,11 @@
+import { expect, test } from '../support/fixtures';
+
+test('Welcome and its help note', async ({ page, openApp, saveScreenshots }) => {
+  await openApp();
+  await expect(page.getByRole('button', { name: 'Set up connection' })).toBeVisible();
+  await saveScreenshots('welcome');
+
+  await page.getByRole('button', { name: 'Not compatible?' }).click();
+  await expect(page.getByText('Check your controller')).toBeVisible();
+  await saveScreenshots('welcome-help');
+});

@@ -1,0 +1,104 @@
+import * as controlSwitchModule from '@/hooks/useControlSwitch';
+import { act, screen } from '@testing-library/react-native';
+import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
+import { advanceTimers, renderConnectedApp } from '../../../support/renderApp';
+
+const listSwitchNames = () => screen.getAllByRole('switch').map(({ props }) => props.accessibilityLabel);
+
+it('shows the temperature, activity, target and heat mode of a circulating body', async () => {
+  await renderConnectedApp();
+
+  expect(
+    screen.getByRole('button', { name: /^Pool, 79°, (Heating|Circulating), Target 82°, Solar preferred$/ }),
+  ).toBeOnTheScreen();
+});
+
+it('shows a dash and the last reading for a body that is not circulating', async () => {
+  await renderConnectedApp();
+
+  expect(screen.getByRole('button', { name: /^Spa, / })).toHaveTextContent(/—Last reading 84°/);
+});
+
+it('shows the main controls first, and hides a circuit with a factory name', async () => {
+  await renderConnectedApp();
+
+  expect(listSwitchNames()).toEqual([
+    'Pool circulation',
+    'Spa Mode',
+    'Spa jets',
+    'Pool lights',
+    'Cleaner',
+    'Spa Light',
+    'Fountain',
+  ]);
+});
+
+it('shows one card and no spa control on a pool-only model', async () => {
+  await renderConnectedApp({ simulator: { scenario: 'poolOnly' } });
+
+  expect(screen.getAllByRole('button', { name: /^(Pool|Spa), / })).toHaveLength(1);
+  expect(screen.queryByRole('switch', { name: /^Spa (Mode|jets)$/ })).toBeNull();
+});
+
+it('shows one card and no pool control when the status has only a spa', async () => {
+  await renderConnectedApp({ prepare: ({ simulator }) => simulator.setFault('spaOnlyStatus') });
+
+  expect(screen.getAllByRole('button', { name: /^(Pool|Spa), / })).toHaveLength(1);
+  expect(screen.queryByRole('switch', { name: 'Pool circulation' })).toBeNull();
+});
+
+it('names the cards of dual setpoints after their circuits', async () => {
+  await renderConnectedApp({
+    prepare: ({ simulator }) => {
+      simulator.panel.updateEquipment({ controllerType: 3 });
+      simulator.panel.updateCircuit(CIRCUIT.pool, { name: 'Lo-Temp' });
+      simulator.panel.updateCircuit(CIRCUIT.spa, { name: 'Hi-Temp' });
+    },
+  });
+
+  expect(screen.getByRole('button', { name: /^Lo-Temp, / })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Hi-Temp, / })).toBeOnTheScreen();
+});
+
+it('applies a new language at once', async () => {
+  const { services } = await renderConnectedApp();
+
+  await act(async () => services.stores.preferences.setState({ language: 'fr' }));
+
+  expect(screen.getByRole('switch', { name: 'Éclairage piscine' })).toHaveTextContent(/Arrêt/);
+});
+
+it('reads the controller again on a pull to refresh', async () => {
+  const { simulator, nativeUi } = await renderConnectedApp();
+  simulator.panel.updateCircuit(CIRCUIT.fountain, { name: 'Grotto' });
+
+  await nativeUi.pullToRefresh();
+
+  expect(screen.getByRole('switch', { name: 'Grotto' })).toBeOnTheScreen();
+});
+
+describe('with 40 circuits', () => {
+  /** Each tile calls useControlSwitch once for each render. */
+  async function renderAndRecordTiles() {
+    const app = await renderConnectedApp({ simulator: { scenario: 'intelliTouch', hasSchedules: false } });
+    const hookSpy = jest.spyOn(controlSwitchModule, 'useControlSwitch').mockClear();
+    return { ...app, listRenderedTiles: () => [...new Set(hookSpy.mock.calls.map(([{ name }]) => name))] };
+  }
+
+  it('renders no tile for polls without a change', async () => {
+    const { listRenderedTiles } = await renderAndRecordTiles();
+
+    await advanceTimers(65_000);
+
+    expect(listRenderedTiles()).toEqual([]);
+  });
+
+  it('renders only the tile that is switched', async () => {
+    const { user, listRenderedTiles } = await renderAndRecordTiles();
+
+    await user.press(screen.getByRole('switch', { name: 'Slide 2' }));
+    await advanceTimers(5_000);
+
+    expect(listRenderedTiles()).toEqual(['Slide 2']);
+  });
+});
