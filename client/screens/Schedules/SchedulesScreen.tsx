@@ -6,7 +6,8 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ScheduleRow, type ScheduleRowProps } from './ScheduleRow';
@@ -27,6 +28,8 @@ export function SchedulesScreen(): ReactElement {
     await connection.refresh();
     await Promise.all([schedules.refresh(), clock.refresh()]);
   });
+  // Not every adapter reports a change that was made at the panel.
+  useFocusEffect(useCallback(() => void schedules.refresh(), [schedules]));
   const slotUsage = list
     ? t('schedules:slotsUsed', { used: list.schedules.length, total: list.totalSlotCount })
     : undefined;

@@ -1,0 +1,112 @@
+import { MINUTE_MS } from '@shared/domain/clockZone';
+import { fromWallClockMs } from '@shared/domain/wallClockTime';
+import { parseWallClockMs } from '../../../shared/domain/scheduleExamples';
+import { NJSPC_CONFIG } from '../../../support/seedStorage';
+import { advanceTimers, startServices } from '../../../support/startServices';
+import { ADAPTERS, waitForOutcome } from '../schedules/scheduleScenario';
+
+const parseTime = (text) => fromWallClockMs(parseWallClockMs(text));
+
+/** Turns auto sync on, sets the controller to `controllerTime`, and launches the app again. */
+async function connectWithAutoSync(controllerTime, { adjustsForDst = true, ...options } = {}) {
+  const app = await startServices(options);
+  app.services.clock.store.setState({ autoSync: true });
+  await advanceTimers(0);
+  app.simulator.panel.setClock(parseTime(controllerTime), adjustsForDst);
+  const services = await app.relaunch();
+  await advanceTimers(MINUTE_MS);
+  return { ...app, services };
+}
+
+describe.each(ADAPTERS)('through $name', ({ config }) => {
+  const travel = { config, device: { timeZone: 'Europe/Paris' } };
+
+  it('leaves a correct Phoenix clock alone while the phone is in Paris', async () => {
+    const { simulator } = await connectWithAutoSync('2026-07-10T18:42', travel);
+
+    expect(simulator.log.writes).toEqual([]);
+  });
+
+  it('sets a slow clock to Phoenix time while the phone is in Paris', async () => {
+    const { simulator } = await connectWithAutoSync('2026-07-10T18:35', travel);
+
+    expect(simulator.log.writes).toMatchObject([{ type: 'setClock', time: parseTime('2026-07-10T18:42') }]);
+  });
+
+  it.each([
+    ['2026-07-10T14:19:50-04:00', '2026-07-10T14:20', true],
+    ['2026-07-10T14:19:50-04:00', '2026-07-10T14:20', false],
+    ['2026-03-08T01:59:50-05:00', '2026-03-08T03:00', true],
+    ['2026-03-08T01:59:50-05:00', '2026-03-08T03:00', false],
+    ['2026-11-01T01:59:50-04:00', '2026-11-01T01:00', true],
+    ['2026-11-01T01:59:50-04:00', '2026-11-01T01:00', false],
+  ])('at %s writes %s once and keeps adjustsForDst %s', async (instant, expectedTime, adjustsForDst) => {
+    const { simulator } = await connectWithAutoSync(`${instant.slice(0, 10)}T00:10`, {
+      config: { ...config, timeZone: 'America/New_York' },
+      now: Date.parse(instant),
+      adjustsForDst,
+    });
+
+    expect(simulator.log.writes).toMatchObject([{ time: parseTime(expectedTime), adjustsForDst }]);
+  });
+
+  it('sets a time by hand and measures the new drift', async () => {
+    const { services } = await startServices({ config });
+
+    const outcome = await waitForOutcome(services.clock.setTime(parseTime('2026-07-10T20:42')));
+
+    expect([outcome, services.clock.getOffset().driftMs / MINUTE_MS]).toEqual([
+      'resolved',
+      expect.closeTo(120, 1),
+    ]);
+  });
+});
+
+it('only measures a slow clock while auto sync is off', async () => {
+  const { services, simulator } = await startServices({
+    prepare: ({ simulator }) => simulator.panel.setClock(parseTime('2026-07-10T18:35')),
+  });
+  await advanceTimers(MINUTE_MS);
+
+  expect([services.clock.getOffset().driftMs, simulator.log.writes]).toEqual([-7 * MINUTE_MS, []]);
+});
+
+it.each(['njspcServerClock', 'njspcScreenLogicLink'])('skips auto sync with %s', async (fault) => {
+  const { simulator } = await connectWithAutoSync('2026-07-10T18:35', {
+    config: NJSPC_CONFIG,
+    prepare: ({ simulator }) => simulator.setFault(fault),
+  });
+
+  expect(simulator.log.writes).toEqual([]);
+});
+
+it('reports a correction that the controller ignores, and does not resend it', async () => {
+  const { services, simulator } = await connectWithAutoSync('2026-07-10T18:35', {
+    prepare: ({ simulator }) => simulator.setFault('ignoreCommands'),
+  });
+
+  expect(services.clock.activityStore.getState().failure).toEqual({
+    operation: 'sync',
+    errorCode: 'notConfirmed',
+  });
+  expect(simulator.log.writes).toHaveLength(1);
+});
+
+it("moves the clock to the phone's zone once that zone is adopted", async () => {
+  const { services, simulator } = await connectWithAutoSync('2026-07-10T18:42', {
+    device: { timeZone: 'Europe/Paris' },
+  });
+
+  await waitForOutcome(services.clock.adoptDeviceTimeZone());
+
+  expect(simulator.log.writes).toMatchObject([{ time: parseTime('2026-07-11T03:43') }]);
+});
+
+it('has the measured offset after an offline launch', async () => {
+  const { simulator, relaunch } = await startServices({
+    prepare: ({ simulator }) => simulator.panel.setClock(parseTime('2026-07-10T18:35')),
+  });
+  simulator.setFault('unplugged');
+
+  expect((await relaunch()).clock.getOffset().driftMs).toBe(-7 * MINUTE_MS);
+});
