@@ -8,6 +8,7 @@ import { confirm } from './ConfirmDialog';
 import { MemoryNotifier } from './MemoryNotifier';
 import type { PreviewSettings } from './previewSettings';
 import { createFakeKeychain } from './createFakeKeychain';
+import { connectWatchConsole } from './watchConsole';
 import { FakeWatchSession } from './watchSession';
 
 /** An address on the simulator's network. */
@@ -35,12 +36,13 @@ function createNotifier(permission: PreviewSettings['notifications']): MemoryNot
   return notifier;
 }
 
-function createWatchSession(watch: PreviewSettings['watch']): FakeWatchSession | null {
+function createWatchSession({ watch, simulatorUrl }: PreviewSettings): FakeWatchSession | null {
   if (watch === 'unsupported') {
     return null;
   }
   const session = new FakeWatchSession();
   session.pairing.setState({ isPaired: watch !== 'unpaired', isAppInstalled: watch === 'paired' });
+  connectWatchConsole(session, simulatorUrl);
   return session;
 }
 
@@ -65,7 +67,7 @@ export function createPreviewPlatform(
     // Unlike crypto.randomUUID, this also works on a page that dev:lan serves over plain HTTP.
     createUuid: () => `preview-${Date.now()}-${Math.random().toString(36).slice(2)}`,
     notifier: createNotifier(settings.notifications),
-    watchSession: createWatchSession(settings.watch),
+    watchSession: createWatchSession(settings),
     serverUrl: settings.serverUrl,
   };
 }

@@ -9,7 +9,8 @@ export function launchProcess(platform: Platform) {
   const createPendingPromise = () => new Promise<never>(() => undefined);
   const guardMethods = <Target extends object>(target: Target): Target =>
     new Proxy(target, {
-      get: (_target, name) => (isRunning ? Reflect.get(target, name) : createPendingPromise),
+      get: (_target, name) =>
+        isRunning ? (Reflect.get(target, name) as () => unknown).bind(target) : createPendingPromise,
     });
 
   const services = createServices({

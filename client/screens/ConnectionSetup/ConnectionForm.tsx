@@ -26,8 +26,16 @@ export function ConnectionForm({ savedSettings, isPasswordUnreadable }: Connecti
   const t = useTranslate();
   const confirm = useConfirm();
   const navigation = useNavigation();
-  const { form, test, saveStatus, isLocalPasswordRequired, startTest, startSave, fillFromAdapter } =
-    useConnectionForm(savedSettings);
+  const {
+    form,
+    test,
+    discovery,
+    saveStatus,
+    isLocalPasswordRequired,
+    startTest,
+    startSave,
+    fillFromAdapter,
+  } = useConnectionForm(savedSettings);
   const { value: mode, onChange: setMode } = useController({ control: form.control, name: 'mode' }).field;
   const { isDirty, errors } = form.formState;
   const savedHasRemoteAccess = useAdapterCapability('hasRemoteAccess');
@@ -78,11 +86,12 @@ export function ConnectionForm({ savedSettings, isPasswordUnreadable }: Connecti
         {isPasswordUnreadable && <Banner tone="heat" icon="key" message={t('setup:password.unreadable')} />}
         {mode !== 'remote' && (
           <LocalSection
+            discovery={discovery}
             hasPasswordField={mode === 'local' && (isLocalPasswordRequired || errors.password !== undefined)}
             onSelectAdapter={fillFromAdapter}
           />
         )}
-        {mode !== 'local' && <RemoteSection />}
+        {mode !== 'local' && <RemoteSection isOptional={mode === 'auto'} />}
         <TestResults results={test.results} activePath={test.activePath} />
         {mode !== 'local' && !hasRemoteAccess && (
           <Banner

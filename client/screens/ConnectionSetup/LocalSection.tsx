@@ -15,23 +15,24 @@ import { StyleSheet, View } from 'react-native';
 import { FormField } from './FormField';
 import { LocalNetworkBanner } from './LocalNetworkBanner';
 import { PasswordField } from './PasswordField';
-import { useDiscovery } from './useDiscovery';
+import type { Discovery } from './useDiscovery';
 
 interface LocalSectionProps {
+  discovery: Discovery;
   hasPasswordField: boolean;
   onSelectAdapter(adapter: DiscoveredAdapter): void;
 }
 
-export function LocalSection({ hasPasswordField, onSelectAdapter }: LocalSectionProps): ReactElement {
+export function LocalSection({
+  discovery,
+  hasPasswordField,
+  onSelectAdapter,
+}: LocalSectionProps): ReactElement {
   const t = useTranslate();
   const { colors } = useTheme();
-  const { phase, adapters, search, reset } = useDiscovery();
+  const { phase, adapters, search } = discovery;
   const isSearching = phase === 'searching';
   useAnnouncement(adapters.length > 0 ? t('setup:discovery.found', { count: adapters.length }) : null);
-  const selectAdapter = (adapter: DiscoveredAdapter): void => {
-    reset();
-    onSelectAdapter(adapter);
-  };
   return (
     <>
       <SectionLabel title={t('setup:sections.local')} />
@@ -52,7 +53,7 @@ export function LocalSection({ hasPasswordField, onSelectAdapter }: LocalSection
             icon="material:router-wireless"
             title={adapter.name ?? t('setup:discovery.unnamed')}
             subtitle={`${adapter.host}:${adapter.port}`}
-            onPress={() => selectAdapter(adapter)}
+            onPress={() => onSelectAdapter(adapter)}
           />
         ))}
       </ListGroup>
@@ -71,6 +72,7 @@ export function LocalSection({ hasPasswordField, onSelectAdapter }: LocalSection
 }
 
 function AddressFields(): ReactElement {
+  const t = useTranslate();
   const { colors } = useTheme();
   const isStacked = useIsLargeText();
   const { errors } = useFormState({ name: 'localPort' });
@@ -79,7 +81,7 @@ function AddressFields(): ReactElement {
     <View style={!isStacked && styles.row}>
       <FormField
         name="localHost"
-        placeholder="192.168.1.42"
+        placeholder={t('setup:example', { value: '192.168.1.42' })}
         keyboardType="numbers-and-punctuation"
         containerStyle={!isStacked && styles.address}
       />

@@ -7,16 +7,19 @@ import { useFormContext } from 'react-hook-form';
 import { FormField } from './FormField';
 import { PasswordField } from './PasswordField';
 
-export function RemoteSection(): ReactElement {
+export function RemoteSection({ isOptional }: { isOptional: boolean }): ReactElement {
   const t = useTranslate();
   const { setFocus } = useFormContext();
   return (
     <>
-      <SectionLabel title={t('setup:sections.remote')} />
+      <SectionLabel
+        title={t('setup:sections.remote')}
+        detail={isOptional ? t('setup:sections.optional') : undefined}
+      />
       <ListGroup>
         <FormField
           name="systemName"
-          placeholder="Pentair: 0A-1B-2C"
+          placeholder={t('setup:example', { value: 'Pentair: 0A-1B-2C' })}
           autoCapitalize="characters"
           returnKeyType="next"
           submitBehavior="submit"

@@ -1,4 +1,5 @@
 import { Banner } from '@/components/Banner';
+import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Translate } from '@/lib/i18n';
 import type { PathResult } from '@/services/setup/testConnection';
@@ -17,6 +18,7 @@ interface ResultBannerProps {
 /** The result of testing one path, and what to do about a failure. */
 export function ResultBanner({ result, hasOtherConnection }: ResultBannerProps): ReactElement {
   const t = useTranslate();
+  const hasPermanentId = useAdapterCapability('hasPermanentId');
   switch (result.outcome) {
     case 'connected':
       return (
@@ -30,18 +32,20 @@ export function ResultBanner({ result, hasOtherConnection }: ResultBannerProps):
       );
     case 'localNetworkDenied':
       return <LocalNetworkBanner />;
-    case 'adapterMismatch':
+    case 'adapterMismatch': {
+      // Without a permanent id, renaming a circuit at the panel also changes the identity.
+      const mayBeSameAdapter = !hasPermanentId && result.path === 'local' && !hasOtherConnection;
+      const advice = hasOtherConnection ? 'conflictAdvice' : 'saveAdvice';
       return (
         <Banner
           tone="heat"
           icon="alert-triangle"
-          title={t(`setup:otherAdapter.${result.path}`)}
-          message={t(
-            hasOtherConnection ? 'setup:otherAdapter.conflictAdvice' : 'setup:otherAdapter.saveAdvice',
-          )}
+          title={t(mayBeSameAdapter ? 'connection.changedTitle' : `setup:otherAdapter.${result.path}`)}
+          message={t(`setup:otherAdapter.${mayBeSameAdapter ? 'changedAdvice' : advice}`)}
           isAnnounced
         />
       );
+    }
     default:
       return (
         <Banner

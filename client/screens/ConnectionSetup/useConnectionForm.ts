@@ -13,11 +13,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useConnectionTest, type ConnectionTest } from './useConnectionTest';
+import { useDiscovery, type Discovery } from './useDiscovery';
 import { useSaveConnection, type SaveStatus } from './useSaveConnection';
 
 interface ConnectionForm {
   form: UseFormReturn<ConnectionFormValues, unknown, ConnectionSettings>;
   test: ConnectionTest;
+  discovery: Discovery;
   saveStatus: SaveStatus;
   /** The adapter has asked for the password on the local path, as it does from another subnet. */
   isLocalPasswordRequired: boolean;
@@ -47,6 +49,7 @@ export function useConnectionForm(savedSettings: ConnectionSettings): Connection
       setIsLocalPasswordRequired(true);
     }
   });
+  const discovery = useDiscovery();
   const { status: saveStatus, save } = useSaveConnection(test);
 
   // A result describes the values that were tested, so an edit cancels it. Only user input has the type 'change'.
@@ -69,15 +72,17 @@ export function useConnectionForm(savedSettings: ConnectionSettings): Connection
   const submitForm = (action: (settings: ConnectionSettings) => Promise<unknown>): void =>
     void form.handleSubmit((settings) => {
       Keyboard.dismiss();
+      discovery.reset();
       const normalizedValues = toFormValues(settings);
-      (['localHost', 'localPort', 'systemName'] as const).forEach((name) =>
-        fillField(name, normalizedValues[name]),
-      );
+      (['localHost', 'localPort', 'systemName'] as const)
+        .filter((name) => normalizedValues[name] !== '')
+        .forEach((name) => fillField(name, normalizedValues[name]));
       void action(settings);
     })();
 
   const fillFromAdapter = ({ host, port, name }: DiscoveredAdapter): void => {
     test.reset();
+    discovery.reset();
     fillField('localHost', host);
     fillField('localPort', String(port));
     const systemName = parseSystemName(name ?? '');
@@ -90,6 +95,7 @@ export function useConnectionForm(savedSettings: ConnectionSettings): Connection
   return {
     form,
     test,
+    discovery,
     saveStatus,
     isLocalPasswordRequired,
     startTest: () =>

@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createSimulator, type Simulator } from '../../../dev/simulator/createSimulator';
+import { fillField, renderConnectionSetup } from '../../support/connectionForm';
+import { advanceTimers } from '../../support/renderApp';
+
+const ADDRESS = 'Adapter IP address';
+const OTHER_ADAPTER = { macAddress: '00-C0-33-AA-BB-CC', localEndpoint: { host: '192.168.1.77', port: 80 } };
+const LOCAL_CONFIG = { config: { mode: 'local' as const } };
+
+function addOtherAdapter({ network }: Simulator) {
+  return createSimulator({ ...OTHER_ADAPTER, network });
+}
+
+/** The native header's back button and the swipe gesture both report a dismissal. */
+async function goBack() {
+  fireEvent(screen.getByLabelText(ADDRESS), 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+  await advanceTimers(0);
+}
+
+it('saves an unreachable address after a question', async () => {
+  const { nativeUi, pressSave } = await renderConnectionSetup();
+  await fillField(ADDRESS, '192.168.1.99');
+  await pressSave();
+
+  await nativeUi.answerDialog('Save anyway');
+  await advanceTimers(4_000);
+
+  expect(screen.getByLabelText('Connection: Offline')).toBeOnTheScreen();
+});
+
+it('does not save an unsupported system', async () => {
+  const { services, pressSave } = await renderConnectionSetup({ simulator: { scenario: 'unsupported' } });
+  await fillField(ADDRESS, '192.168.1.50');
+
+  await pressSave();
+
+  expect(screen.getByText("This system isn't supported")).toBeOnTheScreen();
+  expect(services.stores.config.getState().config).toBeNull();
+});
+
+it('shows a failed save and keeps the form', async () => {
+  const { platform, pressSave } = await renderConnectionSetup();
+  platform.storage.failsWrites = true;
+  await fillField(ADDRESS, '192.168.1.50');
+
+  await pressSave();
+
+  expect(screen.getByText("Couldn't save the connection")).toBeOnTheScreen();
+  expect(screen.getByLabelText(ADDRESS)).toHaveDisplayValue('192.168.1.50');
+});
+
+it('sends no login to a different adapter while the user declines it', async () => {
+  const { simulator, services, nativeUi, pressTest, pressSave } = await renderConnectionSetup(LOCAL_CONFIG);
+  const otherAdapter = addOtherAdapter(simulator);
+  await fillField(ADDRESS, OTHER_ADAPTER.localEndpoint.host);
+
+  await pressTest();
+  await pressSave();
+  await nativeUi.answerDialog('Keep editing');
+
+  expect(screen.getByText('A different adapter is at this address')).toBeOnTheScreen();
+  expect(otherAdapter.log.logins).toEqual([]);
+  expect(services.stores.config.getState().config?.localHost).toBe('192.168.1.50');
+});
+
+it('shows the other controller after a confirmed change of adapter', async () => {
+  const { simulator, nativeUi, pressSave } = await renderConnectionSetup(LOCAL_CONFIG);
+  addOtherAdapter(simulator).panel.setWaterTemp('pool', 88);
+  await fillField(ADDRESS, OTHER_ADAPTER.localEndpoint.host);
+  await pressSave();
+
+  await nativeUi.answerDialog('Use adapter');
+  await advanceTimers(1_000);
+
+  expect(screen.getByRole('button', { name: /^Pool, 88°/ })).toBeOnTheScreen();
+});
+
+it('leaves the form only after the user agrees to discard the edits', async () => {
+  const { nativeUi } = await renderConnectionSetup();
+  await fillField(ADDRESS, '192.168.1.50');
+
+  await goBack();
+  expect(screen.getByLabelText(ADDRESS)).toBeOnTheScreen();
+  await nativeUi.answerDialog('Discard');
+
+  expect(screen.queryByLabelText(ADDRESS)).toBeNull();
+});
