@@ -43,8 +43,13 @@ export class AccountSession {
     }
   }
 
-  async discard(): Promise<void> {
+  async signOut(): Promise<void> {
+    const token = await this.accountToken.read();
     await this.accountToken.remove();
     this.store.setState({ account: null });
+    if (token !== null) {
+      // The only copy of the token is deleted, so a session that the server could not end is unusable.
+      this.api.signOut(token).catch(() => undefined);
+    }
   }
 }

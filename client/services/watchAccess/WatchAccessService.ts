@@ -55,23 +55,15 @@ export class WatchAccessService {
     this.requestSync();
   }
 
-  /** Revokes this phone's link first. Nothing changes on the phone when that fails. */
+  /** Works without the server. A link that was not revoked beforehand is revoked at the account's next sign-in. */
   async signOut(): Promise<void> {
-    await this.revokeOwnLink();
-    // The account token is deleted below, so a session that the server could not end is unusable.
-    await this.session.authorize((token) => this.api.signOut(token)).catch(() => undefined);
-    await this.session.discard();
-  }
-
-  /** Signs out without the server. The link is revoked when the account next signs in on this phone. */
-  async signOutLocally(): Promise<void> {
     await this.abandonLink();
-    await this.session.discard();
+    await this.session.signOut();
   }
 
   async deleteAccount(): Promise<void> {
     await this.session.authorize((token) => this.api.deleteAccount(token));
-    await this.signOutLocally();
+    await this.signOut();
     this.store.setState({ pendingRevocationLinkId: null });
   }
 

@@ -1,0 +1,70 @@
+import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
+import { ListGroup } from '@/components/ListGroup';
+import { TextField } from '@/components/TextField';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { emailSchema } from '@shared/domain/signIn';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { FailureBanner } from './FailureBanner';
+
+const resolver = zodResolver(z.object({ email: emailSchema }));
+
+interface EmailFormProps {
+  initialEmail: string;
+  isEditable: boolean;
+  onCodeSent(email: string): void;
+}
+
+export function EmailForm({ initialEmail, isEditable, onCodeSent }: EmailFormProps): ReactElement {
+  const t = useTranslate();
+  const { watchAccess } = useServices();
+  const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: initialEmail } });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'email' });
+  const request = useMutation({
+    mutationFn: (email: string) => watchAccess.requestCode(email),
+    onSuccess: (_result, email) => onCodeSent(email),
+  });
+  const submit = handleSubmit(({ email }) => {
+    if (!request.isPending) {
+      request.mutate(email);
+    }
+  });
+
+  return (
+    <>
+      {isEditable ? (
+        <ListGroup>
+          <TextField
+            ref={ref}
+            label={t('watchAccess:signIn.email')}
+            placeholder={t('watchAccess:signIn.emailPlaceholder')}
+            value={value}
+            onChangeText={onChange}
+            onSubmitEditing={() => void submit()}
+            error={fieldState.error && t('watchAccess:signIn.invalidEmail')}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+          />
+        </ListGroup>
+      ) : null}
+      <FailureBanner error={request.error} />
+      <Button
+        title={t('watchAccess:signIn.sendCode')}
+        isLoading={request.isPending}
+        onPress={() => void submit()}
+      />
+      <Footnote isCentered>{t('watchAccess:signIn.note')}</Footnote>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { ListSkeleton } from '@/components/ListSkeleton';
+import { SectionLabel } from '@/components/SectionLabel';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { FailureBanner } from './FailureBanner';
+import { RemoteAccessBanner, useRemoteAccess } from './RemoteAccessBanner';
+import { RevokeButton } from './RevokeButton';
+import type { ServerLinkQuery } from './useServerLink';
+import { useWatchSetupHint } from './WatchRow';
+
+/** Shown while this phone has no link. The account may have one from another phone. */
+export function EnableSection({ query }: { query: ServerLinkQuery }): ReactElement {
+  const t = useTranslate();
+  const { watchAccess } = useServices();
+  const { pendingRevocationLinkId } = useStore(watchAccess.store);
+  const remoteAccess = useRemoteAccess();
+  if (query.isPending && !query.isFetched) {
+    return <ListSkeleton rowCount={2} />;
+  }
+
+  const otherLink = query.data?.linkId === pendingRevocationLinkId ? null : query.data;
+  const revokeOtherLink = async (linkId: string): Promise<void> => {
+    await watchAccess.revokeLink(linkId);
+    await query.refetch();
+  };
+  return (
+    <>
+      {otherLink ? (
+        <>
+          <Banner
+            icon="link"
+            tone="primary"
+            title={t('watchAccess:otherLink.title')}
+            message={t('watchAccess:otherLink.message')}
+          />
+          <RevokeButton revoke={() => revokeOtherLink(otherLink.linkId)} />
+        </>
+      ) : null}
+      {remoteAccess === 'setUp' ? <EnableForm /> : <RemoteAccessBanner />}
+    </>
+  );
+}
+
+function EnableForm(): ReactElement {
+  const t = useTranslate();
+  const { watchAccess } = useServices();
+  const setupHint = useWatchSetupHint();
+  const enable = useMutation({ mutationFn: () => watchAccess.enableAccess() });
+  const progressText = enable.isPending ? t('watchAccess:enable.progress') : null;
+  useAnnouncement(progressText);
+
+  return (
+    <>
+      {setupHint ? <Banner icon="watch" tone="water" message={setupHint} /> : null}
+      <SectionLabel title={t('watchAccess:enable.disclosureTitle')} />
+      <ListGroup>
+        <ListRow
+          icon="key"
+          tone="primary"
+          title={t('watchAccess:enable.credentials')}
+          subtitle={t('watchAccess:enable.credentialsDetail')}
+        />
+        <ListRow
+          icon="sliders"
+          tone="primary"
+          title={t('watchAccess:enable.settings')}
+          subtitle={t('watchAccess:enable.settingsDetail')}
+        />
+      </ListGroup>
+      <Footnote>{t('watchAccess:enable.note')}</Footnote>
+      <FailureBanner error={enable.error} />
+      <Button
+        title={t('watchAccess:enable.action')}
+        isLoading={enable.isPending}
+        onPress={() => enable.mutate()}
+      />
+      {progressText ? <Footnote isCentered>{progressText}</Footnote> : null}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { LocalLink } from '@/stores/watchAccessStore';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { FailureBanner } from './FailureBanner';
+import { useOpenSetupAction } from './RemoteAccessBanner';
+import { RevokeButton } from './RevokeButton';
+import { useConfirmedMutation } from './useConfirmedMutation';
+import type { ServerLinkQuery } from './useServerLink';
+
+export function LinkedSection({ link, query }: { link: LocalLink; query: ServerLinkQuery }): ReactElement {
+  const t = useTranslate();
+  const { watchAccess } = useServices();
+  const { hasFailed: hasUnsentChanges } = useStore(watchAccess.syncStore);
+  const openSetupAction = useOpenSetupAction();
+  const resend = useMutation({
+    mutationFn: () => watchAccess.resendCredentials(link.linkId),
+    onSuccess: () => query.refetch(),
+  });
+  const relink = useConfirmedMutation(
+    {
+      title: t('watchAccess:linked.relinkTitle'),
+      message: t('watchAccess:linked.relinkMessage'),
+      confirmLabel: t('watchAccess:linked.relink'),
+    },
+    () => watchAccess.enableAccess(),
+  );
+
+  return (
+    <>
+      {link.areCredentialsRefused || query.data?.isPasswordRejected ? (
+        <Banner
+          icon="alert-circle"
+          tone="heat"
+          title={t('errors:passwordRejected')}
+          message={t('watchAccess:linked.passwordMessage')}
+          action={openSetupAction}
+          secondaryAction={{
+            title: t('actions.retry'),
+            isLoading: resend.isPending,
+            onPress: () => resend.mutate(),
+          }}
+          isAnnounced
+        />
+      ) : null}
+      <FailureBanner error={relink.error ?? resend.error} />
+      {hasUnsentChanges ? (
+        <Banner icon="upload-cloud" message={t('watchAccess:linked.unsentChanges')} />
+      ) : null}
+      <Banner icon="lock" message={t('watchAccess:linked.note')} />
+      <RevokeButton
+        revoke={() => watchAccess.revokeLink(link.linkId).catch(() => watchAccess.abandonLink())}
+      />
+      <Button variant="text" {...relink.action} />
+    </>
+  );
+}

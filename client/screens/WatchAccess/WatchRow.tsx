@@ -1,0 +1,60 @@
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/ListRow';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { LocalLink } from '@/stores/watchAccessStore';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import type { ServerLinkQuery } from './useServerLink';
+
+/** Returns what the owner must do before a watch can use a link, or null. */
+export function useWatchSetupHint(): string | null {
+  const t = useTranslate();
+  const { isPaired, isAppInstalled } = useStore(useServices().watchBridge.store);
+  if (!isPaired) {
+    return t('watchAccess:watch.notPaired');
+  }
+  return isAppInstalled ? null : t('watchAccess:watch.notInstalled');
+}
+
+export function WatchRow({ link, query }: { link: LocalLink; query: ServerLinkQuery }): ReactElement {
+  const t = useTranslate();
+  const formatters = useFormatters();
+  const now = useNow();
+  const setupHint = useWatchSetupHint();
+
+  const describeContact = (): string => {
+    if (!query.data) {
+      return query.isError ? t('watchAccess:watch.contactUnknown') : t('loading');
+    }
+    const { lastContactAt } = query.data;
+    return lastContactAt === null
+      ? t('watchAccess:watch.noContact')
+      : t('watchAccess:watch.lastContact', { age: formatters.formatAge(now - Date.parse(lastContactAt)) });
+  };
+  // A relay request proves that the watch has the token, even if its acknowledgement was lost.
+  const hasToken = link.isHandedOver || Boolean(query.data?.lastContactAt);
+  const renderBadge = (): ReactElement => {
+    if (query.data?.isPasswordRejected) {
+      return <Badge tone="heat" text={t('watchAccess:watch.attention')} />;
+    }
+    return hasToken ? (
+      <Badge tone="success" text={t('watchAccess:watch.linked')} />
+    ) : (
+      <Badge tone="light" text={t('watchAccess:watch.waiting')} />
+    );
+  };
+
+  return (
+    <ListRow
+      accessible
+      icon="watch"
+      tone="water"
+      title={t('watchAccess:watch.name')}
+      subtitle={hasToken ? describeContact() : (setupHint ?? t('watchAccess:watch.awaitingHandover'))}
+      trailing={renderBadge()}
+    />
+  );
+}

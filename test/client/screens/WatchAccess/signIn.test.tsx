@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import { fillField } from '../../../support/connectionForm';
+import { createErrorReply, EMAIL, SIGN_IN_CODE } from '../../../support/FakeServer';
+import { advanceTimers } from '../../../support/renderApp';
+import { QUERY_DELAY_MS, renderWatchAccess } from '../../../support/renderWatchAccess';
+import { NJSPC_CONFIG } from '../../../support/seedStorage';
+
+async function renderCodeForm() {
+  const app = await renderWatchAccess('signedOut');
+  await fillField('Email', ' Owner@Example.com ');
+  await app.press('Send code');
+  return app;
+}
+
+async function submitCode(code: string) {
+  await fillField('Six-digit code', code);
+  await advanceTimers(QUERY_DELAY_MS);
+}
+
+it('signs in with the email and the code as people type them', async () => {
+  const { server } = await renderCodeForm();
+  await submitCode('123 456');
+  expect(server.listBodies('POST /auth/verify')).toEqual([{ email: EMAIL, code: SIGN_IN_CODE }]);
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
+});
+
+it('explains an invalid email without a request', async () => {
+  const { press, server } = await renderWatchAccess('signedOut');
+  await fillField('Email', 'owner@example');
+  await press('Send code');
+  expect(screen.getByRole('alert', { name: /Enter an email address/ })).toBeVisible();
+  expect(server.requests).toEqual([]);
+});
+
+it.each([
+  [/Can’t reach the Warmside server/, { status: 502, data: 'Bad Gateway' }],
+  [/couldn’t send the email/, createErrorReply(503, 'mailUnavailable')],
+  [/Try again in 42 minutes/, createErrorReply(429, 'rateLimited', { 'retry-after': '2500' })],
+])('keeps the email and says %s', async (message, reply) => {
+  const { press, server } = await renderWatchAccess('signedOut');
+  server.replies.set('POST /auth/code', reply);
+  await fillField('Email', EMAIL);
+  await press('Send code');
+  expect(screen.getByText(message)).toBeVisible();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+});
+
+it('explains an incomplete code without a request', async () => {
+  const { press, server } = await renderCodeForm();
+  await fillField('Six-digit code', '12345');
+  await press('Sign in');
+  expect(screen.getByRole('alert', { name: /Enter the six digits/ })).toBeVisible();
+  expect(server.listBodies('POST /auth/verify')).toEqual([]);
+});
+
+it('says that a code is wrong', async () => {
+  await renderCodeForm();
+  await submitCode('654321');
+  expect(screen.getByRole('alert', { name: /That code isn’t right/ })).toBeVisible();
+});
+
+it('replaces an expired code with a new one', async () => {
+  const { press, server } = await renderCodeForm();
+  server.replies.set('POST /auth/verify', createErrorReply(400, 'codeExpired'));
+  await submitCode(SIGN_IN_CODE);
+  expect(screen.getByRole('alert', { name: /That code has expired/ })).toBeVisible();
+
+  await press('Send a new code');
+
+  expect(server.listBodies('POST /auth/code')).toEqual(Array(2).fill({ email: EMAIL, language: 'en' }));
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
+it('signs in to the same account again after the session has expired, and keeps the link', async () => {
+  const { press } = await renderWatchAccess('linked', {
+    prepareServer: (server) => (server.isSessionValid = false),
+  });
+  expect(screen.getByText('Sign in again')).toBeVisible();
+
+  await press('Send code');
+  await submitCode(SIGN_IN_CODE);
+
+  expect(screen.getByRole('button', { name: 'Revoke' })).toBeVisible();
+});
+
+it('offers no sign-in for an adapter without remote access', async () => {
+  await renderWatchAccess('signedOut', { config: NJSPC_CONFIG, platform: {} });
+  expect(screen.getByText('Not available with this adapter')).toBeVisible();
+  expect(screen.queryByLabelText('Email')).toBeNull();
+});
