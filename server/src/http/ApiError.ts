@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isDatabaseOutage } from '../db/database';
 
 export const ERROR_STATUSES = {
   invalidRequest: 400,
@@ -52,4 +53,13 @@ export class ApiError extends Error {
 
 export function createDatabaseOutageError(cause: unknown): ApiError {
   return new ApiError('databaseUnavailable', 'The database did not answer', { cause });
+}
+
+export function toApiError(thrown: unknown): ApiError {
+  if (thrown instanceof ApiError) {
+    return thrown;
+  }
+  return isDatabaseOutage(thrown)
+    ? createDatabaseOutageError(thrown)
+    : new ApiError('internalError', 'The request failed unexpectedly', { cause: thrown });
 }

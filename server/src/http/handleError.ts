@@ -1,6 +1,5 @@
 import type { ErrorRequestHandler } from 'express';
-import { isDatabaseOutage } from '../db/database';
-import { ApiError, createDatabaseOutageError, ERROR_STATUSES, type ErrorBody } from './ApiError';
+import { ERROR_STATUSES, toApiError, type ErrorBody } from './ApiError';
 
 export const handleError: ErrorRequestHandler = (thrown: unknown, request, response, _next) => {
   const { code, message, details } = toApiError(thrown);
@@ -16,12 +15,3 @@ export const handleError: ErrorRequestHandler = (thrown: unknown, request, respo
   }
   response.status(status).json({ error: { code, message, field: details.field } } satisfies ErrorBody);
 };
-
-function toApiError(thrown: unknown): ApiError {
-  if (thrown instanceof ApiError) {
-    return thrown;
-  }
-  return isDatabaseOutage(thrown)
-    ? createDatabaseOutageError(thrown)
-    : new ApiError('internalError', 'The request failed unexpectedly', { cause: thrown });
-}

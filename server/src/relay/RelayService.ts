@@ -2,8 +2,7 @@ import type { Logger } from 'pino';
 import { executeWatchCommand, waitUntil } from '../../../shared/controller/executeWatchCommand';
 import type { WatchCommand, WatchCommandReply } from '../../../shared/domain/watchCommand';
 import type { WatchState } from '../../../shared/domain/watchState';
-import { isDatabaseOutage } from '../db/database';
-import { ApiError, createDatabaseOutageError } from '../http/ApiError';
+import { ApiError, toApiError } from '../http/ApiError';
 import { createMemoryRateLimit } from '../http/RateLimit';
 import type { LinkRepository, LinkRow } from '../watch-link/LinkRepository';
 import { toAdapterApiError } from './adapterAccess';
@@ -91,8 +90,11 @@ export class RelayService {
     if (status.phase !== 'offline') {
       return toAdapterApiError('timeout');
     }
-    const { code, cause } = status.error;
-    return isDatabaseOutage(cause) ? createDatabaseOutageError(cause) : toAdapterApiError(code);
+    // The attempt failed in the server itself, while reading or decrypting the link.
+    if (status.error.code === 'offline' && status.error.cause) {
+      return toApiError(status.error.cause);
+    }
+    return toAdapterApiError(status.error.code);
   }
 }
 
