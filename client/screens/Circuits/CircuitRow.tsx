@@ -42,8 +42,8 @@ export const CircuitRow = memo(function CircuitRow({
   const { platform } = useServices();
   const { isOn, isPending, isDisabled, statusText, toggle } = useControlSwitch(control);
   const isOnWatch = control.showOnWatch && platform.watchSession !== null;
-  const hasStatus = isOn || isPending || control.isDelayed;
-  const detail = hasStatus ? `${control.controllerName} · ${statusText}` : control.controllerName;
+  const detail =
+    control.name === control.controllerName ? statusText : `${control.controllerName} · ${statusText}`;
   const subtitle = unsavedText !== undefined && !isExpanded ? t('circuits:alias.unsaved') : detail;
   const labelParts = [
     control.name,
@@ -67,7 +67,7 @@ export const CircuitRow = memo(function CircuitRow({
           <ListRow
             title={control.name}
             subtitle={subtitle}
-            leading={<ControlIcon category={control.category} isActive={isOn} />}
+            leading={<ControlIcon category={control.category} isActive={isOn && !isDisabled} />}
             trailing={isExpanded ? undefined : visibilityIcons}
             hasChevron={!isExpanded}
             onPress={() => onToggleExpanded(control.controlId)}

@@ -63,8 +63,8 @@ describe('Connection log', () => {
 
     const [newest, oldest] = screen.getAllByText(/^(Local|Remote) · /);
 
-    expect(newest).toHaveTextContent(/^Remote · 0 s/);
-    expect(oldest).toHaveTextContent(/^Local · 3 s · Jul 10, 6:42:00\sPM$/);
+    expect(newest).toHaveTextContent(/^Remote · 0\ss/);
+    expect(oldest).toHaveTextContent(/^Local · 3\ss · Jul 10, 6:42:00\sPM$/);
   });
 
   it('shares only times, paths, durations and results', async () => {
