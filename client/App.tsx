@@ -2,17 +2,19 @@ import { CrashFallback } from '@/components/CrashFallback';
 import { ICON_FONTS } from '@/components/Icon';
 import { ServiceEventFeedback } from '@/components/ServiceEventFeedback';
 import { ToastHost } from '@/components/ToastHost';
+import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 import { NativeUiContext, type NativeUi } from '@/context/NativeUi';
 import { ServicesContext } from '@/context/ServicesContext';
+import { ThemeContext } from '@/context/ThemeContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/createServices';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -25,7 +27,7 @@ interface AppProps {
 }
 
 export function App({ services, nativeUi }: AppProps): ReactElement | null {
-  const [queryClient] = useState(() => new QueryClient());
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const isReady = useStartup(services);
   if (!isReady) {
     return null;
@@ -34,7 +36,7 @@ export function App({ services, nativeUi }: AppProps): ReactElement | null {
     <ServicesContext value={services}>
       <NativeUiContext value={nativeUi}>
         <I18nextProvider i18n={services.locale.i18n}>
-          <QueryClientProvider client={queryClient}>
+          <ThemeContext value={theme}>
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <KeyboardProvider>
@@ -47,7 +49,7 @@ export function App({ services, nativeUi }: AppProps): ReactElement | null {
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
-          </QueryClientProvider>
+          </ThemeContext>
         </I18nextProvider>
       </NativeUiContext>
     </ServicesContext>

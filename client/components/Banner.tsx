@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
+import { Chip } from './Chip';
 import { Icon, type IconName } from './Icon';
 import { TextButton } from './TextButton';
 
@@ -36,13 +37,14 @@ export function Banner({
   const isLargeText = useIsLargeText();
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
 
-  const buttons = [action, secondaryAction]
-    .filter((button) => button !== undefined)
-    .map((button) => <TextButton key={button.title} variant="secondaryStrong" tone={tone} {...button} />);
-  const isInline = !isLargeText && !secondaryAction && (action?.title.length ?? 0) <= MAX_INLINE_TITLE_LENGTH;
+  const actions = [action, secondaryAction].filter((item) => item !== undefined);
+  const isInline =
+    !action || (!isLargeText && !secondaryAction && action.title.length <= MAX_INLINE_TITLE_LENGTH);
   return (
     <View style={[styles.banner, { backgroundColor: background }]}>
-      <Icon name={icon} color={foreground} />
+      <View style={!isInline && styles.topIcon}>
+        <Icon name={icon} color={foreground} />
+      </View>
       <View style={styles.content}>
         <View accessible role={isAnnounced ? 'alert' : undefined} style={styles.texts}>
           {title ? (
@@ -56,9 +58,15 @@ export function Banner({
             </AppText>
           ) : null}
         </View>
-        {isInline ? null : <View style={styles.buttons}>{buttons}</View>}
+        {isInline ? null : (
+          <View style={styles.actions}>
+            {actions.map((item) => (
+              <Chip key={item.title} isRaised tone={tone} {...item} />
+            ))}
+          </View>
+        )}
       </View>
-      {isInline ? buttons : null}
+      {isInline && action ? <TextButton variant="secondaryStrong" tone={tone} {...action} /> : null}
     </View>
   );
 }
@@ -73,5 +81,6 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1 },
   texts: { gap: SPACING.xxs, paddingVertical: SPACING.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, marginTop: -SPACING.md },
+  topIcon: { alignSelf: 'flex-start', paddingTop: SPACING.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -138,6 +138,7 @@ export const TYPOGRAPHY = {
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   bodyStrong: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
+  cardTitle: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   secondary: { fontSize: 14, lineHeight: 19, fontWeight: '400' },
   secondaryStrong: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 17, fontWeight: '400' },

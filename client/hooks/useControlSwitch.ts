@@ -1,6 +1,8 @@
 import { playToggleHaptic } from '@/lib/haptics';
+import { isPausedForSpa } from '@shared/domain/circulation';
 import type { PendingCommand } from '@shared/domain/command';
 import { isProtectingFromFreeze, type Control } from '@shared/domain/control';
+import { useStore } from 'zustand';
 import { useConfirm } from './useConfirm';
 import { useCanControl, useConnection } from './useConnection';
 import type { NamedControl } from './useControls';
@@ -14,7 +16,7 @@ export interface ControlSwitch {
   isOn: boolean;
   isPending: boolean;
   isDisabled: boolean;
-  /** "On", "Off", "Turning on…", "Turning off…" or "Waiting". */
+  /** Such as "On", "Turning off…" or "Waiting". */
   statusText: string;
   /** Reverses the pending value, or else the reported one. Asks before it stops freeze protection. */
   toggle(): void;
@@ -27,6 +29,10 @@ export function useControlSwitch(control: NamedControl): ControlSwitch {
   const canControl = useCanControl();
   // The selection is a string, so a command for another control does not render this one.
   const pendingStatus = useConnection(({ pendingCommands }) => getPendingStatus(control, pendingCommands));
+  const isPaused = useStore(
+    stores.stateCache,
+    ({ state }) => state !== null && isPausedForSpa(control, state),
+  );
   const isRequestedOn = pendingStatus ? ['turningOn', 'waitingOn'].includes(pendingStatus) : control.isOn;
 
   const toggle = async (): Promise<void> => {
@@ -46,14 +52,21 @@ export function useControlSwitch(control: NamedControl): ControlSwitch {
     }
   };
 
-  const isWaiting = control.isDelayed || pendingStatus === 'waitingOn' || pendingStatus === 'waitingOff';
-  const pendingText = t(isRequestedOn ? 'switch.turningOn' : 'switch.turningOff');
-  const activeText = pendingStatus ? pendingText : t(control.isOn ? 'switch.on' : 'switch.off');
+  const getStatusText = (): string => {
+    if (control.isDelayed || pendingStatus === 'waitingOn' || pendingStatus === 'waitingOff') {
+      return t('switch.waiting');
+    }
+    if (pendingStatus) {
+      return t(`switch.${pendingStatus}`);
+    }
+    return isPaused ? t('switch.pausedForSpa') : t(control.isOn ? 'switch.on' : 'switch.off');
+  };
+
   return {
     isOn: control.isOn,
     isPending: pendingStatus !== null,
     isDisabled: !canControl,
-    statusText: isWaiting ? t('switch.waiting') : activeText,
+    statusText: getStatusText(),
     toggle: () => void toggle(),
   };
 }

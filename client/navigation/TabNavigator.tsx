@@ -15,7 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Dashboard: 'home',
-  Circuits: 'toggle-right',
+  Circuits: 'material:toggle-switch-outline',
   Schedules: 'calendar',
   Settings: 'settings',
 };

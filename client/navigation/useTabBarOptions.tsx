@@ -1,4 +1,4 @@
-import { RADII, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useIsWideLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
@@ -27,7 +27,6 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
       tabBarLabelStyle: isFullSidebar ? TYPOGRAPHY.bodyStrong : TYPOGRAPHY.tabLabel,
       tabBarActiveTintColor: tones.primary.foreground,
       tabBarActiveBackgroundColor: tones.primary.background,
-      tabBarItemStyle: styles.sidebarItem,
       tabBarStyle: { paddingTop: insets.top + SPACING.xxl, minWidth: isFullSidebar ? SIDEBAR_WIDTH : 0 },
     };
   }
@@ -45,5 +44,4 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
 
 const styles = StyleSheet.create({
   bottomBar: { position: 'absolute', paddingTop: SPACING.xxs, elevation: 0 },
-  sidebarItem: { borderRadius: RADII.button },
 });

@@ -13,6 +13,7 @@ import { findBody } from '@shared/domain/controllerState';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { BodySwitch } from './BodySwitch';
 import { HeatModeSection } from './HeatModeSection';
+import { SpaModeHint } from './SpaModeHint';
 import { TargetCard } from './TargetCard';
 
 const BODY_ROLES = { pool: 'poolCirculation', spa: 'spaMode' } as const;
@@ -45,6 +46,7 @@ export function BodyDetailScreen({ navigation, route }: StackScreenProps<'BodyDe
     <Screen>
       <ConnectionBanner />
       <TargetCard body={body} controllerUnit={state.controllerUnits} />
+      {bodyControl?.role === 'spaMode' ? <SpaModeHint spaMode={bodyControl} /> : null}
       <HeatModeSection body={body} hasHeatPump={state.hasHeatPump} />
       {bodyControl ? <BodySwitch control={bodyControl} /> : null}
       {kind === 'spa' ? <ReminderChip /> : null}

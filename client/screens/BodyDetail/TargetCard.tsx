@@ -95,7 +95,7 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
             <View style={styles.status}>
               {isPending ? <Spinner color={colors.onFill} /> : null}
               {status.icon && !isPending ? <Icon name={status.icon} size={16} color={colors.onFill} /> : null}
-              <AppText variant="secondaryStrong" color="onFill" isCentered>
+              <AppText variant="captionStrong" color="onFill" isCentered>
                 {isPending ? t('dashboard:detail.sending') : status.text}
               </AppText>
             </View>
@@ -108,12 +108,12 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  dial: { paddingTop: SPACING.xl, paddingBottom: SPACING.xl },
+  dial: { paddingVertical: SPACING.xl },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     padding: SPACING.lg,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xl,

@@ -80,7 +80,7 @@ export const BodyCard = memo(function BodyCard({
         <View>
           <Waves isMoving={status.isWaterMoving} />
           <View style={styles.settings}>
-            <AppText variant="bodyStrong" color="onFill">
+            <AppText variant="cardTitle" color="onFill">
               {target}
             </AppText>
             <AppText variant="caption" color="onFill">
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   readings: { padding: SPACING.lg, paddingBottom: SPACING.xl, gap: SPACING.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flex: 1 },
-  settings: { padding: SPACING.lg, paddingTop: SPACING.xs, paddingRight: SPACING.sm },
+  name: { flex: 1, marginRight: -SPACING.sm },
+  settings: { padding: SPACING.lg, paddingTop: SPACING.xs, paddingRight: SPACING.xs },
 });

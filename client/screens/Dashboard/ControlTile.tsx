@@ -29,7 +29,7 @@ export const ControlTile = memo(function ControlTile({ control }: { control: Nam
           <ControlIcon category={control.category} isActive={isOn && !isDisabled} />
           <SwitchIndicator isOn={isOn} isPending={isPending} isMuted={isDisabled} />
         </View>
-        <AppText variant="bodyStrong" color={isDisabled ? 'secondaryText' : 'text'}>
+        <AppText variant="cardTitle" color={isDisabled ? 'secondaryText' : 'text'}>
           {control.name}
         </AppText>
         <AppText variant="caption">{statusText}</AppText>

@@ -2,7 +2,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { DARK_THEME, GRADIENTS, RADII, SPACING } from '@/constants/theme';
-import { ThemeOverrideContext } from '@/context/ThemeOverrideContext';
+import { ThemeContext } from '@/context/ThemeContext';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useIsFocused } from '@react-navigation/native';
@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
     >
       {isFocused ? <StatusBar style="light" /> : null}
       <Bubbles />
-      <ThemeOverrideContext value={DARK_THEME}>
+      <ThemeContext value={DARK_THEME}>
         <Screen footer={actions}>
           <View style={styles.hero}>
             <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.icon} />
@@ -52,7 +52,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
           </View>
           <CompatibilityList />
         </Screen>
-      </ThemeOverrideContext>
+      </ThemeContext>
       <CompatibilityHelp isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
     </LinearGradient>
   );

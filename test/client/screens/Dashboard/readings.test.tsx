@@ -60,6 +60,26 @@ it('names the cards of dual setpoints after their circuits', async () => {
   expect(screen.getByRole('button', { name: /^Hi-Temp, / })).toBeOnTheScreen();
 });
 
+it('says that pool circulation is paused while the spa has the shared pump', async () => {
+  await renderConnectedApp({ prepare: ({ simulator }) => simulator.panel.setCircuit(CIRCUIT.spa, true) });
+
+  expect(screen.getByRole('switch', { name: 'Pool circulation' })).toHaveTextContent(/Paused for the spa/);
+});
+
+it('offers to retry after a render error', async () => {
+  const { user, services } = await renderConnectedApp();
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const hookSpy = jest.spyOn(controlSwitchModule, 'useControlSwitch').mockImplementation(() => {
+    throw new Error('useControlSwitch failed');
+  });
+  await act(async () => services.stores.preferences.setState({ language: 'es' }));
+  hookSpy.mockRestore();
+
+  await user.press(screen.getByRole('button', { name: 'Reintentar' }));
+
+  expect(screen.getByRole('switch', { name: 'Modo spa' })).toBeOnTheScreen();
+});
+
 it('applies a new language at once', async () => {
   const { services } = await renderConnectedApp();
 
