@@ -42,7 +42,7 @@ export class LivenessMonitor {
     const staleMs = typeof this.indicator === 'number' ? STALE_COUNTER_MS : STALE_TIME_MS;
     if (this.readCount >= STALE_READ_COUNT && unchangedMs >= staleMs) {
       throw new ControllerError(
-        'timeout',
+        'controllerSilent',
         `njsPC has received nothing from the controller for ${unchangedMs} ms`,
       );
     }

@@ -55,7 +55,7 @@ export class StateReader {
     return poll;
   }
 
-  /** Rejects with 'notReady' while njsPC is loading, and with 'timeout' when its values are stale. */
+  /** Rejects with 'notReady' while njsPC is loading, and with 'controllerSilent' when its values are stale. */
   async readLoadedState(): Promise<NjspcState> {
     const { state } = await this.poll();
     if (!isLoaded(state)) {

@@ -5,7 +5,7 @@ import { openWithTimeout } from '../openWithTimeout';
 import { addAbortListener } from '../timeout';
 import type { Endpoint } from '../transport';
 import { HttpSession } from './HttpSession';
-import { getLivenessMonitor, type LivenessMonitor } from './LivenessMonitor';
+import { getLivenessMonitor } from './LivenessMonitor';
 import { NjspcClient } from './NjspcClient';
 import { StateReader } from './StateReader';
 
@@ -17,33 +17,29 @@ export interface NjspcOptions {
   signal: AbortSignal;
 }
 
-/** Rejects with 'timeout' when njsPC answers but its controller is known to be silent. */
-export async function openNjspc(options: NjspcOptions): Promise<OpenedClient> {
-  const liveness = getLivenessMonitor(options.http, options.endpoint);
-  const opened = await openWithTimeout(
+/** Rejects with 'controllerSilent' when njsPC answers with values that earlier polls have shown to be stale. */
+export function openNjspc(options: NjspcOptions): Promise<OpenedClient> {
+  return openWithTimeout(
     LOCAL_TIMEOUT_MS,
     options.signal,
     () => 'adapterNotFound',
-    (signal) => readFirstState({ ...options, signal }, liveness),
+    (signal) => readFirstState({ ...options, signal }),
   );
-  try {
-    liveness.assertLive();
-  } catch (error) {
-    opened.client.close();
-    throw error;
-  }
-  return opened;
 }
 
-async function readFirstState(
-  { http, endpoint, expectedAdapterId, signal }: NjspcOptions,
-  liveness: LivenessMonitor,
-): Promise<OpenedClient> {
+async function readFirstState({
+  http,
+  endpoint,
+  expectedAdapterId,
+  signal,
+}: NjspcOptions): Promise<OpenedClient> {
+  const liveness = getLivenessMonitor(http, endpoint);
   const session = new HttpSession(http, endpoint);
   const reader = new StateReader(session, liveness, expectedAdapterId);
   const removeAbortListener = addAbortListener(signal, () => session.close());
   try {
     const poll = await reader.poll();
+    liveness.assertLive();
     const snapshot = await reader.buildSnapshot(poll.state, true);
     return { client: new NjspcClient(session, reader, liveness, poll), snapshot };
   } catch (thrown) {

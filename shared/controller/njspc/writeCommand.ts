@@ -48,10 +48,7 @@ async function writeCircuit(
       return;
     }
     if (state.temps.bodies.length > 1 && isCircuitOn(state, SPA_CIRCUIT_ID)) {
-      throw new ControllerError(
-        'notSupportedByAdapter',
-        'njsPC cannot switch the pool on while the spa is on',
-      );
+      throw new ControllerError('spaModeOn', 'njsPC cannot switch the pool on while the spa is on');
     }
   }
   await session.write('PUT', '/state/circuit/setState', { id: circuitId, state: isOn }, anyResponseSchema);
