@@ -6,6 +6,9 @@ import { getControlName } from './displayNames';
 import type { Formatters } from './Formatters';
 import type { Translate } from './i18n';
 
+/** Beyond this many characters a phone's row would wrap inside the days, so they get their own line. */
+const MAX_SINGLE_LINE_LENGTH = 28;
+
 /** Adds the circuit's position among its namesakes when several circuits have the same name. */
 export function getScheduledCircuitName(circuitId: number, controls: Control[], t: Translate): string {
   const control = findCircuitControl(controls, circuitId);
@@ -34,8 +37,10 @@ export function describeDays(days: Weekday[], t: Translate, formatters: Formatte
 export function describeSchedule(schedule: Schedule, t: Translate, formatters: Formatters): string {
   const days = describeDays(schedule.days, t, formatters);
   switch (schedule.kind) {
-    case 'recurring':
-      return `${describeTimes(schedule, t, formatters)} · ${days}`;
+    case 'recurring': {
+      const times = describeTimes(schedule, t, formatters);
+      return [times, days].join(times.length + days.length > MAX_SINGLE_LINE_LENGTH ? '\n' : ' · ');
+    }
     case 'runOnce': {
       const start = formatters.formatMinuteOfDay(schedule.startMinute);
       return [t('schedules:row.runOnce', { start }), days].filter(Boolean).join(' · ');

@@ -60,6 +60,15 @@ test('before the first list', async ({ page, simulator, openApp, saveScreenshots
   await saveScreenshots('schedules-unavailable', LIGHT_ONLY);
 });
 
+test('failed load and interrupted save', async ({ page, openConnectedApp, saveScreenshots }) => {
+  await openConnectedApp();
+  await openTab(page);
+  await expect(page.getByText('4 of 12 slots used')).toBeVisible();
+  await page.evaluate("warmside.schedules.recoveryStore.setState({ notice: 'needsReview' })");
+  await page.evaluate("warmside.schedules.loadStore.setState({ errorCode: 'requestRefused' })");
+  await saveScreenshots('schedules-error', LIGHT_ONLY);
+});
+
 test.describe('without schedules', () => {
   test.use({ simulatorOptions: { hasSchedules: false } });
 

@@ -41,6 +41,7 @@ export function AutoSyncSection(): ReactElement {
       <ListGroup>
         <SwitchRow
           icon="refresh-cw"
+          tone="primary"
           title={t('clock:autoSync.title')}
           subtitle={t('clock:autoSync.subtitle')}
           isOn={autoSync}

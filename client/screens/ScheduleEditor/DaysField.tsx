@@ -67,7 +67,7 @@ export function DaysField({ isDisabled }: { isDisabled: boolean }): ReactElement
             <TextButton
               key={name}
               title={t(`schedules:days.${name}`)}
-              isEmphasized={false}
+              variant="secondaryStrong"
               isDisabled={isDisabled}
               onPress={() => field.onChange(DAY_PRESETS[name])}
             />
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: SPACING.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: SPACING.xs },
 });

@@ -3,6 +3,7 @@ import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Footnote } from '@/components/Footnote';
 import { Screen } from '@/components/Screen';
 import { TextButton } from '@/components/TextButton';
+import { SPACING } from '@/constants/theme';
 import { useCanControl } from '@/hooks/useConnection';
 import { useTranslate } from '@/hooks/useTranslate';
 import { playErrorHaptic } from '@/lib/haptics';
@@ -13,6 +14,7 @@ import { findCircuitBody } from '@shared/domain/scheduleValidation';
 import isEqual from 'fast-deep-equal';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { CircuitField } from './CircuitField';
 import { DaysField } from './DaysField';
 import { HeatFields } from './HeatFields';
@@ -53,15 +55,19 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
   useLayoutEffect(() => {
     navigation.setOptions({
       headerLeft: () => (
-        <TextButton title={t('actions.cancel')} isEmphasized={false} onPress={() => navigation.goBack()} />
+        <View style={styles.headerButton}>
+          <TextButton title={t('actions.cancel')} isEmphasized={false} onPress={() => navigation.goBack()} />
+        </View>
       ),
       headerRight: () => (
-        <TextButton
-          title={t('actions.save')}
-          onPress={() => void submit()}
-          isLoading={runningAction === 'save'}
-          isDisabled={isBusy || !canControl}
-        />
+        <View style={styles.headerButton}>
+          <TextButton
+            title={t('schedules:editor.save')}
+            onPress={() => void submit()}
+            isLoading={runningAction === 'save'}
+            isDisabled={isBusy || !canControl}
+          />
+        </View>
       ),
     });
   });
@@ -94,3 +100,7 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  headerButton: { paddingHorizontal: SPACING.md },
+});

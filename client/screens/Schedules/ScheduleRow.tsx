@@ -54,15 +54,16 @@ function RecurringRow({
   const t = useTranslate();
   const formatters = useFormatters();
   const formatTemperature = useTemperatureFormatter();
-  const heatSettings = [
-    ...(schedule.heatMode === null ? [] : [getHeatModeName(schedule.heatMode, hasHeatPump, t)]),
-    ...(schedule.heatSetpoint === null ? [] : [formatTemperature(schedule.heatSetpoint)]),
+  const { heatMode, heatSetpoint } = schedule;
+  const heatTexts = [
+    heatMode === 'off' ? t('schedules:row.heatOff') : heatMode && getHeatModeName(heatMode, hasHeatPump, t),
+    heatSetpoint !== null && t('schedules:row.target', { temperature: formatTemperature(heatSetpoint) }),
   ];
   const lines = [
     describeSchedule(schedule, t, formatters),
-    ...(heatSettings.length > 0 ? [t('schedules:row.heat', { settings: heatSettings.join(', ') })] : []),
-    ...(activity === 'switchedOff' ? [t('schedules:row.switchedOff')] : []),
-  ];
+    heatTexts.filter(Boolean).join(' · '),
+    activity === 'switchedOff' && t('schedules:row.switchedOff'),
+  ].filter(Boolean);
   const status = t(activity === 'idle' ? 'schedules:row.off' : 'schedules:row.run');
   return (
     <ListRow

@@ -76,6 +76,9 @@ export function SchedulesHeader({ list, controllerMs }: SchedulesHeaderProps): R
           action={canAdd ? { title: t('schedules:empty.action'), onPress: addSchedule } : undefined}
         />
       )}
+      {list?.schedules.length === 0 && (
+        <Footnote isCentered>{t('schedules:slotsUsed', { used: 0, total: list.totalSlotCount })}</Footnote>
+      )}
     </View>
   );
 }

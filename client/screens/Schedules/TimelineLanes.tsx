@@ -14,6 +14,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
 
 const TRACK_HEIGHT = 12;
+const HOUR_LABEL_WIDTH = 96;
 const NAME_WIDTH = '32%';
 const DETAILED_AXIS_MIN_WIDTH = 375;
 
@@ -30,7 +31,12 @@ export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactEl
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const hasDetailedAxis = useWindowDimensions().width >= DETAILED_AXIS_MIN_WIDTH && !isLargeText;
-  const axisHours = hasDetailedAxis ? [0, 6, 12, 18, 24] : [0, 12, 24];
+  const innerHours = hasDetailedAxis ? [6, 12, 18] : [12];
+  const renderHourLabel = (hour: number): ReactElement => (
+    <AppText variant="caption" style={styles.axisLabel}>
+      {formatters.formatHour(hour)}
+    </AppText>
+  );
   const describeSegment = ({ startMinute, endMinute }: TimelineSegment): string =>
     t('schedules:row.timeRange', {
       start: formatters.formatMinuteOfDay(startMinute),
@@ -55,20 +61,22 @@ export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactEl
               <AppText variant="caption" style={isLargeText ? undefined : styles.name}>
                 {name}
               </AppText>
-              <View style={[styles.track, { backgroundColor: colors.mutedSurface }]}>
-                {segments.map(({ startMinute, endMinute }) => (
-                  <View
-                    key={startMinute}
-                    style={[
-                      styles.segment,
-                      {
-                        left: toDayPercentage(startMinute),
-                        width: toDayPercentage(endMinute - startMinute),
-                        backgroundColor: CHART_COLORS[tone],
-                      },
-                    ]}
-                  />
-                ))}
+              <View style={styles.trackCell}>
+                <View style={[styles.track, { backgroundColor: colors.mutedSurface }]}>
+                  {segments.map(({ startMinute, endMinute }) => (
+                    <View
+                      key={startMinute}
+                      style={[
+                        styles.segment,
+                        {
+                          left: toDayPercentage(startMinute),
+                          width: toDayPercentage(endMinute - startMinute),
+                          backgroundColor: CHART_COLORS[tone],
+                        },
+                      ]}
+                    />
+                  ))}
+                </View>
                 <View
                   style={[styles.nowLine, { left: toDayPercentage(nowMinute), backgroundColor: colors.text }]}
                 />
@@ -78,11 +86,13 @@ export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactEl
         })}
       </View>
       <View aria-hidden style={[styles.axis, !isLargeText && styles.indentedAxis]}>
-        {axisHours.map((hour) => (
-          <AppText key={hour} variant="caption" style={styles.axisLabel}>
-            {formatters.formatHour(hour)}
-          </AppText>
+        {renderHourLabel(0)}
+        {innerHours.map((hour) => (
+          <View key={hour} style={[styles.innerHour, { left: toDayPercentage(hour * 60) }]}>
+            {renderHourLabel(hour)}
+          </View>
         ))}
+        {renderHourLabel(24)}
       </View>
     </View>
   );
@@ -97,10 +107,17 @@ const styles = StyleSheet.create({
   lanes: { gap: SPACING.sm },
   lane: { flexDirection: 'row', alignItems: 'center' },
   name: { width: NAME_WIDTH, paddingRight: SPACING.xs },
-  track: { flexGrow: 1, height: TRACK_HEIGHT, borderRadius: RADII.full },
+  trackCell: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  track: { height: TRACK_HEIGHT, borderRadius: RADII.full },
   segment: { position: 'absolute', height: TRACK_HEIGHT, minWidth: 4, borderRadius: RADII.full },
-  nowLine: { position: 'absolute', top: -7, bottom: -7, width: 2, marginLeft: -1, borderRadius: 1 },
+  nowLine: { position: 'absolute', top: -SPACING.xs, bottom: -SPACING.xs, width: 2, marginLeft: -1 },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   indentedAxis: { marginLeft: NAME_WIDTH },
+  innerHour: {
+    position: 'absolute',
+    width: HOUR_LABEL_WIDTH,
+    marginLeft: -HOUR_LABEL_WIDTH / 2,
+    alignItems: 'center',
+  },
   axisLabel: { fontSize: 11 },
 });

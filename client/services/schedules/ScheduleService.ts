@@ -50,7 +50,11 @@ export class ScheduleService {
     controller.events.on('schedulesChanged', () => void this.refresh());
     hooks.adapterChange.add(() => {
       this.store.setState({ list: null });
-      this.recoveryStore.setState({ pendingCreate: null, notice: null });
+      // A replacement adapter can serve the same controller, where the create may have left its default record.
+      this.recoveryStore.setState(({ pendingCreate }) => ({
+        pendingCreate: null,
+        notice: pendingCreate ? 'needsReview' : null,
+      }));
       this.loadStore.setState({ errorCode: null });
     });
     hooks.forget.add(() => this.loadStore.setState({ errorCode: null }));

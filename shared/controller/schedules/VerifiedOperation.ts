@@ -16,6 +16,7 @@ const TRANSIENT_ERROR_CODES: ControllerErrorCode[] = [
   'timeout',
   'connectionClosed',
   'protocolError',
+  'controllerSilent',
 ];
 
 /** The reads and writes of one operation. They all reach the same adapter, across reconnections, by one deadline. */

@@ -175,6 +175,16 @@ describe('leaving', () => {
 
     expect(isEditorOpen()).toBe(expected);
   });
+
+  it('asks when the native back gesture is used', async () => {
+    const app = await openEditor();
+    await app.user.press(screen.getByRole('checkbox', { name: 'Monday' }));
+
+    const [editorScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+    await act(async () => editorScreen.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }));
+
+    expect(app.nativeUi.dialog).toMatchObject({ title: 'Discard your changes?' });
+  });
 });
 
 it("lists the weekdays from the device's first day", async () => {
