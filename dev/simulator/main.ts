@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { startSimulatorServer } from './node/startSimulatorServer';
 import { DEFAULT_PORTS } from './ports';
+import { createWatchPanel } from './watchPanel';
 
 const { values } = parseArgs({ options: { host: { type: 'string' }, ephemeral: { type: 'boolean' } } });
 
@@ -10,6 +11,7 @@ try {
     host: values.host,
     ports: values.ephemeral ? {} : DEFAULT_PORTS,
     pageDirectory: fileURLToPath(new URL('console', import.meta.url)),
+    panels: [createWatchPanel(fileURLToPath(new URL('watchPanelPage.js', import.meta.url)), values.host)],
     runsSchedules: true,
     advertisesNjspc: true,
     roundTripMs: 20,
