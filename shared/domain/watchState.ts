@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { circuitSettingsSchema, type CircuitSettings } from './circuitSettings';
-import { buildControls, CONTROL_CATEGORIES, isProtectingFromFreeze, type Control } from './control';
+import {
+  buildControls,
+  CONTROL_CATEGORIES,
+  findCircuitControl,
+  isProtectingFromFreeze,
+  type Control,
+} from './control';
 import {
   bodyKindSchema,
   heatModeSchema,
@@ -165,9 +171,10 @@ function buildBody(
   const convert = (value: number): number => convertForDisplay(value, state.controllerUnits, displayUnit);
   const getLabel = (heatMode: ReportedHeatMode): HeatModeLabel =>
     state.hasHeatPump ? (HEAT_PUMP_LABELS[heatMode] ?? heatMode) : heatMode;
-  const setpointControl = state.hasDualSetpoints
-    ? buildControls(state, circuitSettings).find(({ controlId }) => controlId === String(body.circuitId))
-    : undefined;
+  const setpointControl =
+    state.hasDualSetpoints && body.circuitId !== null
+      ? findCircuitControl(buildControls(state, circuitSettings), body.circuitId)
+      : undefined;
   return {
     kind: body.kind,
     name: setpointControl?.customName ?? null,

@@ -12,6 +12,7 @@ import {
 } from '@shared/domain/watchCommand';
 import { parseWatchRequest, type WatchContext, type WatchReply } from '@shared/domain/watchMessage';
 import { buildWatchState, type WatchState } from '@shared/domain/watchState';
+import { getWatchSettings } from './getWatchSettings';
 
 export interface WatchDependencies {
   controller: ControllerConnection;
@@ -108,13 +109,8 @@ export class WatchResponder {
   }
 
   private buildState(status: WatchState['status']): WatchState {
-    const { stateCache, circuitSettings, preferences } = this.stores;
-    const settings = {
-      circuitSettings: circuitSettings.getState(),
-      units: preferences.getState().units,
-      language: this.dependencies.locale.language,
-    };
-    return buildWatchState({ status, ...stateCache.getState(), settings });
+    const settings = getWatchSettings(this.stores, this.dependencies.locale);
+    return buildWatchState({ status, ...this.stores.stateCache.getState(), settings });
   }
 }
 

@@ -1,0 +1,11 @@
+import type { LocaleService } from '@/services/locale/LocaleService';
+import type { Stores } from '@/services/ServiceContext';
+import type { WatchSettings } from '@shared/domain/watchState';
+
+export function getWatchSettings(stores: Stores, locale: LocaleService): WatchSettings {
+  return {
+    circuitSettings: stores.circuitSettings.getState(),
+    units: stores.preferences.getState().units,
+    language: locale.language,
+  };
+}
