@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findBundleViolations, listLargestPackages, MEGABYTE, type Bundle } from './bundleRules';
@@ -7,7 +7,11 @@ import { findBundleViolations, listLargestPackages, MEGABYTE, type Bundle } from
 const PLATFORMS = ['ios', 'android'];
 const LISTED_PACKAGE_COUNT = 10;
 
+/** Metro caches the inlined server URL under TMPDIR, and a real build must not reuse this check's example. */
+const CACHE_DIRECTORY = join(tmpdir(), 'warmside-bundle-check');
+
 function exportBundles(outputDirectory: string): void {
+  mkdirSync(CACHE_DIRECTORY, { recursive: true });
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync(
     'npx',
@@ -19,6 +23,7 @@ function exportBundles(outputDirectory: string): void {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_PUBLIC_SERVER_URL: 'https://warmside.example',
+        TMPDIR: CACHE_DIRECTORY,
       },
     },
   );

@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'goog
 
 /** Returns CHROMIUM_PATH, or else the Chromium or Chrome on the PATH. */
 export function findChromium() {
-  const directories = (process.env.PATH ?? '').split(delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => join(directory, name)),
   );
