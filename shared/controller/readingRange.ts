@@ -1,5 +1,8 @@
 import type { ChemistryReading } from '../domain/equipment';
 
+/** A water temperature, setpoint or limit above this value is in °F, whatever unit the controller reports. */
+export const MAX_PLAUSIBLE_CELSIUS = 45;
+
 /** Inclusive limits of what the equipment can measure. A sensor without a reading reports 0 or all ones. */
 const READING_RANGES = {
   speedRpm: [0, 5_000],

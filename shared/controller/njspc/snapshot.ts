@@ -10,6 +10,7 @@ import {
 import type { TemperatureUnit } from '../../domain/temperature';
 import { classifyGenericCircuit } from '../classifyCircuit';
 import { DEFAULT_EGG_TIMER_MINUTES, toEggTimerMinutes } from '../eggTimer';
+import { MAX_PLAUSIBLE_CELSIUS } from '../readingRange';
 import { decodeHeatMode, hasHeatPumpOption, listHeatModes } from './heatMode';
 import type {
   NjspcBody,
@@ -24,9 +25,6 @@ export const TARGET_LIMITS: Record<TemperatureUnit, Pick<Body, 'minTarget' | 'ma
   F: { minTarget: 40, maxTarget: 104 },
   C: { minTarget: 4, maxTarget: 40 },
 };
-
-/** An idle body keeps its °F reading after the controller changes to °C. */
-const MAX_PLAUSIBLE_CELSIUS_READING = 45;
 
 const IDLE_HEAT_STATUSES = ['off', 'cooling', 'cooldown'];
 const COLOR_LIGHT_TYPES = ['samlight', 'sallight', 'photongen', 'colorwheel', 'intellibrite'];
@@ -83,8 +81,8 @@ function buildBody(kind: BodyKind, state: NjspcState, config: NjspcConfig): Body
   const isPumpServingSpa = state.equipment?.shared === true && findNjspcBody(state, 'spa')?.isOn === true;
   const isCirculating = body.isOn && (kind === 'spa' || !isPumpServingSpa);
   const reading = roundReading(body.temp);
-  const lastTemp =
-    unit === 'C' && reading !== null && reading > MAX_PLAUSIBLE_CELSIUS_READING ? null : reading;
+  // An idle body keeps its °F reading after the controller changes to °C.
+  const lastTemp = unit === 'C' && reading !== null && reading > MAX_PLAUSIBLE_CELSIUS ? null : reading;
   return {
     kind,
     circuitId: body.circuit ?? null,

@@ -1,5 +1,7 @@
 import type { ControllerSnapshot } from '../../domain/controllerState';
+import type { TemperatureUnit } from '../../domain/temperature';
 import { ControllerError } from '../ControllerError';
+import { MAX_PLAUSIBLE_CELSIUS } from '../readingRange';
 import {
   clearUpperFlags,
   CONFIG_REQUEST,
@@ -18,8 +20,8 @@ export class StateCache {
   private installation: Installation | null = null;
   private isConfigCurrent = false;
   private status: Status = { state: 'synchronizing' };
-  /** The circuit ids of the previous ready status; initially those of the first configuration. */
-  private knownCircuitIds: string | null = null;
+  /** The signature of the previous ready status; initially that of the first configuration. */
+  private signature: string | null = null;
   private firmwareBuild: Promise<number | null> | null = null;
 
   constructor(private readonly session: Session) {}
@@ -45,10 +47,11 @@ export class StateCache {
     this.status = status;
     if (status.state === 'synchronizing') {
       this.invalidateConfig();
-    } else if (status.state === 'ready' && this.knownCircuitIds !== null) {
-      const circuitIds = joinCircuitIds(status.circuits);
-      if (circuitIds !== this.knownCircuitIds) {
-        this.knownCircuitIds = circuitIds;
+    } else if (status.state === 'ready' && this.signature !== null) {
+      const isFahrenheit = status.bodies.some(({ heatSetpoint }) => heatSetpoint > MAX_PLAUSIBLE_CELSIUS);
+      const signature = getSignature(status.circuits, isFahrenheit ? 'F' : 'C');
+      if (signature !== this.signature) {
+        this.signature = signature;
         this.invalidateConfig();
       }
     }
@@ -66,7 +69,7 @@ export class StateCache {
     ]);
     const installation = describeInstallation(await this.correctEquipmentFlags(reportedConfig));
     this.installation = installation;
-    this.knownCircuitIds ??= joinCircuitIds(reportedConfig.circuits);
+    this.signature ??= getSignature(reportedConfig.circuits, reportedConfig.unit);
     // The adapter reloads the configuration while it synchronizes, so one read then may be incomplete.
     this.isConfigCurrent = status.state !== 'synchronizing' && this.status.state !== 'synchronizing';
     return buildSnapshot(installation, this.isConfigCurrent ? this.status : { state: 'synchronizing' });
@@ -95,9 +98,8 @@ export class StateCache {
   }
 }
 
-function joinCircuitIds(circuits: { circuitId: number }[]): string {
-  return circuits
-    .map(({ circuitId }) => circuitId)
-    .sort((first, second) => first - second)
-    .join();
+/** Summarizes what a status reveals about the configuration: the circuit ids, and the unit that its setpoints imply. */
+function getSignature(circuits: { circuitId: number }[], unit: TemperatureUnit): string {
+  const circuitIds = circuits.map(({ circuitId }) => circuitId).sort((first, second) => first - second);
+  return `${unit}:${circuitIds.join()}`;
 }

@@ -6,6 +6,7 @@ import {
   type ControllerSnapshot,
 } from '../../domain/controllerState';
 import { convertTemperature } from '../../domain/temperature';
+import { MAX_PLAUSIBLE_CELSIUS } from '../readingRange';
 import { BODY_FUNCTION_CODES, buildCircuits, describeCircuits, type CircuitDescription } from './circuits';
 import { identifyModel, type ControllerModel } from './controllerModel';
 import { decodeHeatMode, listSupportedHeatModes } from './heatMode';
@@ -13,9 +14,6 @@ import { hasEquipment, type ControllerConfig } from './messages/controllerConfig
 import { BODY_CODES, type BodyStatus, type Status } from './messages/status';
 
 const STANDARD_BODY_CIRCUIT_IDS: Record<BodyKind, number> = { spa: 500, pool: 505 };
-
-/** A higher maximum on a °C controller means that the adapter reports the limits in °F. */
-const MAX_PLAUSIBLE_CELSIUS_LIMIT = 45;
 
 /** A configuration with the values derived from it, which every status reuses. */
 export interface Installation {
@@ -99,7 +97,7 @@ function findBodyCircuitId(kind: BodyKind, circuits: Circuit[]): number | null {
 
 function getSetpointLimits(kind: BodyKind, config: ControllerConfig): Pick<Body, 'minTarget' | 'maxTarget'> {
   const { minimum, maximum } = config.setpointLimits[kind];
-  const reportedUnit = maximum > MAX_PLAUSIBLE_CELSIUS_LIMIT ? 'F' : config.unit;
+  const reportedUnit = maximum > MAX_PLAUSIBLE_CELSIUS ? 'F' : config.unit;
   return {
     minTarget: Math.ceil(convertTemperature(minimum, reportedUnit, config.unit)),
     maxTarget: Math.floor(convertTemperature(maximum, reportedUnit, config.unit)),

@@ -70,10 +70,10 @@ describe('the configuration', () => {
     const { simulator, options } = createInterceptedAdapter();
     simulator.setFault('synchronizing');
     const { client } = await openClient(options);
-    simulator.panel.setUnit('C');
+    simulator.panel.updateEquipment({ hardwareType: 2 });
     simulator.clearFault('synchronizing');
 
-    expect(await runUntilSettled(client.readSnapshot())).toMatchObject({ controllerUnits: 'C' });
+    expect(await runUntilSettled(client.readSnapshot())).toMatchObject({ model: 'EasyTouch2 4' });
   });
 
   it('is read again when the status has another circuit', async () => {
@@ -83,6 +83,13 @@ describe('the configuration', () => {
     const state = requireReady(await runUntilSettled(client.readSnapshot()));
 
     expect(findCircuit(state, 510)?.controllerName).toBe('Slide');
+  });
+
+  it('is read again when the setpoints imply another unit', async () => {
+    const { simulator, client } = await openInterceptedClient();
+    simulator.panel.setUnit('C');
+
+    expect(await runUntilSettled(client.readSnapshot())).toMatchObject({ controllerUnits: 'C' });
   });
 
   it('is read again when an egg timer changes', async () => {
