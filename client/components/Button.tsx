@@ -5,7 +5,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
-import { SpringPressable } from './SpringPressable';
+import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
 type ButtonVariant = 'primary' | 'tinted' | 'destructive' | 'text';
 
@@ -26,23 +26,17 @@ interface ButtonProps extends ButtonAction {
 }
 
 export function Button({
-  title,
-  onPress,
-  isLoading = false,
-  isDisabled = false,
   variant = 'primary',
   tone = 'primary',
   icon,
   style,
+  ...action
 }: ButtonProps): ReactElement {
+  const { title, isLoading } = action;
   const { foreground, background } = getButtonColors(useTheme(), variant, tone);
   return (
     <SpringPressable
-      aria-label={title}
-      aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
-      isDimmed={isDisabled && !isLoading}
-      onPress={onPress}
+      {...getActionProps(action)}
       style={[
         styles.button,
         variant === 'destructive' && styles.raised,
@@ -57,6 +51,21 @@ export function Button({
       </AppText>
     </SpringPressable>
   );
+}
+
+export function getActionProps({
+  title,
+  onPress,
+  isLoading = false,
+  isDisabled = false,
+}: ButtonAction): SpringPressableProps {
+  return {
+    'aria-label': title,
+    'aria-busy': isLoading,
+    disabled: isDisabled || isLoading,
+    isDimmed: isDisabled && !isLoading,
+    onPress,
+  };
 }
 
 function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant, tone: Tone): ToneColors {

@@ -5,7 +5,7 @@ import { StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 /** Keeps the error or the button below a focused field visible above the keyboard. */
-const KEYBOARD_OFFSET = SIZES.button + SPACING.xxl;
+export const KEYBOARD_OFFSET = SIZES.button + SPACING.xxl;
 
 interface ScreenProps {
   width?: ScreenWidth;

@@ -9,7 +9,7 @@ const SPRING = { duration: 220, dampingRatio: 0.7 };
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-interface SpringPressableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
+export interface SpringPressableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
   isDimmed?: boolean;
 }

@@ -2,7 +2,7 @@ import { SIZES, type TextVariant, type Tone } from '@/constants/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
-import type { ButtonAction } from './Button';
+import { getActionProps, type ButtonAction } from './Button';
 import { Spinner } from './Spinner';
 import { SpringPressable } from './SpringPressable';
 
@@ -14,23 +14,14 @@ interface TextButtonProps extends ButtonAction {
 
 /** A compact button for a header, a banner or the end of a row. */
 export function TextButton({
-  title,
-  onPress,
-  isLoading = false,
-  isDisabled = false,
   isEmphasized = true,
   tone,
   variant = isEmphasized ? 'headline' : 'body',
+  ...action
 }: TextButtonProps): ReactElement {
+  const { title, isLoading } = action;
   return (
-    <SpringPressable
-      aria-label={title}
-      aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
-      isDimmed={isDisabled && !isLoading}
-      onPress={onPress}
-      style={styles.button}
-    >
+    <SpringPressable {...getActionProps(action)} style={styles.button}>
       {isLoading ? (
         <Spinner />
       ) : (

@@ -7,8 +7,8 @@ test('Body detail of the spa', async ({ page, simulator, openConnectedApp, saveS
   await expect(page.getByText('Spa heats only while Spa Mode is on')).toBeVisible();
   await saveScreenshots('body-detail-hint', { variants: ['light', 'fr-320'], isFullHeight: true });
 
-  simulator.panel.setWaterTemp('spa', 94);
   simulator.panel.setCircuit(CIRCUIT.spa, true);
+  simulator.panel.setWaterTemp('spa', 94);
   await expect(page.getByText('Now 94°')).toBeVisible();
   await saveScreenshots('body-detail');
 });

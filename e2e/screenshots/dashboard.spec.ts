@@ -1,8 +1,9 @@
 import { CIRCUIT } from '../../dev/simulator/createSimulator';
 import { expect, test } from '../support/fixtures';
+import type { ScreenshotOptions } from '../support/saveScreenshots';
 
 const TABLET_PORTRAIT = { viewport: { width: 768, height: 1024 }, insets: { top: 24, bottom: 20 } };
-const PHONE_ONLY = { variants: ['light', 'fr-320'] } satisfies { variants: ('light' | 'fr-320')[] };
+const PHONE_ONLY: ScreenshotOptions = { variants: ['light', 'fr-320'] };
 
 test('Dashboard while connected', async ({
   page,
@@ -15,7 +16,9 @@ test('Dashboard while connected', async ({
   simulator.panel.setCircuit(CIRCUIT.poolLight, true);
   simulator.panel.setCircuit(CIRCUIT.fountain, true);
   simulator.panel.setWaterTemp('spa', 100);
-  await openConnectedApp();
+  await openConnectedApp({
+    circuitSettings: { controls: { [CIRCUIT.fountain]: { alias: 'Waterfall beside the spa' } } },
+  });
   await saveScreenshots('dashboard');
 
   await emulateScreen(TABLET_PORTRAIT);

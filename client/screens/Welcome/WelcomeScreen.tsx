@@ -9,16 +9,20 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bubbles } from './Bubbles';
 import { CompatibilityHelp } from './CompatibilityHelp';
 import { CompatibilityList } from './CompatibilityList';
 
+/** In a shorter window the icon shrinks, so that the main button shows without scrolling. */
+const FULL_HERO_MIN_HEIGHT = 700;
+
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
   const t = useTranslate();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isShort = useWindowDimensions().height < FULL_HERO_MIN_HEIGHT;
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const actions = (
     <View style={styles.actions}>
@@ -43,8 +47,12 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
       <Bubbles />
       <ThemeContext value={DARK_THEME}>
         <Screen footer={actions}>
-          <View style={styles.hero}>
-            <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.icon} />
+          <View style={[styles.hero, isShort && styles.shortHero]}>
+            <Image
+              aria-hidden
+              source={require('../../../assets/icon.png')}
+              style={[styles.icon, isShort && styles.shortIcon]}
+            />
             <AppText role="heading" variant="largeTitle" isCentered style={styles.name}>
               {t('appName')}
             </AppText>
@@ -62,6 +70,8 @@ const styles = StyleSheet.create({
   background: { flex: 1 },
   hero: { alignItems: 'center', gap: SPACING.xs, marginTop: 'auto', paddingVertical: SPACING.xl },
   icon: { width: 96, height: 96, marginBottom: SPACING.sm, borderRadius: RADII.card },
+  shortHero: { paddingVertical: 0 },
+  shortIcon: { width: 72, height: 72, borderRadius: RADII.button },
   name: { fontSize: 40, lineHeight: 48 },
   actions: { gap: SPACING.xs },
 });
