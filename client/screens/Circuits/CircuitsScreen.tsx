@@ -1,6 +1,7 @@
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { ControllerStatePlaceholder } from '@/components/ControllerStatePlaceholder';
 import { EmptyState } from '@/components/EmptyState';
+import { KEYBOARD_OFFSET } from '@/components/Screen';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SPACING } from '@/constants/theme';
@@ -17,9 +18,6 @@ import { SectionList, StyleSheet, View, type ScrollViewProps } from 'react-nativ
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { CircuitRow } from './CircuitRow';
 import { UnassignedRoleRow } from './UnassignedRoleRow';
-
-/** Space between the caret and the keyboard for the rest of the alias field and its error. */
-const KEYBOARD_OFFSET = 96;
 
 /** A role stands for a main control that has no circuit. */
 type CircuitItem = NamedControl | AssignableRole;
