@@ -2,10 +2,9 @@ import { CrashFallback } from '@/components/CrashFallback';
 import { ICON_FONTS } from '@/components/Icon';
 import { ServiceEventFeedback } from '@/components/ServiceEventFeedback';
 import { ToastHost } from '@/components/ToastHost';
-import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
+import { DeviceThemeProvider } from '@/context/DeviceThemeProvider';
 import { NativeUiContext, type NativeUi } from '@/context/NativeUi';
 import { ServicesContext } from '@/context/ServicesContext';
-import { ThemeContext } from '@/context/ThemeContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/createServices';
 import { loadAsync } from 'expo-font';
@@ -14,7 +13,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -27,7 +25,6 @@ interface AppProps {
 }
 
 export function App({ services, nativeUi }: AppProps): ReactElement | null {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const isReady = useStartup(services);
   if (!isReady) {
     return null;
@@ -36,7 +33,7 @@ export function App({ services, nativeUi }: AppProps): ReactElement | null {
     <ServicesContext value={services}>
       <NativeUiContext value={nativeUi}>
         <I18nextProvider i18n={services.locale.i18n}>
-          <ThemeContext value={theme}>
+          <DeviceThemeProvider>
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <KeyboardProvider>
@@ -49,7 +46,7 @@ export function App({ services, nativeUi }: AppProps): ReactElement | null {
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
-          </ThemeContext>
+          </DeviceThemeProvider>
         </I18nextProvider>
       </NativeUiContext>
     </ServicesContext>

@@ -7,8 +7,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Option } from './PickerRow';
 
 const FONT = {
-  fontSize: TYPOGRAPHY.secondaryStrong.fontSize,
-  fontWeight: TYPOGRAPHY.secondaryStrong.fontWeight,
+  fontSize: TYPOGRAPHY.captionStrong.fontSize,
+  fontWeight: TYPOGRAPHY.captionStrong.fontWeight,
 };
 
 interface SegmentedControlProps<Value extends string> {

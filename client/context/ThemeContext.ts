@@ -1,5 +1,5 @@
 import { LIGHT_THEME, type Theme } from '@/constants/theme';
 import { createContext } from 'react';
 
-/** App provides the device's theme; a subtree may provide another. */
+/** DeviceThemeProvider provides the device's theme; a subtree may provide another. */
 export const ThemeContext = createContext<Theme>(LIGHT_THEME);
