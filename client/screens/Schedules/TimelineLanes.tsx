@@ -11,12 +11,11 @@ import { findCircuitControl } from '@shared/domain/control';
 import { MINUTES_PER_DAY } from '@shared/domain/scheduleRuns';
 import type { TimelineLane, TimelineSegment } from '@shared/domain/scheduleTimeline';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 const TRACK_HEIGHT = 12;
-const HOUR_LABEL_WIDTH = 96;
 const NAME_WIDTH = '32%';
-const DETAILED_AXIS_MIN_WIDTH = 375;
+const AXIS_HOURS = [6, 12, 18];
 
 interface TimelineLanesProps {
   lanes: TimelineLane[];
@@ -30,13 +29,6 @@ export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactEl
   const controls = useControls();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const hasDetailedAxis = useWindowDimensions().width >= DETAILED_AXIS_MIN_WIDTH && !isLargeText;
-  const innerHours = hasDetailedAxis ? [6, 12, 18] : [12];
-  const renderHourLabel = (hour: number): ReactElement => (
-    <AppText variant="caption" style={styles.axisLabel}>
-      {formatters.formatHour(hour)}
-    </AppText>
-  );
   const describeSegment = ({ startMinute, endMinute }: TimelineSegment): string =>
     t('schedules:row.timeRange', {
       start: formatters.formatMinuteOfDay(startMinute),
@@ -86,13 +78,11 @@ export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactEl
         })}
       </View>
       <View aria-hidden style={[styles.axis, !isLargeText && styles.indentedAxis]}>
-        {renderHourLabel(0)}
-        {innerHours.map((hour) => (
-          <View key={hour} style={[styles.innerHour, { left: toDayPercentage(hour * 60) }]}>
-            {renderHourLabel(hour)}
-          </View>
+        {AXIS_HOURS.map((hour) => (
+          <AppText key={hour} variant="caption" isCentered style={styles.axisLabel}>
+            {formatters.formatHour(hour)}
+          </AppText>
         ))}
-        {renderHourLabel(24)}
       </View>
     </View>
   );
@@ -111,13 +101,8 @@ const styles = StyleSheet.create({
   track: { height: TRACK_HEIGHT, borderRadius: RADII.full },
   segment: { position: 'absolute', height: TRACK_HEIGHT, minWidth: 4, borderRadius: RADII.full },
   nowLine: { position: 'absolute', top: -SPACING.xs, bottom: -SPACING.xs, width: 2, marginLeft: -1 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  axis: { flexDirection: 'row', justifyContent: 'center' },
   indentedAxis: { marginLeft: NAME_WIDTH },
-  innerHour: {
-    position: 'absolute',
-    width: HOUR_LABEL_WIDTH,
-    marginLeft: -HOUR_LABEL_WIDTH / 2,
-    alignItems: 'center',
-  },
-  axisLabel: { fontSize: 11 },
+  // Three centred quarters put the labels at 25%, 50% and 75% of the track.
+  axisLabel: { width: '25%', fontSize: 12 },
 });
