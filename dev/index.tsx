@@ -1,10 +1,12 @@
 import '@expo/metro-runtime';
 import { App } from '@/App';
+import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 import type { NativeUi } from '@/context/NativeUi';
+import { ThemeContext } from '@/context/ThemeContext';
 import { createServices } from '@/services/createServices';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import { Platform, RefreshControl } from 'react-native';
+import { Platform, RefreshControl, useColorScheme } from 'react-native';
 import { BrowserRefreshControl } from './preview/BrowserRefreshControl';
 import { confirm, ConfirmDialog } from './preview/ConfirmDialog';
 import { createPreviewPlatform } from './preview/createPreviewPlatform';
@@ -24,12 +26,13 @@ const nativeUi: NativeUi = {
 };
 
 function Preview(): ReactElement {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   return (
-    <>
+    <ThemeContext value={theme}>
       <App services={services} nativeUi={nativeUi} />
       <NotificationBanner notifier={platform.notifier} />
       <ConfirmDialog />
-    </>
+    </ThemeContext>
   );
 }
 
