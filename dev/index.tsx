@@ -1,12 +1,11 @@
 import '@expo/metro-runtime';
 import { App } from '@/App';
-import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
+import { DeviceThemeProvider } from '@/context/DeviceThemeProvider';
 import type { NativeUi } from '@/context/NativeUi';
-import { ThemeContext } from '@/context/ThemeContext';
 import { createServices } from '@/services/createServices';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import { Platform, RefreshControl, useColorScheme } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 import { BrowserRefreshControl } from './preview/BrowserRefreshControl';
 import { confirm, ConfirmDialog } from './preview/ConfirmDialog';
 import { createPreviewPlatform } from './preview/createPreviewPlatform';
@@ -26,13 +25,12 @@ const nativeUi: NativeUi = {
 };
 
 function Preview(): ReactElement {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   return (
-    <ThemeContext value={theme}>
+    <DeviceThemeProvider>
       <App services={services} nativeUi={nativeUi} />
       <NotificationBanner notifier={platform.notifier} />
       <ConfirmDialog />
-    </ThemeContext>
+    </DeviceThemeProvider>
   );
 }
 
