@@ -1,12 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import { TEST_LOGIN } from '../../dev/simulator/testLogin';
 import { DEFAULT_CIRCUIT_SETTINGS } from '../../shared/domain/circuitSettings';
 import type { WatchSettings } from '../../shared/domain/watchState';
-
-const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
 export const DEFAULT_WATCH_SETTINGS: WatchSettings = {
   circuitSettings: DEFAULT_CIRCUIT_SETTINGS,
@@ -17,6 +14,8 @@ export const DEFAULT_WATCH_SETTINGS: WatchSettings = {
 export interface DevServerOptions {
   /** The simulator's dispatcher, on 127.0.0.1. */
   dispatcherPort: number;
+  /** The path of server/ from the working directory. Playwright loads this file without `import.meta`. */
+  serverDirectory?: string;
   /** Without DATABASE_URL here, the server uses a temporary database. */
   environment?: Record<string, string>;
 }
@@ -40,11 +39,12 @@ export interface DevServer {
 /** Runs the dev entry in its own process on an ephemeral port. Imports no package, so the app's tools can use it. */
 export async function spawnDevServer({
   dispatcherPort,
+  serverDirectory = 'server',
   environment = {},
 }: DevServerOptions): Promise<DevServer> {
   const flags = environment.DATABASE_URL ? [] : ['--temporary-database'];
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts', ...flags], {
-    cwd: SERVER_DIRECTORY,
+    cwd: serverDirectory,
     env: {
       ...process.env,
       HOST: '127.0.0.1',

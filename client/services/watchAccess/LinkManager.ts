@@ -1,8 +1,8 @@
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { ServiceContext } from '@/services/ServiceContext';
+import { getWatchSettings } from '@/services/watch/getWatchSettings';
 import type { Secret } from '@/stores/Persistence';
 import { isCurrentLink, updateLink, type LocalLink, type WatchAccessStore } from '@/stores/watchAccessStore';
-import type { WatchSettings } from '@shared/domain/watchState';
 import type { AccountSession } from './AccountSession';
 import type { ApiSchemas, ServerApi } from './ServerApi';
 import { hasErrorCode, ServerError, type ServerErrorCode } from './ServerError';
@@ -59,7 +59,7 @@ export class LinkManager {
     if (!link) {
       return;
     }
-    const settings = this.getSettings();
+    const settings = getWatchSettings(this.context.stores, this.dependencies.locale);
     const settingsJson = JSON.stringify(settings);
     if (settingsJson !== link.sentSettingsJson) {
       await this.requestUpdate({ linkId: link.linkId, settings });
@@ -87,7 +87,7 @@ export class LinkManager {
   private async requestLink(): Promise<void> {
     const { store, api, session } = this.dependencies;
     const credentials = await this.requireCredentials();
-    const settings = this.getSettings();
+    const settings = getWatchSettings(this.context.stores, this.dependencies.locale);
     const adapterId = this.context.stores.config.getState().config?.adapter?.adapterId ?? null;
     const { linkId, relayToken } = await session.authorize((token) =>
       api.createLink(token, { credentials, settings, adapterId }),
@@ -123,15 +123,6 @@ export class LinkManager {
       await this.sentCredentials.write(JSON.stringify(credentials));
       updateLink(this.dependencies.store, linkId, { areCredentialsRefused });
     }
-  }
-
-  private getSettings(): WatchSettings {
-    const { circuitSettings, preferences } = this.context.stores;
-    return {
-      circuitSettings: circuitSettings.getState(),
-      units: preferences.getState().units,
-      language: this.dependencies.locale.language,
-    };
   }
 
   /** Returns null when the remote path is not set up. */

@@ -11,7 +11,7 @@ export const handleError: ErrorRequestHandler = (thrown: unknown, request, respo
     response.set('Retry-After', String(details.retryAfterSeconds));
   }
   if (code === 'unauthorized') {
-    response.set('WWW-Authenticate', 'Bearer');
+    response.set('WWW-Authenticate', 'Bearer realm="warmside"');
   }
   response.status(status).json({ error: { code, message, field: details.field } } satisfies ErrorBody);
 };

@@ -1,0 +1,79 @@
+import { NJSPC_CONFIG } from '../../test/support/seedStorage';
+import {
+  EMAIL,
+  ENABLE_ACCESS,
+  enterCode,
+  expect,
+  openWatchAccess,
+  pressAndConfirm,
+  requestCode,
+  test,
+} from '../support/serverFixtures';
+
+// The server reports the last contact in real time.
+test.use({ startTimeMs: null });
+
+const ALL_VARIANTS = { isFullHeight: true };
+const TWO_VARIANTS = { isFullHeight: true, variants: ['light', 'fr-320'] };
+
+test('watch access', async ({ page, request, server, simulator, openConnectedApp, saveScreenshots }) => {
+  const saveState = async (name, text, options) => {
+    await expect(page.getByText(text)).toBeVisible();
+    await saveScreenshots(`watch-access-${name}`, options);
+  };
+  await openConnectedApp({ preview: { serverUrl: server.url } });
+  await openWatchAccess(page);
+  await saveState('signed-out', 'Send code', ALL_VARIANTS);
+
+  const code = await requestCode(page, server);
+  await enterCode(page, code === '000000' ? '000001' : '000000');
+  await saveState('wrong-code', /isn’t right/, TWO_VARIANTS);
+
+  await enterCode(page, code);
+  await saveState('enable', ENABLE_ACCESS, ALL_VARIANTS);
+
+  simulator.setFault('dispatcherTimeout');
+  await page.getByRole('button', { name: ENABLE_ACCESS }).click();
+  await saveState('enabling', /^Checking remote access/, { variants: ['light'] });
+  await saveState('enable-failed', /couldn’t reach your pool/, TWO_VARIANTS);
+
+  simulator.clearFault('dispatcherTimeout');
+  await page.getByRole('button', { name: ENABLE_ACCESS }).click();
+  await saveState('waiting', /on your watch to finish/, TWO_VARIANTS);
+
+  const { relayToken } = await page.evaluate('warmside.watchAccess.readRelayCredentials()');
+  const readStateAndReopen = async () => {
+    await request.get(`${server.url}/relay/state`, { headers: { Authorization: `Bearer ${relayToken}` } });
+    await page.reload();
+    await openWatchAccess(page);
+  };
+  await readStateAndReopen();
+  await saveState('linked', /^Last contact/, ALL_VARIANTS);
+
+  simulator.setFault('passwordRejected');
+  simulator.dropConnections('remote');
+  await readStateAndReopen();
+  await saveState('password-rejected', /^Your watch can’t reach/, TWO_VARIANTS);
+
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await pressAndConfirm(page, 'Revoke');
+  await saveState('unreachable', /^Can’t reach the Warmside server/, TWO_VARIANTS);
+
+  await page.evaluate(
+    `warmside.watchAccess.store.setState({ account: { email: '${EMAIL}', isSessionExpired: true } })`,
+  );
+  await saveState('session-expired', 'Sign in again', TWO_VARIANTS);
+});
+
+test('watch access without remote access', async ({ page, server, openConnectedApp, saveScreenshots }) => {
+  await openConnectedApp({ config: { mode: 'local', systemName: '' }, preview: { serverUrl: server.url } });
+  await openWatchAccess(page);
+  await enterCode(page, await requestCode(page, server, 'alexandra.montgomery-fields@example.com'));
+  await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
+  await expect(page.getByText('Remote access needed')).toBeVisible();
+  await saveScreenshots('watch-access-remote-needed', TWO_VARIANTS);
+
+  await openConnectedApp({ config: NJSPC_CONFIG });
+  await openWatchAccess(page);
+  await saveScreenshots('watch-access-unsupported-adapter', TWO_VARIANTS);
+});
