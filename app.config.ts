@@ -63,6 +63,7 @@ export default function createAppConfig(): ExpoConfig {
       infoPlist: {
         NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE.en,
         NSBonjourServices: ['_poolcontroller._tcp'],
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
       privacyManifests: {
         NSPrivacyTracking: false,
