@@ -27,6 +27,8 @@ export interface RowContentProps {
 
 export interface ListRowProps extends RowContentProps, AccessibilityProps {
   value?: string;
+  /** Like `value`, moves below the title when both do not fit. `trailing` always stays beside it. */
+  detail?: ReactNode;
   trailing?: ReactNode;
   onPress?(): void;
   hasChevron?: boolean;
@@ -42,6 +44,7 @@ export function ListRow({
   titleColor,
   isDisabled = false,
   value,
+  detail,
   trailing,
   onPress,
   hasChevron = onPress !== undefined,
@@ -59,6 +62,7 @@ export function ListRow({
           {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         </View>
         {value ? <AppText color="secondaryText">{value}</AppText> : null}
+        {detail}
       </View>
       {trailing}
       {hasChevron ? <Icon name="chevron-right" /> : null}

@@ -25,7 +25,7 @@ const LIGHT_COLORS = {
   switchOnTrack: '#0A7AE0',
   switchOffTrack: '#CBD5E1',
   scrim: 'rgba(10, 22, 40, 0.45)',
-  tabBar: 'rgba(255, 255, 255, 0.86)',
+  tabBar: 'rgba(255, 255, 255, 0.9)',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -67,7 +67,7 @@ export const DARK_THEME: Theme = {
     switchOnTrack: '#0A7AE0',
     switchOffTrack: '#3F5069',
     scrim: 'rgba(0, 0, 0, 0.6)',
-    tabBar: 'rgba(21, 36, 59, 0.88)',
+    tabBar: 'rgba(21, 36, 59, 0.9)',
   },
   tones: {
     primary: { foreground: '#5AB0FF', background: '#14375C' },

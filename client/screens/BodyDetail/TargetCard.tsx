@@ -21,6 +21,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { TargetDial } from './TargetDial';
 
+/** Larger text would run into the dial's arc. */
+const DIAL_TEXT_PROPS = { color: 'onFill', isCentered: true, maxFontSizeMultiplier: 1.2 } as const;
+
 interface TargetCardProps {
   /** Includes the pending target. */
   body: Body;
@@ -77,13 +80,13 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
             targetTemp={body.targetTemp}
             currentTemp={body.currentTemp}
           >
-            <AppText variant="secondaryStrong" color="onFill" isCentered>
+            <AppText variant="secondaryStrong" {...DIAL_TEXT_PROPS}>
               {t('dashboard:detail.target')}
             </AppText>
-            <AppText variant="display" color="onFill" isCentered>
+            <AppText variant="display" {...DIAL_TEXT_PROPS}>
               {target}
             </AppText>
-            <AppText variant="bodyStrong" color="onFill" isCentered>
+            <AppText variant="bodyStrong" {...DIAL_TEXT_PROPS}>
               {reading}
             </AppText>
           </TargetDial>
