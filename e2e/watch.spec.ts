@@ -1,13 +1,6 @@
 import { CIRCUIT } from '../dev/simulator/createSimulator';
 import { createWatchPanel } from '../dev/simulator/watchPanel';
-import {
-  ENABLE_ACCESS,
-  enterCode,
-  expect,
-  openWatchAccess,
-  requestCode,
-  test,
-} from './support/serverFixtures';
+import { enableAccess, expect, test } from './support/serverFixtures';
 
 test.use({
   simulatorOptions: {
@@ -50,10 +43,7 @@ test('the watch receives its token, then switches the lights through the relay w
   openConnectedApp,
 }) => {
   await openConnectedApp({ preview: { serverUrl: server.url } });
-  await openWatchAccess(page);
-  await enterCode(page, await requestCode(page, server));
-  await page.getByRole('button', { name: ENABLE_ACCESS }).click();
-  await expect(page.getByText('Open Warmside on your watch to finish')).toBeVisible();
+  await enableAccess(page, server);
   const panel = await openWatchPanel(context, simulatorServer);
   await expect(page.getByText('Linked', { exact: true })).toBeVisible();
   await page.close();
