@@ -6,6 +6,7 @@ import {
   type Circuit,
   type CircuitFunction,
   type ControllerSnapshot,
+  type HeatSource,
 } from '../../domain/controllerState';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { classifyGenericCircuit } from '../classifyCircuit';
@@ -27,6 +28,7 @@ export const TARGET_LIMITS: Record<TemperatureUnit, Pick<Body, 'minTarget' | 'ma
 };
 
 const IDLE_HEAT_STATUSES = ['off', 'cooling', 'cooldown'];
+const SINGLE_HEAT_SOURCES: Record<string, HeatSource> = { heater: 'heater', solar: 'solar', hpheat: 'solar' };
 const COLOR_LIGHT_TYPES = ['samlight', 'sallight', 'photongen', 'colorwheel', 'intellibrite'];
 const CLEANER_TYPES = ['mastercleaner', 'floorcleaner'];
 
@@ -69,6 +71,7 @@ export function buildSnapshot(state: NjspcState, config: NjspcConfig): Controlle
     hasDualSetpoints: /^IntelliTouch .*S$/.test(model),
     hasSharedEquipment: state.equipment?.shared ?? false,
     hasLightShows: findIntelliBriteCircuit(state) !== undefined,
+    hasEquipmentReadings: [...state.pumps, ...state.chlorinators, ...state.chemControllers].length > 0,
   };
 }
 
@@ -83,6 +86,8 @@ function buildBody(kind: BodyKind, state: NjspcState, config: NjspcConfig): Body
   const reading = roundReading(body.temp);
   // An idle body keeps its °F reading after the controller changes to °C.
   const lastTemp = unit === 'C' && reading !== null && reading > MAX_PLAUSIBLE_CELSIUS ? null : reading;
+  const heatStatus = body.heatStatus ?? 'off';
+  const heating = !IDLE_HEAT_STATUSES.includes(heatStatus);
   return {
     kind,
     circuitId: body.circuit ?? null,
@@ -93,7 +98,8 @@ function buildBody(kind: BodyKind, state: NjspcState, config: NjspcConfig): Body
     ...TARGET_LIMITS[unit],
     heatMode: decodeHeatMode(body.heatMode),
     supportedHeatModes: listHeatModes(config.heatModesByBodyId.get(body.id) ?? []),
-    heating: !IDLE_HEAT_STATUSES.includes(body.heatStatus ?? 'off'),
+    heating,
+    heatSource: heating ? (SINGLE_HEAT_SOURCES[heatStatus] ?? 'combined') : null,
   };
 }
 

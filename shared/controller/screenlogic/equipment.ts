@@ -1,13 +1,12 @@
 import type { ChlorinatorReading, EquipmentReadings } from '../../domain/equipment';
 import { buildChemistryReading } from '../readingRange';
 import { CHLORINATOR_STATUS_REQUEST } from './messages/chlorinatorStatus';
-import { EQUIPMENT_FLAGS, hasEquipment } from './messages/controllerConfig';
+import { hasEquipment, listPumpIndexes } from './messages/controllerConfig';
 import { createPumpStatusRequest } from './messages/pumpStatus';
 import { STATUS_REQUEST } from './messages/status';
 import type { Session } from './Session';
 import { hasSpa, type Installation } from './snapshot';
 
-const PUMP_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7];
 const DELAY_KINDS = ['pool', 'spa', 'cleaner'] as const;
 
 /** Requests only the equipment whose flag is set, because adapters also answer for equipment that is absent. */
@@ -16,9 +15,7 @@ export async function readEquipment(
   installation: Installation,
 ): Promise<EquipmentReadings> {
   const { config } = installation;
-  const pumpIndexes = PUMP_INDEXES.filter(
-    (pumpIndex) => (config.equipmentFlags & (EQUIPMENT_FLAGS.firstPump << pumpIndex)) !== 0,
-  );
+  const pumpIndexes = listPumpIndexes(config);
   const [status, chlorinator, pumps] = await Promise.all([
     session.readOptional(STATUS_REQUEST),
     readChlorinator(session, installation),

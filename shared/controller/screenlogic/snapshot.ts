@@ -10,7 +10,7 @@ import { MAX_PLAUSIBLE_CELSIUS } from '../readingRange';
 import { BODY_FUNCTION_CODES, buildCircuits, describeCircuits, type CircuitDescription } from './circuits';
 import { identifyModel, type ControllerModel } from './controllerModel';
 import { decodeHeatMode, listSupportedHeatModes } from './heatMode';
-import { hasEquipment, type ControllerConfig } from './messages/controllerConfig';
+import { hasEquipment, listPumpIndexes, type ControllerConfig } from './messages/controllerConfig';
 import { BODY_CODES, type BodyStatus, type Status } from './messages/status';
 
 const STANDARD_BODY_CIRCUIT_IDS: Record<BodyKind, number> = { spa: 500, pool: 505 };
@@ -56,6 +56,10 @@ export function buildSnapshot(installation: Installation, status: Status): Contr
     hasDualSetpoints: model.layout === 'dualSetpoints',
     hasSharedEquipment: model.layout !== 'separateEquipment',
     hasLightShows: hasEquipment(config, 'intelliBrite'),
+    hasEquipmentReadings:
+      listPumpIndexes(config).length > 0 ||
+      hasEquipment(config, 'chlorinator') ||
+      hasEquipment(config, 'intelliChem'),
   };
 }
 
@@ -82,7 +86,8 @@ function buildBody(
     ...getSetpointLimits(kind, config),
     heatMode,
     supportedHeatModes: listSupportedHeatModes(config, heatMode),
-    heating: bodyStatus.isHeating,
+    heating: bodyStatus.heatSource !== null,
+    heatSource: bodyStatus.heatSource,
   };
 }
 

@@ -34,6 +34,7 @@ export function buildBody(kind, changes: Partial<Body> = {}): Body {
     heatMode: 'heater',
     supportedHeatModes: ['off', 'heater'],
     heating: false,
+    heatSource: null,
     ...changes,
   };
 }
@@ -61,6 +62,7 @@ export function buildState(changes: Partial<ControllerState> = {}): ControllerSt
     hasDualSetpoints: false,
     hasSharedEquipment: true,
     hasLightShows: false,
+    hasEquipmentReadings: false,
     ...changes,
   };
 }

@@ -28,6 +28,7 @@ const pool: Body = {
   heatMode: 'solar',
   supportedHeatModes: ['off', 'heater', 'solarPreferred', 'solar'],
   heating: true,
+  heatSource: 'heater',
 };
 
 const spa: Body = {
@@ -42,6 +43,7 @@ const spa: Body = {
   heatMode: 'heater',
   supportedHeatModes: ['off', 'heater'],
   heating: false,
+  heatSource: null,
 };
 
 /** With EXAMPLE_SETTINGS and EXAMPLE_TIME, the input that produces the example "state". */
@@ -63,6 +65,7 @@ export const EXAMPLE_STATE: ControllerState = {
   hasDualSetpoints: false,
   hasSharedEquipment: true,
   hasLightShows: false,
+  hasEquipmentReadings: false,
 };
 
 export const EXAMPLE_SETTINGS: WatchSettings = {

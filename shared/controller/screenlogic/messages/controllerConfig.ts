@@ -10,6 +10,8 @@ const RGB_LENGTH = 12;
 /** Eight pump bytes, the tab flags and the show-alarms flag. */
 const TRAILER_LENGTH = 16;
 
+const PUMP_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7];
+
 export const EQUIPMENT_FLAGS = {
   solar: 0x1,
   heatPump: 0x2,
@@ -85,4 +87,10 @@ function decodeCircuit(reader: PayloadReader): CircuitConfig {
 function skipColor(reader: PayloadReader): void {
   reader.readString();
   reader.skipBytes(RGB_LENGTH);
+}
+
+export function listPumpIndexes({ equipmentFlags }: ControllerConfig): number[] {
+  return PUMP_INDEXES.filter(
+    (pumpIndex) => (equipmentFlags & (EQUIPMENT_FLAGS.firstPump << pumpIndex)) !== 0,
+  );
 }

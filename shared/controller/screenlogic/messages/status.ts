@@ -1,3 +1,4 @@
+import type { HeatSource } from '../../../domain/controllerState';
 import type { PayloadReader } from '../PayloadReader';
 import { encodeControllerPayload, type Request } from './request';
 
@@ -9,12 +10,15 @@ const CIRCUIT_RECORD_LENGTH = 12;
 /** Saturation index, salt, two tank levels and the alarm flag. */
 const TRAILER_LENGTH = 20;
 
+const IDLE_HEAT_STATUS = 0;
+const SINGLE_HEAT_SOURCES: Record<number, HeatSource> = { 1: 'solar', 2: 'heater' };
+
 export const BODY_CODES = { pool: 0, spa: 1 } as const;
 
 export interface BodyStatus {
   bodyCode: number;
   lastTemp: number;
-  isHeating: boolean;
+  heatSource: HeatSource | null;
   heatSetpoint: number;
   heatModeCode: number;
 }
@@ -70,11 +74,12 @@ export function decodeStatus(reader: PayloadReader): Status {
 function decodeBody(reader: PayloadReader): BodyStatus {
   const bodyCode = reader.readUint32();
   const lastTemp = reader.readInt32();
-  const isHeating = reader.readInt32() !== 0;
+  const heatStatus = reader.readInt32();
+  const heatSource = heatStatus === IDLE_HEAT_STATUS ? null : (SINGLE_HEAT_SOURCES[heatStatus] ?? 'combined');
   const heatSetpoint = reader.readInt32();
   reader.skipBytes(4); // Cool setpoint
   const heatModeCode = reader.readInt32();
-  return { bodyCode, lastTemp, isHeating, heatSetpoint, heatModeCode };
+  return { bodyCode, lastTemp, heatSource, heatSetpoint, heatModeCode };
 }
 
 function decodeCircuit(reader: PayloadReader): CircuitStatus {

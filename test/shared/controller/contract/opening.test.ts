@@ -13,6 +13,7 @@ describe.each(DRIVERS)('$adapterType', ({ adapterType, getId, openDriver }) => {
       controllerUnits: 'F',
       airTemp: 71,
       hasLightShows: true,
+      hasEquipmentReadings: true,
       bodies: [
         {
           kind: 'pool',

@@ -18,7 +18,7 @@ describe.each(DRIVERS)('$adapterType', ({ getId, openDriver }) => {
 
     expect((await reloadState(client)).bodies).toMatchObject([
       { kind: 'pool', isCirculating: false, currentTemp: null, lastTemp: 79 },
-      { kind: 'spa', isCirculating: true, heating: true },
+      { kind: 'spa', isCirculating: true, heating: true, heatSource: 'heater' },
     ]);
   });
 
