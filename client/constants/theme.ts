@@ -88,6 +88,9 @@ export const GRADIENTS = {
   welcome: ['#0A6FCB', '#0B3568', '#0A1628'],
 } as const;
 
+/** The fill of the spa's warm-up bar. It carries no text. */
+export const WARM_UP_GRADIENT = ['#FF9F3D', '#E0500C'] as const;
+
 /** Shapes drawn over GRADIENTS. */
 export const OVERLAYS = {
   wave: 'rgba(20, 10, 30, 0.13)',

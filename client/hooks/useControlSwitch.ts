@@ -1,11 +1,11 @@
 import { playToggleHaptic } from '@/lib/haptics';
 import { isPausedForSpa } from '@shared/domain/circulation';
 import type { PendingCommand } from '@shared/domain/command';
-import { isProtectingFromFreeze, type Control } from '@shared/domain/control';
+import type { Control } from '@shared/domain/control';
 import { useStore } from 'zustand';
-import { useConfirm } from './useConfirm';
 import { useCanControl, useConnection } from './useConnection';
 import type { NamedControl } from './useControls';
+import { useFreezeConfirmation } from './useFreezeConfirmation';
 import { useServices } from './useServices';
 import { useTranslate } from './useTranslate';
 
@@ -22,9 +22,10 @@ export interface ControlSwitch {
   toggle(): void;
 }
 
-export function useControlSwitch(control: NamedControl): ControlSwitch {
+/** `caption` replaces a plain "On" or "Off" in `statusText`. */
+export function useControlSwitch(control: NamedControl, caption?: string): ControlSwitch {
   const t = useTranslate();
-  const confirm = useConfirm();
+  const confirmSwitchOff = useFreezeConfirmation();
   const { commands, stores } = useServices();
   const canControl = useCanControl();
   // The selection is a string, so a command for another control does not render this one.
@@ -36,17 +37,7 @@ export function useControlSwitch(control: NamedControl): ControlSwitch {
   const isRequestedOn = pendingStatus ? ['turningOn', 'waitingOn'].includes(pendingStatus) : control.isOn;
 
   const toggle = async (): Promise<void> => {
-    const { state } = stores.stateCache.getState();
-    const stopsFreezeProtection = isRequestedOn && state !== null && isProtectingFromFreeze(control, state);
-    const isAllowed =
-      !stopsFreezeProtection ||
-      (await confirm({
-        title: t('freezeConfirmation.title', { name: control.name }),
-        message: t('freezeConfirmation.message'),
-        confirmLabel: t('freezeConfirmation.confirm'),
-        isDestructive: true,
-      }));
-    if (isAllowed) {
+    if (!isRequestedOn || (await confirmSwitchOff(control))) {
       playToggleHaptic();
       await commands.switchControl(control, !isRequestedOn);
     }
@@ -59,7 +50,7 @@ export function useControlSwitch(control: NamedControl): ControlSwitch {
     if (pendingStatus) {
       return t(`switch.${pendingStatus}`);
     }
-    return isPaused ? t('switch.pausedForSpa') : t(control.isOn ? 'switch.on' : 'switch.off');
+    return isPaused ? t('switch.pausedForSpa') : (caption ?? t(control.isOn ? 'switch.on' : 'switch.off'));
   };
 
   return {

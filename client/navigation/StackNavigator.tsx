@@ -7,6 +7,7 @@ import { CircuitAssignmentScreen } from '@/screens/CircuitAssignment/CircuitAssi
 import { ClockScreen } from '@/screens/Clock/ClockScreen';
 import { ConnectionLogScreen } from '@/screens/ConnectionLog/ConnectionLogScreen';
 import { ConnectionSetupScreen } from '@/screens/ConnectionSetup/ConnectionSetupScreen';
+import { EquipmentScreen } from '@/screens/Equipment/EquipmentScreen';
 import { LegalScreen } from '@/screens/Legal/LegalScreen';
 import { RemindersScreen } from '@/screens/Reminders/RemindersScreen';
 import { ScheduleEditorScreen } from '@/screens/ScheduleEditor/ScheduleEditorScreen';
@@ -44,6 +45,11 @@ export function StackNavigator(): ReactElement {
             options={{ headerShown: false, title: t('appName') }}
           />
           <Stack.Screen name="BodyDetail" component={BodyDetailScreen} />
+          <Stack.Screen
+            name="Equipment"
+            component={EquipmentScreen}
+            options={{ title: t('equipment:title') }}
+          />
           <Stack.Screen
             name="CircuitAssignment"
             component={CircuitAssignmentScreen}

@@ -2,11 +2,15 @@ import circuits from './circuits.json';
 import clock from './clock.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
+import equipment from './equipment.json';
 import errors from './errors.json';
+import lights from './lights.json';
 import reminders from './reminders.json';
 import schedules from './schedules.json';
 import settings from './settings.json';
 import setup from './setup.json';
+import spa from './spa.json';
+import timing from './timing.json';
 import watchAccess from './watchAccess.json';
 
 export const en = {
@@ -14,10 +18,14 @@ export const en = {
   clock,
   common,
   dashboard,
+  equipment,
   errors,
+  lights,
   reminders,
   schedules,
   settings,
   setup,
+  spa,
+  timing,
   watchAccess,
 };

@@ -2,17 +2,21 @@ import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState';
 import { ReminderChip } from '@/components/ReminderChip';
 import { Screen } from '@/components/Screen';
+import { SpaReadinessCard } from '@/components/SpaReadinessCard';
 import { useConnection } from '@/hooks/useConnection';
 import { useControllerState } from '@/hooks/useControllerState';
 import { useControls } from '@/hooks/useControls';
+import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getBodyName } from '@/lib/displayNames';
 import type { StackScreenProps } from '@/navigation/routes';
 import { applyPendingCommands } from '@shared/domain/command';
 import { findBody } from '@shared/domain/controllerState';
+import { canHeatSpa, findSpa } from '@shared/domain/spaSequence';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { BodySwitch } from './BodySwitch';
 import { HeatModeSection } from './HeatModeSection';
+import { ReadyNotificationSection } from './ReadyNotificationSection';
 import { SpaModeHint } from './SpaModeHint';
 import { TargetCard } from './TargetCard';
 
@@ -23,6 +27,7 @@ export function BodyDetailScreen({ navigation, route }: StackScreenProps<'BodyDe
   const t = useTranslate();
   const state = useControllerState();
   const controls = useControls();
+  const isUnreachable = useIsUnreachable();
   const pendingCommands = useConnection((connection) => connection.pendingCommands);
 
   const reportedBody = state && findBody(state, kind);
@@ -42,13 +47,18 @@ export function BodyDetailScreen({ navigation, route }: StackScreenProps<'BodyDe
   }
   const body = applyPendingCommands(reportedBody, pendingCommands);
   const bodyControl = controls.find((control) => control.role === BODY_ROLES[kind]);
+  const spa = kind === 'spa' ? findSpa(state) : null;
   return (
     <Screen>
       <ConnectionBanner />
       <TargetCard body={body} controllerUnit={state.controllerUnits} />
       {bodyControl?.role === 'spaMode' ? <SpaModeHint spaMode={bodyControl} /> : null}
+      {spa?.isCirculating && !isUnreachable ? (
+        <SpaReadinessCard spa={spa} controllerUnit={state.controllerUnits} />
+      ) : null}
       <HeatModeSection body={body} hasHeatPump={state.hasHeatPump} />
       {bodyControl ? <BodySwitch control={bodyControl} /> : null}
+      {spa && canHeatSpa(spa) ? <ReadyNotificationSection /> : null}
       {kind === 'spa' ? <ReminderChip /> : null}
     </Screen>
   );

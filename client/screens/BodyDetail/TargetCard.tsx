@@ -8,7 +8,9 @@ import { OVERLAYS, RADII, SPACING } from '@/constants/theme';
 import { useValueAnnouncement } from '@/hooks/useAnnouncement';
 import { useBodyStatus } from '@/hooks/useBodyStatus';
 import { useCanControl, useIsCommandPending } from '@/hooks/useConnection';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
+import { useSpaReadiness } from '@/hooks/useSpaReadiness';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -35,7 +37,9 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
   const { commands, stores } = useServices();
   const { colors } = useTheme();
   const formatTemperature = useTemperatureFormatter();
+  const formatters = useFormatters();
   const status = useBodyStatus(body);
+  const readiness = useSpaReadiness();
   const canControl = useCanControl();
   const isPending = useIsCommandPending('setTarget', body.kind);
   const displayUnit = useStore(stores.preferences, ({ units }) => resolveDisplayUnit(units, controllerUnit));
@@ -51,6 +55,11 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
       : t(isWaterTempLive ? 'dashboard:detail.now' : 'dashboard:body.lastReading', {
           temperature: formatTemperature(waterTemp),
         });
+
+  const statusText =
+    body.kind === 'spa' && readiness?.phase === 'warming'
+      ? t('spa:heatingFor', { duration: formatters.formatDuration(readiness.remainingMinutes, 'short') })
+      : status.text;
 
   const renderStepButton = (direction: 1 | -1): ReactElement => (
     <IconButton
@@ -99,7 +108,7 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
               {isPending ? <Spinner color={colors.onFill} /> : null}
               {status.icon && !isPending ? <Icon name={status.icon} size={16} color={colors.onFill} /> : null}
               <AppText variant="captionStrong" color="onFill" isCentered>
-                {isPending ? t('dashboard:detail.sending') : status.text}
+                {isPending ? t('dashboard:detail.sending') : statusText}
               </AppText>
             </View>
             {renderStepButton(1)}

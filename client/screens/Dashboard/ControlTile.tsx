@@ -9,32 +9,56 @@ import { useControlSwitch } from '@/hooks/useControlSwitch';
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LightShowButton } from './lightShows/LightShowButton';
 
-/** The whole tile is one switch. `control` is rebuilt at each state change, so the memo compares it by value. */
-export const ControlTile = memo(function ControlTile({ control }: { control: NamedControl }): ReactElement {
-  const { isOn, isPending, isDisabled, statusText, toggle } = useControlSwitch(control);
+interface ControlTileProps {
+  control: NamedControl;
+  /** Such as "On until 11:00 PM". */
+  caption?: string;
+  hasLightShows: boolean;
+}
+
+/**
+ * The whole tile is one switch. The light show button is its sibling, because a screen reader skips what a switch
+ * contains. `control` is rebuilt at each state change, so the memo compares it by value.
+ */
+export const ControlTile = memo(function ControlTile({
+  control,
+  caption,
+  hasLightShows,
+}: ControlTileProps): ReactElement {
+  const { isOn, isPending, isDisabled, statusText, toggle } = useControlSwitch(control, caption);
   return (
-    <SpringPressable
-      role="switch"
-      aria-label={control.name}
-      aria-checked={isOn}
-      aria-busy={isPending}
-      accessibilityHint={isPending || control.isDelayed ? statusText : undefined}
-      disabled={isDisabled}
-      onPress={toggle}
-      style={styles.fill}
-    >
-      <Card style={[styles.fill, styles.card]}>
-        <View style={[styles.indicators, isDisabled && styles.disabled]}>
-          <ControlIcon category={control.category} isActive={isOn && !isDisabled} />
-          <SwitchIndicator isOn={isOn} isPending={isPending} isMuted={isDisabled} />
+    <View style={styles.fill}>
+      <SpringPressable
+        role="switch"
+        aria-label={control.name}
+        aria-checked={isOn}
+        aria-busy={isPending}
+        accessibilityHint={isPending || control.isDelayed || caption ? statusText : undefined}
+        disabled={isDisabled}
+        onPress={toggle}
+        style={styles.fill}
+      >
+        <Card style={[styles.fill, styles.card]}>
+          <View style={[styles.indicators, isDisabled && styles.disabled]}>
+            <ControlIcon category={control.category} isActive={isOn && !isDisabled} />
+            <SwitchIndicator isOn={isOn} isPending={isPending} isMuted={isDisabled} />
+          </View>
+          <View style={hasLightShows && styles.besideButton}>
+            <AppText variant="cardTitle" color={isDisabled ? 'secondaryText' : 'text'}>
+              {control.name}
+            </AppText>
+            <AppText variant="caption">{statusText}</AppText>
+          </View>
+        </Card>
+      </SpringPressable>
+      {hasLightShows ? (
+        <View style={styles.button}>
+          <LightShowButton />
         </View>
-        <AppText variant="cardTitle" color={isDisabled ? 'secondaryText' : 'text'}>
-          {control.name}
-        </AppText>
-        <AppText variant="caption">{statusText}</AppText>
-      </Card>
-    </SpringPressable>
+      ) : null}
+    </View>
   );
 }, isEqual);
 
@@ -47,5 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: SPACING.sm,
   },
+  besideButton: { paddingRight: 28 },
+  button: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,17 +1,29 @@
 import { EmptyState } from '@/components/EmptyState';
 import { Grid } from '@/components/Grid';
 import { SectionLabel } from '@/components/SectionLabel';
-import type { NamedControl } from '@/hooks/useControls';
+import type { Forecasts } from '@/hooks/useForecasts';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
+import { getTileCaption } from '@/lib/changeText';
 import { useNavigation } from '@react-navigation/native';
+import type { ControllerState } from '@shared/domain/controllerState';
+import { findLightShowControl } from '@shared/domain/lightShowRules';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { ControlTile } from './ControlTile';
 
-export function ControlsSection({ controls }: { controls: NamedControl[] }): ReactElement {
+interface ControlsSectionProps extends Forecasts {
+  state: ControllerState;
+}
+
+export function ControlsSection({ state, forecasts, controllerMs }: ControlsSectionProps): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
-  const visibleControls = controls.filter((control) => control.showOnDashboard);
-  if (visibleControls.length === 0) {
+  const formatters = useFormatters();
+  const changingShow = useStore(useServices().lightShows.activityStore, ({ change }) => change?.lightShow);
+  const tiles = forecasts.filter(({ control }) => control.showOnDashboard);
+  if (tiles.length === 0) {
     return (
       <EmptyState
         icon="toggle-left"
@@ -24,13 +36,28 @@ export function ControlsSection({ controls }: { controls: NamedControl[] }): Rea
       />
     );
   }
+  const lightShowControl = findLightShowControl(
+    tiles.map(({ control }) => control),
+    state,
+  );
+  const changingCaption = changingShow && t('lights:changing', { name: t(`lights:names.${changingShow}`) });
   return (
     <>
       <SectionLabel title={t('dashboard:sections.controls')} />
       <Grid columnCount={2}>
-        {visibleControls.map((control) => (
-          <ControlTile key={control.controlId} control={control} />
-        ))}
+        {tiles.map(({ control, changes: [nextChange] }) => {
+          const hasLightShows = control === lightShowControl;
+          const timingCaption = nextChange && getTileCaption(nextChange, { controllerMs, formatters, t });
+          const caption = hasLightShows ? (changingCaption ?? timingCaption) : timingCaption;
+          return (
+            <ControlTile
+              key={control.controlId}
+              control={control}
+              caption={caption}
+              hasLightShows={hasLightShows}
+            />
+          );
+        })}
       </Grid>
     </>
   );

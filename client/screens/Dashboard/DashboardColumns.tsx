@@ -8,10 +8,12 @@ import { StyleSheet, View } from 'react-native';
 interface DashboardColumnsProps {
   water: ReactNode;
   controls: ReactNode;
+  /** Follows the controls on a phone, and the water in the wide layout. */
+  details?: ReactNode;
 }
 
 /** Stacks the two halves of the Dashboard, or puts them side by side in the wide layout. */
-export function DashboardColumns({ water, controls }: DashboardColumnsProps): ReactElement {
+export function DashboardColumns({ water, controls, details }: DashboardColumnsProps): ReactElement {
   const t = useTranslate();
   const isWide = useIsWideLayout();
   const columnStyle = [styles.stack, isWide && styles.column];
@@ -20,8 +22,12 @@ export function DashboardColumns({ water, controls }: DashboardColumnsProps): Re
       <View style={columnStyle}>
         {isWide ? <SectionLabel title={t('dashboard:sections.water')} /> : null}
         {water}
+        {isWide ? details : null}
       </View>
-      <View style={columnStyle}>{controls}</View>
+      <View style={columnStyle}>
+        {controls}
+        {isWide ? null : details}
+      </View>
     </View>
   );
 }

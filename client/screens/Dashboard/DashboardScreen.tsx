@@ -2,20 +2,28 @@ import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Screen } from '@/components/Screen';
 import { useControllerState } from '@/hooks/useControllerState';
 import { useControls } from '@/hooks/useControls';
+import { useForecasts } from '@/hooks/useForecasts';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useServices } from '@/hooks/useServices';
+import { findSpa } from '@shared/domain/spaSequence';
 import type { ReactElement } from 'react';
 import { BodyCards } from './BodyCards';
 import { ControlsSection } from './ControlsSection';
 import { DashboardColumns } from './DashboardColumns';
 import { DashboardHeader } from './DashboardHeader';
 import { DashboardLoadingState } from './DashboardLoadingState';
+import { EquipmentEntry } from './EquipmentEntry';
 import { FreezeBanner } from './FreezeBanner';
+import { SpaSection } from './SpaSection';
+import { UpNextSection } from './UpNextSection';
 
 export function DashboardScreen(): ReactElement {
   const { connection } = useServices();
   const state = useControllerState();
   const controls = useControls();
+  const forecasts = useForecasts(controls);
+  const spa = state && findSpa(state);
+  const spaMode = controls.find((control) => control.role === 'spaMode');
   const refreshControl = useRefreshControl(() => connection.refresh());
   return (
     <Screen width="full" refreshControl={refreshControl}>
@@ -24,8 +32,19 @@ export function DashboardScreen(): ReactElement {
       <FreezeBanner />
       {state ? (
         <DashboardColumns
-          water={<BodyCards state={state} controls={controls} />}
-          controls={<ControlsSection controls={controls} />}
+          water={
+            <>
+              <BodyCards state={state} controls={controls} />
+              {spa && spaMode ? <SpaSection state={state} spa={spa} spaMode={spaMode} /> : null}
+            </>
+          }
+          controls={<ControlsSection state={state} {...forecasts} />}
+          details={
+            <>
+              <UpNextSection {...forecasts} />
+              <EquipmentEntry state={state} />
+            </>
+          }
         />
       ) : (
         <DashboardLoadingState />

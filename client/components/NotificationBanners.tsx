@@ -1,0 +1,52 @@
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { NotificationReconciler } from '@/services/reminders/NotificationReconciler';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from './Banner';
+
+interface NotificationBannersProps {
+  needsPermission: boolean;
+  permissionMessage: string;
+  reconciler: NotificationReconciler;
+  failureMessage: string;
+}
+
+/** Says why a feature's notifications cannot arrive, and offers the remedy. */
+export function NotificationBanners({
+  needsPermission,
+  permissionMessage,
+  reconciler,
+  failureMessage,
+}: NotificationBannersProps): ReactElement {
+  const t = useTranslate();
+  const monitor = useServices().reminders.permission;
+  const { permission } = useStore(monitor.store);
+  const { hasFailed } = useStore(reconciler.store);
+  // After a denial the system shows no further prompt, so only its settings can grant the permission.
+  const allowNotifications = (): void =>
+    void (permission === 'denied' ? Linking.openSettings() : monitor.requestPermission());
+  return (
+    <>
+      {needsPermission ? (
+        <Banner
+          isAnnounced
+          tone="heat"
+          icon="bell-off"
+          message={permissionMessage}
+          action={{ title: t('reminders:allowNotifications'), onPress: allowNotifications }}
+        />
+      ) : null}
+      {hasFailed ? (
+        <Banner
+          isAnnounced
+          tone="danger"
+          icon="alert-circle"
+          message={failureMessage}
+          action={{ title: t('actions.retry'), onPress: () => void reconciler.reconcile() }}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { ListGroup } from '@/components/ListGroup';
+import { NotificationBanners } from '@/components/NotificationBanners';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import { selectIsPermissionMissing } from '@/services/reminders/NotificationPermissionMonitor';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+export function ReadyNotificationSection(): ReactElement {
+  const t = useTranslate();
+  const { readyNotification, reminders } = useServices();
+  const { isEnabled } = useStore(readyNotification.store);
+  const isPermissionMissing = useStore(reminders.permission.store, selectIsPermissionMissing);
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          title={t('spa:notification.switch')}
+          subtitle={t('spa:notification.hint')}
+          icon="bell"
+          tone={isEnabled ? 'primary' : 'neutral'}
+          isOn={isEnabled}
+          onChange={(isOn) => void readyNotification.setEnabled(isOn)}
+        />
+      </ListGroup>
+      <NotificationBanners
+        needsPermission={isEnabled && isPermissionMissing}
+        permissionMessage={t('spa:notification.permissionMissing')}
+        reconciler={readyNotification.reconciler}
+        failureMessage={t('spa:notification.schedulingFailed')}
+      />
+    </>
+  );
+}

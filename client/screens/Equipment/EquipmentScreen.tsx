@@ -1,0 +1,84 @@
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { EmptyState } from '@/components/EmptyState';
+import { ListSkeleton } from '@/components/ListSkeleton';
+import { Screen } from '@/components/Screen';
+import { SectionLabel } from '@/components/SectionLabel';
+import { useCanControl } from '@/hooks/useConnection';
+import { useIsUnreachable } from '@/hooks/useIsUnreachable';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useFocusEffect } from '@react-navigation/native';
+import { hasAnyReading } from '@shared/domain/equipmentRules';
+import { useCallback, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { ChemistryCard } from './ChemistryCard';
+import { DelaysSection } from './DelaysSection';
+import { ChlorinatorCard, PumpCard } from './DeviceCards';
+
+export function EquipmentScreen(): ReactElement {
+  const { equipment, connection } = useServices();
+  useFocusEffect(useCallback(() => equipment.startPolling(), [equipment]));
+  const refreshControl = useRefreshControl(() => connection.refresh().then(() => equipment.refresh()));
+  return (
+    <Screen refreshControl={refreshControl}>
+      <ConnectionBanner />
+      <EquipmentContent />
+    </Screen>
+  );
+}
+
+function EquipmentContent(): ReactElement {
+  const t = useTranslate();
+  const { equipment } = useServices();
+  const isLive = useCanControl();
+  const isUnreachable = useIsUnreachable();
+  const { readings, errorCode } = useStore(equipment.store);
+  if (isUnreachable) {
+    return (
+      <EmptyState
+        icon="material:gauge"
+        tone="neutral"
+        title={t('equipment:unavailable.title')}
+        message={t('equipment:unavailable.message')}
+      />
+    );
+  }
+  if (isLive && errorCode) {
+    return (
+      <EmptyState
+        icon="alert-circle"
+        tone="danger"
+        title={t('equipment:readFailed')}
+        message={t(`errors:${errorCode}`)}
+        action={{ title: t('actions.retry'), onPress: () => void equipment.refresh() }}
+      />
+    );
+  }
+  if (!isLive || !readings) {
+    return <ListSkeleton rowCount={4} />;
+  }
+  if (!hasAnyReading(readings)) {
+    return (
+      <EmptyState
+        icon="material:gauge"
+        title={t('equipment:empty.title')}
+        message={t('equipment:empty.message')}
+      />
+    );
+  }
+  const { activeDelays, pumps, chlorinator, chemistry } = readings;
+  return (
+    <>
+      {activeDelays.length > 0 ? <DelaysSection delays={activeDelays} /> : null}
+      {pumps.length > 0 ? <SectionLabel title={t('equipment:pump.section')} /> : null}
+      {pumps.map((pump) => (
+        <PumpCard key={pump.pumpNumber} pump={pump} />
+      ))}
+      {chlorinator || chemistry ? <SectionLabel title={t('equipment:water')} /> : null}
+      {chlorinator ? <ChlorinatorCard chlorinator={chlorinator} /> : null}
+      {chemistry ? <ChemistryCard quantity="ph" reading={chemistry} /> : null}
+      {chemistry ? <ChemistryCard quantity="orpMillivolts" reading={chemistry} /> : null}
+    </>
+  );
+}

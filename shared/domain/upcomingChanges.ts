@@ -1,0 +1,112 @@
+import type { CircuitStarts } from './circuitStarts';
+import { toControllerWallClockMs, type ClockOffset } from './clockOffset';
+import { MINUTE_MS } from './clockZone';
+import type { Control } from './control';
+import type { Circuit, ControllerState } from './controllerState';
+import type { Schedule, ScheduleList } from './schedule';
+import { listOccurrences, listScheduleRuns, mergeIntervals, WEEK_MS } from './scheduleRuns';
+
+/** A circuit that was seen to start this close to a schedule's start was started by that schedule. */
+const SCHEDULED_START_TOLERANCE_MS = 90_000;
+
+export interface ControlChange {
+  isOn: boolean;
+  /** Controller wall-clock time. */
+  atMs: number;
+}
+
+export interface ForecastInput {
+  /** A live state. */
+  state: ControllerState;
+  scheduleList: ScheduleList;
+  starts: CircuitStarts;
+  clockOffset: ClockOffset;
+  /** The current minute, in controller wall-clock time. */
+  controllerMs: number;
+}
+
+/** Lists the coming week's switches of `control`, in order. The list ends before the first uncertain one. */
+export function listControlChanges(control: Control, input: ForecastInput): ControlChange[] {
+  const { state, scheduleList, controllerMs } = input;
+  const schedules = scheduleList.schedules.filter(
+    ({ circuitId, kind }) => control.circuitIds.includes(circuitId) && kind !== 'eggTimer',
+  );
+  // Schedules beyond the controller's slots never run, and the list does not say which those are.
+  const isOverfull = scheduleList.schedules.length > scheduleList.totalSlotCount;
+  if (schedules.some(({ kind }) => kind !== 'recurring') || (isOverfull && schedules.length > 0)) {
+    return [];
+  }
+  const circuits = state.circuits.filter(({ controllerId }) => control.circuitIds.includes(controllerId));
+  const stopTimes = circuits
+    .filter(({ isOn }) => isOn)
+    .map((circuit) => getStopMs(circuit, schedules, input));
+  if (!stopTimes.every((stopMs) => stopMs !== null)) {
+    return [];
+  }
+  const offSinceMs = Math.max(controllerMs, ...stopTimes);
+  const window = { startMs: controllerMs, endMs: controllerMs + WEEK_MS };
+  const occurrences = schedules.flatMap((schedule) => listOccurrences(schedule, window));
+  const runs = mergeIntervals(occurrences.filter(({ startMs }) => startMs > controllerMs));
+  // Another circuit of a group can start before the last one stops.
+  if (runs.some(({ startMs, endMs }) => startMs <= offSinceMs && endMs > offSinceMs)) {
+    return [];
+  }
+  const scheduledChanges = runs
+    .filter(({ startMs }) => startMs > offSinceMs)
+    .flatMap(({ startMs, endMs }) => [
+      { isOn: true, atMs: startMs },
+      { isOn: false, atMs: endMs },
+    ]);
+  const changes = [...(control.isOn ? [{ isOn: false, atMs: offSinceMs }] : []), ...scheduledChanges].filter(
+    ({ atMs }) => atMs < window.endMs,
+  );
+  // Freeze protection keeps equipment running past its stop time, and the status does not say which.
+  const mayKeepRunning =
+    state.isFreezeProtectionOn && circuits.some((circuit) => circuit.function !== 'light');
+  return mayKeepRunning ? changes.slice(0, control.isOn ? 0 : 1) : changes;
+}
+
+export interface ControlForecast<Item extends Control> {
+  control: Item;
+  changes: ControlChange[];
+}
+
+/** Lists the soonest `maxCount` changes of all `forecasts`. A circuit of a group is represented by the group. */
+export function listNextChanges<Item extends Control>(
+  forecasts: ControlForecast<Item>[],
+  maxCount: number,
+): (ControlChange & { control: Item })[] {
+  const groupedIds = forecasts.flatMap(({ control }) =>
+    control.circuitIds.length > 1 ? control.circuitIds.map(String) : [],
+  );
+  return forecasts
+    .filter(({ control }) => !groupedIds.includes(control.controlId))
+    .flatMap(({ control, changes }) => changes.slice(0, maxCount).map((change) => ({ ...change, control })))
+    .sort((first, second) => first.atMs - second.atMs)
+    .slice(0, maxCount);
+}
+
+/** Returns when a circuit that is on will stop, or null when that is uncertain. */
+function getStopMs(circuit: Circuit, schedules: Schedule[], input: ForecastInput): number | null {
+  const { starts, clockOffset, controllerMs } = input;
+  const [run] = listScheduleRuns(
+    schedules.filter(({ circuitId }) => circuitId === circuit.controllerId),
+    { startMs: controllerMs, endMs: controllerMs + WEEK_MS },
+  );
+  const scheduledStopMs = run && run.startMs <= controllerMs && !run.isEndless ? run.endMs : null;
+  const startedAt = starts[circuit.controllerId];
+  if (startedAt === undefined || circuit.eggTimerMinutes === null) {
+    return scheduledStopMs;
+  }
+  const startMs = toControllerWallClockMs(startedAt, clockOffset);
+  const eggTimerStopMs = toControllerWallClockMs(
+    startedAt + circuit.eggTimerMinutes * MINUTE_MS,
+    clockOffset,
+  );
+  if (!run || eggTimerStopMs < run.startMs) {
+    return eggTimerStopMs >= controllerMs ? eggTimerStopMs : null;
+  }
+  // When a manual run's egg timer ends during a schedule, a controller setting decides which of them applies.
+  const isStartedBySchedule = Math.abs(startMs - run.startMs) <= SCHEDULED_START_TOLERANCE_MS;
+  return isStartedBySchedule || eggTimerStopMs >= run.endMs ? scheduledStopMs : null;
+}
