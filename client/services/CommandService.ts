@@ -1,5 +1,6 @@
 import type { CommandOptions, CommandResult } from '@shared/controller/CommandQueue';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
+import { waitWithTimeout } from '@shared/controller/timeout';
 import { applyPendingCommands, type Command } from '@shared/domain/command';
 import { buildSwitchCommands, type Control } from '@shared/domain/control';
 import { findBody, type BodyKind, type HeatMode } from '@shared/domain/controllerState';
@@ -9,6 +10,9 @@ import type { CommandOrigin, ServiceContext } from './ServiceContext';
 
 /** Stepper taps closer together than this produce one write. */
 const TARGET_DEBOUNCE_MS = 600;
+
+/** A notifier or a storage that does not answer delays a write by this long, and does not prevent it. */
+const HOOK_TIMEOUT_MS = 3_000;
 
 /** The one way in which the app sends a Command. */
 export class CommandService {
@@ -24,7 +28,7 @@ export class CommandService {
     options: CommandOptions = {},
   ): Promise<CommandResult> {
     const beforeWrite = async (): Promise<void> => {
-      await this.context.hooks.beforeCommandWrite.run(command);
+      await waitWithTimeout(this.context.hooks.beforeCommandWrite.run(command), HOOK_TIMEOUT_MS);
       await options.beforeWrite?.();
     };
     const result = await this.controller.sendCommand(command, { ...options, beforeWrite });

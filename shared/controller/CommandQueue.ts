@@ -8,6 +8,7 @@ import {
 } from '../domain/command';
 import type { ControllerState } from '../domain/controllerState';
 import { ControllerError, toControllerError, type ControllerErrorCode } from './ControllerError';
+import { getElapsedMs, waitWithTimeout } from './timeout';
 import type { WriteQueue } from './WriteQueue';
 
 export const CONFIRMATION_TIMEOUT_MS = 8_000;
@@ -47,6 +48,8 @@ export interface CommandTarget {
 }
 
 interface Entry extends PendingCommand {
+  /** Epoch milliseconds. */
+  queuedAt: number;
   /** False for a reversal until REVERSAL_CONFIRMATION_DELAY_MS after its write. */
   isConfirmable: boolean;
   /** The debounce timer before the write, the reversal delay timer after it. */
@@ -77,7 +80,7 @@ export class CommandQueue {
       const previousEntry = this.entries.get(key);
       const isConfirmable =
         !previousEntry || (previousEntry.stage === 'queued' && previousEntry.isConfirmable);
-      const entry: Entry = { command, stage: 'queued', isConfirmable, resolve };
+      const entry: Entry = { command, stage: 'queued', queuedAt: Date.now(), isConfirmable, resolve };
       this.entries.set(key, entry);
       if (previousEntry) {
         this.fail(previousEntry, new ControllerError('superseded', `A later command replaced ${key}`));
@@ -127,7 +130,10 @@ export class CommandQueue {
         await this.target.reloadSnapshot();
         this.assertWritable(entry);
       }
-      await options.beforeWrite?.();
+      if (options.beforeWrite) {
+        // The command expires before this timeout, which only releases the write queue.
+        await waitWithTimeout(options.beforeWrite(), QUEUE_TIMEOUT_MS);
+      }
     };
     const write = (): Promise<void> => {
       this.assertWritable(entry);
@@ -160,8 +166,13 @@ export class CommandQueue {
   }
 
   private assertWritable(entry: Entry): void {
+    const key = getCommandKey(entry.command);
     if (!this.isPending(entry)) {
-      throw new ControllerError('cancelled', `${getCommandKey(entry.command)} was dropped before its write`);
+      throw new ControllerError('cancelled', `${key} was dropped before its write`);
+    }
+    // When a suspended process resumes, the write can run before the overdue timeoutTimer.
+    if (getElapsedMs(entry.queuedAt) >= QUEUE_TIMEOUT_MS) {
+      throw new ControllerError('expired', `${key} was still queued after ${QUEUE_TIMEOUT_MS} ms`);
     }
     this.assertValid(entry.command);
   }

@@ -1,3 +1,4 @@
+import { getElapsedMs } from '../timeout';
 import { inspectSlot, type PendingCreate, type PendingCreateStorage } from './pendingCreate';
 import type { ScheduleOperation } from './ScheduleOperation';
 import { isTransientError, VERIFICATION_TIMEOUT_MS } from './VerifiedOperation';
@@ -58,7 +59,7 @@ export class ScheduleCreation {
 
   private async advance(): Promise<CreationResult | undefined> {
     const { isRollingBack, addedAt } = this.pendingCreate;
-    const isAddOverdue = Math.abs(Date.now() - addedAt) >= VERIFICATION_TIMEOUT_MS;
+    const isAddOverdue = getElapsedMs(addedAt) >= VERIFICATION_TIMEOUT_MS;
     const slot = inspectSlot(this.pendingCreate, await this.operation.listSchedules());
     if (slot.content === 'absent') {
       return isRollingBack || isAddOverdue ? { outcome: 'notCreated' } : undefined;

@@ -2,15 +2,16 @@ import type { AdapterInfo } from '../../domain/adapter';
 import type { ControllerReader, ControllerWriter } from '../ControllerClient';
 import type { ControllerConnection } from '../ControllerConnection';
 import { ControllerError, toControllerError, type ControllerErrorCode } from '../ControllerError';
-import { sleep } from '../timeout';
+import { getElapsedMs, sleep } from '../timeout';
 
 /** Adapters have taken 20 s to show a schedule write. */
 export const VERIFICATION_TIMEOUT_MS = 30_000;
 const FIRST_READ_BACK_DELAY_MS = 250;
 const MAX_READ_BACK_DELAY_MS = 1_000;
 
-/** A reconnection or the end of a restart can cure these errors. They do not prove that a write had no effect. */
+/** A later attempt can succeed after these errors. They do not prove that a write that was sent had no effect. */
 const TRANSIENT_ERROR_CODES: ControllerErrorCode[] = [
+  'expired',
   'offline',
   'notReady',
   'timeout',
@@ -22,7 +23,7 @@ const TRANSIENT_ERROR_CODES: ControllerErrorCode[] = [
 /** The reads and writes of one operation. They all reach the same adapter, across reconnections, by one deadline. */
 export class VerifiedOperation {
   readonly adapter: AdapterInfo;
-  private readonly deadlineMs = Date.now() + VERIFICATION_TIMEOUT_MS;
+  private readonly startedAt = Date.now();
 
   /** Throws 'offline' or 'notReady' unless `connection` accepts writes. */
   constructor(readonly connection: ControllerConnection) {
@@ -54,6 +55,7 @@ export class VerifiedOperation {
     try {
       const result = await this.connection.write((writer, adapter) => {
         this.assertSameAdapter(adapter);
+        this.assertBeforeDeadline();
         isSent = true;
         return operation(writer);
       });
@@ -85,12 +87,19 @@ export class VerifiedOperation {
       if (this.connection.getStatus().phase === 'closed') {
         throw new ControllerError('cancelled', `The connection was closed before ${description}`);
       }
-      if (Date.now() + delayMs > this.deadlineMs) {
+      if (getElapsedMs(this.startedAt) + delayMs > VERIFICATION_TIMEOUT_MS) {
         const message = `No read within ${VERIFICATION_TIMEOUT_MS} ms showed ${description}`;
         throw new ControllerError('notConfirmed', message, { cause: lastError });
       }
       await sleep(delayMs);
       delayMs = Math.min(delayMs * 2, MAX_READ_BACK_DELAY_MS);
+    }
+  }
+
+  /** A suspended process can resume hours later, when the reads and the request behind a write are out of date. */
+  private assertBeforeDeadline(): void {
+    if (getElapsedMs(this.startedAt) > VERIFICATION_TIMEOUT_MS) {
+      throw new ControllerError('expired', `The write was not sent within ${VERIFICATION_TIMEOUT_MS} ms`);
     }
   }
 

@@ -30,7 +30,7 @@ export async function setClock(
       const clock = await operation.read((reader) => reader.readClock());
       const advanceMs = toWallClockMs(clock.time) - writtenMs;
       // A controller may keep its running seconds when it takes the new minute.
-      const isApplied = advanceMs >= 0 && advanceMs < Date.now() - writtenAt + MINUTE_MS;
+      const isApplied = advanceMs >= 0 && Math.abs(advanceMs - (Date.now() - writtenAt)) < MINUTE_MS;
       return isApplied ? clock : undefined;
     });
   });
