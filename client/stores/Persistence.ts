@@ -21,7 +21,8 @@ export interface Secret {
 interface StoreRecord {
   /** Resolves with false when the storage certainly holds no value for this store. */
   load(): Promise<boolean>;
-  clear(): void;
+  reset(): void;
+  remove(): Promise<void>;
 }
 
 /** Creates the stores and keychain entries that outlive the process, so that one call loads or erases them all. */
@@ -53,16 +54,17 @@ export class Persistence {
       } catch {
         // The store keeps initialState, and the unreadable value stays in the storage until the next change.
       }
-      store.subscribe((state) =>
-        this.enqueueWrite(() => this.storage.setItem(key, JSON.stringify({ version, state }))),
+      store.subscribe(
+        (state) =>
+          void this.enqueueWrite(() => this.storage.setItem(key, JSON.stringify({ version, state }))),
       );
       return hasStoredValue;
     };
-    const clear = (): void => {
-      store.setState(initialState, true);
-      this.enqueueWrite(() => this.storage.removeItem(key));
-    };
-    this.records.push({ load, clear });
+    this.records.push({
+      load,
+      reset: () => store.setState(initialState, true),
+      remove: () => this.enqueueWrite(() => this.storage.removeItem(key)),
+    });
     return store;
   }
 
@@ -90,19 +92,21 @@ export class Persistence {
     return this.lastWrite;
   }
 
-  /** Erases the keychain entries, then resets every store and removes its value. */
+  /** Erases the keychain entries, then resets every store and removes its value. Rejects when any remains. */
   async clear(): Promise<void> {
     await this.removeSecrets();
-    this.records.forEach((record) => record.clear());
-    await this.flush();
+    // A subscriber of one store can change another, so every reset precedes the first removal.
+    this.records.forEach((record) => record.reset());
+    await Promise.all(this.records.map((record) => record.remove()));
   }
 
   private async removeSecrets(): Promise<void> {
     await Promise.all(this.secrets.map((secret) => secret.remove()));
   }
 
-  private enqueueWrite(write: () => Promise<void>): void {
+  private enqueueWrite(write: () => Promise<void>): Promise<void> {
     this.lastWrite = this.lastWrite.then(write, write);
     this.lastWrite.catch(this.onWriteError);
+    return this.lastWrite;
   }
 }

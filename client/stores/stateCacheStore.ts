@@ -1,10 +1,9 @@
+import { floorToMinute } from '@shared/domain/clockZone';
 import { controllerStateSchema, type ControllerState } from '@shared/domain/controllerState';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Persistence } from './Persistence';
-
-const MINUTE_MS = 60_000;
 
 const stateCacheSchema = z.object({
   /** The latest state with status 'ready'. Its identity changes only when a value does. */
@@ -29,7 +28,7 @@ export function cacheState(store: StateCacheStore, state: ControllerState, fetch
   const cache = store.getState();
   if (!isEqual(cache.state, state)) {
     store.setState({ state, fetchedAt });
-  } else if (Math.floor((cache.fetchedAt ?? 0) / MINUTE_MS) !== Math.floor(fetchedAt / MINUTE_MS)) {
+  } else if (floorToMinute(cache.fetchedAt ?? 0) !== floorToMinute(fetchedAt)) {
     store.setState({ fetchedAt });
   }
 }

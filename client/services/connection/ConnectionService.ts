@@ -12,6 +12,7 @@ import { listPaths } from './selectPath';
 export class ConnectionService {
   readonly controller: ControllerConnection;
   private readonly opener: ConfiguredClientOpener;
+  private lastReconfiguration: Promise<void> = Promise.resolve();
 
   constructor(private readonly context: ServiceContext) {
     const { platform, stores, hooks } = context;
@@ -46,8 +47,17 @@ export class ConnectionService {
     await this.controller.waitForAttempt();
   }
 
-  /** Ends the connection and its commands, runs `changeConfig`, and connects with the resulting config, if any. */
-  async reconfigure(changeConfig: () => Promise<void>): Promise<void> {
+  /**
+   * Ends the connection and its commands, runs `changeConfig`, and connects with the resulting config, if any.
+   * Calls run one at a time, so that a slow save cannot store a config after "Forget controller" has erased it.
+   */
+  reconfigure(changeConfig: () => Promise<void>): Promise<void> {
+    const run = (): Promise<void> => this.runReconfiguration(changeConfig);
+    this.lastReconfiguration = this.lastReconfiguration.then(run, run);
+    return this.lastReconfiguration;
+  }
+
+  private async runReconfiguration(changeConfig: () => Promise<void>): Promise<void> {
     this.opener.cancelRediscovery();
     try {
       await this.controller.suspendDuring(changeConfig);

@@ -33,9 +33,12 @@ export class ScheduleService {
     this.recoveryStore = createScheduleRecoveryStore(persistence);
     const storage: PendingCreateStorage = {
       read: () => this.recoveryStore.getState().pendingCreate,
-      write: (pendingCreate) => {
-        this.recoveryStore.setState({ pendingCreate });
-        return persistence.flush();
+      write: async (pendingCreate) => {
+        // A create that "Forget controller" has interrupted writes null, which must not store a value again.
+        if (pendingCreate !== storage.read()) {
+          this.recoveryStore.setState({ pendingCreate });
+          await persistence.flush();
+        }
       },
     };
     this.writer = new ScheduleWriter(controller, storage, {

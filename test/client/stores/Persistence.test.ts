@@ -74,3 +74,21 @@ it('leaves no value and no secret after clear', async () => {
   expect(storage.values.size).toBe(0);
   expect(await secret.read()).toBeNull();
 });
+
+it('rejects clear when a value other than the last cannot be removed', async () => {
+  const storage = new MemoryStorage([['warmside.first', STORED_COUNT]]);
+  const { persistence } = await loadStores(storage);
+  jest.spyOn(storage, 'removeItem').mockRejectedValueOnce(new Error('removeItem failed'));
+
+  await expect(persistence.clear()).rejects.toThrow('removeItem failed');
+});
+
+it('leaves no value when the reset of one store makes a subscriber change another', async () => {
+  const storage = new MemoryStorage([['warmside.second', STORED_COUNT]]);
+  const { persistence, firstStore, secondStore } = await loadStores(storage);
+  secondStore.subscribe(({ count }) => firstStore.setState({ count }));
+
+  await persistence.clear();
+
+  expect(storage.values.size).toBe(0);
+});
