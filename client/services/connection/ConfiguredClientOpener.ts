@@ -2,6 +2,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { updateConfig, type ControllerConfig } from '@/stores/configStore';
 import { ControllerError, toControllerError } from '@shared/controller/ControllerError';
 import type { OpenedPath } from '@shared/controller/ReconnectingClient';
+import { getElapsedMs } from '@shared/controller/timeout';
 import type { ConnectionPath } from '@shared/domain/adapter';
 import { findMovedAdapter } from './findMovedAdapter';
 import { openPath, type ConnectionTarget } from './openPath';
@@ -20,24 +21,36 @@ export class ConfiguredClientOpener {
   ) {}
 
   async openClient(signal: AbortSignal): Promise<OpenedPath> {
-    const { platform, stores, remotePassword } = this.context;
+    const { platform, stores } = this.context;
     const { config } = stores.config.getState();
     if (!config) {
       throw new ControllerError('offline', 'No controller is configured');
     }
     const [networkType, password] = await Promise.all([
-      platform.network.getType(),
-      config.hasRemotePassword ? remotePassword.read() : null,
+      platform.network.getType().catch(() => 'unknown'),
+      this.readPassword(config),
     ]);
     const target: ConnectionTarget = { ...config, password: password ?? '' };
     const openConfiguredPath = async (path: ConnectionPath, pathSignal: AbortSignal): Promise<OpenedPath> => {
       if (config.rejectedPaths.includes(path)) {
         throw new ControllerError('passwordRejected', `The ${path} path has rejected the saved password`);
       }
+      if (password === null && path === 'remote') {
+        throw new ControllerError(
+          'offline',
+          'The remote path needs the password, and the keychain is unreadable',
+        );
+      }
       try {
         return await openPath(this.context, path, target, pathSignal);
       } catch (thrown) {
         const error = toControllerError(thrown, 'offline');
+        if (password === null && error.code === 'passwordRejected') {
+          throw new ControllerError(
+            'offline',
+            'The local path needs the password, and the keychain is unreadable',
+          );
+        }
         if (!pathSignal.aborted) {
           this.handlePathFailure(path, error, target, networkType === 'lan');
         }
@@ -58,6 +71,16 @@ export class ConfiguredClientOpener {
   cancelRediscovery(): void {
     this.rediscovery?.abort();
     this.lastRediscoveryAt = -Infinity;
+  }
+
+  /** Returns '' when no password is saved, and null when the keychain is unreadable. */
+  private async readPassword({ hasRemotePassword }: ControllerConfig): Promise<string | null> {
+    try {
+      return (hasRemotePassword ? await this.context.remotePassword.read() : null) ?? '';
+    } catch {
+      // On its own subnet an adapter needs no password, and the next attempt reads the keychain again.
+      return null;
+    }
   }
 
   private recordConnection({ client, path }: OpenedPath): void {
@@ -87,7 +110,7 @@ export class ConfiguredClientOpener {
   }
 
   private async rediscoverAdapter(target: ConnectionTarget): Promise<void> {
-    if (Date.now() - this.lastRediscoveryAt < REDISCOVERY_INTERVAL_MS) {
+    if (getElapsedMs(this.lastRediscoveryAt) < REDISCOVERY_INTERVAL_MS) {
       return;
     }
     this.lastRediscoveryAt = Date.now();

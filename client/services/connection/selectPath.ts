@@ -65,10 +65,10 @@ export async function openConcurrently(
       opened === firstOpened ? undefined : opened.client.close();
     attempts.forEach((attempt) => void attempt.then(closeIfSurplus, () => undefined));
     return firstOpened;
-  } catch (thrown) {
-    throw selectError(
-      (thrown as AggregateError).errors.map((error) => toControllerError(error, 'offline')).reverse(),
-    );
+  } catch {
+    // React Native's AggregateError lists the errors as they occurred, not in the order of `paths`.
+    const errors = await Promise.all(attempts.map((attempt) => attempt.catch((error: unknown) => error)));
+    throw selectError(errors.map((error) => toControllerError(error, 'offline')).reverse());
   } finally {
     removeAbortListener();
     race.abort();
