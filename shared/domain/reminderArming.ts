@@ -7,6 +7,7 @@ import {
   listTargetIntervals,
   RUN_TOLERANCE_MS,
   type CircuitRun,
+  type TimeInterval,
 } from './reminderRuns';
 import { isCommandForTarget, isCommandStartingTarget, type TargetStatus } from './reminderTarget';
 
@@ -36,14 +37,57 @@ export function applyObservation(reminder: Reminder, observation: Observation): 
   if (!reminder.enabled || !status) {
     return { ...reminder, timer: null };
   }
-  const isTimerValid = reminder.timer?.controlId === status.control.controlId;
-  const validReminder = isTimerValid ? reminder : { ...reminder, timer: null };
+  const validReminder = discardInvalidValues(reminder, status, observation.now);
   if (status.isOn) {
     return observeTargetOn(validReminder, status, observation);
   }
   const isChangePending =
     status.control.isDelayed || pendingCommands.some(({ command }) => isCommandForTarget(command, status));
   return isChangePending ? validReminder : observeTargetOff(validReminder, status, observation);
+}
+
+/**
+ * Arms `reminder` from the start of the scheduled run in progress, if no status has done so. The timer then records
+ * whether this run has had its notification, which a change of the delay must neither repeat nor skip.
+ */
+export function armForScheduledRun(
+  reminder: Reminder,
+  status: TargetStatus,
+  runs: CircuitRun[],
+  now: number,
+): Reminder {
+  const interval = listNotifyingIntervals(reminder, status, runs, now).find(
+    ({ startMs, endMs }) => startMs + RUN_TOLERANCE_MS <= now && now < endMs,
+  );
+  if (!reminder.enabled || !interval || (reminder.timer && reminder.timer.fireAt >= interval.startMs)) {
+    return reminder;
+  }
+  return armReminder(reminder, status.control.controlId, interval.startMs);
+}
+
+/** Discards a timer for other circuits, and the times in the future that a wrong date on the phone has left. */
+function discardInvalidValues(reminder: Reminder, status: TargetStatus, now: number): Reminder {
+  const { timer, ignoreRunsUntil, toggledAt } = reminder;
+  const latestValidTime = now + RUN_TOLERANCE_MS;
+  const isTimerValid = timer?.controlId === status.control.controlId && timer.armedAt <= latestValidTime;
+  return {
+    ...reminder,
+    timer: isTimerValid ? timer : null,
+    ignoreRunsUntil: ignoreRunsUntil <= latestValidTime ? ignoreRunsUntil : 0,
+    toggledAt: Math.min(toggledAt, now),
+  };
+}
+
+/** Omits the intervals whose delay elapsed while `reminder` was disabled: they have had no notification. */
+function listNotifyingIntervals(
+  reminder: Reminder,
+  status: TargetStatus,
+  runs: CircuitRun[],
+  now: number,
+): TimeInterval[] {
+  return listTargetIntervals(reminder, status, runs, now).filter(
+    ({ startMs }) => startMs + getDelayMs(reminder) > reminder.toggledAt,
+  );
 }
 
 function observeTargetOn(reminder: Reminder, status: TargetStatus, observation: Observation): Reminder {
@@ -61,10 +105,9 @@ function observeTargetOn(reminder: Reminder, status: TargetStatus, observation: 
   if (isFreezeProtectionOn) {
     return reminder;
   }
-  const currentInterval = intervals
-    // A run whose delay elapsed while the reminder was disabled has had no notification, so it counts from `now`.
-    .filter(({ startMs }) => startMs + getDelayMs(reminder) > reminder.toggledAt)
-    .find(({ startMs, endMs }) => startMs <= now && now < endMs + RUN_TOLERANCE_MS);
+  const currentInterval = listNotifyingIntervals(reminder, status, runs, now).find(
+    ({ startMs, endMs }) => startMs <= now && now < endMs + RUN_TOLERANCE_MS,
+  );
   return armReminder(reminder, status.control.controlId, currentInterval?.startMs ?? now);
 }
 

@@ -4,6 +4,7 @@ import type { ScheduleService } from '@/services/schedules/ScheduleService';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createRemindersStore, type RemindersStore } from '@/stores/remindersStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
+import { getElapsedMs } from '@shared/controller/timeout';
 import type { Command } from '@shared/domain/command';
 import {
   REMINDER_TARGETS,
@@ -14,7 +15,12 @@ import {
   type ReminderDelay,
   type ReminderTarget,
 } from '@shared/domain/reminder';
-import { applyCommand, applyObservation, type Observation } from '@shared/domain/reminderArming';
+import {
+  applyCommand,
+  applyObservation,
+  armForScheduledRun,
+  type Observation,
+} from '@shared/domain/reminderArming';
 import { listExpectedNotifications } from '@shared/domain/reminderNotifications';
 import type { CircuitRun } from '@shared/domain/reminderRuns';
 import { listTargetStatuses, type TargetStatus } from '@shared/domain/reminderTarget';
@@ -24,6 +30,9 @@ import { NotificationPermissionMonitor, selectIsPermissionMissing } from './Noti
 import { NotificationReconciler } from './NotificationReconciler';
 import type { ScheduledNotification } from './Notifier';
 import { buildNotification, REMINDER_ID_PREFIX } from './reminderText';
+
+/** Statuses arrive every second while a command is pending, so an older one means a silent connection. */
+const MAX_STATUS_AGE_MS = 2_000;
 
 interface Dependencies {
   /** Read-only, because a reminder never sends a command. */
@@ -39,7 +48,7 @@ export class ReminderService {
   readonly permission: NotificationPermissionMonitor;
   readonly reconciler: NotificationReconciler;
   private readonly runCache = new CircuitRunCache();
-  private hasStatusSinceWrite = false;
+  private lastStatusAt = 0;
 
   constructor(
     private readonly context: ServiceContext,
@@ -71,17 +80,24 @@ export class ReminderService {
   }
 
   setDelay(target: ReminderTarget, delayMinutes: ReminderDelay): void {
-    this.updateReminder(target, (reminder) => setReminderDelay(reminder, delayMinutes, Date.now()));
+    const now = Date.now();
+    const statuses = this.listCachedStatuses();
+    const status = statuses.find((candidate) => candidate.target === target);
+    this.updateReminder(target, (reminder) => {
+      const runs = this.listRuns(statuses, now);
+      const currentReminder = status ? armForScheduledRun(reminder, status, runs, now) : reminder;
+      return setReminderDelay(currentReminder, delayMinutes, now);
+    });
   }
 
   private followController(): void {
     this.dependencies.controller.events.on('snapshot', () => {
-      this.hasStatusSinceWrite = true;
+      this.lastStatusAt = Date.now();
       this.observeTargets();
     });
     this.context.events.on('commandSettled', (_command, { outcome }) => {
-      // An unconfirmed command may have taken effect, which a status from before its write cannot show.
-      if (outcome !== 'unconfirmed' || this.hasStatusSinceWrite) {
+      // An unconfirmed command may have taken effect, which an old status cannot show.
+      if (outcome !== 'unconfirmed' || getElapsedMs(this.lastStatusAt) <= MAX_STATUS_AGE_MS) {
         this.observeTargets();
       }
     });
@@ -107,7 +123,6 @@ export class ReminderService {
 
   /** Resolves once a new timer is scheduled and stored, so that closing the app after the write cannot lose it. */
   private async armBeforeWrite(command: Command): Promise<void> {
-    this.hasStatusSinceWrite = false;
     const previousReminders = this.store.getState();
     this.updateFromStatus((reminder, observation) => applyCommand(reminder, command, observation));
     if (this.store.getState() !== previousReminders) {
@@ -149,16 +164,20 @@ export class ReminderService {
   }
 
   private listNotifications(): ScheduledNotification[] {
-    const { stores } = this.context;
-    const { state } = stores.stateCache.getState();
-    if (!state || selectIsPermissionMissing(this.permission.store.getState())) {
+    if (selectIsPermissionMissing(this.permission.store.getState())) {
       return [];
     }
     const now = Date.now();
-    const statuses = listTargetStatuses(state, stores.circuitSettings.getState());
+    const statuses = this.listCachedStatuses();
     return listExpectedNotifications(this.store.getState(), statuses, this.listRuns(statuses, now), now).map(
       (notification) => buildNotification(notification, this.dependencies.locale.t),
     );
+  }
+
+  private listCachedStatuses(): TargetStatus[] {
+    const { stateCache, circuitSettings } = this.context.stores;
+    const { state } = stateCache.getState();
+    return state ? listTargetStatuses(state, circuitSettings.getState()) : [];
   }
 
   private listRuns(statuses: TargetStatus[], now: number): CircuitRun[] {
