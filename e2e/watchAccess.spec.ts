@@ -1,11 +1,10 @@
 import { CIRCUIT } from '../dev/simulator/createSimulator';
 import {
   ENABLE_ACCESS,
-  enterCode,
+  enableAccess,
   expect,
   openWatchAccess,
   pressAndConfirm,
-  requestCode,
   test,
 } from './support/serverFixtures';
 
@@ -18,11 +17,7 @@ test('the relay token switches the lights with the app closed, until Revoke', as
 }) => {
   await openConnectedApp({ preview: { serverUrl: server.url } });
   const appUrl = page.url();
-  await openWatchAccess(page);
-  await enterCode(page, await requestCode(page, server));
-  await page.getByRole('button', { name: ENABLE_ACCESS }).click();
-  await expect(page.getByText('Open Warmside on your watch to finish')).toBeVisible();
-  const { relayToken } = await page.evaluate('warmside.watchAccess.readRelayCredentials()');
+  const relayToken = await enableAccess(page, server);
   const switchLights = (isOn: boolean) =>
     request.post(`${server.url}/relay/command`, {
       headers: { Authorization: `Bearer ${relayToken}` },
@@ -50,11 +45,7 @@ test('a change of units on the phone reaches the relay', async ({
   openConnectedApp,
 }) => {
   await openConnectedApp({ preview: { serverUrl: server.url } });
-  await openWatchAccess(page);
-  await enterCode(page, await requestCode(page, server));
-  await page.getByRole('button', { name: ENABLE_ACCESS }).click();
-  await expect(page.getByRole('button', { name: 'Revoke' })).toBeVisible();
-  const { relayToken } = await page.evaluate('warmside.watchAccess.readRelayCredentials()');
+  const relayToken = await enableAccess(page, server);
 
   await page.reload();
   await page.getByRole('tab', { name: 'Settings' }).click();

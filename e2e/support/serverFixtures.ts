@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { spawnDevServer, type DevServer } from '../../server/dev/spawnDevServer';
-import { test as appTest } from './fixtures';
+import { expect, test as appTest } from './fixtures';
 
-export { expect } from './fixtures';
+export { expect };
 
 export const EMAIL = 'owner@example.com';
 export const ENABLE_ACCESS = 'Enable independent watch access';
@@ -33,6 +33,15 @@ export async function requestCode(page: Page, server: DevServer, email = EMAIL) 
 
 export async function enterCode(page: Page, code: string) {
   await page.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
+}
+
+/** Signs in and links from any tab. Returns the relay token that waits for the watch. */
+export async function enableAccess(page: Page, server: DevServer): Promise<string> {
+  await openWatchAccess(page);
+  await enterCode(page, await requestCode(page, server));
+  await page.getByRole('button', { name: ENABLE_ACCESS }).click();
+  await expect(page.getByText('Open Warmside on your watch to finish')).toBeVisible();
+  return page.evaluate('warmside.watchAccess.readRelayCredentials().then(({ relayToken }) => relayToken)');
 }
 
 export async function pressAndConfirm(page: Page, name: string) {

@@ -1,4 +1,3 @@
-import { Banner } from '@/components/Banner';
 import { ListGroup } from '@/components/ListGroup';
 import { TextButton } from '@/components/TextButton';
 import { useServices } from '@/hooks/useServices';
@@ -10,6 +9,7 @@ import { EnableSection } from './EnableSection';
 import { FailureBanner } from './FailureBanner';
 import { Hero } from './Hero';
 import { LinkedSection } from './LinkedSection';
+import { PendingRevocationBanner } from './PendingRevocationBanner';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { useServerLink } from './useServerLink';
 import { WatchRow } from './WatchRow';
@@ -18,7 +18,7 @@ import { WatchRow } from './WatchRow';
 export function AccountPanel({ email }: { email: string }): ReactElement {
   const t = useTranslate();
   const { watchAccess } = useServices();
-  const { link, pendingRevocationLinkId } = useStore(watchAccess.store);
+  const { link } = useStore(watchAccess.store);
   const query = useServerLink();
   const deletion = useConfirmedMutation(
     {
@@ -41,15 +41,7 @@ export function AccountPanel({ email }: { email: string }): ReactElement {
           onPress: () => void query.refetch(),
         }}
       />
-      {pendingRevocationLinkId === null ? null : (
-        <Banner
-          icon="clock"
-          tone="heat"
-          title={t('watchAccess:revoke.pendingTitle')}
-          message={t('watchAccess:revoke.pendingMessage')}
-          isAnnounced
-        />
-      )}
+      <PendingRevocationBanner />
       <ListGroup>
         {link ? <WatchRow link={link} query={query} /> : null}
         <AccountRow email={email} />

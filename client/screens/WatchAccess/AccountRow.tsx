@@ -36,7 +36,7 @@ export function AccountRow({ email }: { email: string }): ReactElement {
       icon="mail"
       tone="neutral"
       title={email}
-      trailing={
+      detail={
         <TextButton
           variant="bodyStrong"
           title={t('watchAccess:account.signOut')}

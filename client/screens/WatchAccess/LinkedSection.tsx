@@ -30,14 +30,17 @@ export function LinkedSection({ link, query }: { link: LocalLink; query: ServerL
     () => watchAccess.enableAccess(),
   );
 
+  const isPasswordRejected = query.data?.isPasswordRejected === true;
   return (
     <>
-      {link.areCredentialsRefused || query.data?.isPasswordRejected ? (
+      {isPasswordRejected || link.areCredentialsRefused ? (
         <Banner
           icon="alert-circle"
           tone="heat"
-          title={t('errors:passwordRejected')}
-          message={t('watchAccess:linked.passwordMessage')}
+          title={t(isPasswordRejected ? 'errors:passwordRejected' : 'watchAccess:linked.refusedTitle')}
+          message={t(
+            isPasswordRejected ? 'watchAccess:linked.passwordMessage' : 'watchAccess:linked.refusedMessage',
+          )}
           action={openSetupAction}
           secondaryAction={{
             title: t('actions.retry'),

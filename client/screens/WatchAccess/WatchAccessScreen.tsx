@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { AccountPanel } from './AccountPanel';
 import { AccountRow } from './AccountRow';
 import { Hero } from './Hero';
+import { PendingRevocationBanner } from './PendingRevocationBanner';
 import { RemoteAccessBanner, useRemoteAccess } from './RemoteAccessBanner';
 import { SignInFlow } from './SignInFlow';
 
@@ -44,6 +45,7 @@ function WatchAccessContent(): ReactElement {
           message={t('watchAccess:sessionExpired.message')}
           isAnnounced
         />
+        <PendingRevocationBanner />
         <ListGroup>
           <AccountRow email={account.email} />
         </ListGroup>
@@ -64,14 +66,7 @@ function WatchAccessContent(): ReactElement {
   return (
     <SignInFlow key="signedOut">
       <RemoteAccessBanner />
-      {pendingRevocationLinkId === null ? null : (
-        <Banner
-          icon="alert-circle"
-          tone="heat"
-          title={t('watchAccess:revoke.pendingTitle')}
-          message={t('watchAccess:revoke.pendingSignedOut')}
-        />
-      )}
+      <PendingRevocationBanner />
     </SignInFlow>
   );
 }

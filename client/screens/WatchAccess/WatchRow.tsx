@@ -54,7 +54,7 @@ export function WatchRow({ link, query }: { link: LocalLink; query: ServerLinkQu
       tone="water"
       title={t('watchAccess:watch.name')}
       subtitle={hasToken ? describeContact() : (setupHint ?? t('watchAccess:watch.awaitingHandover'))}
-      trailing={renderBadge()}
+      detail={renderBadge()}
     />
   );
 }

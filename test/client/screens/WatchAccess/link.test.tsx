@@ -8,7 +8,7 @@ const ENABLE = 'Enable independent watch access';
 describe('before linking', () => {
   it('says what is sent to the server', async () => {
     await renderWatchAccess('signedIn');
-    expect(screen.getByText('System name and remote password')).toBeVisible();
+    expect(screen.getByText('Your system name, remote password and adapter ID')).toBeVisible();
   });
 
   it('asks for remote access first', async () => {
