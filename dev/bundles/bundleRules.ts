@@ -1,5 +1,5 @@
-export const MEGABYTE = 1_000_000;
-const MAX_BYTE_COUNT = 6 * MEGABYTE;
+const MEGABYTE = 1_000_000;
+export const MAX_BYTE_COUNT = 6 * MEGABYTE;
 
 export interface Bundle {
   platform: string;
@@ -8,6 +8,10 @@ export interface Bundle {
   sources: string[];
   /** The text of each entry of `sources`. */
   sourcesContent: (string | null)[];
+}
+
+export function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / MEGABYTE).toFixed(2)} MB`;
 }
 
 export function findBundleViolations({ platform, byteCount, sources }: Bundle): string[] {
