@@ -50,6 +50,8 @@ export interface CommandTarget {
 interface Entry extends PendingCommand {
   /** Epoch milliseconds. */
   queuedAt: number;
+  /** It replaces a command that was written and is not confirmed. */
+  isReversal: boolean;
   /** False for a reversal until REVERSAL_CONFIRMATION_DELAY_MS after its write. */
   isConfirmable: boolean;
   /** The debounce timer before the write, the reversal delay timer after it. */
@@ -78,9 +80,15 @@ export class CommandQueue {
     return new Promise((resolve) => {
       const key = getCommandKey(command);
       const previousEntry = this.entries.get(key);
-      const isConfirmable =
-        !previousEntry || (previousEntry.stage === 'queued' && previousEntry.isConfirmable);
-      const entry: Entry = { command, stage: 'queued', queuedAt: Date.now(), isConfirmable, resolve };
+      const isReversal = !!previousEntry && (previousEntry.stage !== 'queued' || previousEntry.isReversal);
+      const entry: Entry = {
+        command,
+        stage: 'queued',
+        queuedAt: Date.now(),
+        isReversal,
+        isConfirmable: !isReversal,
+        resolve,
+      };
       this.entries.set(key, entry);
       if (previousEntry) {
         this.fail(previousEntry, new ControllerError('superseded', `A later command replaced ${key}`));
@@ -101,9 +109,11 @@ export class CommandQueue {
       if (entry.stage === 'queued' || !entry.isConfirmable) {
         continue;
       }
-      if (isCommandApplied(entry.command, state)) {
+      const isDelayed = isCommandDelayed(entry.command, state);
+      // During a delay, a reversal matches the status although the command that it replaced may still take effect.
+      if (isCommandApplied(entry.command, state) && !(entry.isReversal && isDelayed)) {
         this.settle(entry, { outcome: 'confirmed' });
-      } else if (isCommandDelayed(entry.command, state)) {
+      } else if (isDelayed) {
         this.restartTimeout(entry, CONFIRMATION_TIMEOUT_MS, 'notConfirmed');
         this.setStage(entry, 'delayed');
       } else {
@@ -151,7 +161,7 @@ export class CommandQueue {
   }
 
   private markWritten(entry: Entry): void {
-    if (!entry.isConfirmable) {
+    if (entry.isReversal) {
       entry.delayTimer = setTimeout(() => (entry.isConfirmable = true), REVERSAL_CONFIRMATION_DELAY_MS);
     }
     this.restartTimeout(entry, CONFIRMATION_TIMEOUT_MS, 'notConfirmed');

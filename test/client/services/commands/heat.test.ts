@@ -1,4 +1,8 @@
+import { executeWatchCommand } from '@shared/controller/executeWatchCommand';
+import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuitSettings';
+import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers, startServices } from '../../../support/startServices';
+import { buildRequest, waitForOutcome } from '../schedules/scheduleScenario';
 import { sendTracked } from './sendTracked';
 
 it('turns several stepper taps into one write', async () => {
@@ -51,6 +55,30 @@ describe('a Celsius controller', () => {
 
     expect(simulator.log.writes).toMatchObject([{ type: 'setHeatMode' }]);
     expect(simulator.panel.getBody('pool').targetTemp).toBe(28);
+  });
+
+  it('refuses the target 100 in a schedule', async () => {
+    const { services, simulator } = await startServices({ simulator: simulatorOptions });
+    const request = { ...buildRequest({ circuitId: CIRCUIT.spa, heatSetpoint: 100 }), unit: 'C' };
+
+    const outcome = await waitForOutcome(services.schedules.createSchedule(request, 'draft'));
+
+    expect([outcome, simulator.log.writes]).toEqual(['targetOutOfRange', []]);
+  });
+
+  it('refuses the target 100 from the watch', async () => {
+    const { services } = await startServices({ simulator: simulatorOptions });
+
+    const result = await executeWatchCommand(
+      { version: 1, type: 'setTarget', body: 'spa', targetTemp: 100, unit: 'C' },
+      {
+        connection: services.connection.controller,
+        circuitSettings: DEFAULT_CIRCUIT_SETTINGS,
+        receivedAt: performance.now(),
+      },
+    );
+
+    expect(result).toEqual({ outcome: 'notWritten', errorCode: 'targetOutOfRange' });
   });
 
   it('refuses the target 100', async () => {
