@@ -40,7 +40,9 @@ export class VerifiedOperation {
     return this.connection.read(async (reader, adapter) => {
       this.assertSameAdapter(adapter);
       this.connection.getReadyState();
+      const requestedAt = Date.now();
       const result = await operation(reader);
+      assertNotExpired(requestedAt, 'The read');
       this.connection.getReadyState();
       return result;
     });
@@ -55,7 +57,7 @@ export class VerifiedOperation {
     try {
       const result = await this.connection.write((writer, adapter) => {
         this.assertSameAdapter(adapter);
-        this.assertBeforeDeadline();
+        assertNotExpired(this.startedAt, 'The operation');
         isSent = true;
         return operation(writer);
       });
@@ -96,18 +98,18 @@ export class VerifiedOperation {
     }
   }
 
-  /** A suspended process can resume hours later, when the reads and the request behind a write are out of date. */
-  private assertBeforeDeadline(): void {
-    if (getElapsedMs(this.startedAt) > VERIFICATION_TIMEOUT_MS) {
-      throw new ControllerError('expired', `The write was not sent within ${VERIFICATION_TIMEOUT_MS} ms`);
-    }
-  }
-
   private assertSameAdapter({ adapterId }: AdapterInfo): void {
     if (adapterId !== this.adapter.adapterId) {
       const message = `adapterId changed from ${this.adapter.adapterId} to ${adapterId} during the operation`;
       throw new ControllerError('adapterMismatch', message);
     }
+  }
+}
+
+/** A suspended process can resume hours later, with a write that is no longer expected or an outdated response. */
+function assertNotExpired(startedAt: number, description: string): void {
+  if (getElapsedMs(startedAt) > VERIFICATION_TIMEOUT_MS) {
+    throw new ControllerError('expired', `${description} started over ${VERIFICATION_TIMEOUT_MS} ms ago`);
   }
 }
 

@@ -88,3 +88,15 @@ it('does not take a slow clock that has run past the written time for a confirma
 
   expect(write.outcome).toBe('notConfirmed');
 });
+
+it('does not measure the drift from a clock response that arrives hours later', async () => {
+  const { services } = await startWithLatency();
+  const { offset } = services.clock.store.getState();
+  void services.clock.refresh();
+  await advanceTimers(60);
+
+  shiftSystemTime(180);
+  await advanceTimers(1_000);
+
+  expect(services.clock.store.getState().offset).toEqual(offset);
+});
