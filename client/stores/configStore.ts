@@ -4,7 +4,6 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Persistence } from './Persistence';
 
 export const connectionModeSchema = z.enum(['auto', 'local', 'remote']);
-export type ConnectionMode = z.infer<typeof connectionModeSchema>;
 
 const controllerConfigSchema = z.object({
   id: z.string(),

@@ -1,7 +1,8 @@
 import { toWallClockMs } from './wallClockTime';
 
 export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** Constructing an Intl.DateTimeFormat takes milliseconds on Hermes. */
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
