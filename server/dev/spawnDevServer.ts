@@ -16,6 +16,8 @@ export interface DevServerOptions {
   dispatcherPort: number;
   /** The path of server/ from the working directory. Playwright loads this file without `import.meta`. */
   serverDirectory?: string;
+  /** Replaces the arguments that run dev/main.ts from source. */
+  nodeArguments?: string[];
   /** Without DATABASE_URL here, the server uses a temporary database. */
   environment?: Record<string, string>;
 }
@@ -40,10 +42,11 @@ export interface DevServer {
 export async function spawnDevServer({
   dispatcherPort,
   serverDirectory = 'server',
+  nodeArguments = ['--import', 'tsx', 'dev/main.ts'],
   environment = {},
 }: DevServerOptions): Promise<DevServer> {
   const flags = environment.DATABASE_URL ? [] : ['--temporary-database'];
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts', ...flags], {
+  const child = spawn(process.execPath, [...nodeArguments, ...flags], {
     cwd: serverDirectory,
     env: {
       ...process.env,

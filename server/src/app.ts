@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import { pinoHttp } from 'pino-http';
 import { createAuthRouter } from './auth/authRouter';
 import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
 import { parseJsonBody } from './http/request';
+import { createRequestLogger } from './http/requestLogger';
 import { createRelayRouter } from './relay/relayRouter';
 import type { Services } from './services';
 import { createLinkRouter } from './watch-link/linkRouter';
@@ -24,21 +24,7 @@ export function createApp(
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.use(
-    pinoHttp({
-      logger: services.logger,
-      // The default serializers log the headers, which hold the token, and the client's address.
-      serializers: {
-        req: ({ id, method, url }) => ({ id, method, path: url.split('?')[0] }),
-        res: ({ statusCode }) => ({ statusCode }),
-        // handleError has logged the cause of a 5xx; pino-http would add a placeholder error.
-        err: () => undefined,
-      },
-    }),
-    helmet(),
-    ...middleware,
-    parseJsonBody,
-  );
+  app.use(createRequestLogger(services.logger), helmet(), ...middleware, parseJsonBody);
 
   app.get('/health', async (_request, response) => {
     await services.db.execute(sql`select 1`);

@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
@@ -8,6 +8,7 @@ import { createApp } from './app';
 import type { Config } from './config';
 import { applyMigrations } from './db/database';
 import { purgeExpiredRows } from './db/purge';
+import { createHttpServer } from './http/createHttpServer';
 import type { AdapterNetwork } from './relay/adapterAccess';
 import { createServices, type Services } from './services';
 
@@ -15,9 +16,6 @@ import { createServices, type Services } from './services';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
 const MAINTENANCE_INTERVAL_MS = 60 * 60_000;
-
-/** Longer than the 60 s after which common proxies drop an idle connection, so a proxy never reuses a closed one. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** Long enough for a command's 8 s reply or a 10 s remote login. */
 const SHUTDOWN_TIMEOUT_MS = 12_000;
@@ -42,7 +40,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await applyMigrations(config.DATABASE_URL, MIGRATIONS_DIRECTORY);
   const services = createServices(config, adapterNetwork, logger);
   const app = createApp(services, config.TRUSTED_PROXY_COUNT, middleware);
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const server = createHttpServer(app);
   await once(server.listen(config.PORT, config.HOST), 'listening');
 
   let maintenance = runMaintenance(services);
