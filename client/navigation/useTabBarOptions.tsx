@@ -32,6 +32,8 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   }
   return {
     tabBarLabelPosition: 'below-icon',
+    // The bar has a fixed height, which would clip a scaled label.
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: TYPOGRAPHY.tabLabel,
     tabBarStyle: [styles.bottomBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
     tabBarBackground: () => (

@@ -25,7 +25,7 @@ export interface ForecastInput {
   controllerMs: number;
 }
 
-/** Lists the coming week's switches of `control`, in order. The list ends before the first uncertain one. */
+/** Lists the coming week's switches of `control`, in order. It omits those that are uncertain. */
 export function listControlChanges(control: Control, input: ForecastInput): ControlChange[] {
   const { state, scheduleList, controllerMs } = input;
   const schedules = scheduleList.schedules.filter(
@@ -37,33 +37,39 @@ export function listControlChanges(control: Control, input: ForecastInput): Cont
     return [];
   }
   const circuits = state.circuits.filter(({ controllerId }) => control.circuitIds.includes(controllerId));
-  const stopTimes = circuits
-    .filter(({ isOn }) => isOn)
-    .map((circuit) => getStopMs(circuit, schedules, input));
-  if (!stopTimes.every((stopMs) => stopMs !== null)) {
-    return [];
-  }
-  const offSinceMs = Math.max(controllerMs, ...stopTimes);
+  const onCircuits = circuits.filter(({ isOn }) => isOn);
   const window = { startMs: controllerMs, endMs: controllerMs + WEEK_MS };
   const occurrences = schedules.flatMap((schedule) => listOccurrences(schedule, window));
-  const runs = mergeIntervals(occurrences.filter(({ startMs }) => startMs > controllerMs));
+  // A schedule does not restart a circuit that was switched off during its current occurrence.
+  const runs = mergeIntervals(occurrences.filter(({ startMs }) => control.isOn || startMs > controllerMs));
+  const stopTimes = onCircuits.map((circuit) => getStopMs(circuit, schedules, input));
+  // A run with an uncertain stop has ended at the latest one whole egg timer from now.
+  const latestStopTimes = onCircuits.map(
+    ({ eggTimerMinutes }, index) =>
+      stopTimes[index] ?? controllerMs + (eggTimerMinutes ?? Infinity) * MINUTE_MS,
+  );
+  const offSinceMs = Math.max(controllerMs, ...latestStopTimes);
   // Another circuit of a group can start before the last one stops.
-  if (runs.some(({ startMs, endMs }) => startMs <= offSinceMs && endMs > offSinceMs)) {
-    return [];
-  }
+  const isExtended = runs.some(({ startMs, endMs }) => startMs <= offSinceMs && endMs > offSinceMs);
+  const hasKnownStop = control.isOn && !stopTimes.includes(null) && !isExtended;
   const scheduledChanges = runs
     .filter(({ startMs }) => startMs > offSinceMs)
     .flatMap(({ startMs, endMs }) => [
       { isOn: true, atMs: startMs },
       { isOn: false, atMs: endMs },
     ]);
-  const changes = [...(control.isOn ? [{ isOn: false, atMs: offSinceMs }] : []), ...scheduledChanges].filter(
+  const changes = [...(hasKnownStop ? [{ isOn: false, atMs: offSinceMs }] : []), ...scheduledChanges].filter(
     ({ atMs }) => atMs < window.endMs,
   );
   // Freeze protection keeps equipment running past its stop time, and the status does not say which.
   const mayKeepRunning =
     state.isFreezeProtectionOn && circuits.some((circuit) => circuit.function !== 'light');
   return mayKeepRunning ? changes.slice(0, control.isOn ? 0 : 1) : changes;
+}
+
+/** Returns the change that ends the control's present state, when that one is certain. */
+export function findNextChange({ control, changes }: ControlForecast<Control>): ControlChange | undefined {
+  return changes[0]?.isOn === control.isOn ? undefined : changes[0];
 }
 
 export interface ControlForecast<Item extends Control> {

@@ -9,6 +9,7 @@ import { getTileCaption } from '@/lib/changeText';
 import { useNavigation } from '@react-navigation/native';
 import type { ControllerState } from '@shared/domain/controllerState';
 import { findLightShowControl } from '@shared/domain/lightShowRules';
+import { findNextChange } from '@shared/domain/upcomingChanges';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ControlTile } from './ControlTile';
@@ -45,7 +46,8 @@ export function ControlsSection({ state, forecasts, controllerMs }: ControlsSect
     <>
       <SectionLabel title={t('dashboard:sections.controls')} />
       <Grid columnCount={2}>
-        {tiles.map(({ control, changes: [nextChange] }) => {
+        {tiles.map(({ control, changes }) => {
+          const nextChange = findNextChange({ control, changes });
           const hasLightShows = control === lightShowControl;
           const timingCaption = nextChange && getTileCaption(nextChange, { controllerMs, formatters, t });
           const caption = hasLightShows ? (changingCaption ?? timingCaption) : timingCaption;

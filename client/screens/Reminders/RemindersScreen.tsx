@@ -1,6 +1,7 @@
 import { Banner } from '@/components/Banner';
 import { ControllerStatePlaceholder } from '@/components/ControllerStatePlaceholder';
 import { EmptyState } from '@/components/EmptyState';
+import { ExactAlarmRow } from '@/components/ExactAlarmRow';
 import { Footnote } from '@/components/Footnote';
 import { NotificationBanners } from '@/components/NotificationBanners';
 import { Screen } from '@/components/Screen';
@@ -55,6 +56,7 @@ export function RemindersScreen(): ReactElement {
       {statuses.map((status) => (
         <ReminderCard key={status.target} status={status} needsPermission={needsPermission} />
       ))}
+      <ExactAlarmRow />
       <Banner tone="neutral" icon="info" message={t('reminders:disclaimer')} />
     </Screen>
   );

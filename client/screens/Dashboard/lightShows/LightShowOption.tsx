@@ -62,7 +62,7 @@ export function LightShowOption({ lightShow, shape }: LightShowOptionProps): Rea
 }
 
 const styles = StyleSheet.create({
-  option: { gap: SPACING.xs + SPACING.xxs },
+  option: { minWidth: '19%', gap: SPACING.xs + SPACING.xxs },
   swatch: {
     height: SIZES.touchTarget,
     alignItems: 'center',

@@ -1,6 +1,5 @@
 import { BottomSheet } from '@/components/BottomSheet';
 import { Card } from '@/components/Card';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Footnote } from '@/components/Footnote';
 import { Grid } from '@/components/Grid';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -21,7 +20,7 @@ export function LightShowSheet({ isVisible, onClose }: LightShowSheetProps): Rea
   const t = useTranslate();
   return (
     <BottomSheet isVisible={isVisible} title={t('lights:title')} onClose={onClose}>
-      <ConnectionBanner />
+      <Footnote>{t('lights:scope')}</Footnote>
       <LightShowStatus />
       <SectionLabel title={t('lights:colors')} />
       <Card style={styles.colors}>
@@ -37,7 +36,6 @@ export function LightShowSheet({ isVisible, onClose }: LightShowSheetProps): Rea
           ))}
         </Grid>
       </Card>
-      <Footnote>{t('lights:scope')}</Footnote>
     </BottomSheet>
   );
 }

@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { COLOR_RING_GRADIENT } from '@/constants/lightShowColors';
 import { useValueAnnouncement } from '@/hooks/useAnnouncement';
+import { useConnection } from '@/hooks/useConnection';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
@@ -16,6 +17,7 @@ export function LightShowStatus(): ReactElement {
   const { lightShows } = useServices();
   const { lastChosen } = useStore(lightShows.store);
   const { change, errorCode } = useStore(lightShows.activityStore);
+  const controllerStatus = useConnection((connection) => connection.controllerStatus);
   const idleTitle = lastChosen
     ? t('lights:lastChosenName', { name: t(`lights:names.${lastChosen}`) })
     : t('lights:idleTitle');
@@ -23,6 +25,13 @@ export function LightShowStatus(): ReactElement {
   useValueAnnouncement(title);
   return (
     <>
+      {controllerStatus === 'ready' ? null : (
+        <Banner
+          tone="heat"
+          icon="cloud-off"
+          message={t(controllerStatus ? 'errors:notReady' : 'errors:offline')}
+        />
+      )}
       {errorCode ? (
         <Banner
           isAnnounced

@@ -1,0 +1,22 @@
+import { CIRCUIT, HEAT_MODE } from '../dev/simulator/createSimulator';
+import { expect, test } from './support/fixtures';
+
+test('warms the spa with one tap and, after a relaunch, ends it with one', async ({
+  page,
+  simulator,
+  openConnectedApp,
+}) => {
+  simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off });
+  await openConnectedApp();
+
+  await page.getByRole('button', { name: 'Warm the spa to 102°' }).click();
+  await expect(page.getByRole('button', { name: 'Warming to 102°, Estimating…' })).toBeVisible();
+  expect(simulator.panel.getBody('spa').heatMode).toBe(HEAT_MODE.heater);
+  simulator.panel.setCircuit(CIRCUIT.jets, true);
+  await page.reload();
+  await page.getByRole('button', { name: 'Done with the spa' }).click();
+
+  await expect(page.getByRole('switch', { name: 'Spa Mode' })).not.toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Spa jets' })).not.toBeChecked();
+  expect(simulator.panel.getBody('spa').heatMode).toBe(HEAT_MODE.off);
+});

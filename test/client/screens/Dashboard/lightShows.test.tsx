@@ -1,0 +1,87 @@
+import { screen, within } from '@testing-library/react-native';
+import { EQUIPMENT_FLAG } from '../../../../dev/simulator/createSimulator';
+import { ADAPTERS } from '../../../support/adapters';
+import { advanceTimers, renderConnectedApp } from '../../../support/renderApp';
+
+const CARIBBEAN_COMMAND = 7;
+const getButton = (name) => screen.getByRole('button', { name });
+
+async function openSheet(options = {}) {
+  const app = await renderConnectedApp(options);
+  await app.user.press(getButton('Light shows'));
+  return app;
+}
+
+describe.each(ADAPTERS)('on %s', (_, config) => {
+  it('starts a show', async () => {
+    const { user, simulator } = await openSheet({ config });
+
+    await user.press(getButton('Caribbean'));
+    await advanceTimers(1_000);
+
+    expect(simulator.panel.getEquipment().lightCommand).toBe(CARIBBEAN_COMMAND);
+  });
+
+  it('shows progress for 15 to 20 seconds', async () => {
+    const { user } = await openSheet({ config });
+
+    await user.press(getButton('Blue'));
+    await advanceTimers(15_000);
+    expect(
+      screen.getByRole('progressbar', { name: 'Changing to Blue…' }).props['aria-valuenow'],
+    ).toBeGreaterThan(75);
+    await advanceTimers(5_000);
+
+    expect(screen.queryByRole('progressbar')).toBeNull();
+  });
+});
+
+it('says that the choice applies to all colour lights', async () => {
+  await openSheet();
+
+  expect(screen.getByText('Your choice applies to all color lights.')).toBeOnTheScreen();
+});
+
+it('accepts no other choice during a change', async () => {
+  const { user } = await openSheet();
+
+  await user.press(getButton('Blue'));
+
+  expect(getButton('Party')).toBeDisabled();
+});
+
+it('marks the last choice after a relaunch', async () => {
+  const { user, relaunch } = await openSheet();
+  await user.press(getButton('Sunset'));
+  await advanceTimers(1_000);
+
+  await relaunch();
+  await user.press(getButton('Light shows'));
+
+  expect(getButton('Sunset, Last chosen')).toBeEnabled();
+});
+
+it('reports a choice that the adapter did not acknowledge, and does not mark it', async () => {
+  const { user, simulator } = await openSheet();
+  simulator.silenceConnections();
+
+  await user.press(getButton('Red'));
+  await advanceTimers(15_000);
+
+  expect(screen.getByText("Couldn't change the lights")).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Last chosen/ })).toBeNull();
+});
+
+it('keeps the button outside the switch, where a screen reader reaches it', async () => {
+  await renderConnectedApp();
+
+  expect(within(screen.getByRole('switch', { name: 'Pool lights' })).queryByRole('button')).toBeNull();
+});
+
+it('has no button without colour lights', async () => {
+  await renderConnectedApp({
+    prepare: ({ simulator }) => simulator.panel.updateEquipment({ equipmentFlags: EQUIPMENT_FLAG.solar }),
+  });
+
+  expect(screen.queryByRole('button', { name: 'Light shows' })).toBeNull();
+});
