@@ -7,6 +7,9 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Constructing an Intl.DateTimeFormat takes milliseconds on Hermes. */
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
+/** Formatting is a slow native call on Hermes, and two weeks of reminders convert hundreds of times. */
+const offsetsByZoneAndDay = new Map<string, number>();
+
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByZone.get(timeZone) ??
@@ -24,16 +27,30 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-/** Returns the wall-clock time in the IANA zone `timeZone` at `epochMs`, on the axis of `toWallClockMs`. */
-export function toZonedWallClockMs(epochMs: number, timeZone: string): number {
+function measureZoneOffsetMs(epochMs: number, timeZone: string): number {
   const fields = getFormatter(timeZone).format(epochMs).match(/\d+/g) ?? [];
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN, second = NaN] = fields.map(Number);
   // With hour12 false, en-US formats the first hour of a day as 24.
-  return toWallClockMs({ year, month, day, hour: hour % 24, minute, second }) + (epochMs % 1000);
+  return toWallClockMs({ year, month, day, hour: hour % 24, minute, second }) + (epochMs % 1000) - epochMs;
+}
+
+function getDayStartOffsetMs(dayStartMs: number, timeZone: string): number {
+  const key = `${timeZone} ${dayStartMs}`;
+  const offsetMs = offsetsByZoneAndDay.get(key) ?? measureZoneOffsetMs(dayStartMs, timeZone);
+  offsetsByZoneAndDay.set(key, offsetMs);
+  return offsetMs;
 }
 
 export function getZoneOffsetMs(epochMs: number, timeZone: string): number {
-  return toZonedWallClockMs(epochMs, timeZone) - epochMs;
+  const dayStartMs = floorToDay(epochMs);
+  const offsetMs = getDayStartOffsetMs(dayStartMs, timeZone);
+  const hasTransition = offsetMs !== getDayStartOffsetMs(dayStartMs + DAY_MS, timeZone);
+  return hasTransition ? measureZoneOffsetMs(epochMs, timeZone) : offsetMs;
+}
+
+/** Returns the wall-clock time in the IANA zone `timeZone` at `epochMs`, on the axis of `toWallClockMs`. */
+export function toZonedWallClockMs(epochMs: number, timeZone: string): number {
+  return epochMs + getZoneOffsetMs(epochMs, timeZone);
 }
 
 /**

@@ -68,8 +68,12 @@ export function buildControls(state: ControllerState, settings: CircuitSettings)
 }
 
 /** Returns the control that switches exactly the circuit `circuitId`. */
-export function findCircuitControl(controls: Control[], circuitId: number): Control | undefined {
-  return controls.find((control) => control.controlId === String(circuitId));
+export function findCircuitControl<Item extends Control>(
+  controls: Item[],
+  circuitId: number,
+): Item | undefined {
+  const controlId = String(circuitId);
+  return controls.find((control) => control.controlId === controlId);
 }
 
 export function buildSwitchCommands(control: Control, isOn: boolean): Command[] {

@@ -48,8 +48,9 @@ export function listScheduleAdvice(
   const cleanerAdvice = controls
     .filter((control) => control.category === 'cleaner')
     .map((control): ScheduleAdvice => {
+      const cleanerSchedules = selectSchedules(control);
       const days = filterDays((day) =>
-        selectSchedules(control)
+        cleanerSchedules
           .flatMap((schedule) => listOccurrences(schedule, day))
           .some((occurrence) => occurrence.startMs >= day.startMs && !isCovered(occurrence)),
       );

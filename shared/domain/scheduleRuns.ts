@@ -1,6 +1,6 @@
 import { DAY_MS, floorToDay, MINUTE_MS } from './clockZone';
 import type { Schedule, ScheduleDefinition } from './schedule';
-import { fromWallClockMs, getWeekday } from './wallClockTime';
+import { getWeekdayAt } from './wallClockTime';
 
 export const MINUTES_PER_DAY = 1440;
 export const WEEK_MS = 7 * DAY_MS;
@@ -38,7 +38,7 @@ export function listOccurrences(schedule: ScheduleTimes, window: WallClockInterv
   const occurrences: WallClockInterval[] = [];
   // An occurrence that starts on the previous day can cross midnight into the window.
   for (let dayMs = floorToDay(window.startMs) - DAY_MS; dayMs < window.endMs; dayMs += DAY_MS) {
-    if (schedule.days.includes(getWeekday(fromWallClockMs(dayMs)))) {
+    if (schedule.days.includes(getWeekdayAt(dayMs))) {
       const startMs = dayMs + schedule.startMinute * MINUTE_MS;
       occurrences.push({ startMs, endMs: startMs + getDurationMinutes(schedule) * MINUTE_MS });
     }

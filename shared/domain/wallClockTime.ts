@@ -38,6 +38,10 @@ export function fromWallClockMs(wallClockMs: number): WallClockTime {
 }
 
 export function getWeekday(time: WallClockTime): Weekday {
-  const mondayFirstIndex = (new Date(toWallClockMs(time)).getUTCDay() + 6) % 7;
+  return getWeekdayAt(toWallClockMs(time));
+}
+
+export function getWeekdayAt(wallClockMs: number): Weekday {
+  const mondayFirstIndex = (new Date(wallClockMs).getUTCDay() + 6) % 7;
   return WEEKDAYS[mondayFirstIndex] as Weekday;
 }

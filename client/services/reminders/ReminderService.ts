@@ -29,7 +29,7 @@ import { CircuitRunCache } from './CircuitRunCache';
 import { NotificationPermissionMonitor, selectIsPermissionMissing } from './NotificationPermissionMonitor';
 import { NotificationReconciler } from './NotificationReconciler';
 import type { ScheduledNotification } from './Notifier';
-import { buildNotification, REMINDER_ID_PREFIX } from './reminderText';
+import { buildNotifications, REMINDER_ID_PREFIX } from './reminderText';
 
 /** Statuses arrive every second while a command is pending, so an older one means a silent connection. */
 const MAX_STATUS_AGE_MS = 2_000;
@@ -169,9 +169,9 @@ export class ReminderService {
     }
     const now = Date.now();
     const statuses = this.listCachedStatuses();
-    return listExpectedNotifications(this.store.getState(), statuses, this.listRuns(statuses, now), now).map(
-      (notification) => buildNotification(notification, this.dependencies.locale.t),
-    );
+    const runs = this.listRuns(statuses, now);
+    const notifications = listExpectedNotifications(this.store.getState(), statuses, runs, now);
+    return buildNotifications(notifications, this.dependencies.locale.t);
   }
 
   private listCachedStatuses(): TargetStatus[] {

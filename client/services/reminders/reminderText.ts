@@ -7,6 +7,8 @@ import type { ScheduledNotification } from './Notifier';
 
 export const REMINDER_ID_PREFIX = 'reminder.';
 
+type NotificationText = Pick<ScheduledNotification, 'title' | 'body'>;
+
 export function getTargetName({ target, control }: TargetStatus, t: Translate): string {
   return target === 'spaHeat' ? t('reminders:spaHeat') : getControlName(control, t);
 }
@@ -15,16 +17,29 @@ export function formatDelay(delayMinutes: ReminderDelay, t: Translate): string {
   return t(`reminders:delay.${delayMinutes}`);
 }
 
-export function buildNotification(
-  { status, delayMinutes, fireAt, isLast }: ReminderNotification,
+/** Translates each distinct text once, because the whole list is built again at every change of state. */
+export function buildNotifications(
+  notifications: ReminderNotification[],
   t: Translate,
-): ScheduledNotification {
+): ScheduledNotification[] {
+  const texts = new Map<string, NotificationText>();
+  return notifications.map((notification) => {
+    const { status, delayMinutes, fireAt, isLast } = notification;
+    const textKey = [status.target, delayMinutes, isLast].join();
+    const text = texts.get(textKey) ?? translateNotification(notification, t);
+    texts.set(textKey, text);
+    return { id: `${REMINDER_ID_PREFIX}${status.target}.${fireAt}`, ...text, fireAt };
+  });
+}
+
+function translateNotification(
+  { status, delayMinutes, isLast }: ReminderNotification,
+  t: Translate,
+): NotificationText {
   return {
-    id: `${REMINDER_ID_PREFIX}${status.target}.${fireAt}`,
     title: t('reminders:notification.title', { name: getTargetName(status, t) }),
     body: t(`reminders:notification.${isLast ? 'lastBody' : 'body'}`, {
       delay: formatDelay(delayMinutes, t),
     }),
-    fireAt,
   };
 }
