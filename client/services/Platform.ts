@@ -52,7 +52,7 @@ export interface Platform {
   openUdpSocket: OpenUdpSocket;
   /** Browses DNS-SD for HTTP adapters until `signal` aborts. */
   browseHttpAdapters(onFound: (adapter: DiscoveredAdapter) => void, signal: AbortSignal): void;
-  /** May take 5 s to report a denial. */
+  /** Waits while the system prompt is open, and may take 5 s to report a denial. */
   checkLocalNetworkPermission(): Promise<LocalNetworkPermission>;
   storage: KeyValueStorage;
   /** The keychain. */
