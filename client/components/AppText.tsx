@@ -1,4 +1,4 @@
-import { TYPOGRAPHY, type ColorName, type TextVariant, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName, type TextVariant, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
@@ -21,6 +21,7 @@ export function AppText({
   color = SECONDARY_VARIANTS.includes(variant) ? 'secondaryText' : 'text',
   tone,
   isCentered,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -28,7 +29,7 @@ export function AppText({
   const textColor = tone ? tones[tone].foreground : colors[color];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[TYPOGRAPHY[variant], styles.text, { color: textColor }, isCentered && styles.centered, style]}
       {...textProps}
     />

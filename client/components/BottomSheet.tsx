@@ -3,10 +3,17 @@ import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
+import { ToastHost } from './ToastHost';
+
+const SLIDE_IN: CSSAnimationProperties = {
+  animationName: { from: { transform: [{ translateY: '100%' }] }, to: { transform: [{ translateY: '0%' }] } },
+  animationDuration: 250,
+  animationTimingFunction: 'ease-out',
+};
 
 interface BottomSheetProps {
   isVisible: boolean;
@@ -27,6 +34,7 @@ export function BottomSheet({
   const t = useTranslate();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
@@ -40,9 +48,8 @@ export function BottomSheet({
       <View style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.xxl }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
-          entering={SlideInDown}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { backgroundColor: colors.background }]}
+          style={[styles.sheet, { backgroundColor: colors.background }, !isMotionReduced && SLIDE_IN]}
         >
           <View style={styles.header}>
             <AppText role="heading" variant="headline">
@@ -55,6 +62,8 @@ export function BottomSheet({
           </ScrollView>
         </Animated.View>
       </View>
+      {/* A modal is a window of its own, above the app's toasts. */}
+      {isVisible ? <ToastHost /> : null}
     </Modal>
   );
 }

@@ -1,8 +1,8 @@
 import { SIZES, SPACING } from '@/constants/theme';
 import { useScreenPadding, type ScreenWidth } from '@/hooks/useScreenPadding';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type RefreshControlProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 /** Keeps the error or the button below a focused field visible above the keyboard. */
 export const KEYBOARD_OFFSET = SIZES.button + SPACING.xxl;
@@ -12,13 +12,15 @@ interface ScreenProps {
   refreshControl?: ReactElement<RefreshControlProps>;
   /** Sits at the bottom of a short screen, and scrolls with a long one. */
   footer?: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
-export function Screen({ width, refreshControl, footer, children }: ScreenProps): ReactElement {
+export function Screen({ width, refreshControl, footer, ref, children }: ScreenProps): ReactElement {
   const padding = useScreenPadding(width);
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

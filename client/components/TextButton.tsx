@@ -10,6 +10,7 @@ interface TextButtonProps extends ButtonAction {
   isEmphasized?: boolean;
   tone?: Tone;
   variant?: TextVariant;
+  maxFontScale?: number;
 }
 
 /** A compact button for a header, a banner or the end of a row. */
@@ -17,6 +18,7 @@ export function TextButton({
   isEmphasized = true,
   tone,
   variant = isEmphasized ? 'headline' : 'body',
+  maxFontScale,
   ...action
 }: TextButtonProps): ReactElement {
   const { title, isLoading } = action;
@@ -25,7 +27,7 @@ export function TextButton({
       {isLoading ? (
         <Spinner />
       ) : (
-        <AppText variant={variant} color="primary" tone={tone}>
+        <AppText variant={variant} color="primary" tone={tone} maxFontSizeMultiplier={maxFontScale}>
           {title}
         </AppText>
       )}

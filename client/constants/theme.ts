@@ -134,6 +134,9 @@ export const SIZES = {
 
 export const DISABLED_OPACITY = 0.5;
 
+/** Android's largest text size. iOS goes on to 3.57, at which one word is wider than a phone. */
+export const MAX_FONT_SCALE = 2;
+
 export const TYPOGRAPHY = {
   display: { fontSize: 60, lineHeight: 68, fontWeight: '700', letterSpacing: -2 },
   largeTitle: { fontSize: 32, lineHeight: 40, fontWeight: '700', letterSpacing: -0.8 },

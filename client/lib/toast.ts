@@ -7,10 +7,9 @@ export interface ToastOptions {
   message?: string;
 }
 
-const VISIBILITY_MS = { error: 6_000, success: 3_000 };
-
-/** Shows a toast and reads it to a screen reader. */
-export function showToast({ type, title, message }: ToastOptions): void {
-  Toast.show({ type, text1: title, text2: message, visibilityTime: VISIBILITY_MS[type] });
+/** Shows a toast below those that are still on screen, and reads it to a screen reader. */
+export function showToast(toast: ToastOptions): void {
+  const { type, title, message } = toast;
+  Toast.show({ type, props: toast });
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
 }

@@ -12,9 +12,11 @@ import type { ControllerState } from '@shared/domain/controllerState';
 import type { Schedule } from '@shared/domain/schedule';
 import { findCircuitBody } from '@shared/domain/scheduleValidation';
 import isEqual from 'fast-deep-equal';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { CircuitField } from './CircuitField';
 import { DaysField } from './DaysField';
 import { HeatFields } from './HeatFields';
@@ -23,6 +25,9 @@ import { TimeFields } from './TimeFields';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
 import { useScheduleWrites } from './useScheduleWrites';
 import { WriteStatusBanner } from './WriteStatusBanner';
+
+/** The header's title does not scale, and larger buttons would overlap it. */
+const HEADER_FONT_SCALE = 1;
 
 interface ScheduleEditorFormProps {
   /** Null for a new schedule. */
@@ -52,17 +57,32 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
   const submit = form.handleSubmit((validValues) => saveSchedule(validValues, form.reset), playErrorHaptic);
   useLeaveConfirmation(!isEqual(values, baseValues), status.phase);
 
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const isMotionReduced = useReducedMotion();
+  useEffect(() => {
+    // WriteStatusBanner is at the top of the form.
+    if (status.phase === 'writing' || status.phase === 'failed') {
+      scrollView.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    }
+  }, [status.phase, isMotionReduced]);
+
   useLayoutEffect(() => {
     navigation.setOptions({
       headerLeft: () => (
         <View style={styles.headerButton}>
-          <TextButton title={t('actions.cancel')} isEmphasized={false} onPress={() => navigation.goBack()} />
+          <TextButton
+            title={t('actions.cancel')}
+            isEmphasized={false}
+            maxFontScale={HEADER_FONT_SCALE}
+            onPress={() => navigation.goBack()}
+          />
         </View>
       ),
       headerRight: () => (
         <View style={styles.headerButton}>
           <TextButton
             title={t('schedules:editor.save')}
+            maxFontScale={HEADER_FONT_SCALE}
             onPress={() => void submit()}
             isLoading={runningAction === 'save'}
             isDisabled={isBusy || !canControl}
@@ -89,7 +109,7 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
 
   return (
     <FormProvider {...form}>
-      <Screen footer={footer}>
+      <Screen ref={scrollView} footer={footer}>
         <ConnectionBanner />
         <WriteStatusBanner status={status} />
         <CircuitField isDisabled={isBusy} />

@@ -36,6 +36,7 @@ export function WriteStatusBanner({ status }: { status: WriteStatus }): ReactEle
   const isPermanent = PERMANENT_ERROR_CODES.includes(status.errorCode);
   return (
     <Banner
+      isAnnounced
       tone="danger"
       icon="alert-triangle"
       title={t(`schedules:${status.action}.failure`)}

@@ -5,6 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeSchedule, getScheduledCircuitName } from '@/lib/scheduleText';
 import { showToast } from '@/lib/toast';
+import { useNavigation } from '@react-navigation/native';
 import { toControllerError, type ControllerErrorCode } from '@shared/controller/ControllerError';
 import type { Schedule } from '@shared/domain/schedule';
 import { findSchedule } from '@shared/domain/scheduleComparison';
@@ -44,6 +45,7 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
   const formatters = useFormatters();
   const controls = useControls();
   const confirm = useConfirm();
+  const navigation = useNavigation();
   const { schedules, platform, stores } = useServices();
   const [draftId] = useState(() => platform.createUuid());
   const [status, setStatus] = useState<WriteStatus>({ phase: 'idle' });
@@ -81,12 +83,14 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
     const { list } = schedules.store.getState();
     const currentRecord = list && record && findSchedule(list, record.controllerScheduleId);
     if (errorCode !== 'scheduleChanged' || !currentRecord) {
-      // The toast reaches a user who has scrolled down or left the editor.
-      showToast({
-        type: 'error',
-        title: t(`schedules:${action}.failure`),
-        message: t(`errors:${errorCode}`),
-      });
+      // A user who has left the editor cannot see its banner.
+      if (!navigation.isFocused()) {
+        showToast({
+          type: 'error',
+          title: t(`schedules:${action}.failure`),
+          message: t(`errors:${errorCode}`),
+        });
+      }
       setStatus({ phase: 'failed', action, errorCode });
       return null;
     }

@@ -192,3 +192,37 @@ it("lists the weekdays from the device's first day", async () => {
 
   expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Sunday');
 });
+
+describe('a save that is not confirmed', () => {
+  const FAILURE_DELAY_MS = 60_000;
+
+  async function startSave() {
+    const app = await openEditor();
+    app.simulator.setFault('ignoreCommands');
+    await pickDateTime(app, 'End', '22:00');
+    await saveSchedule(app);
+    return app;
+  }
+
+  it('is reported once, inside the editor', async () => {
+    await startSave();
+
+    await advanceTimers(FAILURE_DELAY_MS);
+
+    expect(screen.getByText("Couldn't save the schedule", { includeHiddenElements: true })).toBeVisible();
+  });
+
+  it('is reported by a toast after the user has left', async () => {
+    const app = await startSave();
+    await pressButton(app, 'Cancel');
+    await app.nativeUi.answerDialog('Leave');
+
+    const toast = await screen.findByRole(
+      'alert',
+      { name: /^Couldn't save/ },
+      { timeout: FAILURE_DELAY_MS, interval: 1_000 },
+    );
+
+    expect(toast).toBeOnTheScreen();
+  });
+});
