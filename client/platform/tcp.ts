@@ -10,6 +10,10 @@ const CONNECT_TIMEOUT_MS = 4_000;
 
 export const connectTcp: ConnectTcp = ({ host, port }, handlers, signal) =>
   new Promise((resolve, reject) => {
+    // On Android an immediate `destroy` can overtake `connect`, which leaves a socket that nothing can close.
+    if (signal.aborted) {
+      throw new Error(`signal aborted before the TCP connection to ${host}:${port} was started`);
+    }
     let phase: 'connecting' | 'open' | 'closed' = 'connecting';
     const close = (): void => {
       phase = 'closed';

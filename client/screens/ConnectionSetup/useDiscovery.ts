@@ -38,10 +38,11 @@ export function useDiscovery(): Discovery {
       setPhase('searching');
     };
     setPhase('searching');
-    const permission = platform.checkLocalNetworkPermission();
+    // iOS drops every datagram until the user has answered its prompt, which this call shows.
+    const permission = await platform.checkLocalNetworkPermission();
     // A search that cannot open its socket gets the same help as one without replies.
     await discoverAdapters(platform, addAdapter, signal).catch(() => undefined);
-    setPhase(adapters.length === 0 && (await permission) === 'denied' ? 'denied' : 'finished');
+    setPhase(adapters.length === 0 && permission === 'denied' ? 'denied' : 'finished');
   };
   const reset = (): void => {
     runningSearch.current?.abort();

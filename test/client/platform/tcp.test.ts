@@ -49,6 +49,18 @@ it('destroys the socket when the signal aborts before it connects', async () => 
   expect(nativeSocket.destroy).toHaveBeenCalled();
 });
 
+it('opens no socket for a signal that has already aborted', async () => {
+  const abortController = new AbortController();
+  abortController.abort();
+  (TcpSockets.createConnection as jest.Mock).mockClear();
+  const handlers = { onData: jest.fn(), onClose: jest.fn() };
+
+  const connecting = connectTcp({ host: 'adapter.test', port: 80 }, handlers, abortController.signal);
+
+  await expect(connecting).rejects.toThrow('signal aborted');
+  expect(TcpSockets.createConnection).not.toHaveBeenCalled();
+});
+
 it('ignores the signal once connected', async () => {
   const { nativeSocket, abortController } = await openConnection();
 
