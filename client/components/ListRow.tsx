@@ -6,6 +6,7 @@ import {
   type TextVariant,
   type Tone,
 } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
@@ -27,7 +28,7 @@ export interface RowContentProps {
 
 export interface ListRowProps extends RowContentProps, AccessibilityProps {
   value?: string;
-  /** Like `value`, moves below the title when both do not fit. `trailing` always stays beside it. */
+  /** Like `value`, moves below the title when both do not fit. `trailing` does so only at large text sizes. */
   detail?: ReactNode;
   trailing?: ReactNode;
   onPress?(): void;
@@ -51,10 +52,11 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading ?? (icon ? <IconContainer icon={icon} tone={tone} /> : null)}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.largeTexts]}>
         <View style={styles.titles}>
           <AppText variant={titleVariant} color={titleColor}>
             {title}
@@ -63,15 +65,17 @@ export function ListRow({
         </View>
         {value ? <AppText color="secondaryText">{value}</AppText> : null}
         {detail}
+        {isLargeText ? trailing : null}
       </View>
-      {trailing}
+      {isLargeText ? null : trailing}
       {hasChevron ? <Icon name="chevron-right" /> : null}
     </>
   );
   const rowStyle = [styles.row, isDisabled && styles.disabled];
   if (!onPress) {
+    // VoiceOver cannot reach a control inside an accessible view, so only a row of plain text is one element.
     return (
-      <View style={rowStyle} {...accessibilityProps}>
+      <View accessible={!trailing && !detail} style={rowStyle} {...accessibilityProps}>
         {content}
       </View>
     );
@@ -108,6 +112,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  largeTexts: { rowGap: SPACING.sm },
   titles: { flexShrink: 1 },
   disabled: { opacity: DISABLED_OPACITY },
 });

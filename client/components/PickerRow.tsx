@@ -58,7 +58,7 @@ export function PickerRow<Value extends string | number>({
       labels={items.map((item) => item.label)}
       selectedIndex={selectedIndex}
       onSelect={handleSelect}
-      rowProps={{ ...contentProps, ...valueProps }}
+      rowProps={{ ...contentProps, ...valueProps, 'aria-label': `${contentProps.title}, ${selectedLabel}` }}
     />
   );
 }
@@ -79,7 +79,7 @@ function WheelPicker({ labels, selectedIndex, onSelect, rowProps }: LabelPickerP
   };
   return (
     <>
-      <ListRow {...rowProps} aria-label={`${rowProps.title}, ${labels[selectedIndex]}`} onPress={open} />
+      <ListRow {...rowProps} onPress={open} />
       <BottomSheet isVisible={isOpen} title={rowProps.title} closeLabel={t('actions.done')} onClose={close}>
         <Picker
           accessibilityLabel={rowProps.title}
@@ -96,15 +96,16 @@ function WheelPicker({ labels, selectedIndex, onSelect, rowProps }: LabelPickerP
 
 /** The picker opens its own dialog, so it lies over the row and takes the touch and the screen reader's focus. */
 function DialogPicker({ labels, selectedIndex, onSelect, rowProps }: LabelPickerProps): ReactElement {
+  const { 'aria-label': label, ...contentProps } = rowProps;
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View style={isOpen && { backgroundColor: colors.mutedSurface }}>
       <View aria-hidden>
-        <ListRow {...rowProps} />
+        <ListRow {...contentProps} />
       </View>
       <Picker
-        accessibilityLabel={rowProps.title}
+        accessibilityLabel={label}
         prompt={rowProps.title}
         enabled={!rowProps.isDisabled}
         selectedValue={selectedIndex}

@@ -1,4 +1,4 @@
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
@@ -55,6 +55,7 @@ export function TextField({
           <TextInput
             aria-label={label}
             accessibilityHint={error}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             keyboardAppearance={scheme}
             placeholderTextColor={colors.secondaryText}
             onFocus={(event) => {
@@ -95,7 +96,7 @@ const styles = StyleSheet.create({
   input: {
     minHeight: SIZES.touchTarget,
     paddingHorizontal: 14,
-    paddingVertical: 0,
+    paddingVertical: SPACING.sm,
     fontSize: TYPOGRAPHY.headline.fontSize,
     // The label or the border shows the focus.
     outlineWidth: 0,

@@ -7,7 +7,9 @@ export async function selectOption(user, title, optionLabel) {
   if (Platform.OS === 'ios') {
     await user.press(screen.getByRole('button', { name: new RegExp(`^${title}, `) }));
   }
-  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === title);
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => (props.prompt ?? props.accessibilityLabel) === title);
   const index = picker.props.children.findIndex((item) => item.props.label === optionLabel);
   if (index === -1) {
     throw new Error(`Picker "${title}" has no option "${optionLabel}"`);

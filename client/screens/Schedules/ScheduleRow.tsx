@@ -67,6 +67,7 @@ function RecurringRow({
   const status = t(activity === 'idle' ? 'schedules:row.off' : 'schedules:row.run');
   return (
     <ListRow
+      accessible
       title={name}
       subtitle={lines.join('\n')}
       aria-label={[name, ...lines, status].join(', ')}

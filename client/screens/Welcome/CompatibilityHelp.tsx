@@ -22,7 +22,6 @@ export function CompatibilityHelp({ isVisible, onClose }: CompatibilityHelpProps
       <ListGroup>
         {TOPICS.map(({ key, icon, tone }) => (
           <ListRow
-            accessible
             key={key}
             icon={icon}
             tone={tone}

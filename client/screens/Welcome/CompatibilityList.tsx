@@ -14,7 +14,6 @@ export function CompatibilityList(): ReactElement {
       <ListGroup>
         {SUPPORTED_SYSTEMS.map((name) => (
           <ListRow
-            accessible
             key={name}
             icon="check"
             tone="success"
@@ -23,7 +22,6 @@ export function CompatibilityList(): ReactElement {
           />
         ))}
         <ListRow
-          accessible
           icon="x"
           title={t('dashboard:welcome.notSupported')}
           subtitle={t('dashboard:welcome.unsupportedSystems')}

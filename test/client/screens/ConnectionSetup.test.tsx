@@ -1,4 +1,6 @@
+import { sleep } from '@shared/controller/timeout';
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import type { Fault } from '../../../dev/simulator/createSimulator';
 import { TEST_LOGIN } from '../../../dev/simulator/testLogin';
 import { fillField, pressButton, renderConnectionSetup } from '../../support/connectionForm';
@@ -6,6 +8,20 @@ import { advanceTimers } from '../../support/renderApp';
 
 const ADDRESS = 'Adapter IP address';
 const SEARCH_DURATION_MS = 10_000;
+
+describe('at large text sizes', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('offers the modes as radio buttons', async () => {
+    const { user } = await renderConnectionSetup();
+
+    await user.press(screen.getByRole('radio', { name: 'Remote only' }));
+
+    expect(screen.getByRole('radio', { name: 'Remote only' })).toBeChecked();
+  });
+});
 
 describe('Test', () => {
   it('summarises the controller', async () => {
@@ -135,6 +151,21 @@ describe('Find on network', () => {
 
     expect(screen.getByText('Connected (Local)')).toBeOnTheScreen();
     expect(screen.queryByText('No adapter answered')).toBeNull();
+  });
+
+  it('searches after the user has answered the local network prompt', async () => {
+    const { simulator, services, user } = await renderConnectionSetup();
+    const promptDurationMs = 10_000;
+    simulator.setFault('localUnreachable');
+    services.platform.checkLocalNetworkPermission = async () => {
+      await sleep(promptDurationMs);
+      simulator.clearFault('localUnreachable');
+      return 'granted';
+    };
+
+    await pressButton(user, 'Find on network', promptDurationMs + SEARCH_DURATION_MS);
+
+    expect(screen.getByText('192.168.1.50:80')).toBeOnTheScreen();
   });
 
   it('explains a denied local network permission', async () => {
