@@ -9,7 +9,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { findSuccess, type ConnectionSettings } from '@/services/setup/testConnection';
 import { connectionModeSchema } from '@/stores/configStore';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { LocalSection } from './LocalSection';
@@ -26,6 +26,7 @@ export function ConnectionForm({ savedSettings, isPasswordUnreadable }: Connecti
   const t = useTranslate();
   const confirm = useConfirm();
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const {
     form,
     test,
@@ -57,8 +58,14 @@ export function ConnectionForm({ savedSettings, isPasswordUnreadable }: Connecti
   useEffect(() => {
     if (saveStatus === 'saved') {
       navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
+    } else if (saveStatus === 'failed' && !navigation.canGoBack()) {
+      // The navigator dropped Welcome while the config was set, before the failed write reverted it.
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Welcome' }, { name: 'ConnectionSetup', key: routeKey }],
+      });
     }
-  }, [saveStatus, navigation]);
+  }, [saveStatus, navigation, routeKey]);
 
   const isSaving = saveStatus === 'saving' || saveStatus === 'saved';
   const buttons = (

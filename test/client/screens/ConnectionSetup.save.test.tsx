@@ -49,6 +49,18 @@ it('shows a failed save and keeps the form', async () => {
   expect(screen.getByLabelText(ADDRESS)).toHaveDisplayValue('192.168.1.50');
 });
 
+it('can go back to Welcome after a failed first save', async () => {
+  const { platform, nativeUi, pressSave } = await renderConnectionSetup();
+  platform.storage.failsWrites = true;
+  await fillField(ADDRESS, '192.168.1.50');
+  await pressSave();
+
+  await goBack();
+  await nativeUi.answerDialog('Discard');
+
+  expect(screen.getByRole('button', { name: 'Set up connection' })).toBeOnTheScreen();
+});
+
 it('sends no login to a different adapter while the user declines it', async () => {
   const { simulator, services, nativeUi, pressTest, pressSave } = await renderConnectionSetup(LOCAL_CONFIG);
   const otherAdapter = addOtherAdapter(simulator);
