@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const BUNDLE_ID = 'com.warmside.app';
 const LANGUAGES = ['en', 'fr', 'es'];
 const AZURE = '#0A6FCB';
+const LIGHT_AZURE = '#5AB0FF';
 const NAVY = '#0A1628';
 
 const LOCAL_NETWORK_USAGE = {
@@ -23,6 +24,35 @@ const ACCESSED_API_REASONS = {
 const COLLECTED_DATA_TYPES = [
   'NSPrivacyCollectedDataTypeEmailAddress',
   'NSPrivacyCollectedDataTypeOtherDataTypes',
+];
+
+/** Declared by the project template or by a library, for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.CHANGE_NETWORK_STATE',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // The dependencies of expo-notifications: push messages, the install referrer and launcher badges.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 /** The server receives the remote password, so only a development build may reach it without TLS. */
@@ -84,20 +114,13 @@ export default function createAppConfig(): ExpoConfig {
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFFFFF' },
       // A restored config would lack its password, which never leaves the device.
       allowBackup: false,
-      // Without it Android 12 and later may deliver a reminder late.
+      // Without it Android 12 and later may deliver a reminder late. From Android 14 the user must also grant it.
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-      blockedPermissions: [
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-        'android.permission.CHANGE_NETWORK_STATE',
-        'android.permission.USE_BIOMETRIC',
-        'android.permission.USE_FINGERPRINT',
-        'com.google.android.c2dm.permission.RECEIVE',
-      ],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
       './plugins/withoutPushEntitlement',
+      ['./plugins/withAndroidAccentColor', { light: AZURE, dark: LIGHT_AZURE }],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: AZURE }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: LANGUAGES }],
