@@ -2,6 +2,8 @@ import '@expo/metro-runtime';
 import { App } from '@/App';
 import { DeviceThemeProvider } from '@/context/DeviceThemeProvider';
 import type { NativeUi } from '@/context/NativeUi';
+import { confirm as systemConfirm } from '@/platform/confirm';
+import { DateTimePicker as SystemDateTimePicker } from '@/platform/DateTimePicker';
 import { createServices } from '@/services/createServices';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
@@ -18,11 +20,11 @@ const services = createServices(platform);
 // For the browser's console and the browser tests.
 Object.assign(globalThis, { warmside: services });
 
-const nativeUi: NativeUi = {
-  confirm,
-  DateTimePicker,
-  RefreshControl: Platform.OS === 'web' ? BrowserRefreshControl : RefreshControl,
-};
+// Expo Go has the system's dialogs and pickers; only a browser needs stand-ins.
+const nativeUi: NativeUi =
+  Platform.OS === 'web'
+    ? { confirm, DateTimePicker, RefreshControl: BrowserRefreshControl }
+    : { confirm: systemConfirm, DateTimePicker: SystemDateTimePicker, RefreshControl };
 
 function Preview(): ReactElement {
   return (

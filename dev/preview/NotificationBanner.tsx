@@ -22,27 +22,33 @@ export function NotificationBanner({ notifier }: { notifier: MemoryNotifier }): 
     notifier.tapNotification();
   };
   return (
-    <Pressable
-      role="alert"
-      onPress={handlePress}
-      style={[styles.banner, { backgroundColor: colors.raisedSurface }]}
-    >
-      <Image source={require('../../assets/icon.png')} style={styles.icon} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{notification.title}</AppText>
-        <AppText variant="secondary" color="text">
-          {notification.body}
-        </AppText>
-      </View>
-    </Pressable>
+    <View style={styles.container}>
+      <Pressable
+        role="alert"
+        onPress={handlePress}
+        style={[styles.banner, { backgroundColor: colors.raisedSurface }]}
+      >
+        <Image source={require('../../assets/icon.png')} style={styles.icon} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{notification.title}</AppText>
+          <AppText variant="secondary" color="text">
+            {notification.body}
+          </AppText>
+        </View>
+      </Pressable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
+  container: {
     position: 'absolute',
     top: SIZES.button,
-    alignSelf: 'center',
+    width: '100%',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: {
     width: '94%',
     maxWidth: 420,
     flexDirection: 'row',
