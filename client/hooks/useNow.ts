@@ -1,6 +1,5 @@
+import { MINUTE_MS } from '@shared/domain/clockZone';
 import { useEffect, useState } from 'react';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the time in epoch milliseconds, and renders again every `intervalMs`. */
 export function useNow(intervalMs = MINUTE_MS): number {

@@ -1,12 +1,12 @@
 import type { DeviceLocale } from '@/services/Platform';
+import { MINUTE_MS } from '@shared/domain/clockZone';
 import type { Language } from '@shared/domain/language';
 import { WEEKDAYS, type Weekday } from '@shared/domain/schedule';
+import { MINUTES_PER_DAY } from '@shared/domain/scheduleRuns';
 import { toWallClockMs, type WallClockTime } from '@shared/domain/wallClockTime';
 import type { Translate } from './i18n';
 
-const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 1_440;
 const MONDAY_UTC_MS = Date.UTC(2024, 0, 1);
 const MINUS_SIGN = '\u2212';
 
