@@ -21,9 +21,9 @@ const AMBIGUOUS_ERROR_CODES: ControllerErrorCode[] = ['timeout', 'connectionClos
 
 /**
  * A command that reverses an unconfirmed one matches the status from before both writes, so a status confirms it
- * only after this delay.
+ * only after another has shown the first write's value, or after this delay.
  */
-const REVERSAL_CONFIRMATION_DELAY_MS = 900;
+const REVERSAL_CONFIRMATION_DELAY_MS = 3_000;
 
 export type CommandResult =
   | { outcome: 'confirmed' }
@@ -52,7 +52,7 @@ interface Entry extends PendingCommand {
   queuedAt: number;
   /** It replaces a command that was written and is not confirmed. */
   isReversal: boolean;
-  /** False for a reversal until REVERSAL_CONFIRMATION_DELAY_MS after its write. */
+  /** False while a status that matches a reversal may precede both writes. */
   isConfirmable: boolean;
   /** The debounce timer before the write, the reversal delay timer after it. */
   delayTimer?: ReturnType<typeof setTimeout>;
@@ -106,12 +106,14 @@ export class CommandQueue {
   /** Confirms the written commands that `state` reflects, and extends the timeout of delayed ones. */
   confirmAgainst(state: ControllerState): void {
     for (const entry of [...this.entries.values()]) {
-      if (entry.stage === 'queued' || !entry.isConfirmable) {
+      const isApplied = isCommandApplied(entry.command, state);
+      entry.isConfirmable ||= !isApplied;
+      if (entry.stage === 'queued') {
         continue;
       }
       const isDelayed = isCommandDelayed(entry.command, state);
       // During a delay, a reversal matches the status although the command that it replaced may still take effect.
-      if (isCommandApplied(entry.command, state) && !(entry.isReversal && isDelayed)) {
+      if (isApplied && entry.isConfirmable && !(entry.isReversal && isDelayed)) {
         this.settle(entry, { outcome: 'confirmed' });
       } else if (isDelayed) {
         this.restartTimeout(entry, CONFIRMATION_TIMEOUT_MS, 'notConfirmed');
