@@ -104,7 +104,9 @@ export class ConfiguredClientOpener {
       updateConfig(configStore, { rejectedPaths: [...rejectedPaths, path] });
     }
     const isAddressWrong = error.code === 'adapterNotFound' || error.code === 'adapterMismatch';
-    if (path === 'local' && isAddressWrong && isOnLan && target.adapter) {
+    // Without a permanent id, an identical installation on someone else's network would match.
+    const isIdentifiable = configStore.getState().config?.adapter?.capabilities.hasPermanentId;
+    if (path === 'local' && isAddressWrong && isOnLan && isIdentifiable) {
       void this.rediscoverAdapter(target);
     }
   }

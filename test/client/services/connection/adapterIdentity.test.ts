@@ -1,5 +1,6 @@
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import { TEST_LOGIN } from '../../../../dev/simulator/testLogin';
+import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { getConnectionSummary } from './connectionState';
 
@@ -59,4 +60,17 @@ it('returns from the remote path once the search has found the adapter', async (
   await advanceTimers(5_000);
 
   expect(getConnectionSummary(services)).toBe('local');
+});
+
+it('does not follow an adapter without a permanent id to another address', async () => {
+  const { services, simulator } = await startServices({
+    config: NJSPC_CONFIG,
+    simulator: { advertisesNjspc: true },
+  });
+  await advanceTimers(1_000);
+
+  simulator.settings.njspcEndpoint = { host: '192.168.1.61', port: 4200 };
+  await advanceTimers(60_000);
+
+  expect(getConnectionSummary(services)).toBe('adapterNotFound');
 });
