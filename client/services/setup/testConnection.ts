@@ -74,12 +74,12 @@ async function testLocalPath(
   target: ConnectionTarget,
   signal: AbortSignal,
 ): Promise<PathResult> {
-  // iOS takes 5 s to report a denial, so the check runs beside the attempts.
-  const permission = context.platform.checkLocalNetworkPermission();
+  // The first check shows the iOS prompt, which blocks local packets until the user answers.
+  const permission = await context.platform.checkLocalNetworkPermission();
   const openPort = (localPort: number): Promise<OpenedPath> =>
     openPath(context, 'local', { ...target, localPort }, signal);
   const result = await toPathResult('local', openWithPortFallback(target.localPort, openPort));
-  const isDenied = result.outcome === 'adapterNotFound' && (await permission) === 'denied';
+  const isDenied = result.outcome === 'adapterNotFound' && permission === 'denied';
   return isDenied ? { path: 'local', outcome: 'localNetworkDenied' } : result;
 }
 
