@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { MINUTE_MS } from './clockZone';
+import { HOUR_MS, MINUTE_MS } from './clockZone';
 import { heatSourceSchema } from './controllerState';
 import { temperatureUnitSchema, type TemperatureUnit } from './temperature';
 
-const HOUR_MS = 60 * MINUTE_MS;
 const FAHRENHEIT_PER_DEGREE: Record<TemperatureUnit, number> = { F: 1, C: 1.8 };
 
 /** A rate needs this rise between two exact samples, and as much again for each inexact one. */

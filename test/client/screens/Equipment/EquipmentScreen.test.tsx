@@ -47,6 +47,28 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
     expect(screen.getByText('Chlorinator')).toBeOnTheScreen();
   });
 
+  it('says in words whether pH and ORP are in their usual ranges', async () => {
+    await renderEquipment({
+      config,
+      prepare: ({ simulator }) => simulator.panel.updateEquipment({ chemistry: { ph: 8.1, orpMv: 720 } }),
+    });
+
+    expect(screen.getAllByText(/^(Low|In range|High)$/).map(({ props }) => props.children)).toEqual([
+      'High',
+      'In range',
+    ]);
+    expect(screen.getByText('Usual range 7.2 to 7.8')).toBeOnTheScreen();
+  });
+
+  it('hides a missing probe', async () => {
+    await renderEquipment({
+      config,
+      prepare: ({ simulator }) => simulator.panel.updateEquipment({ chemistry: { ph: 7.4, orpMv: 0 } }),
+    });
+
+    expect(screen.queryByText('ORP')).toBeNull();
+  });
+
   it('cancels a delay after a confirmation', async () => {
     const { user, simulator, nativeUi } = await renderCoolDown({ config });
 
@@ -57,26 +79,6 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
     expect(simulator.panel.getCircuit(CIRCUIT.pool).isOn).toBe(false);
     expect(screen.queryByText('Active delays')).toBeNull();
   });
-});
-
-it('says in words whether pH and ORP are in their usual ranges', async () => {
-  await renderEquipment({
-    prepare: ({ simulator }) => simulator.panel.updateEquipment({ chemistry: { ph: 8.1, orpMv: 720 } }),
-  });
-
-  expect(screen.getAllByText(/^(Low|In range|High)$/).map(({ props }) => props.children)).toEqual([
-    'High',
-    'In range',
-  ]);
-  expect(screen.getByText('Usual range 7.2 to 7.8')).toBeOnTheScreen();
-});
-
-it('hides a missing probe', async () => {
-  await renderEquipment({
-    prepare: ({ simulator }) => simulator.panel.updateEquipment({ chemistry: { ph: 7.4, orpMv: 0 } }),
-  });
-
-  expect(screen.queryByText('ORP')).toBeNull();
 });
 
 it('hides a refused pump and keeps the connection', async () => {

@@ -152,3 +152,17 @@ it('arms the spa heat reminder', async () => {
     { title: expect.stringContaining('Spa heat') },
   ]);
 });
+
+it('discards the heat override and the heating rate when the adapter changes', async () => {
+  const { services, simulator } = await startWithHeatOff();
+  await runSequence(services, 'warmUp', 12 * 60_000);
+  simulator.setFault('unplugged');
+
+  await services.setup.saveSettings(
+    { ...services.stores.config.getState().config, password: '' },
+    { adapter: null, isAdapterChange: true },
+  );
+
+  expect(services.spaSequence.overrideStore.getState().override).toBeNull();
+  expect(services.spaReadiness.historyStore.getState().rates).toEqual({});
+});
