@@ -1,8 +1,8 @@
-import { findCircuitControl, type Control } from '@shared/domain/control';
+import type { NamedControl } from '@/hooks/useControls';
+import { findCircuitControl } from '@shared/domain/control';
 import type { Schedule, ScheduleDefinition, Weekday } from '@shared/domain/schedule';
 import { findDayPreset } from '@shared/domain/scheduleDays';
 import { endsOnNextDay } from '@shared/domain/scheduleRuns';
-import { getControlName } from './displayNames';
 import type { Formatters } from './Formatters';
 import type { Translate } from './i18n';
 
@@ -10,15 +10,13 @@ import type { Translate } from './i18n';
 const MAX_SINGLE_LINE_LENGTH = 28;
 
 /** Adds the circuit's position among its namesakes when several circuits have the same name. */
-export function getScheduledCircuitName(circuitId: number, controls: Control[], t: Translate): string {
+export function getScheduledCircuitName(circuitId: number, controls: NamedControl[], t: Translate): string {
   const control = findCircuitControl(controls, circuitId);
   if (!control) {
     return t('schedules:unknownCircuit', { circuitId });
   }
-  const name = getControlName(control, t);
-  const namesakes = controls.filter(
-    (other) => other.circuitIds.length === 1 && getControlName(other, t) === name,
-  );
+  const { name } = control;
+  const namesakes = controls.filter((other) => other.circuitIds.length === 1 && other.name === name);
   return namesakes.length > 1 ? `${name} (${namesakes.indexOf(control) + 1})` : name;
 }
 
