@@ -99,6 +99,7 @@ function Segments<Value extends string>({
         tintColor={colors.raisedSurface}
         fontStyle={{ ...FONT, color: colors.text }}
         activeFontStyle={{ ...FONT, color: colors.text }}
+        tabStyle={styles.segment}
         sliderStyle={styles.slider}
         style={styles.control}
       />
@@ -108,5 +109,7 @@ function Segments<Value extends string>({
 
 const styles = StyleSheet.create({
   control: { height: SIZES.touchTarget, borderRadius: RADII.icon },
+  // On Android a segment is otherwise only as high as its text.
+  segment: { alignSelf: 'stretch' },
   slider: { borderRadius: RADII.icon - 2 },
 });
