@@ -80,8 +80,11 @@ export class HttpSession {
       throw createError(code === 'cancelled' ? 'connectionClosed' : code, request, `failed: ${message}`);
     });
     const json = parseJson(response.data);
+    if (unacknowledgedErrorSchema.safeParse(json).success) {
+      throw createError('timeout', request, 'was not acknowledged by the controller');
+    }
     if (response.status !== 200) {
-      throw createError(classifyStatus(response.status, json), request, `returned status ${response.status}`);
+      throw createError(classifyStatus(response.status), request, `returned status ${response.status}`);
     }
     const result = schema.safeParse(json);
     if (!result.success) {
@@ -129,11 +132,8 @@ export class HttpSession {
   }
 }
 
-/** Only a 4xx status, other than for a missing acknowledgement, proves that a write had no effect. */
-function classifyStatus(status: number, json: unknown): ControllerErrorCode {
-  if (unacknowledgedErrorSchema.safeParse(json).success) {
-    return 'timeout';
-  }
+/** Only a 4xx status proves that a write had no effect. */
+function classifyStatus(status: number): ControllerErrorCode {
   return status >= 400 && status < 500 ? 'requestRefused' : 'protocolError';
 }
 

@@ -13,6 +13,7 @@ import { readClock, writeClock } from './clock';
 import { buildEquipmentReadings } from './equipment';
 import type { HttpSession } from './HttpSession';
 import type { LivenessMonitor } from './LivenessMonitor';
+import { RecentWrites } from './RecentWrites';
 import { anyResponseSchema, createdScheduleSchema, type NjspcScheduleOptions } from './responses';
 import { buildScheduleBody, buildScheduleList } from './schedules';
 import { findIntelliBriteCircuit, getUnit } from './snapshot';
@@ -33,6 +34,7 @@ interface ScheduleContext {
 export class NjspcClient implements ControllerClient {
   readonly adapter: AdapterInfo;
   private readonly usesScreenLogic: boolean;
+  private readonly recentWrites = new RecentWrites();
 
   constructor(
     private readonly session: HttpSession,
@@ -87,8 +89,10 @@ export class NjspcClient implements ControllerClient {
     return buildEquipmentReadings((await this.reader.poll()).state);
   }
 
-  writeCommand(command: Command): Promise<void> {
-    return writeCommand(this.session, this.reader, command);
+  async writeCommand(command: Command): Promise<void> {
+    await this.recentWrites.trackWrite(command, this.reader.getLatestState(), () =>
+      writeCommand(this.session, this.reader, command),
+    );
   }
 
   async addSchedule(definition: ScheduleDefinition): Promise<{ scheduleId: number; isFilled: boolean }> {
@@ -147,7 +151,7 @@ export class NjspcClient implements ControllerClient {
   private async pollSnapshot(shouldReloadConfig: boolean): Promise<ControllerSnapshot> {
     const { state } = await this.reader.poll();
     this.liveness.assertLive();
-    return this.reader.buildSnapshot(state, shouldReloadConfig);
+    return this.reader.buildSnapshot(this.recentWrites.omitUnverifiedValues(state), shouldReloadConfig);
   }
 
   private async readScheduleContext(): Promise<ScheduleContext> {
@@ -156,8 +160,10 @@ export class NjspcClient implements ControllerClient {
     return { options, list: buildScheduleList(options, model, this.usesScreenLogic) };
   }
 
-  private prepareScheduleWrite(): Promise<ScheduleContext> {
+  /** njsPC keeps listing a schedule write that a silent controller missed, even once it is heard again. */
+  private async prepareScheduleWrite(): Promise<ScheduleContext> {
     this.assertCapability('canEditSchedules');
+    await awaitPreflight(this.reader.waitForNextMessage());
     return awaitPreflight(this.readScheduleContext());
   }
 

@@ -1,5 +1,6 @@
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import { ControllerError, toControllerError } from '../ControllerError';
+import { getElapsedMs } from '../timeout';
 import type { HttpSession } from './HttpSession';
 import { assertSupported, identifyAdapter, isLoaded } from './identity';
 import type { LivenessMonitor } from './LivenessMonitor';
@@ -9,12 +10,15 @@ import {
   scheduleOptionsSchema,
   stateSchema,
   type NjspcHeatOptions,
+  type NjspcPort,
   type NjspcScheduleOptions,
   type NjspcState,
 } from './responses';
 import { buildSnapshot, type NjspcConfig } from './snapshot';
 
 const SCHEDULE_OPTIONS_PATH = '/config/options/schedules';
+const MESSAGE_POLL_INTERVAL_MS = 250;
+const MESSAGE_TIMEOUT_MS = 3_000;
 
 export interface Poll {
   state: NjspcState;
@@ -36,16 +40,16 @@ export class StateReader {
   ) {}
 
   async poll(): Promise<Poll> {
-    const [state, port] = await Promise.all([
-      this.session.read('/state/all', stateSchema),
-      this.session.readOptional('/state/rs485Port/0', portSchema),
-    ]);
+    const [state, port] = await Promise.all([this.session.read('/state/all', stateSchema), this.readPort()]);
     assertSupported(state);
     const adapterId = identifyAdapter(state, this.firstPoll?.adapterId ?? this.expectedAdapterId);
     const poll = { state, adapterId, usesScreenLogic: port?.usesScreenLogic ?? false };
     this.firstPoll ??= poll;
     if (adapterId !== this.firstPoll.adapterId || poll.usesScreenLogic !== this.firstPoll.usesScreenLogic) {
       throw new ControllerError('connectionClosed', 'The adapter id or the capabilities changed; reconnect');
+    }
+    if (isLoaded(state) && port?.isClosed) {
+      throw new ControllerError('controllerSilent', "njsPC's RS-485 port is closed");
     }
     this.liveness.recordIndicator(port?.receivedCount ?? state.time);
     this.latestState = state;
@@ -66,6 +70,22 @@ export class StateReader {
     }
     this.liveness.assertLive();
     return state;
+  }
+
+  /** Resolves when njsPC's RS-485 message counter advances, or at once when it has none. */
+  async waitForNextMessage(): Promise<void> {
+    const readCount = async (): Promise<number | null> => (await this.readPort())?.receivedCount ?? null;
+    const startedAtMs = Date.now();
+    const initialCount = await readCount();
+    for (let count = initialCount; count !== null && count === initialCount; count = await readCount()) {
+      if (getElapsedMs(startedAtMs) >= MESSAGE_TIMEOUT_MS) {
+        throw new ControllerError(
+          'controllerSilent',
+          `njsPC has received nothing from the controller for ${MESSAGE_TIMEOUT_MS} ms`,
+        );
+      }
+      await this.session.wait(MESSAGE_POLL_INTERVAL_MS);
+    }
   }
 
   /** Returns the state of the latest read, without a request. */
@@ -92,6 +112,10 @@ export class StateReader {
     const config = this.config && !shouldReloadConfig ? this.config : await this.readConfig(state);
     this.config = config;
     return buildSnapshot(state, config);
+  }
+
+  private readPort(): Promise<NjspcPort | null> {
+    return this.session.readOptional('/state/rs485Port/0', portSchema);
   }
 
   private async readConfig(state: NjspcState): Promise<NjspcConfig> {

@@ -10,7 +10,12 @@ export const PROVISIONAL_ADAPTER_ID = `${ID_PREFIX}loading`;
 
 export function assertSupported({ controllerType = 'unknown' }: NjspcState): void {
   if (!SUPPORTED_TYPES.includes(controllerType) && !UNIDENTIFIED_TYPES.includes(controllerType)) {
-    throw new ControllerError('unsupportedSystem', `controllerType ${controllerType} is not supported`);
+    const hint =
+      controllerType === 'nixie' ? '. njsPC also reports it when it hears no controller on RS-485' : '';
+    throw new ControllerError(
+      'unsupportedSystem',
+      `controllerType ${controllerType} is not supported${hint}`,
+    );
   }
 }
 

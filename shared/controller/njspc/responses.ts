@@ -90,8 +90,14 @@ export type NjspcState = z.infer<typeof stateSchema>;
 
 /** GET /state/rs485Port/0. The `screenlogic` value holds a password, so only its presence is kept. */
 export const portSchema = z
-  .object({ screenlogic: z.unknown().optional(), received: makeLenient(z.object({ success: z.number() })) })
-  .transform(({ screenlogic, received }) => ({
+  .object({
+    screenlogic: z.unknown().optional(),
+    isOpen: z.boolean().catch(true),
+    received: makeLenient(z.object({ success: z.number() })),
+  })
+  .transform(({ screenlogic, isOpen, received }) => ({
+    // `isOpen` describes the RS-485 port only, and is always false beside `screenlogic`.
+    isClosed: screenlogic === undefined && !isOpen,
     usesScreenLogic: screenlogic !== undefined,
     receivedCount: screenlogic === undefined ? (received?.success ?? null) : null,
   }));

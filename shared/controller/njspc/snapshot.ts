@@ -27,6 +27,9 @@ export const TARGET_LIMITS: Record<TemperatureUnit, Pick<Body, 'minTarget' | 'ma
   C: { minTarget: 4, maxTarget: 40 },
 };
 
+/** No air temperature reaches this value in either unit. */
+const MIN_NEGATIVE_TEMP_BYTE = 200;
+
 const IDLE_HEAT_STATUSES = ['off', 'cooling', 'cooldown'];
 const SINGLE_HEAT_SOURCES: Record<string, HeatSource> = { heater: 'heater', solar: 'solar', hpheat: 'solar' };
 const COLOR_LIGHT_TYPES = ['samlight', 'sallight', 'photongen', 'colorwheel', 'intellibrite'];
@@ -61,7 +64,7 @@ export function buildSnapshot(state: NjspcState, config: NjspcConfig): Controlle
     status: 'ready',
     model,
     controllerUnits: getUnit(state),
-    airTemp: roundReading(state.temps.air),
+    airTemp: decodeAirTemp(state.temps.air),
     bodies: bodyKindSchema.options.flatMap((kind) => buildBody(kind, state, config) ?? []),
     circuits: [...state.circuits, ...state.features].flatMap(
       (circuit) => buildCircuit(circuit, state, config) ?? [],
@@ -139,6 +142,12 @@ function classifyCircuit(typeName: string, isLight: boolean, name: string): Circ
     return 'light';
   }
   return typeName === 'generic' ? classifyGenericCircuit(name) : 'other';
+}
+
+/** njsPC reads the controller's byte as unsigned, so it reports -5 as 251. */
+function decodeAirTemp(temperature: number | undefined): number | null {
+  const reading = roundReading(temperature);
+  return reading !== null && reading >= MIN_NEGATIVE_TEMP_BYTE ? reading - 256 : reading;
 }
 
 function roundReading(temperature: number | undefined): number | null {

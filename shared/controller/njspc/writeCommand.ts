@@ -1,10 +1,12 @@
 import type { Command } from '../../domain/command';
 import type { BodyKind } from '../../domain/controllerState';
 import { validateTarget } from '../../domain/target';
+import type { TemperatureUnit } from '../../domain/temperature';
 import { ControllerError } from '../ControllerError';
+import { MAX_PLAUSIBLE_CELSIUS } from '../readingRange';
 import { getHeatOption } from './heatMode';
 import type { HttpSession } from './HttpSession';
-import { anyResponseSchema, writtenSetpointSchema, type NjspcState } from './responses';
+import { anyResponseSchema, writtenSetpointSchema, type NjspcBody, type NjspcState } from './responses';
 import { findNjspcBody, getUnit, TARGET_LIMITS } from './snapshot';
 import { awaitPreflight, type StateReader } from './StateReader';
 
@@ -23,11 +25,8 @@ export async function writeCommand(
       return writeCircuit(session, reader, command);
     case 'setTarget':
       return writeTarget(session, reader.getLatestState(), command);
-    case 'setHeatMode': {
-      const id = getBodyId(reader.getLatestState(), command.body);
-      const mode = getHeatOption(reader.getHeatModes(id), command.heatMode).name;
-      await session.write('PUT', '/state/body/heatMode', { id, mode }, anyResponseSchema);
-    }
+    case 'setHeatMode':
+      return writeHeatMode(session, reader, command);
   }
 }
 
@@ -66,11 +65,45 @@ async function writeTarget(
     throw new ControllerError(violation.code, violation.message);
   }
   const body = { id: getBodyId(state, command.body), heatSetpoint: command.targetTemp };
+  assertPlausibleSetpoints(
+    state.temps.bodies.filter(({ id }) => id !== body.id),
+    unit,
+  );
   const { setPoint } = await session.write('PUT', '/state/body/setPoint', body, writtenSetpointSchema);
   if (setPoint !== command.targetTemp) {
     throw new ControllerError(
       'requestRefused',
       `njsPC kept setPoint ${setPoint} for targetTemp ${command.targetTemp}`,
+    );
+  }
+}
+
+async function writeHeatMode(
+  session: HttpSession,
+  reader: StateReader,
+  { body, heatMode }: CommandOf<'setHeatMode'>,
+): Promise<void> {
+  // The last poll may predate a change of unit.
+  const state = await awaitPreflight(reader.readLoadedState());
+  const id = getBodyId(state, body);
+  const mode = getHeatOption(reader.getHeatModes(id), heatMode).name;
+  assertPlausibleSetpoints(state.temps.bodies, getUnit(state));
+  await session.write('PUT', '/state/body/heatMode', { id, mode }, anyResponseSchema);
+}
+
+/**
+ * Every heat command also writes njsPC's cached setpoints of `resentBodies`. After a change of unit they are still in
+ * the old one, and njsPC replaces a setpoint of 0 with 100, so either could set a body to 100 °C.
+ */
+function assertPlausibleSetpoints(resentBodies: NjspcBody[], unit: TemperatureUnit): void {
+  const maxSetpoint = unit === 'C' ? MAX_PLAUSIBLE_CELSIUS : Infinity;
+  const body = resentBodies.find(
+    ({ setPoint }) => setPoint < TARGET_LIMITS[unit].minTarget || setPoint > maxSetpoint,
+  );
+  if (body) {
+    throw new ControllerError(
+      'notReady',
+      `njsPC would also write its cached setPoint ${body.setPoint} °${unit} to body ${body.type}`,
     );
   }
 }

@@ -3,6 +3,9 @@ import type { ScheduleDefinition } from '@shared/domain/schedule';
 import { CIRCUIT, type SimulatorOptions } from '../../../../dev/simulator/createSimulator';
 import { openSimulatedClient, runUntilSettled } from '../driverHarness';
 
+/** njsPC's driver reports a write only after the controller's next status broadcast. */
+const STATUS_BROADCAST_INTERVAL_MS = 2_000;
+
 /** Every contract test runs once for each of these. */
 export const DRIVERS = [describeDriver('screenlogic', 0), describeDriver('njspc', 499)];
 
@@ -19,7 +22,9 @@ async function openDriver(adapterType: AdapterType, simulatorOptions?: Simulator
   const { client } = opened;
   const applyWrite = async <T>(write: Promise<T>) => {
     const result = await runUntilSettled(write);
-    await jest.advanceTimersByTimeAsync(opened.simulator.settings.applyDelayMs);
+    await jest.advanceTimersByTimeAsync(
+      adapterType === 'njspc' ? STATUS_BROADCAST_INTERVAL_MS : opened.simulator.settings.applyDelayMs,
+    );
     return result;
   };
   const createSchedule = async (values: ScheduleDefinition) => {

@@ -48,6 +48,13 @@ describe('responses', () => {
     expect((await reloadState(client)).airTemp).toBeNull();
   });
 
+  it('reads an air temperature below zero from its unsigned byte', async () => {
+    const { client, editJson } = await openInterceptedHost({ scenario: 'celsius' });
+    editJson('/state/all', (state) => (state.temps.air = 251));
+
+    expect((await reloadState(client)).airTemp).toBe(-5);
+  });
+
   it('hides a Fahrenheit reading that remains after a change to Celsius', async () => {
     const { client, editJson } = await openInterceptedHost({ scenario: 'celsius' });
     editJson('/state/all', (state) => (state.temps.bodies[1].temp = 78));
@@ -154,6 +161,21 @@ describe('stale data', () => {
     const { client } = await openSilentHost();
 
     expect(await pollEvery5Seconds(client, 3)).toEqual([null, null, 'controllerSilent']);
+  });
+
+  it('refuses the first connection when the RS-485 port is closed', async () => {
+    const { options, editJson } = createInterceptedHost();
+    editJson(PORT_PATH, (port) => (port.isOpen = false));
+
+    expect(await getErrorCode(openLocalAdapter(options))).toBe('controllerSilent');
+  });
+
+  it('ignores the closed RS-485 port of a host that uses a ScreenLogic adapter', async () => {
+    const { simulator, options, editJson } = createInterceptedHost();
+    simulator.setFault('njspcScreenLogicLink');
+    editJson(PORT_PATH, (port) => (port.isOpen = false));
+
+    expect(await getErrorCode(openLocalAdapter(options))).toBeNull();
   });
 
   it('does not count a burst of reads as silence', async () => {

@@ -1,5 +1,6 @@
 import type { ScheduleDefinition } from '@shared/domain/schedule';
-import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
+import { findBody, findCircuit } from '@shared/domain/controllerState';
+import { CIRCUIT, type SimulatorOptions } from '../../../../dev/simulator/createSimulator';
 import { getErrorCode, openClient, reloadState, runUntilSettled } from '../driverHarness';
 import { createInterceptedHost, openInterceptedHost } from './interceptHttp';
 
@@ -97,6 +98,69 @@ describe('commands', () => {
   });
 });
 
+describe('cached setpoints, which njsPC writes with every heat command', () => {
+  const SPA_HEATER = { type: 'setHeatMode', body: 'spa', heatMode: 'heater' } as const;
+  const SPA_TARGET = { type: 'setTarget', body: 'spa', targetTemp: 37, unit: 'C' } as const;
+
+  async function openWithSetpoints(setpoints: number[], simulatorOptions?: SimulatorOptions) {
+    const host = await openInterceptedHost(simulatorOptions);
+    host.editJson('/state/all', ({ temps }) =>
+      setpoints.forEach((setPoint, index) => (temps.bodies[index].setPoint = setPoint)),
+    );
+    return host;
+  }
+
+  it.each([
+    ['in °F on a Celsius controller', [82, 100], { scenario: 'celsius' }],
+    ['in °C on a Fahrenheit controller', [28, 38], {}],
+    ['0', [0, 100], {}],
+  ] as [string, number[], SimulatorOptions][])(
+    'block a heat mode when %s',
+    async (_, setpoints, simulatorOptions) => {
+      const { client, writes } = await openWithSetpoints(setpoints, simulatorOptions);
+
+      expect([await getErrorCode(client.writeCommand(SPA_HEATER)), writes]).toEqual(['notReady', []]);
+    },
+  );
+
+  it("block a target when the other body's is in another unit", async () => {
+    const { client, writes } = await openWithSetpoints([82, 100], { scenario: 'celsius' });
+    await reloadState(client);
+
+    expect([await getErrorCode(client.writeCommand(SPA_TARGET)), writes]).toEqual(['notReady', []]);
+  });
+
+  it('do not block the target that replaces the implausible one', async () => {
+    const { client } = await openWithSetpoints([28, 100], { scenario: 'celsius' });
+    await reloadState(client);
+
+    expect(await getErrorCode(client.writeCommand(SPA_TARGET))).toBeNull();
+  });
+});
+
+describe('a value that njsPC reports on acknowledgement', () => {
+  const JETS_ON = { type: 'setCircuit', circuitId: 2, isOn: true } as const;
+
+  it('is withheld for a circuit until the next status broadcast is due', async () => {
+    const { client } = await openInterceptedHost();
+    const isJetsOn = async () => findCircuit(await reloadState(client), JETS_ON.circuitId)?.isOn;
+    await runUntilSettled(client.writeCommand(JETS_ON));
+
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(await isJetsOn()).toBe(false);
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(await isJetsOn()).toBe(true);
+  });
+
+  it('is withheld for a heat mode', async () => {
+    const { client } = await openInterceptedHost();
+
+    await runUntilSettled(client.writeCommand({ type: 'setHeatMode', body: 'spa', heatMode: 'off' }));
+
+    expect(findBody(await reloadState(client), 'spa')?.heatMode).toBe('heater');
+  });
+});
+
 describe('clock', () => {
   it('sends a two-digit year and the weekday bit, without dst or clockSource', async () => {
     const { client, writes } = await openInterceptedHost();
@@ -169,9 +233,16 @@ describe('schedules', () => {
     expect(Date.now() - writtenAt).toBe(2_000);
   });
 
-  it('does not list a write that a silent controller never received', async () => {
-    const { simulator, client } = await openInterceptedHost();
+  it('sends no schedule write while the controller is silent', async () => {
+    const { simulator, client, writes } = await openInterceptedHost();
     simulator.setFault('njspcStaleData');
+
+    expect([await getErrorCode(client.addSchedule(DEFINITION)), writes]).toEqual(['offline', []]);
+  });
+
+  it('does not list a write after which the controller fell silent', async () => {
+    const { simulator, client, editResponse } = await openInterceptedHost();
+    editResponse(OPTIONS_PATH, () => simulator.setFault('njspcStaleData'));
     await runUntilSettled(client.addSchedule(DEFINITION));
 
     expect(await getErrorCode(client.listSchedules())).toBe('timeout');
