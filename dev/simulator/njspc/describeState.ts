@@ -134,7 +134,9 @@ function describeReadings(equipment: Equipment, faults: Set<Fault>): object {
       return { ...identity, isActive: true, status, ...(faults.has('invalidPumpReading') ? {} : values) };
     }),
     chlorinators: hasEquipmentFlag(equipment, EQUIPMENT_FLAG.chlorinator) ? [chlorinator] : [],
-    chemControllers: [],
+    chemControllers: hasEquipmentFlag(equipment, EQUIPMENT_FLAG.intelliChem)
+      ? [{ id: 1, ph: { level: equipment.chemistry.ph }, orp: { level: equipment.chemistry.orpMv } }]
+      : [],
   };
 }
 
