@@ -10,7 +10,11 @@ export const EQUIPMENT_COMMANDS: CliCommand[] = [
     name: 'get-equipment',
     parameters: [],
     description: 'Print the pump, chlorinator and chemistry readings and the active delays',
-    parseArguments: () => readEquipment,
+    parseArguments: () => (connection) => {
+      // A synchronizing adapter reports zeros.
+      connection.getReadyState();
+      return readEquipment(connection);
+    },
   },
   {
     name: 'set-light-show',

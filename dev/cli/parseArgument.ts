@@ -1,3 +1,4 @@
+import { temperatureUnitSchema, type TemperatureUnit } from '../../shared/domain/temperature';
 import { normalizeTypedText } from '../../shared/domain/typedText';
 import { UsageError } from './CliCommand';
 
@@ -9,14 +10,32 @@ export function parseInteger(parameter: string, text = ''): number {
   return Number(digits);
 }
 
-/** Ignores case and separators, so "solar-preferred" selects 'solarPreferred'. */
+/** Accepts "102", "102.0", "102F", "39 °C" and "102 degrees". `unit` is null when `text` names none. */
+export function parseTemperature(text = ''): { targetTemp: number; unit: TemperatureUnit | null } {
+  // Normalization turns the ordinal indicator, which is often typed for a degree sign, into "o".
+  const [, digits, unitLetter] =
+    /^(\d{1,3})(?:[.,]0+)? *(?:[°o]|deg(?:rees)?)? *([fc])?$/i.exec(normalizeTypedText(text)) ?? [];
+  if (digits === undefined) {
+    throw new UsageError(`TEMPERATURE must be a whole number, such as 102, 102F or 39C, not "${text}"`);
+  }
+  const unit =
+    unitLetter === undefined ? null : parseChoice('The unit', temperatureUnitSchema.options, unitLetter);
+  return { targetTemp: Number(digits), unit };
+}
+
 export function parseChoice<T extends string>(parameter: string, choices: readonly T[], text = ''): T {
-  const typedChoice = normalizeTypedText(text)
-    .toLowerCase()
-    .replace(/[\s_-]/g, '');
-  const choice = choices.find((candidate) => candidate.toLowerCase() === typedChoice);
+  const choice = choices.find((candidate) => isSameKeyword(candidate, text));
   if (choice === undefined) {
     throw new UsageError(`${parameter} must be one of ${choices.join(', ')}, not "${text}"`);
   }
   return choice;
+}
+
+/** Compares without case, spaces, hyphens and underscores. */
+export function isSameKeyword(keyword: string, text: string): boolean {
+  const normalizeKeyword = (value: string): string =>
+    normalizeTypedText(value)
+      .toLowerCase()
+      .replace(/[\s_-]/g, '');
+  return normalizeKeyword(keyword) === normalizeKeyword(text);
 }

@@ -5,7 +5,11 @@ import { parseRemotePassword } from '../../shared/domain/remotePassword';
 import { parseSystemName } from '../../shared/domain/systemName';
 import { UsageError, type CliAction } from './CliCommand';
 import { COMMANDS } from './commands';
+import { isSameKeyword } from './parseArgument';
 import { formatSynopsis } from './usage';
+
+/** Longer than any valid argument, including a pasted URL. */
+const MAX_ARGUMENT_LENGTH = 500;
 
 const OPTIONS = {
   host: { type: 'string' },
@@ -44,13 +48,17 @@ type Arguments = ReturnType<typeof parseArgs<{ options: typeof OPTIONS; allowPos
 /** Returns null when the user asks for the usage text. Throws UsageError. */
 export function parseCommandLine(commandLine: string[]): Invocation | null {
   const { values, positionals } = splitArguments(commandLine);
-  if (values.help) {
+  if (values.help || isSameKeyword('help', positionals[0] ?? '')) {
     return null;
   }
   return { action: parseAction(positionals), destination: parseDestination(values) };
 }
 
 function splitArguments(commandLine: string[]): Arguments {
+  const oversizedIndex = commandLine.findIndex(({ length }) => length > MAX_ARGUMENT_LENGTH);
+  if (oversizedIndex >= 0) {
+    throw new UsageError(`Argument ${oversizedIndex + 1} has more than ${MAX_ARGUMENT_LENGTH} characters`);
+  }
   try {
     return parseArgs({ args: commandLine, options: OPTIONS, allowPositionals: true });
   } catch (error) {
@@ -59,12 +67,16 @@ function splitArguments(commandLine: string[]): Arguments {
 }
 
 function parseAction([name, ...commandArguments]: string[]): CliAction {
-  const command = COMMANDS.find((candidate) => candidate.name === name);
+  const command = COMMANDS.find((candidate) => isSameKeyword(candidate.name, name ?? ''));
   if (!command) {
     throw new UsageError(name === undefined ? 'COMMAND is missing' : `COMMAND "${name}" does not exist`);
   }
   if (commandArguments.length !== command.parameters.length) {
-    throw new UsageError(`Expected "${formatSynopsis(command)}"`);
+    const isSurplus = commandArguments.length > command.parameters.length;
+    const cause = isSurplus
+      ? `"${commandArguments.at(-1)}" is surplus. Put quotes around a value that contains spaces`
+      : `${command.parameters[commandArguments.length]} is missing`;
+    throw new UsageError(`Expected "${formatSynopsis(command)}", but ${cause}`);
   }
   return command.parseArguments(commandArguments);
 }
@@ -87,6 +99,9 @@ function parseDestination(values: Arguments['values']): Destination {
   }
   const address = getValidValue('--host', parseAddress(host));
   const portNumber = port === undefined ? address.port : getValidValue('--port', parsePort(port));
+  if (address.port !== null && address.port !== portNumber) {
+    throw new UsageError(`--host has port ${address.port}, but --port is ${portNumber}`);
+  }
   return { path: 'local', host: address.host, port: portNumber, password };
 }
 

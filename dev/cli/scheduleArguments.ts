@@ -45,6 +45,22 @@ export function parseMinuteOfDay(parameter: string, text = ''): number {
   return minuteOfDay;
 }
 
+/** Throws for "7" with "11pm", where "7" can mean 07:00 or 19:00, and for a range without duration. */
+export function parseTimeRange(startText = '', endText = ''): { startMinute: number; endMinute: number } {
+  const startMinute = parseMinuteOfDay('START', startText);
+  const endMinute = parseMinuteOfDay('END', endText);
+  const texts = [startText, endText].map(normalizeTypedText);
+  const hasPeriod = texts.some((text) => /\d\s*[ap]/i.test(text));
+  const ambiguousText = texts.find((text) => /^(?:[1-9]|1[0-2])(?:[:.]\d\d)?$/.test(text));
+  if (hasPeriod && ambiguousText !== undefined) {
+    throw new UsageError(`"${ambiguousText}" needs am or pm, because the other time has it`);
+  }
+  if (startMinute === endMinute) {
+    throw new UsageError(`START "${startText}" and END "${endText}" must be different times`);
+  }
+  return { startMinute, endMinute };
+}
+
 function parseClockTime(compactText: string): number | null {
   const match = /^(\d{1,2})(?:h|[:.h]?([0-5]\d)(?::00)?)?(?:([ap])\.?(?:m\.?)?)?$/.exec(compactText);
   if (!match) {

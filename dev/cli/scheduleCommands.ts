@@ -3,16 +3,20 @@ import { ControllerError, toControllerError } from '../../shared/controller/Cont
 import type { PendingCreate } from '../../shared/controller/schedules/pendingCreate';
 import { ScheduleWriter } from '../../shared/controller/schedules/ScheduleWriter';
 import type { Schedule, ScheduleDefinition } from '../../shared/domain/schedule';
-import { UsageError, type CliCommand } from './CliCommand';
+import type { CliCommand } from './CliCommand';
 import { parseInteger } from './parseArgument';
-import { parseDays, parseMinuteOfDay } from './scheduleArguments';
+import { parseDays, parseTimeRange } from './scheduleArguments';
 
 export const SCHEDULE_COMMANDS: CliCommand[] = [
   {
     name: 'list-schedules',
     parameters: [],
     description: 'Print the schedules and egg timers',
-    parseArguments: () => listSchedules,
+    parseArguments: () => (connection) => {
+      // A synchronizing adapter lists no schedules.
+      connection.getReadyState();
+      return listSchedules(connection);
+    },
   },
   {
     name: 'add-schedule',
@@ -22,14 +26,10 @@ export const SCHEDULE_COMMANDS: CliCommand[] = [
       const definition: ScheduleDefinition = {
         circuitId: parseInteger('CIRCUIT_ID', idText),
         days: parseDays(daysText),
-        startMinute: parseMinuteOfDay('START', startText),
-        endMinute: parseMinuteOfDay('END', endText),
+        ...parseTimeRange(startText, endText),
         heatMode: null,
         heatSetpoint: null,
       };
-      if (definition.startMinute === definition.endMinute) {
-        throw new UsageError(`START "${startText}" and END "${endText}" must be different times`);
-      }
       return (connection) => addSchedule(connection, definition);
     },
   },

@@ -2,7 +2,7 @@ import type { ControllerConnection } from '../../shared/controller/ControllerCon
 import type { Command } from '../../shared/domain/command';
 import { bodyKindSchema, heatModeSchema, type ControllerSnapshot } from '../../shared/domain/controllerState';
 import type { CliCommand } from './CliCommand';
-import { parseChoice, parseInteger } from './parseArgument';
+import { parseChoice, parseInteger, parseTemperature } from './parseArgument';
 
 export const STATE_COMMANDS: CliCommand[] = [
   {
@@ -27,9 +27,9 @@ export const STATE_COMMANDS: CliCommand[] = [
     description: "Set a target, in the controller's unit",
     parseArguments: ([bodyText, temperatureText]) => {
       const body = parseChoice('The body', bodyKindSchema.options, bodyText);
-      const targetTemp = parseInteger('TEMPERATURE', temperatureText);
+      const { targetTemp, unit: typedUnit } = parseTemperature(temperatureText);
       return (connection) => {
-        const unit = connection.getReadyState().controllerUnits;
+        const unit = typedUnit ?? connection.getReadyState().controllerUnits;
         return sendConfirmedCommand(connection, { type: 'setTarget', body, targetTemp, unit });
       };
     },

@@ -68,6 +68,19 @@ describe('commands', () => {
     expect(bodies[1].targetTemp).toBe(37);
   });
 
+  it.each(['99F', '99°', '99°f', '99ºF', '99℉', '99.0', '99degrees'])('reads the target %s', async (text) => {
+    const { bodies } = await createCli().readOutput(`set-target spa ${text} ${HOST}`);
+
+    expect(bodies[1].targetTemp).toBe(99);
+  });
+
+  it.each(['list-schedules', 'get-equipment'])('refuses %s while synchronizing', async (command) => {
+    const { simulator, runCommand } = createCli();
+    simulator.setFault('synchronizing');
+
+    expect((await runCommand(`${command} ${HOST}`)).stderr).toMatch(/^notReady: /);
+  });
+
   it('sets a heat mode', async () => {
     const { bodies } = await createCli().readOutput(`set-heat-mode spa solar-preferred ${HOST}`);
 
@@ -91,6 +104,7 @@ describe('commands', () => {
 
   it.each([
     ['set-target spa 100', 'targetOutOfRange'],
+    ['set-target spa 40F', 'unitMismatch'],
     ['set-circuit 999 on', 'unknownCircuit'],
   ])('refuses %s on a Celsius controller without a write', async (command, code) => {
     const { simulator, runCommand } = createCli({ scenario: 'celsius' });
@@ -110,8 +124,18 @@ describe('commands', () => {
 });
 
 describe('arguments', () => {
-  it('lists the commands for --help', async () => {
-    expect(await createCli().runCommand('--help')).toMatchObject({
+  it.each(['Get-State', 'get_state', 'getState'])('accepts the command name %s', async (name) => {
+    expect(await createCli().readOutput(`${name} ${HOST}`)).toMatchObject({ status: 'ready' });
+  });
+
+  it('refuses an oversized argument without quoting it', async () => {
+    const { stderr } = await createCli().runCommand(`delete-schedule ${'9'.repeat(100_000)} ${HOST}`);
+
+    expect(stderr).toMatch(/^invalidArgument: Argument 2 has more than 500 characters\n/);
+  });
+
+  it.each(['--help', 'help'])('lists the commands for %s', async (commandLine) => {
+    expect(await createCli().runCommand(commandLine)).toMatchObject({
       exitCode: 0,
       stdout: expect.stringContaining('set-circuit ID on|off'),
     });
@@ -125,7 +149,10 @@ describe('arguments', () => {
     ['get-state --host 192.168.1.300', '--host has a number above 255'],
     [`get-state ${HOST} --port 0`, '--port needs a port from 1 to 65535'],
     [`get-state ${HOST} --system-name 012345`, '--system-name cannot be combined'],
-    [`set-circuit 501 ${HOST}`, 'Expected "set-circuit ID on|off"'],
+    [`set-circuit 501 ${HOST}`, 'Expected "set-circuit ID on|off", but on|off is missing'],
+    [`get-state now ${HOST}`, 'Expected "get-state", but "now" is surplus'],
+    [`get-state ${HOST}:80 --port 4200`, '--host has port 80, but --port is 4200'],
+    [`add-schedule 501 Fri 7 11pm ${HOST}`, '"7" needs am or pm'],
     [`set-circuit jets on ${HOST}`, 'ID must be a whole number'],
     [`set-target spa 99.5 ${HOST}`, 'TEMPERATURE must be a whole number'],
     [`set-heat-mode spa gas ${HOST}`, 'MODE must be one of off, heater'],
