@@ -7,7 +7,7 @@ import {
   type PendingCommand,
 } from '../domain/command';
 import type { ControllerState } from '../domain/controllerState';
-import { ControllerError, toControllerError, type ControllerErrorCode } from './ControllerError';
+import { ControllerError, isAmbiguousWriteError, toControllerError } from './ControllerError';
 import { getElapsedMs, waitWithTimeout } from './timeout';
 import type { WriteQueue } from './WriteQueue';
 
@@ -15,9 +15,6 @@ export const CONFIRMATION_TIMEOUT_MS = 8_000;
 
 /** A command that has waited this long for its write is dropped, so that nothing switches unexpectedly late. */
 export const QUEUE_TIMEOUT_MS = 10_000;
-
-/** After these errors the adapter may have received the write, so only a later status can tell. */
-const AMBIGUOUS_ERROR_CODES: ControllerErrorCode[] = ['timeout', 'connectionClosed', 'protocolError'];
 
 /**
  * A command that reverses an unconfirmed one matches the status from before both writes, so a status confirms it
@@ -156,7 +153,7 @@ export class CommandQueue {
       await this.writeQueue.enqueue(prepare, write);
     } catch (thrown) {
       const error = toControllerError(thrown, 'cancelled');
-      if (entry.stage === 'queued' || !AMBIGUOUS_ERROR_CODES.includes(error.code)) {
+      if (entry.stage === 'queued' || !isAmbiguousWriteError(error)) {
         this.settle(entry, { outcome: 'notWritten', error });
       }
     }

@@ -37,6 +37,8 @@ export const CONTROLLER_ERROR_CODES = [
 
 export type ControllerErrorCode = (typeof CONTROLLER_ERROR_CODES)[number];
 
+const AMBIGUOUS_WRITE_ERROR_CODES: ControllerErrorCode[] = ['timeout', 'connectionClosed', 'protocolError'];
+
 /** `code` is for programs and translations; `message` names the values and never holds a secret. */
 export class ControllerError extends Error {
   override readonly name = 'ControllerError';
@@ -56,4 +58,9 @@ export function toControllerError(error: unknown, fallbackCode: ControllerErrorC
   return new ControllerError(fallbackCode, error instanceof Error ? error.message : String(error), {
     cause: error,
   });
+}
+
+/** True when the adapter may have received the write that failed with `error`, so only a later read can tell. */
+export function isAmbiguousWriteError(error: unknown): boolean {
+  return error instanceof ControllerError && AMBIGUOUS_WRITE_ERROR_CODES.includes(error.code);
 }

@@ -1,7 +1,12 @@
 import type { AdapterInfo } from '../../domain/adapter';
 import type { ControllerReader, ControllerWriter } from '../ControllerClient';
 import type { ControllerConnection } from '../ControllerConnection';
-import { ControllerError, toControllerError, type ControllerErrorCode } from '../ControllerError';
+import {
+  ControllerError,
+  isAmbiguousWriteError,
+  toControllerError,
+  type ControllerErrorCode,
+} from '../ControllerError';
 import { getElapsedMs, sleep } from '../timeout';
 
 /** Adapters have taken 20 s to show a schedule write. */
@@ -9,7 +14,7 @@ export const VERIFICATION_TIMEOUT_MS = 30_000;
 const FIRST_READ_BACK_DELAY_MS = 250;
 const MAX_READ_BACK_DELAY_MS = 1_000;
 
-/** A later attempt can succeed after these errors. They do not prove that a write that was sent had no effect. */
+/** A later attempt can succeed after these errors. */
 const TRANSIENT_ERROR_CODES: ControllerErrorCode[] = [
   'expired',
   'offline',
@@ -53,17 +58,15 @@ export class VerifiedOperation {
    * effect. Rejects only when it certainly had none.
    */
   async write<T>(operation: (writer: ControllerWriter) => Promise<T>): Promise<{ result: T } | null> {
-    let isSent = false;
     try {
       const result = await this.connection.write((writer, adapter) => {
         this.assertSameAdapter(adapter);
         assertNotExpired(this.startedAt, 'The operation');
-        isSent = true;
         return operation(writer);
       });
       return { result };
     } catch (error) {
-      if (isSent && isTransientError(error)) {
+      if (isAmbiguousWriteError(error)) {
         return null;
       }
       throw error;

@@ -193,3 +193,15 @@ it('finishes a started save before the connection closes for the background', as
 
   expect([await waitForOutcome(save), simulator.network.openSocketCount]).toEqual(['resolved', 0]);
 });
+
+it('leaves no unfinished create when njsPC refuses to send the add to a silent controller', async () => {
+  const { services, simulator } = await startEmptyController({ config: NJSPC_CONFIG });
+  simulator.setFault('njspcStaleData');
+
+  const outcome = await waitForOutcome(
+    services.schedules.createSchedule(buildRequest({ circuitId: 3 }), 'draft'),
+  );
+
+  expect(outcome).toBe('offline');
+  expect(services.schedules.recoveryStore.getState()).toEqual({ pendingCreate: null, notice: null });
+});
