@@ -1,9 +1,11 @@
 import type { Logger } from 'pino';
 import { ControllerConnection, POLL_INTERVAL_MS } from '../../../shared/controller/ControllerConnection';
 import { ControllerError } from '../../../shared/controller/ControllerError';
+import { waitUntil } from '../../../shared/controller/executeWatchCommand';
 import type { OpenedPath } from '../../../shared/controller/ReconnectingClient';
+import type { ControllerSnapshot } from '../../../shared/domain/controllerState';
 import { buildWatchState, type WatchSettings, type WatchState } from '../../../shared/domain/watchState';
-import type { LinkRepository } from '../watch-link/LinkRepository';
+import type { LinkRepository, LinkRow } from '../watch-link/LinkRepository';
 import type { OpenAdapter } from './adapterAccess';
 
 /** A snapshot older than this has missed a poll, so the socket may be open but silent. */
@@ -20,6 +22,7 @@ export class LinkConnection {
   readonly controller: ControllerConnection;
   /** `performance.now()` at the latest snapshot. */
   private snapshotReceivedAt = 0;
+  private decrypted: { envelope: string; settings: WatchSettings } | null = null;
 
   constructor(
     private readonly linkId: string,
@@ -33,18 +36,25 @@ export class LinkConnection {
     this.controller.start();
   }
 
-  /** Resolves when the snapshot is current or the connection has failed. Never rejects. */
-  async waitForCurrentSnapshot(): Promise<void> {
-    if (this.controller.getSnapshot() && !this.hasCurrentSnapshot()) {
-      // A failed read starts a reconnection, which is awaited below.
-      await this.controller.reloadSnapshot().catch(() => undefined);
+  /** Decrypts the settings of `link` only when they differ from those of the previous request. */
+  getSettings(link: LinkRow): WatchSettings {
+    const envelope = link.encryptedSettings;
+    if (this.decrypted?.envelope !== envelope) {
+      this.decrypted = { envelope, settings: this.dependencies.links.decryptSettings(link) };
     }
-    await this.controller.waitForAttempt();
+    return this.decrypted.settings;
+  }
+
+  /** Resolves when the snapshot is current, the connection has failed or `performance.now()` reaches `deadline`. */
+  async waitForCurrentSnapshot(deadline: number): Promise<void> {
+    if (!this.getCurrentSnapshot()) {
+      await waitUntil(deadline, this.refreshSnapshot());
+    }
   }
 
   /** Has status 'offline' and no readings unless the snapshot is current. */
   buildState(settings: WatchSettings): WatchState {
-    const snapshot = this.hasCurrentSnapshot() ? this.controller.getSnapshot() : null;
+    const snapshot = this.getCurrentSnapshot();
     return buildWatchState({
       status: snapshot?.status ?? 'offline',
       state: snapshot?.status === 'ready' ? snapshot : null,
@@ -53,8 +63,17 @@ export class LinkConnection {
     });
   }
 
-  private hasCurrentSnapshot(): boolean {
-    return performance.now() - this.snapshotReceivedAt <= MAX_SNAPSHOT_AGE_MS;
+  private getCurrentSnapshot(): ControllerSnapshot | null {
+    const isCurrent = performance.now() - this.snapshotReceivedAt <= MAX_SNAPSHOT_AGE_MS;
+    return isCurrent ? this.controller.getSnapshot() : null;
+  }
+
+  private async refreshSnapshot(): Promise<void> {
+    if (this.controller.getSnapshot()) {
+      // A failed read starts a reconnection, which is awaited below.
+      await this.controller.reloadSnapshot().catch(() => undefined);
+    }
+    await this.controller.waitForAttempt();
   }
 
   /** Reads the link for each attempt, so a revoked or rejected password is not sent again by any instance. */

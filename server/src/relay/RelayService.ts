@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { executeWatchCommand, waitUntil } from '../../../shared/controller/executeWatchCommand';
+import { executeWatchCommand } from '../../../shared/controller/executeWatchCommand';
 import type { WatchCommand, WatchCommandReply } from '../../../shared/domain/watchCommand';
 import type { WatchState } from '../../../shared/domain/watchState';
 import { ApiError, toApiError } from '../http/ApiError';
@@ -42,9 +42,9 @@ export class RelayService {
   }
 
   readState(link: LinkRow, receivedAt: number): Promise<WatchState> {
-    const settings = this.links.decryptSettings(link);
     return this.connections.useConnection(link, async (connection) => {
-      await waitUntil(receivedAt + STATE_TIMEOUT_MS, connection.waitForCurrentSnapshot());
+      const settings = connection.getSettings(link);
+      await connection.waitForCurrentSnapshot(receivedAt + STATE_TIMEOUT_MS);
       const state = connection.buildState(settings);
       if (state.status === 'offline') {
         throw await this.getConnectionError(link, connection);
@@ -55,8 +55,8 @@ export class RelayService {
 
   /** Rejects only when nothing was written. */
   executeCommand(link: LinkRow, command: WatchCommand, receivedAt: number): Promise<WatchCommandReply> {
-    const settings = this.links.decryptSettings(link);
     return this.connections.useConnection(link, async (connection) => {
+      const settings = connection.getSettings(link);
       let linkCheckError: unknown;
       const result = await executeWatchCommand(command, {
         connection: connection.controller,
