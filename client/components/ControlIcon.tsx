@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/theme';
-import type { ControlCategory } from '@shared/domain/control';
+import type { ControlCategory } from '@shared/domain/circuits/control';
 import type { ReactElement } from 'react';
 import type { IconName } from './Icon';
 import { IconContainer } from './IconContainer';

@@ -6,7 +6,7 @@ import { playErrorHaptic } from '@/lib/haptics';
 import { showToast } from '@/lib/toast';
 import type { AppEvents } from '@/services/ServiceContext';
 import { selectCanControl } from '@/stores/connectionStore';
-import { buildControls } from '@shared/domain/control';
+import { buildControls } from '@shared/domain/circuits/control';
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 

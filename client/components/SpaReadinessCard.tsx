@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSpaReadiness } from '@/hooks/useSpaReadiness';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Body } from '@shared/domain/controllerState';
-import type { SpaReadiness } from '@shared/domain/spaReadiness';
+import type { SpaReadiness } from '@shared/domain/spa/spaReadiness';
 import { convertForDisplay, resolveDisplayUnit, type TemperatureUnit } from '@shared/domain/temperature';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';

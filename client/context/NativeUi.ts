@@ -1,4 +1,4 @@
-import type { WallClockTime } from '@shared/domain/wallClockTime';
+import type { WallClockTime } from '@shared/domain/time/wallClockTime';
 import { createContext, type ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
 

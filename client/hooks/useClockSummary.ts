@@ -1,5 +1,5 @@
-import { getDriftMs } from '@shared/domain/clockOffset';
-import { classifyDrift, type DriftStatus } from '@shared/domain/clockSync';
+import { getDriftMs } from '@shared/domain/time/clockOffset';
+import { classifyDrift, type DriftStatus } from '@shared/domain/time/clockSync';
 import { useStore } from 'zustand';
 import { useCurrentMinute } from './useControllerTime';
 import { useFormatters } from './useFormatters';

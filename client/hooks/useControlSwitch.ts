@@ -1,7 +1,7 @@
 import { playToggleHaptic } from '@/lib/haptics';
-import { isPausedForSpa } from '@shared/domain/circulation';
+import { isPausedForSpa } from '@shared/domain/circuits/circulation';
+import type { Control } from '@shared/domain/circuits/control';
 import type { PendingCommand } from '@shared/domain/command';
-import type { Control } from '@shared/domain/control';
 import { useStore } from 'zustand';
 import { useCanControl, useConnection } from './useConnection';
 import type { NamedControl } from './useControls';

@@ -1,7 +1,7 @@
-import { toControllerWallClockMs } from '@shared/domain/clockOffset';
-import { floorToMinute } from '@shared/domain/clockZone';
+import { toControllerWallClockMs } from '@shared/domain/time/clockOffset';
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { floorToMinute } from '@shared/domain/time/timeUnits';
 import { useServices } from './useServices';
 
 const TICK_INTERVAL_MS = 1_000;

@@ -1,5 +1,5 @@
 import { getControlName } from '@/lib/displayNames';
-import { buildControls, type Control } from '@shared/domain/control';
+import { buildControls, type Control } from '@shared/domain/circuits/control';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useControllerState } from './useControllerState';

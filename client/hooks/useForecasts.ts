@@ -1,4 +1,4 @@
-import { listControlChanges, type ControlForecast } from '@shared/domain/upcomingChanges';
+import { listControlChanges, type ControlForecast } from '@shared/domain/schedules/upcomingChanges';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useCanControl } from './useConnection';

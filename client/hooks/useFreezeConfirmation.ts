@@ -1,4 +1,4 @@
-import { isProtectingFromFreeze } from '@shared/domain/control';
+import { isProtectingFromFreeze } from '@shared/domain/circuits/control';
 import { useConfirm } from './useConfirm';
 import type { NamedControl } from './useControls';
 import { useServices } from './useServices';

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@shared/domain/clockZone';
 import { useEffect, useState } from 'react';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 
 /** Returns the time in epoch milliseconds, and renders again every `intervalMs`. */
 export function useNow(intervalMs = MINUTE_MS): number {

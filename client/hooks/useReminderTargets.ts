@@ -1,4 +1,4 @@
-import { listTargetStatuses, type TargetStatus } from '@shared/domain/reminderTarget';
+import { listTargetStatuses, type TargetStatus } from '@shared/domain/reminders/reminderTarget';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useControllerState } from './useControllerState';

@@ -1,4 +1,4 @@
-import type { SpaReadiness } from '@shared/domain/spaReadiness';
+import type { SpaReadiness } from '@shared/domain/spa/spaReadiness';
 import { useStore } from 'zustand';
 import { useCanControl } from './useConnection';
 import { useServices } from './useServices';

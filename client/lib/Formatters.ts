@@ -1,14 +1,14 @@
-import type { DeviceLocale } from '@/services/Platform';
-import { MINUTE_MS } from '@shared/domain/clockZone';
 import type { Language } from '@shared/domain/language';
-import { WEEKDAYS, type Weekday } from '@shared/domain/schedule';
-import { MINUTES_PER_DAY } from '@shared/domain/scheduleRuns';
-import { toWallClockMs, type WallClockTime } from '@shared/domain/wallClockTime';
+import type { DeviceLocale } from '@/services/Platform';
+import { WEEKDAYS, type Weekday } from '@shared/domain/schedules/schedule';
+import { MINUTE_MS, MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
+import { toWallClockMs, type WallClockTime } from '@shared/domain/time/wallClockTime';
 import type { Translate } from './i18n';
 
 const MINUTES_PER_HOUR = 60;
 const MONDAY_UTC_MS = Date.UTC(2024, 0, 1);
 const MINUS_SIGN = '\u2212';
+const NO_BREAK_SPACE = '\u00A0';
 
 const DATE_OPTIONS = {
   /** "Jun 11" */
@@ -114,7 +114,9 @@ export class Formatters {
 
   private formatClock(epochMs: number, timeZone: string, options: Intl.DateTimeFormatOptions): string {
     const hourCycle = this.uses24HourClock ? 'h23' : 'h12';
-    return this.getFormat({ hour: 'numeric', hourCycle, ...options }, timeZone).format(epochMs);
+    const text = this.getFormat({ hour: 'numeric', hourCycle, ...options }, timeZone).format(epochMs);
+    // A line must not break between the digits and "PM".
+    return text.replaceAll(' ', NO_BREAK_SPACE);
   }
 
   private getFormat(options: Intl.DateTimeFormatOptions, timeZone: string): Intl.DateTimeFormat {

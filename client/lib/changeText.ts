@@ -1,6 +1,6 @@
-import { DAY_MS, floorToDay } from '@shared/domain/clockZone';
-import type { ControlChange } from '@shared/domain/upcomingChanges';
-import { fromWallClockMs, getWeekday } from '@shared/domain/wallClockTime';
+import type { ControlChange } from '@shared/domain/schedules/upcomingChanges';
+import { DAY_MS, floorToDay } from '@shared/domain/time/timeUnits';
+import { fromWallClockMs, getWeekday } from '@shared/domain/time/wallClockTime';
 import type { Formatters } from './Formatters';
 import type { Translate } from './i18n';
 

@@ -1,6 +1,6 @@
 import type { CommandResult } from '@shared/controller/CommandQueue';
+import { findCircuitControl, type Control } from '@shared/domain/circuits/control';
 import type { Command } from '@shared/domain/command';
-import { findCircuitControl, type Control } from '@shared/domain/control';
 import { findBody, type ControllerState } from '@shared/domain/controllerState';
 import { getBodyName, getControlName, getHeatModeName } from './displayNames';
 import type { Translate } from './i18n';

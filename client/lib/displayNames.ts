@@ -1,4 +1,4 @@
-import { findCircuitControl, type Control } from '@shared/domain/control';
+import { findCircuitControl, type Control } from '@shared/domain/circuits/control';
 import type { Body, ControllerState, ReportedHeatMode } from '@shared/domain/controllerState';
 import type { Translate } from './i18n';
 

@@ -3,7 +3,7 @@ import type { DateTimePickerProps } from '@/context/NativeUi';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fromWallClockMs, toWallClockMs } from '@shared/domain/wallClockTime';
+import { fromWallClockMs, toWallClockMs } from '@shared/domain/time/wallClockTime';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 

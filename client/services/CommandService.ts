@@ -1,8 +1,8 @@
 import type { CommandOptions, CommandResult } from '@shared/controller/CommandQueue';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { waitWithTimeout } from '@shared/controller/timeout';
+import { buildSwitchCommands, type Control } from '@shared/domain/circuits/control';
 import { applyPendingCommands, type Command } from '@shared/domain/command';
-import { buildSwitchCommands, type Control } from '@shared/domain/control';
 import { findBody, type BodyKind, type HeatMode } from '@shared/domain/controllerState';
 import { stepTarget } from '@shared/domain/target';
 import { resolveDisplayUnit } from '@shared/domain/temperature';

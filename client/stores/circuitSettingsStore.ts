@@ -2,7 +2,7 @@ import {
   circuitSettingsSchema,
   DEFAULT_CIRCUIT_SETTINGS,
   type CircuitSettings,
-} from '@shared/domain/circuitSettings';
+} from '@shared/domain/circuits/circuitSettings';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Persistence } from './Persistence';
 

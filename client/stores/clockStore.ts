@@ -1,5 +1,5 @@
 import type { ControllerErrorCode } from '@shared/controller/ControllerError';
-import { clockOffsetSchema } from '@shared/domain/clockOffset';
+import { clockOffsetSchema } from '@shared/domain/time/clockOffset';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Persistence } from './Persistence';

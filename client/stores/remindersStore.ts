@@ -1,4 +1,4 @@
-import { DEFAULT_REMINDERS, remindersSchema, type Reminders } from '@shared/domain/reminder';
+import { DEFAULT_REMINDERS, remindersSchema, type Reminders } from '@shared/domain/reminders/reminder';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Persistence } from './Persistence';
 

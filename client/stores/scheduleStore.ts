@@ -1,6 +1,6 @@
 import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import { pendingCreateSchema } from '@shared/controller/schedules/pendingCreate';
-import { scheduleListSchema, type ScheduleList } from '@shared/domain/schedule';
+import { scheduleListSchema, type ScheduleList } from '@shared/domain/schedules/schedule';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';

@@ -1,5 +1,5 @@
-import { heatOverrideSchema, type HeatOverride } from '@shared/domain/spaHeatOverride';
-import { EMPTY_SPA_HISTORY, spaHistorySchema, type SpaHistory } from '@shared/domain/spaHistory';
+import { heatOverrideSchema, type HeatOverride } from '@shared/domain/spa/spaHeatOverride';
+import { EMPTY_SPA_HISTORY, spaHistorySchema, type SpaHistory } from '@shared/domain/spa/spaHistory';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Persistence } from './Persistence';

@@ -1,8 +1,8 @@
-import { floorToMinute } from '@shared/domain/clockZone';
 import { controllerStateSchema, type ControllerState } from '@shared/domain/controllerState';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
+import { floorToMinute } from '@shared/domain/time/timeUnits';
 import type { Persistence } from './Persistence';
 
 const stateCacheSchema = z.object({

@@ -1,4 +1,4 @@
-import { getWeekday, toWallClockMs } from '../../shared/domain/wallClockTime';
+import { getWeekday, toWallClockMs } from '../../shared/domain/time/wallClockTime';
 import type { CliCommand } from './CliCommand';
 
 const ISO_DATE_TIME_LENGTH = '2027-06-11T18:42:00'.length;

@@ -5,7 +5,7 @@ import { openLocalAdapter, openWithPortFallback } from '../../shared/controller/
 import { openRemoteScreenLogic } from '../../shared/controller/screenlogic/openScreenLogic';
 import type { ConnectTcp, Endpoint } from '../../shared/controller/transport';
 import type { AdapterInfo } from '../../shared/domain/adapter';
-import { SCREENLOGIC_PORT } from '../../shared/domain/address';
+import { SCREENLOGIC_PORT } from '../../shared/domain/input/address';
 import type { Destination } from './parseCommandLine';
 
 export interface Network {

@@ -1,5 +1,5 @@
+import { normalizeTypedText } from '../../shared/domain/input/typedText';
 import { temperatureUnitSchema, type TemperatureUnit } from '../../shared/domain/temperature';
-import { normalizeTypedText } from '../../shared/domain/typedText';
 import { UsageError } from './CliCommand';
 
 export function parseInteger(parameter: string, text = ''): number {

@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
-import { parseAddress, parsePort } from '../../shared/domain/address';
-import type { ParseResult } from '../../shared/domain/parseResult';
-import { parseRemotePassword } from '../../shared/domain/remotePassword';
-import { parseSystemName } from '../../shared/domain/systemName';
+import { parseAddress, parsePort } from '../../shared/domain/input/address';
+import type { ParseResult } from '../../shared/domain/input/parseResult';
+import { parseRemotePassword } from '../../shared/domain/input/remotePassword';
+import { parseSystemName } from '../../shared/domain/input/systemName';
 import { UsageError, type CliAction } from './CliCommand';
 import { COMMANDS } from './commands';
 import { isSameKeyword } from './parseArgument';

@@ -1,6 +1,6 @@
-import { WEEKDAYS, type Weekday } from '../../shared/domain/schedule';
-import { DAY_PRESETS } from '../../shared/domain/scheduleDays';
-import { normalizeTypedText } from '../../shared/domain/typedText';
+import { normalizeTypedText } from '../../shared/domain/input/typedText';
+import { WEEKDAYS, type Weekday } from '../../shared/domain/schedules/schedule';
+import { DAY_PRESETS } from '../../shared/domain/schedules/scheduleDays';
 import { UsageError } from './CliCommand';
 
 const DAY_NAMES = ['mondays', 'tuesdays', 'wednesdays', 'thursdays', 'fridays', 'saturdays', 'sundays'];

@@ -2,7 +2,7 @@ import type { ControllerConnection } from '../../shared/controller/ControllerCon
 import { ControllerError, toControllerError } from '../../shared/controller/ControllerError';
 import type { PendingCreate } from '../../shared/controller/schedules/pendingCreate';
 import { ScheduleWriter } from '../../shared/controller/schedules/ScheduleWriter';
-import type { Schedule, ScheduleDefinition } from '../../shared/domain/schedule';
+import type { Schedule, ScheduleDefinition } from '../../shared/domain/schedules/schedule';
 import type { CliCommand } from './CliCommand';
 import { parseInteger } from './parseArgument';
 import { parseDays, parseTimeRange } from './scheduleArguments';

@@ -1,4 +1,4 @@
-import { NJSPC_PORT, SCREENLOGIC_PORT } from '../../shared/domain/address';
+import { NJSPC_PORT, SCREENLOGIC_PORT } from '../../shared/domain/input/address';
 import type { CliCommand } from './CliCommand';
 import { COMMANDS } from './commands';
 

@@ -1,5 +1,5 @@
 import type { DateTimePickerProps } from '@/context/NativeUi';
-import { fromWallClockMs, toWallClockMs, type WallClockTime } from '@shared/domain/wallClockTime';
+import { fromWallClockMs, toWallClockMs, type WallClockTime } from '@shared/domain/time/wallClockTime';
 
 type PickerMode = DateTimePickerProps['mode'];
 

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import type { WebSocket } from 'ws';
-import type { WatchCommand, WatchCommandReply } from '../../shared/domain/watchCommand';
-import type { WatchContext, WatchReply } from '../../shared/domain/watchMessage';
-import { WATCH_FORMAT_VERSION, type WatchState } from '../../shared/domain/watchState';
+import type { WatchCommand, WatchCommandReply } from '../../shared/domain/watch/watchCommand';
+import type { WatchContext, WatchReply } from '../../shared/domain/watch/watchMessage';
+import { WATCH_FORMAT_VERSION, type WatchState } from '../../shared/domain/watch/watchState';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { watchCommandSchema } from '../../shared/domain/watchCommand';
-import type { WatchState } from '../../shared/domain/watchState';
+import { watchCommandSchema } from '../../shared/domain/watch/watchCommand';
+import type { WatchState } from '../../shared/domain/watch/watchState';
 import type { ConsolePanel } from './node/createConsoleServer';
 import { WatchClient } from './watchClient';
 

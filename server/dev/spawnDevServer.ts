@@ -2,8 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { TEST_LOGIN } from '../../dev/simulator/testLogin';
-import { DEFAULT_CIRCUIT_SETTINGS } from '../../shared/domain/circuitSettings';
-import type { WatchSettings } from '../../shared/domain/watchState';
+import { DEFAULT_CIRCUIT_SETTINGS } from '../../shared/domain/circuits/circuitSettings';
+import type { WatchSettings } from '../../shared/domain/watch/watchState';
 
 export const DEFAULT_WATCH_SETTINGS: WatchSettings = {
   circuitSettings: DEFAULT_CIRCUIT_SETTINGS,

@@ -1,7 +1,7 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
-import { watchCommandReplySchema, watchCommandSchema } from '../../shared/domain/watchCommand';
-import { watchStateSchema } from '../../shared/domain/watchState';
+import { watchCommandReplySchema, watchCommandSchema } from '../../shared/domain/watch/watchCommand';
+import { watchStateSchema } from '../../shared/domain/watch/watchState';
 import { codeRequestSchema, sessionSchema, verifyRequestSchema } from '../src/auth/schemas';
 import { errorBodySchema } from '../src/http/ApiError';
 import {

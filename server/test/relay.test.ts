@@ -1,7 +1,7 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { CIRCUIT } from '../../dev/simulator/createSimulator';
-import { watchCommandReplySchema } from '../../shared/domain/watchCommand';
-import { watchStateSchema } from '../../shared/domain/watchState';
+import { watchCommandReplySchema } from '../../shared/domain/watch/watchCommand';
+import { watchStateSchema } from '../../shared/domain/watch/watchState';
 import { findControl, LIGHTS_ON, repeatRequest, summarize } from './support/createApiClient';
 import { startTestServer } from './support/startTestServer';
 

@@ -3,8 +3,8 @@ import type { Command } from '../domain/command';
 import type { ControllerSnapshot } from '../domain/controllerState';
 import type { EquipmentReadings } from '../domain/equipment';
 import type { LightShow } from '../domain/lightShow';
-import type { ScheduleDefinition, ScheduleList } from '../domain/schedule';
-import type { ControllerClock, WallClockTime } from '../domain/wallClockTime';
+import type { ScheduleDefinition, ScheduleList } from '../domain/schedules/schedule';
+import type { ControllerClock, WallClockTime } from '../domain/time/wallClockTime';
 import type { ControllerError } from './ControllerError';
 
 export type ControllerEvent =

@@ -1,4 +1,4 @@
-import { isLightName, isSpaJetsName } from '../domain/circuitName';
+import { isLightName, isSpaJetsName } from '../domain/circuits/circuitName';
 import type { CircuitFunction } from '../domain/controllerState';
 
 /** Returns the function of a circuit that the controller marks as generic: no function code means "jets". */

@@ -1,4 +1,4 @@
-import type { Schedule } from '../domain/schedule';
+import type { Schedule } from '../domain/schedules/schedule';
 
 /** Every circuit has this egg timer until the owner changes it. It occupies no schedule slot. */
 export const DEFAULT_EGG_TIMER_MINUTES = 720;

@@ -1,9 +1,13 @@
-import type { CircuitSettings } from '../domain/circuitSettings';
+import type { CircuitSettings } from '../domain/circuits/circuitSettings';
+import { buildSwitchCommands } from '../domain/circuits/control';
 import type { Command } from '../domain/command';
-import { buildSwitchCommands } from '../domain/control';
 import type { ControllerState } from '../domain/controllerState';
-import { WATCH_COMMAND_EXPIRY_MS, type WatchCommand, type WatchCommandReply } from '../domain/watchCommand';
-import { listWatchControls } from '../domain/watchState';
+import {
+  WATCH_COMMAND_EXPIRY_MS,
+  type WatchCommand,
+  type WatchCommandReply,
+} from '../domain/watch/watchCommand';
+import { listWatchControls } from '../domain/watch/watchState';
 import type { CommandOptions, CommandResult } from './CommandQueue';
 import type { ControllerConnection } from './ControllerConnection';
 import { ControllerError, toControllerError, type ControllerErrorCode } from './ControllerError';

@@ -1,5 +1,5 @@
 import type { AdapterType } from '../domain/adapter';
-import { NJSPC_PORT, SCREENLOGIC_PORT } from '../domain/address';
+import { NJSPC_PORT, SCREENLOGIC_PORT } from '../domain/input/address';
 import type { OpenedClient } from './ControllerClient';
 import { toControllerError } from './ControllerError';
 import { detectAdapter, type DetectionOptions } from './detectAdapter';

@@ -1,5 +1,5 @@
-import { WEEKDAYS, type Weekday } from '../domain/schedule';
-import { MINUTES_PER_DAY } from '../domain/scheduleRuns';
+import { WEEKDAYS, type Weekday } from '../domain/schedules/schedule';
+import { isMinuteOfDay } from '../domain/time/timeUnits';
 
 const EVERY_DAY_MASK = 0x7f;
 
@@ -22,7 +22,5 @@ export function decodeDayMask(dayMask: number, dayBits: DayBits): Weekday[] {
 
 /** True when both times are minutes of one day and `dayMask` holds weekdays only, at least one. */
 export function hasValidTiming(startMinute: number, endMinute: number, dayMask: number): boolean {
-  const isMinuteOfDay = (minute: number): boolean =>
-    Number.isInteger(minute) && minute >= 0 && minute < MINUTES_PER_DAY;
   return isMinuteOfDay(startMinute) && isMinuteOfDay(endMinute) && dayMask >= 1 && dayMask <= EVERY_DAY_MASK;
 }

@@ -89,3 +89,12 @@ export function findBody(state: ControllerState, kind: BodyKind): Body | undefin
 export function findCircuit(state: ControllerState, circuitId: number): Circuit | undefined {
   return state.circuits.find((circuit) => circuit.controllerId === circuitId);
 }
+
+/** Returns the body that the circuit `circuitId` circulates. */
+export function findCircuitBody(state: ControllerState, circuitId: number): Body | undefined {
+  return state.bodies.find((body) => body.circuitId === circuitId);
+}
+
+export function isBodyFunction(circuitFunction: CircuitFunction | undefined): circuitFunction is BodyKind {
+  return circuitFunction === 'pool' || circuitFunction === 'spa';
+}

@@ -1,4 +1,4 @@
-import type { Control } from './control';
+import type { Control } from './circuits/control';
 import { findCircuit, type ControllerState } from './controllerState';
 
 /** A change takes 15 to 20 s. */

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@shared/domain/clockZone';
 import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { CIRCUIT } from '../../dev/simulator/createSimulator';
 import { advanceTimers, renderConnectedApp } from '../support/renderApp';
 import { selectOption } from '../support/selectOption';

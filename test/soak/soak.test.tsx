@@ -1,9 +1,9 @@
 import { CONFIRMATION_TIMEOUT_MS, QUEUE_TIMEOUT_MS } from '@shared/controller/CommandQueue';
+import { DAY_MS } from '@shared/domain/time/timeUnits';
 import { HEAT_MODE } from '../../dev/simulator/createSimulator';
 import { runSoak } from './runSoak';
 
 const SEED = Number(process.env.SOAK_SEED ?? 2027);
-const DAY_MS = 24 * 60 * 60_000;
 const SOAK_TIMEOUT_MS = 10 * 60_000;
 const MAX_TRANSIT_MS = 1_000;
 const COOL_DOWN_DELAY_MS = 5 * 60_000;

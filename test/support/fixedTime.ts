@@ -1,5 +1,5 @@
-import { toZonedWallClockMs } from '@shared/domain/clockZone';
-import { fromWallClockMs } from '@shared/domain/wallClockTime';
+import { toZonedWallClockMs } from '@shared/domain/time/clockZone';
+import { fromWallClockMs } from '@shared/domain/time/wallClockTime';
 import type { Simulator } from '../../dev/simulator/createSimulator';
 
 /** The zone of the phone and the pool in tests. It has no daylight saving time. */

@@ -3,7 +3,7 @@ import { createCircuitSettingsStore } from '@/stores/circuitSettingsStore';
 import { createConfigStore, type ControllerConfig } from '@/stores/configStore';
 import { Persistence } from '@/stores/Persistence';
 import { createPreferencesStore, type Preferences } from '@/stores/preferencesStore';
-import type { CircuitSettings } from '@shared/domain/circuitSettings';
+import type { CircuitSettings } from '@shared/domain/circuits/circuitSettings';
 import type { Simulator } from '../../dev/simulator/createSimulator';
 import { TIME_ZONE } from './fixedTime';
 

@@ -1,3 +1,4 @@
+import { applyPendingCommands } from '@shared/domain/command';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState';
 import { ReminderChip } from '@/components/ReminderChip';
@@ -10,9 +11,9 @@ import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getBodyName } from '@/lib/displayNames';
 import type { StackScreenProps } from '@/navigation/routes';
-import { applyPendingCommands } from '@shared/domain/command';
 import { findBody } from '@shared/domain/controllerState';
-import { canHeatSpa, findSpa } from '@shared/domain/spaSequence';
+import { findSpa } from '@shared/domain/spa/spa';
+import { canHeatSpa } from '@shared/domain/spa/spaSequence';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { BodySwitch } from './BodySwitch';
 import { HeatModeSection } from './HeatModeSection';

@@ -3,7 +3,7 @@ import { TextField } from '@/components/TextField';
 import type { NamedControl } from '@/hooks/useControls';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { MAX_ALIAS_LENGTH, parseAlias } from '@shared/domain/alias';
+import { MAX_ALIAS_LENGTH, parseAlias } from '@shared/domain/circuits/alias';
 import { useState, type ReactElement } from 'react';
 
 interface AliasFieldProps {

@@ -4,7 +4,7 @@ import type { NamedControl } from '@/hooks/useControls';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useNavigation } from '@react-navigation/native';
-import { ASSIGNABLE_ROLES } from '@shared/domain/circuitSettings';
+import { ASSIGNABLE_ROLES } from '@shared/domain/circuits/circuitSettings';
 import type { ReactElement } from 'react';
 
 export function CircuitOptions({ control }: { control: NamedControl }): ReactElement {

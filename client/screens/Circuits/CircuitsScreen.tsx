@@ -11,7 +11,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { listAssignableRoles, type AssignableRole } from '@shared/domain/circuitSettings';
+import { listAssignableRoles, type AssignableRole } from '@shared/domain/circuits/circuitSettings';
 import type { ControllerState } from '@shared/domain/controllerState';
 import { useCallback, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View, type ScrollViewProps } from 'react-native';

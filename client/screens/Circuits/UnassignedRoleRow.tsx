@@ -2,7 +2,7 @@ import { ListGroupItem } from '@/components/ListGroupItem';
 import { ListRow } from '@/components/ListRow';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useNavigation } from '@react-navigation/native';
-import type { AssignableRole } from '@shared/domain/circuitSettings';
+import type { AssignableRole } from '@shared/domain/circuits/circuitSettings';
 import type { ReactElement } from 'react';
 
 interface UnassignedRoleRowProps {

@@ -9,8 +9,8 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/lib/toast';
 import { toControllerError, type ControllerErrorCode } from '@shared/controller/ControllerError';
-import { getSyncTime, isSettableYear, MAX_CLOCK_YEAR, MIN_CLOCK_YEAR } from '@shared/domain/clockSync';
-import type { WallClockTime } from '@shared/domain/wallClockTime';
+import { getSyncTime, isSettableYear, MAX_CLOCK_YEAR, MIN_CLOCK_YEAR } from '@shared/domain/time/clockSync';
+import type { WallClockTime } from '@shared/domain/time/wallClockTime';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 

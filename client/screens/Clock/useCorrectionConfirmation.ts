@@ -2,9 +2,9 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { changeOffsetZone, getDriftMs } from '@shared/domain/clockOffset';
-import { getSyncTime, isLargeCorrection, toMinuteCount } from '@shared/domain/clockSync';
-import { getZoneCityName } from '@shared/domain/clockZone';
+import { changeOffsetZone, getDriftMs } from '@shared/domain/time/clockOffset';
+import { getSyncTime, isLargeCorrection, toMinuteCount } from '@shared/domain/time/clockSync';
+import { getZoneCityName } from '@shared/domain/time/clockZone';
 
 /** Returns a function that asks before a sync to `timeZone` moves the clock far. It resolves with true to go on. */
 export function useCorrectionConfirmation(): (timeZone: string) => Promise<boolean> {

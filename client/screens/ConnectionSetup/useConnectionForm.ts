@@ -8,7 +8,7 @@ import {
 import { findSuccess, type ConnectionSettings } from '@/services/setup/testConnection';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { DiscoveredAdapter } from '@shared/domain/adapter';
-import { parseSystemName } from '@shared/domain/systemName';
+import { parseSystemName } from '@shared/domain/input/systemName';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';

@@ -1,7 +1,7 @@
 import { Grid } from '@/components/Grid';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getBodyName } from '@/lib/displayNames';
-import type { Control } from '@shared/domain/control';
+import type { Control } from '@shared/domain/circuits/control';
 import type { ControllerState } from '@shared/domain/controllerState';
 import type { ReactElement } from 'react';
 import { BodyCard } from './BodyCard';

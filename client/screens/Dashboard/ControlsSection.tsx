@@ -9,7 +9,7 @@ import { getTileCaption } from '@/lib/changeText';
 import { useNavigation } from '@react-navigation/native';
 import type { ControllerState } from '@shared/domain/controllerState';
 import { findLightShowControl } from '@shared/domain/lightShowRules';
-import { findNextChange } from '@shared/domain/upcomingChanges';
+import { findNextChange } from '@shared/domain/schedules/upcomingChanges';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ControlTile } from './ControlTile';

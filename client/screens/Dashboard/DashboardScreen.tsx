@@ -1,3 +1,4 @@
+import { findSpa } from '@shared/domain/spa/spa';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Screen } from '@/components/Screen';
 import { useControllerState } from '@/hooks/useControllerState';
@@ -5,7 +6,6 @@ import { useControls } from '@/hooks/useControls';
 import { useForecasts } from '@/hooks/useForecasts';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useServices } from '@/hooks/useServices';
-import { findSpa } from '@shared/domain/spaSequence';
 import type { ReactElement } from 'react';
 import { BodyCards } from './BodyCards';
 import { ControlsSection } from './ControlsSection';

@@ -1,3 +1,4 @@
+import { applyPendingCommands } from '@shared/domain/command';
 import { Banner } from '@/components/Banner';
 import { Button, type ButtonAction } from '@/components/Button';
 import { SpaReadinessCard } from '@/components/SpaReadinessCard';
@@ -10,9 +11,9 @@ import { useServices } from '@/hooks/useServices';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useNavigation } from '@react-navigation/native';
-import { applyPendingCommands } from '@shared/domain/command';
 import type { ControllerState } from '@shared/domain/controllerState';
-import { canHeatSpa, getWarmUpTarget, type Spa, type SpaSequenceKind } from '@shared/domain/spaSequence';
+import type { Spa } from '@shared/domain/spa/spa';
+import { canHeatSpa, getWarmUpTarget, type SpaSequenceKind } from '@shared/domain/spa/spaSequence';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';

@@ -6,7 +6,7 @@ import type { Forecasts } from '@/hooks/useForecasts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatChangeTime } from '@/lib/changeText';
-import { listNextChanges } from '@shared/domain/upcomingChanges';
+import { listNextChanges } from '@shared/domain/schedules/upcomingChanges';
 import type { ReactElement } from 'react';
 
 const MAX_CHANGE_COUNT = 3;

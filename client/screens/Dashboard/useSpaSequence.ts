@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { playErrorHaptic, playToggleHaptic } from '@/lib/haptics';
 import type { SpaSequenceState } from '@/services/spa/SpaSequenceService';
-import type { SpaSequenceKind } from '@shared/domain/spaSequence';
+import type { SpaSequenceKind } from '@shared/domain/spa/spaSequence';
 import { useStore } from 'zustand';
 
 export interface SpaSequence {

@@ -6,8 +6,8 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatDelay, getTargetName } from '@/services/reminders/reminderText';
-import { REMINDER_DELAYS } from '@shared/domain/reminder';
-import type { TargetStatus } from '@shared/domain/reminderTarget';
+import { REMINDER_DELAYS } from '@shared/domain/reminders/reminder';
+import type { TargetStatus } from '@shared/domain/reminders/reminderTarget';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 

@@ -9,7 +9,7 @@ import { useIsLargeText } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { playSelectionHaptic } from '@/lib/haptics';
-import { DAY_PRESET_NAMES, DAY_PRESETS, toggleDay } from '@shared/domain/scheduleDays';
+import { DAY_PRESET_NAMES, DAY_PRESETS, toggleDay } from '@shared/domain/schedules/scheduleDays';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -4,7 +4,7 @@ import { useControllerState } from '@/hooks/useControllerState';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { StackScreenProps } from '@/navigation/routes';
-import { findSchedule } from '@shared/domain/scheduleComparison';
+import { findSchedule } from '@shared/domain/schedules/scheduleComparison';
 import { useState, type ReactElement } from 'react';
 import { ScheduleEditorForm } from './ScheduleEditorForm';
 

@@ -1,12 +1,12 @@
+import { endsOnNextDay, getDurationMinutes } from '@shared/domain/schedules/scheduleRuns';
 import { Banner } from '@/components/Banner';
 import { DateTimeRow } from '@/components/DateTimeRow';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslate } from '@/hooks/useTranslate';
-import { MINUTE_MS } from '@shared/domain/clockZone';
-import { endsOnNextDay, getDurationMinutes } from '@shared/domain/scheduleRuns';
-import { fromWallClockMs } from '@shared/domain/wallClockTime';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
+import { fromWallClockMs } from '@shared/domain/time/wallClockTime';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldError } from './FieldError';

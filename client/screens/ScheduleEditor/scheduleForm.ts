@@ -1,10 +1,10 @@
 import type { ControllerState } from '@shared/domain/controllerState';
-import type { ScheduleDefinition } from '@shared/domain/schedule';
+import type { ScheduleDefinition } from '@shared/domain/schedules/schedule';
 import {
   listScheduleViolations,
   type ScheduleRequest,
   type ScheduleViolation,
-} from '@shared/domain/scheduleValidation';
+} from '@shared/domain/schedules/scheduleValidation';
 import { convertForDisplay, type TemperatureUnit } from '@shared/domain/temperature';
 import isEqual from 'fast-deep-equal';
 import type { FieldErrors, Resolver } from 'react-hook-form';

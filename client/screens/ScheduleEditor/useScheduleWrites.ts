@@ -7,8 +7,8 @@ import { describeSchedule, getScheduledCircuitName } from '@/lib/scheduleText';
 import { showToast } from '@/lib/toast';
 import { useNavigation } from '@react-navigation/native';
 import { toControllerError, type ControllerErrorCode } from '@shared/controller/ControllerError';
-import type { Schedule } from '@shared/domain/schedule';
-import { findSchedule } from '@shared/domain/scheduleComparison';
+import type { Schedule } from '@shared/domain/schedules/schedule';
+import { findSchedule } from '@shared/domain/schedules/scheduleComparison';
 import type { TemperatureUnit } from '@shared/domain/temperature';
 import { useRef, useState } from 'react';
 import {

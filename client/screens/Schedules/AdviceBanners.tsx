@@ -6,8 +6,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeDays, getScheduledCircuitName } from '@/lib/scheduleText';
 import { useNavigation } from '@react-navigation/native';
-import type { Schedule } from '@shared/domain/schedule';
-import { listScheduleAdvice, type ScheduleAdvice } from '@shared/domain/scheduleAdvice';
+import type { Schedule } from '@shared/domain/schedules/schedule';
+import { listScheduleAdvice, type ScheduleAdvice } from '@shared/domain/schedules/scheduleAdvice';
 import { useMemo, type ReactElement } from 'react';
 
 /** Points out a wrong controller clock and gaps in the week's circulation. */

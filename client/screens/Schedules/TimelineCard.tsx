@@ -1,13 +1,13 @@
+import type { Schedule } from '@shared/domain/schedules/schedule';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { TextButton } from '@/components/TextButton';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslate } from '@/hooks/useTranslate';
-import { floorToDay, MINUTE_MS } from '@shared/domain/clockZone';
-import type { Schedule } from '@shared/domain/schedule';
-import { buildDayTimeline, selectRelevantLanes } from '@shared/domain/scheduleTimeline';
-import { fromWallClockMs, getWeekday } from '@shared/domain/wallClockTime';
+import { buildDayTimeline, selectRelevantLanes } from '@shared/domain/schedules/scheduleTimeline';
+import { floorToDay, MINUTE_MS } from '@shared/domain/time/timeUnits';
+import { fromWallClockMs, getWeekday } from '@shared/domain/time/wallClockTime';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TimelineLanes } from './TimelineLanes';

@@ -1,3 +1,4 @@
+import { findCircuitControl } from '@shared/domain/circuits/control';
 import { AppText } from '@/components/AppText';
 import { CATEGORY_TONES } from '@/components/ControlIcon';
 import { CHART_COLORS, RADII, SPACING } from '@/constants/theme';
@@ -7,14 +8,12 @@ import { useIsLargeText } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getScheduledCircuitName } from '@/lib/scheduleText';
-import { findCircuitControl } from '@shared/domain/control';
-import { MINUTES_PER_DAY } from '@shared/domain/scheduleRuns';
-import type { TimelineLane, TimelineSegment } from '@shared/domain/scheduleTimeline';
+import type { TimelineLane, TimelineSegment } from '@shared/domain/schedules/scheduleTimeline';
+import { MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 const TRACK_HEIGHT = 12;
-const NAME_WIDTH = '32%';
 const AXIS_HOURS = [6, 12, 18];
 
 interface TimelineLanesProps {
@@ -77,12 +76,15 @@ export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactEl
           );
         })}
       </View>
-      <View aria-hidden style={[styles.axis, !isLargeText && styles.indentedAxis]}>
-        {AXIS_HOURS.map((hour) => (
-          <AppText key={hour} variant="caption" isCentered style={styles.axisLabel}>
-            {formatters.formatHour(hour)}
-          </AppText>
-        ))}
+      <View aria-hidden style={styles.lane}>
+        {isLargeText ? null : <View style={styles.name} />}
+        <View style={styles.axis}>
+          {AXIS_HOURS.map((hour) => (
+            <AppText key={hour} variant="caption" isCentered style={styles.axisLabel}>
+              {formatters.formatHour(hour)}
+            </AppText>
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -96,13 +98,12 @@ const styles = StyleSheet.create({
   chart: { gap: SPACING.sm },
   lanes: { gap: SPACING.sm },
   lane: { flexDirection: 'row', alignItems: 'center' },
-  name: { width: NAME_WIDTH, paddingRight: SPACING.xs },
+  name: { width: '32%', maxWidth: 140, paddingRight: SPACING.xs },
   trackCell: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
   track: { height: TRACK_HEIGHT, borderRadius: RADII.full },
   segment: { position: 'absolute', height: TRACK_HEIGHT, minWidth: 4, borderRadius: RADII.full },
   nowLine: { position: 'absolute', top: -SPACING.xs, bottom: -SPACING.xs, width: 2, marginLeft: -1 },
-  axis: { flexDirection: 'row', justifyContent: 'center' },
-  indentedAxis: { marginLeft: NAME_WIDTH },
+  axis: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   // Three centred quarters put the labels at 25%, 50% and 75% of the track.
   axisLabel: { width: '25%', fontSize: 12 },
 });

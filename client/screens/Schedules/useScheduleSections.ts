@@ -4,9 +4,9 @@ import { useControls } from '@/hooks/useControls';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getScheduledCircuitName } from '@/lib/scheduleText';
 import { useNavigation } from '@react-navigation/native';
-import { findCircuitControl } from '@shared/domain/control';
-import type { Schedule, ScheduleList } from '@shared/domain/schedule';
-import { isScheduleRunning } from '@shared/domain/scheduleRuns';
+import { findCircuitControl } from '@shared/domain/circuits/control';
+import type { Schedule, ScheduleList } from '@shared/domain/schedules/schedule';
+import { isScheduleRunning } from '@shared/domain/schedules/scheduleRuns';
 import { useCallback, useMemo } from 'react';
 import type { ScheduleRowProps } from './ScheduleRow';
 

@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { hasErrorCode } from '@/services/watchAccess/ServerError';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { SIGN_IN_CODE_LIFETIME_MINUTES, signInCodeSchema } from '@shared/domain/signIn';
+import { SIGN_IN_CODE_LIFETIME_MINUTES, signInCodeSchema } from '@shared/domain/input/signIn';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';

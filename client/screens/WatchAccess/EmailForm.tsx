@@ -5,7 +5,7 @@ import { TextField } from '@/components/TextField';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { emailSchema } from '@shared/domain/signIn';
+import { emailSchema } from '@shared/domain/input/signIn';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';

@@ -1,7 +1,7 @@
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createKnownCircuitsStore, type KnownCircuitsStore } from '@/stores/knownCircuitsStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
-import { parseAlias } from '@shared/domain/alias';
+import { parseAlias } from '@shared/domain/circuits/alias';
 import {
   assignCircuits,
   retainMatchingSettings,
@@ -9,7 +9,7 @@ import {
   type AssignableRole,
   type CircuitSettings,
   type ControlSetting,
-} from '@shared/domain/circuitSettings';
+} from '@shared/domain/circuits/circuitSettings';
 import type { ControllerState } from '@shared/domain/controllerState';
 import isEqual from 'fast-deep-equal';
 

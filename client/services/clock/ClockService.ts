@@ -16,9 +16,9 @@ import {
   createExactOffset,
   measureClockOffset,
   type ClockOffset,
-} from '@shared/domain/clockOffset';
-import { getSyncTime, shouldSyncClock } from '@shared/domain/clockSync';
-import type { ControllerClock, WallClockTime } from '@shared/domain/wallClockTime';
+} from '@shared/domain/time/clockOffset';
+import { getSyncTime, shouldSyncClock } from '@shared/domain/time/clockSync';
+import type { ControllerClock, WallClockTime } from '@shared/domain/time/wallClockTime';
 
 /** Measures the controller's clock at each connection, and corrects or sets it. */
 export class ClockService {

@@ -1,8 +1,8 @@
-import type { ClockOffset } from '@shared/domain/clockOffset';
-import { floorToDay } from '@shared/domain/clockZone';
-import { expandSchedules, type CircuitRun } from '@shared/domain/reminderRuns';
-import type { Schedule } from '@shared/domain/schedule';
+import { expandSchedules, type CircuitRun } from '@shared/domain/reminders/reminderRuns';
+import type { Schedule } from '@shared/domain/schedules/schedule';
+import type { ClockOffset } from '@shared/domain/time/clockOffset';
 import isEqual from 'fast-deep-equal';
+import { floorToDay } from '@shared/domain/time/timeUnits';
 
 /** Keeps the latest result of `expandSchedules`, whose time zone conversions are too slow to repeat at each poll. */
 export class CircuitRunCache {

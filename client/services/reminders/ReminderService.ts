@@ -14,16 +14,16 @@ import {
   type Reminder,
   type ReminderDelay,
   type ReminderTarget,
-} from '@shared/domain/reminder';
+} from '@shared/domain/reminders/reminder';
 import {
   applyCommand,
   applyObservation,
   armForScheduledRun,
-  type Observation,
-} from '@shared/domain/reminderArming';
-import { listExpectedNotifications } from '@shared/domain/reminderNotifications';
-import type { CircuitRun } from '@shared/domain/reminderRuns';
-import { listTargetStatuses, type TargetStatus } from '@shared/domain/reminderTarget';
+  type TargetObservation,
+} from '@shared/domain/reminders/reminderArming';
+import { listExpectedNotifications } from '@shared/domain/reminders/reminderNotifications';
+import type { CircuitRun } from '@shared/domain/reminders/reminderRuns';
+import { listTargetStatuses, type TargetStatus } from '@shared/domain/reminders/reminderTarget';
 import isEqual from 'fast-deep-equal';
 import { CircuitRunCache } from './CircuitRunCache';
 import { NotificationPermissionMonitor, selectIsPermissionMissing } from './NotificationPermissionMonitor';
@@ -136,7 +136,7 @@ export class ReminderService {
   }
 
   /** Has no effect without a live status that is 'ready': cached values neither arm nor cancel. */
-  private updateFromStatus(update: (reminder: Reminder, observation: Observation) => Reminder): void {
+  private updateFromStatus(update: (reminder: Reminder, observation: TargetObservation) => Reminder): void {
     const { stores } = this.context;
     const snapshot = this.dependencies.controller.getSnapshot();
     const enabledTargets = REMINDER_TARGETS.filter((target) => this.store.getState()[target].enabled);

@@ -1,8 +1,8 @@
 import { getControlName } from '@/lib/displayNames';
 import type { Translate } from '@/lib/i18n';
-import type { ReminderDelay } from '@shared/domain/reminder';
-import type { ReminderNotification } from '@shared/domain/reminderNotifications';
-import type { TargetStatus } from '@shared/domain/reminderTarget';
+import type { ReminderDelay } from '@shared/domain/reminders/reminder';
+import type { ReminderNotification } from '@shared/domain/reminders/reminderNotifications';
+import type { TargetStatus } from '@shared/domain/reminders/reminderTarget';
 import type { ScheduledNotification } from './Notifier';
 
 export const REMINDER_ID_PREFIX = 'reminder.';

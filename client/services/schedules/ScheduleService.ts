@@ -12,8 +12,8 @@ import { toControllerError } from '@shared/controller/ControllerError';
 import type { PendingCreateStorage } from '@shared/controller/schedules/pendingCreate';
 import { ScheduleWriter } from '@shared/controller/schedules/ScheduleWriter';
 import { VerifiedOperation } from '@shared/controller/schedules/VerifiedOperation';
-import type { Schedule, ScheduleList } from '@shared/domain/schedule';
-import type { ScheduleRequest } from '@shared/domain/scheduleValidation';
+import type { Schedule, ScheduleList } from '@shared/domain/schedules/schedule';
+import type { ScheduleRequest } from '@shared/domain/schedules/scheduleValidation';
 import { subscribeToReady } from './subscribeToReady';
 
 /** Keeps a copy of the controller's schedules, and changes them. The write methods reject with a ControllerError. */

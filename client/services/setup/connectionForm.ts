@@ -1,8 +1,13 @@
 import { connectionModeSchema } from '@/stores/configStore';
-import { parseAddress, parsePort, SCREENLOGIC_PORT, type AddressErrorCode } from '@shared/domain/address';
-import type { ParseResult } from '@shared/domain/parseResult';
-import { parseRemotePassword, type RemotePasswordErrorCode } from '@shared/domain/remotePassword';
-import { parseSystemName, type SystemNameErrorCode } from '@shared/domain/systemName';
+import {
+  parseAddress,
+  parsePort,
+  SCREENLOGIC_PORT,
+  type AddressErrorCode,
+} from '@shared/domain/input/address';
+import type { ParseResult } from '@shared/domain/input/parseResult';
+import { parseRemotePassword, type RemotePasswordErrorCode } from '@shared/domain/input/remotePassword';
+import { parseSystemName, type SystemNameErrorCode } from '@shared/domain/input/systemName';
 import { z } from 'zod';
 import type { ConnectionSettings } from './testConnection';
 

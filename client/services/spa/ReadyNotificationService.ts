@@ -9,7 +9,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { createReadyNotificationStore, type ReadyNotificationStore } from '@/stores/spaStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import type { ControllerState } from '@shared/domain/controllerState';
-import { getReadyNotificationTime, isCommandStoppingWarmUp } from '@shared/domain/spaReadiness';
+import { getReadyNotificationTime, isCommandStoppingWarmUp } from '@shared/domain/spa/spaReadiness';
 import type { SpaReadinessService } from './SpaReadinessService';
 
 const ID_PREFIX = 'spaReady.';

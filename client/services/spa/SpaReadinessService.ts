@@ -3,8 +3,8 @@ import { subscribeToObservations } from '@/services/subscribeToObservations';
 import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import { createSpaHistoryStore, type SpaHistoryStore } from '@/stores/spaStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
-import { EMPTY_SPA_HISTORY, recordSpaObservation } from '@shared/domain/spaHistory';
-import { getSpaReadiness, type SpaReadiness } from '@shared/domain/spaReadiness';
+import { EMPTY_SPA_HISTORY, recordSpaObservation } from '@shared/domain/spa/spaHistory';
+import { getSpaReadiness, type SpaReadiness } from '@shared/domain/spa/spaReadiness';
 import { createStore } from 'zustand/vanilla';
 
 /** Learns how fast the spa heats, and says when it will be ready. */

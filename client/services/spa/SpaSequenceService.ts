@@ -1,3 +1,4 @@
+import type { ControllerState } from '@shared/domain/controllerState';
 import type { CommandService } from '@/services/CommandService';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { replaceIfChanged } from '@/stores/replaceIfChanged';
@@ -5,9 +6,9 @@ import { createHeatOverrideStore, type HeatOverrideStore } from '@/stores/spaSto
 import type { CommandResult } from '@shared/controller/CommandQueue';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { ControllerError, type ControllerErrorCode } from '@shared/controller/ControllerError';
-import type { ControllerState } from '@shared/domain/controllerState';
-import { updateHeatOverride } from '@shared/domain/spaHeatOverride';
-import { findSpa, planSpaSequence, type SpaSequenceKind, type SpaStep } from '@shared/domain/spaSequence';
+import { findSpa } from '@shared/domain/spa/spa';
+import { updateHeatOverride } from '@shared/domain/spa/spaHeatOverride';
+import { planSpaSequence, type SpaSequenceKind, type SpaStep } from '@shared/domain/spa/spaSequence';
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 

@@ -9,9 +9,9 @@ import {
   WATCH_COMMAND_EXPIRY_MS,
   type WatchCommand,
   type WatchCommandReply,
-} from '@shared/domain/watchCommand';
-import { parseWatchRequest, type WatchContext, type WatchReply } from '@shared/domain/watchMessage';
-import { buildWatchState, type WatchState } from '@shared/domain/watchState';
+} from '@shared/domain/watch/watchCommand';
+import { parseWatchRequest, type WatchContext, type WatchReply } from '@shared/domain/watch/watchMessage';
+import { buildWatchState, type WatchState } from '@shared/domain/watch/watchState';
 import { getWatchSettings } from './getWatchSettings';
 
 export interface WatchDependencies {

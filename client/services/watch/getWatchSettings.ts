@@ -1,6 +1,6 @@
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { Stores } from '@/services/ServiceContext';
-import type { WatchSettings } from '@shared/domain/watchState';
+import type { WatchSettings } from '@shared/domain/watch/watchState';
 
 export function getWatchSettings(stores: Stores, locale: LocaleService): WatchSettings {
   return {

@@ -1,12 +1,13 @@
 import { getBackoffDelayMs } from '@shared/controller/backoff';
 import { createStore } from 'zustand/vanilla';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { hasErrorCode, ServerError } from './ServerError';
 
 /** Changes closer together than this produce one request. */
 const DEBOUNCE_MS = 1_000;
 
 /** Each remote login by the server counts against the account's hourly limit. */
-const LOGIN_RETRY_DELAY_MS = 15 * 60_000;
+const LOGIN_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 /** Runs `sync` shortly after each request, never concurrently, and again after a failure. */
 export class SyncScheduler {

@@ -1,4 +1,4 @@
-import type { WallClockTime } from '../../../shared/domain/wallClockTime';
+import type { WallClockTime } from '../../../shared/domain/time/wallClockTime';
 import type { SimulatorContext } from '../SimulatorContext';
 import { expireEggTimers, finishDelays, runSchedules } from './circuitRules';
 import type { Equipment } from './Equipment';

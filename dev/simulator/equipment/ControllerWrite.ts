@@ -1,5 +1,5 @@
 import type { BodyKind } from '../../../shared/domain/controllerState';
-import type { WallClockTime } from '../../../shared/domain/wallClockTime';
+import type { WallClockTime } from '../../../shared/domain/time/wallClockTime';
 import type { ScheduleRecord } from './Equipment';
 
 /** A write that an adapter forwards to the controller, in ScreenLogic wire values for both adapters. */

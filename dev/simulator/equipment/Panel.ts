@@ -1,6 +1,6 @@
 import type { BodyKind } from '../../../shared/domain/controllerState';
 import type { TemperatureUnit } from '../../../shared/domain/temperature';
-import type { WallClockTime } from '../../../shared/domain/wallClockTime';
+import type { WallClockTime } from '../../../shared/domain/time/wallClockTime';
 import { switchCircuit } from './circuitRules';
 import type { Controller } from './Controller';
 import {

@@ -1,6 +1,6 @@
 import { createTransport, type Transporter } from 'nodemailer';
+import { SIGN_IN_CODE_LIFETIME_MINUTES as MINUTES } from '../../../shared/domain/input/signIn';
 import type { Language } from '../../../shared/domain/language';
-import { SIGN_IN_CODE_LIFETIME_MINUTES as MINUTES } from '../../../shared/domain/signIn';
 import { ApiError } from '../http/ApiError';
 
 const SMTP_TIMEOUT_MS = 5_000;

@@ -1,7 +1,7 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../shared/domain/input/signIn';
 import type { Language } from '../../../shared/domain/language';
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../shared/domain/signIn';
 import type { KeyedHash } from '../crypto/keyedHash';
 import type { Database } from '../db/database';
 import { signInCodes } from '../db/schema';

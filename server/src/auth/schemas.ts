@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { emailSchema, signInCodeSchema } from '../../../shared/domain/input/signIn';
 import { languageSchema } from '../../../shared/domain/language';
-import { emailSchema, signInCodeSchema } from '../../../shared/domain/signIn';
 
 export const codeRequestSchema = z
   .object({ email: emailSchema, language: languageSchema.optional() })

@@ -4,7 +4,11 @@ import { ControllerError } from '../../../shared/controller/ControllerError';
 import { waitUntil } from '../../../shared/controller/executeWatchCommand';
 import type { OpenedPath } from '../../../shared/controller/ReconnectingClient';
 import type { ControllerSnapshot } from '../../../shared/domain/controllerState';
-import { buildWatchState, type WatchSettings, type WatchState } from '../../../shared/domain/watchState';
+import {
+  buildWatchState,
+  type WatchSettings,
+  type WatchState,
+} from '../../../shared/domain/watch/watchState';
 import type { LinkRepository, LinkRow } from '../watch-link/LinkRepository';
 import type { OpenAdapter } from './adapterAccess';
 

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { executeWatchCommand } from '../../../shared/controller/executeWatchCommand';
-import type { WatchCommand, WatchCommandReply } from '../../../shared/domain/watchCommand';
-import type { WatchState } from '../../../shared/domain/watchState';
+import type { WatchCommand, WatchCommandReply } from '../../../shared/domain/watch/watchCommand';
+import type { WatchState } from '../../../shared/domain/watch/watchState';
 import { ApiError, toApiError } from '../http/ApiError';
 import { createMemoryRateLimit } from '../http/RateLimit';
 import type { LinkRepository, LinkRow } from '../watch-link/LinkRepository';

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { watchCommandSchema } from '../../../shared/domain/watchCommand';
+import { watchCommandSchema } from '../../../shared/domain/watch/watchCommand';
 import { getBearerToken, parseInput } from '../http/request';
 import type { Services } from '../services';
 

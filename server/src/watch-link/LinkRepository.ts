@@ -1,7 +1,7 @@
 import { and, eq, notLike, or, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Logger } from 'pino';
-import { watchSettingsSchema, type WatchSettings } from '../../../shared/domain/watchState';
+import { watchSettingsSchema, type WatchSettings } from '../../../shared/domain/watch/watchState';
 import type { Cipher } from '../crypto/Cipher';
 import { createToken, hashToken } from '../crypto/tokens';
 import type { Database } from '../db/database';

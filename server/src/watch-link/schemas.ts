@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { ParseResult } from '../../../shared/domain/parseResult';
-import { parseRemotePassword } from '../../../shared/domain/remotePassword';
-import { parseSystemName } from '../../../shared/domain/systemName';
-import { watchSettingsSchema } from '../../../shared/domain/watchState';
+import type { ParseResult } from '../../../shared/domain/input/parseResult';
+import { parseRemotePassword } from '../../../shared/domain/input/remotePassword';
+import { parseSystemName } from '../../../shared/domain/input/systemName';
+import { watchSettingsSchema } from '../../../shared/domain/watch/watchState';
 
 const MAX_ADAPTER_ID_LENGTH = 64;
 

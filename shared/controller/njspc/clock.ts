@@ -1,10 +1,9 @@
-import { getWeekday, type ControllerClock, type WallClockTime } from '../../domain/wallClockTime';
+import { isSettableYear, MAX_CLOCK_YEAR, MIN_CLOCK_YEAR } from '../../domain/time/clockSync';
+import { getWeekday, type ControllerClock, type WallClockTime } from '../../domain/time/wallClockTime';
 import { ControllerError } from '../ControllerError';
 import { SUNDAY_FIRST_BITS } from '../scheduleFields';
 import type { HttpSession } from './HttpSession';
 import { configSchema, writtenClockSchema, type NjspcState } from './responses';
-
-const CENTURY_START = 2000;
 
 export async function readClock(session: HttpSession, state: NjspcState): Promise<ControllerClock> {
   const time = parseTime(state.time);
@@ -22,10 +21,11 @@ export async function readClock(session: HttpSession, state: NjspcState): Promis
 
 /** Omits `dst` and `clockSource`, which njsPC then leaves unchanged. */
 export async function writeClock(session: HttpSession, time: WallClockTime): Promise<void> {
-  const year = time.year - CENTURY_START;
-  if (year < 0 || year > 99) {
-    throw new ControllerError('notSupportedByAdapter', `year ${time.year} is outside 2000..2099`);
+  if (!isSettableYear(time.year)) {
+    const message = `year ${time.year} is outside ${MIN_CLOCK_YEAR}..${MAX_CLOCK_YEAR}`;
+    throw new ControllerError('notSupportedByAdapter', message);
   }
+  const year = time.year - MIN_CLOCK_YEAR;
   const dow = SUNDAY_FIRST_BITS[getWeekday(time)];
   const body = { hour: time.hour, min: time.minute, date: time.day, month: time.month, year, dow };
   const sendTime = (): Promise<{ time: string }> =>

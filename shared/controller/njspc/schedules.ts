@@ -1,5 +1,5 @@
 import type { ReportedHeatMode } from '../../domain/controllerState';
-import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedule';
+import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
 import { validateTarget } from '../../domain/target';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { ControllerError } from '../ControllerError';

@@ -1,6 +1,7 @@
-import { isUnusedName } from '../../domain/circuitName';
+import { isUnusedName } from '../../domain/circuits/circuitName';
 import {
   bodyKindSchema,
+  isBodyFunction,
   type Body,
   type BodyKind,
   type Circuit,
@@ -114,7 +115,7 @@ function buildCircuit(circuit: NjspcCircuit, state: NjspcState, { eggTimers }: N
     return null;
   }
   const circuitFunction = classifyCircuit(typeName, circuit.type?.isLight ?? false, controllerName);
-  const isBodyCircuit = circuitFunction === 'pool' || circuitFunction === 'spa';
+  const isBodyCircuit = isBodyFunction(circuitFunction);
   const isCleaner = CLEANER_TYPES.includes(typeName);
   const runTime = eggTimers?.find((eggTimer) => eggTimer.circuit === circuit.id)?.runTime;
   return {

@@ -1,10 +1,10 @@
-import type { Schedule, ScheduleList } from '../../domain/schedule';
-import { hasDefinition } from '../../domain/scheduleComparison';
+import type { Schedule, ScheduleList } from '../../domain/schedules/schedule';
+import { hasDefinition } from '../../domain/schedules/scheduleComparison';
 import {
   listScheduleViolations,
   type ScheduleRequest,
   type ScheduleViolation,
-} from '../../domain/scheduleValidation';
+} from '../../domain/schedules/scheduleValidation';
 import type { ControllerConnection } from '../ControllerConnection';
 import { ControllerError, type ControllerErrorCode } from '../ControllerError';
 import { VerifiedOperation } from './VerifiedOperation';

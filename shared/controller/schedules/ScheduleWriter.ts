@@ -1,6 +1,6 @@
-import type { Schedule, ScheduleList } from '../../domain/schedule';
-import { findSchedule, hasDefinition, isDefinitionApplied } from '../../domain/scheduleComparison';
-import { hasFreeSlot, type ScheduleRequest } from '../../domain/scheduleValidation';
+import type { Schedule, ScheduleList } from '../../domain/schedules/schedule';
+import { findSchedule, hasDefinition, isDefinitionApplied } from '../../domain/schedules/scheduleComparison';
+import { hasFreeSlot, type ScheduleRequest } from '../../domain/schedules/scheduleValidation';
 import type { ControllerConnection } from '../ControllerConnection';
 import { ControllerError } from '../ControllerError';
 import type { PendingCreate, PendingCreateStorage } from './pendingCreate';

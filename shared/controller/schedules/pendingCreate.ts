@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { scheduleDefinitionSchema, type ScheduleList } from '../../domain/schedule';
-import { isDefinitionApplied } from '../../domain/scheduleComparison';
+import { scheduleDefinitionSchema, type ScheduleList } from '../../domain/schedules/schedule';
+import { isDefinitionApplied } from '../../domain/schedules/scheduleComparison';
 import { temperatureUnitSchema } from '../../domain/temperature';
 
 /** What is needed to finish a create after a dropped connection or a restart of the process. */

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../../domain/clockZone';
-import { toWallClockMs, type ControllerClock, type WallClockTime } from '../../domain/wallClockTime';
+import { MINUTE_MS } from '../../domain/time/timeUnits';
+import { toWallClockMs, type ControllerClock, type WallClockTime } from '../../domain/time/wallClockTime';
 import type { ControllerConnection } from '../ControllerConnection';
 import { ControllerError } from '../ControllerError';
 import { VerifiedOperation } from './VerifiedOperation';

@@ -1,4 +1,4 @@
-import { isUnusedName } from '../../domain/circuitName';
+import { isUnusedName } from '../../domain/circuits/circuitName';
 import type { BodyKind, Circuit, CircuitFunction } from '../../domain/controllerState';
 import { classifyGenericCircuit } from '../classifyCircuit';
 import { toEggTimerMinutes } from '../eggTimer';

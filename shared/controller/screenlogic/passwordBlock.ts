@@ -1,5 +1,5 @@
 import { ecb } from '@noble/ciphers/aes.js';
-import { parseRemotePassword } from '../../domain/remotePassword';
+import { parseRemotePassword } from '../../domain/input/remotePassword';
 import { ControllerError } from '../ControllerError';
 import { encodeLatin1, padBytes } from './payloadEncoding';
 

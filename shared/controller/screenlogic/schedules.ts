@@ -1,4 +1,5 @@
-import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedule';
+import { isBodyFunction } from '../../domain/controllerState';
+import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { buildEggTimerSchedule, DEFAULT_EGG_TIMER_MINUTES } from '../eggTimer';
 import { decodeDayMask, encodeDayMask, hasValidTiming, MONDAY_FIRST_BITS } from '../scheduleFields';
@@ -65,7 +66,7 @@ function buildSchedule(record: ScheduleRecord, isRunOnce: boolean, installation:
   const { circuitId, startMinute, endMinute, dayMask, flags, heatCommand } = record;
   const circuit = installation.circuits.find(({ controllerId }) => controllerId === circuitId);
   // Other circuits read back arbitrary heat fields.
-  const isBodyCircuit = circuit?.function === 'pool' || circuit?.function === 'spa';
+  const isBodyCircuit = isBodyFunction(circuit?.function);
   const changesHeatMode = isBodyCircuit && heatCommand !== UNCHANGED_HEAT_COMMAND;
   const heatMode = changesHeatMode ? decodeHeatMode(heatCommand, installation.config) : null;
   const isRepresentable =

@@ -1,8 +1,8 @@
+import { HOUR_MS } from '@shared/domain/time/timeUnits';
 import { Formatters } from '@/lib/Formatters';
 import { createI18n } from '@/lib/i18n';
 
 const EVENING_MS = Date.parse('2026-07-10T18:42:00-07:00');
-const HOUR_MS = 3_600_000;
 
 function createFormatters(language = 'en', deviceSettings = {}) {
   const i18n = createI18n();

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import {
   CIRCUIT,
   createSimulator,
@@ -7,7 +8,6 @@ import {
   type SimulatorOptions,
 } from '../../../dev/simulator/createSimulator';
 
-const MINUTE_MS = 60_000;
 const FRIDAY = { year: 2027, month: 1, day: 15, hour: 18, minute: 0, second: 0 };
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,5 +1,5 @@
-import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuitSettings';
-import { buildControls } from '@shared/domain/control';
+import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
+import { buildControls } from '@shared/domain/circuits/control';
 import { findLightShowControl, getLightShowProgress } from '@shared/domain/lightShowRules';
 import { buildState, POOL_LIGHT_ID, updateCircuit } from './circuitExamples';
 

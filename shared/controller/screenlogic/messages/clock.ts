@@ -1,5 +1,5 @@
-import { WEEKDAYS } from '../../../domain/schedule';
-import { getWeekday, type ControllerClock, type WallClockTime } from '../../../domain/wallClockTime';
+import { WEEKDAYS } from '../../../domain/schedules/schedule';
+import { getWeekday, type ControllerClock, type WallClockTime } from '../../../domain/time/wallClockTime';
 import { concatBytes, encodeUint16s, encodeUint32s } from '../payloadEncoding';
 import type { PayloadReader } from '../PayloadReader';
 import { createAcknowledgedRequest, type Request } from './request';

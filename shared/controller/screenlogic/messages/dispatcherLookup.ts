@@ -1,4 +1,4 @@
-import { isIpv4Address } from '../../../domain/address';
+import { isIpv4Address } from '../../../domain/input/address';
 import { ControllerError } from '../../ControllerError';
 import type { Endpoint } from '../../transport';
 import { concatBytes, encodeString } from '../payloadEncoding';

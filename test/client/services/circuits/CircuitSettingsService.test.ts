@@ -1,4 +1,4 @@
-import { buildControls, findCircuitControl } from '@shared/domain/control';
+import { buildControls, findCircuitControl } from '@shared/domain/circuits/control';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers, startServices } from '../../../support/startServices';
 

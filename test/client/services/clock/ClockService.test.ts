@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@shared/domain/clockZone';
-import { fromWallClockMs } from '@shared/domain/wallClockTime';
-import { parseWallClockMs } from '../../../shared/domain/scheduleExamples';
+import { fromWallClockMs } from '@shared/domain/time/wallClockTime';
+import { MINUTE_MS } from '../../../../shared/domain/time/timeUnits';
+import { parseWallClockMs } from '../../../shared/domain/schedules/scheduleExamples';
 import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { ADAPTERS, waitForOutcome } from '../schedules/scheduleScenario';

@@ -1,5 +1,5 @@
 import { executeWatchCommand } from '@shared/controller/executeWatchCommand';
-import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuitSettings';
+import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { buildRequest, waitForOutcome } from '../schedules/scheduleScenario';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@shared/domain/clockZone';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { createSwitchCommand, sendTracked } from './sendTracked';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@shared/domain/clockZone';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { CIRCUIT, DAY } from '../../../../dev/simulator/createSimulator';
 import { START_TIME_MS } from '../../../support/fixedTime';
 import { advanceTimers, startServices } from '../../../support/startServices';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@shared/domain/clockZone';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import {
   buildRequest,

@@ -1,6 +1,6 @@
-import type { ScheduleDefinition } from '@shared/domain/schedule';
+import type { ScheduleDefinition } from '@shared/domain/schedules/schedule';
 import { CIRCUIT, DAY } from '../../../../dev/simulator/createSimulator';
-import { buildDefinition } from '../../../shared/domain/scheduleExamples';
+import { buildDefinition } from '../../../shared/domain/schedules/scheduleExamples';
 import type { EnvironmentOptions } from '../../../support/createTestEnvironment';
 import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers, startServices } from '../../../support/startServices';

@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers, startServices } from '../../../support/startServices';
-
-const MINUTE_MS = 60_000;
 
 /** Returns 12 minutes into a warm-up of 42, when the rate has been measured. */
 async function startWarming() {

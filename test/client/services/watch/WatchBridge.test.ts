@@ -1,7 +1,7 @@
-import { watchCommandReplySchema } from '@shared/domain/watchCommand';
-import { watchContextSchema } from '@shared/domain/watchMessage';
+import { watchCommandReplySchema } from '@shared/domain/watch/watchCommand';
+import { watchContextSchema } from '@shared/domain/watch/watchMessage';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
-import { readWatchExample } from '../../../shared/domain/watchExamples';
+import { readWatchExample } from '../../../shared/domain/watch/watchExamples';
 import { createTestEnvironment } from '../../../support/createTestEnvironment';
 import { advanceTimers, startServices } from '../../../support/startServices';
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import type { Services } from '@/services/createServices';
 import {
   ACCOUNT_TOKEN,
@@ -10,7 +11,6 @@ import { advanceTimers, startServices } from '../../../support/startServices';
 
 const PUT_LINK = 'PUT /watch/link';
 const DEBOUNCE_MS = 1_000;
-const MINUTE_MS = 60_000;
 
 async function startSignedIn(password = 'warmside') {
   const server = new FakeServer();

@@ -1,5 +1,5 @@
 import type { AdapterType } from '@shared/domain/adapter';
-import type { ScheduleDefinition } from '@shared/domain/schedule';
+import type { ScheduleDefinition } from '@shared/domain/schedules/schedule';
 import { CIRCUIT, type SimulatorOptions } from '../../../../dev/simulator/createSimulator';
 import { openSimulatedClient, runUntilSettled } from '../driverHarness';
 

@@ -1,4 +1,4 @@
-import type { ScheduleDefinition } from '@shared/domain/schedule';
+import type { ScheduleDefinition } from '@shared/domain/schedules/schedule';
 import { DAY, HEAT_MODE, SCHEDULE_FLAG } from '../../../../dev/simulator/createSimulator';
 import { getErrorCode, runUntilSettled } from '../driverHarness';
 import { DRIVERS } from './drivers';

@@ -1,5 +1,5 @@
-import type { ScheduleDefinition } from '@shared/domain/schedule';
 import { findBody, findCircuit } from '@shared/domain/controllerState';
+import type { ScheduleDefinition } from '@shared/domain/schedules/schedule';
 import { CIRCUIT, type SimulatorOptions } from '../../../../dev/simulator/createSimulator';
 import { getErrorCode, openClient, reloadState, runUntilSettled } from '../driverHarness';
 import { createInterceptedHost, openInterceptedHost } from './interceptHttp';

@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { findCircuitBody, isBodyFunction, type Circuit, type ControllerState } from '../controllerState';
+
+export const controlSettingSchema = z.object({
+  alias: z.string().optional(),
+  showOnDashboard: z.boolean().optional(),
+  showOnWatch: z.boolean().optional(),
+});
+export type ControlSetting = z.infer<typeof controlSettingSchema>;
+
+/** The owner's choices. An absent or null value selects the default. */
+export const circuitSettingsSchema = z.object({
+  /** Keyed by `Control.controlId`. */
+  controls: z.record(z.string(), controlSettingSchema),
+  /** An empty array hides the control. */
+  spaJetsCircuitIds: z.array(z.number().int()).nullable(),
+  poolLightsCircuitIds: z.array(z.number().int()).nullable(),
+});
+export type CircuitSettings = z.infer<typeof circuitSettingsSchema>;
+
+export const DEFAULT_CIRCUIT_SETTINGS: CircuitSettings = {
+  controls: {},
+  spaJetsCircuitIds: null,
+  poolLightsCircuitIds: null,
+};
+
+/** The roles that the protocol does not identify, so that the owner may choose their circuits. */
+export const ASSIGNABLE_ROLES = ['spaJets', 'poolLights'] as const;
+export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number];
+
+export type NamedCircuit = Pick<Circuit, 'controllerId' | 'controllerName'>;
+
+/** An undefined value in `changes` restores its default. */
+export function updateControlSetting(
+  settings: CircuitSettings,
+  controlId: string,
+  changes: ControlSetting,
+): CircuitSettings {
+  const setting = { ...settings.controls[controlId], ...changes };
+  return { ...settings, controls: { ...settings.controls, [controlId]: setting } };
+}
+
+/** "Spa jets" requires a spa. */
+export function listAssignableRoles(state: ControllerState): AssignableRole[] {
+  const hasSpa = state.bodies.some((body) => body.kind === 'spa');
+  return ASSIGNABLE_ROLES.filter((role) => role !== 'spaJets' || hasSpa);
+}
+
+/** Excludes the circuits that circulate a body, which have a role of their own. */
+export function listAssignableCircuits(state: ControllerState): Circuit[] {
+  return state.circuits.filter(
+    (circuit) => !isBodyFunction(circuit.function) && !findCircuitBody(state, circuit.controllerId),
+  );
+}
+
+export function getAssignedCircuitIds(settings: CircuitSettings, role: AssignableRole): number[] | null {
+  return settings[`${role}CircuitIds`];
+}
+
+/** Gives `role` the circuits `circuitIds`, or its default circuits for null, and removes them from the other role. */
+export function assignCircuits(
+  settings: CircuitSettings,
+  role: AssignableRole,
+  circuitIds: number[] | null,
+): CircuitSettings {
+  const getNextIds = (updatedRole: AssignableRole): number[] | null =>
+    updatedRole === role
+      ? circuitIds
+      : (getAssignedCircuitIds(settings, updatedRole)?.filter((id) => !circuitIds?.includes(id)) ?? null);
+  return {
+    ...settings,
+    spaJetsCircuitIds: getNextIds('spaJets'),
+    poolLightsCircuitIds: getNextIds('poolLights'),
+  };
+}
+
+/** Keeps the settings whose circuits all have the same id and name in `previousCircuits` and `currentCircuits`. */
+export function retainMatchingSettings(
+  settings: CircuitSettings,
+  previousCircuits: NamedCircuit[],
+  currentCircuits: NamedCircuit[],
+): CircuitSettings {
+  const matchingIds = currentCircuits
+    .filter(({ controllerId, controllerName }) =>
+      previousCircuits.some(
+        (previous) => previous.controllerId === controllerId && previous.controllerName === controllerName,
+      ),
+    )
+    .map((circuit) => circuit.controllerId);
+  const areAllMatching = (circuitIds: number[]): boolean =>
+    circuitIds.every((id) => matchingIds.includes(id));
+  const retainAssignment = (circuitIds: number[] | null): number[] | null => {
+    // An empty assignment excludes every circuit, so it holds only while every circuit matches.
+    const comparedIds = circuitIds?.length
+      ? circuitIds
+      : currentCircuits.map((circuit) => circuit.controllerId);
+    return areAllMatching(comparedIds) ? circuitIds : null;
+  };
+  const matchingEntries = Object.entries(settings.controls).filter(([controlId]) =>
+    areAllMatching(controlId.split('+').map(Number)),
+  );
+  return {
+    controls: Object.fromEntries(matchingEntries),
+    spaJetsCircuitIds: retainAssignment(settings.spaJetsCircuitIds),
+    poolLightsCircuitIds: retainAssignment(settings.poolLightsCircuitIds),
+  };
+}

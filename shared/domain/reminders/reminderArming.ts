@@ -1,0 +1,137 @@
+import type { Command, PendingCommand } from '../command';
+import type { TimeInterval } from '../time/timeInterval';
+import { MINUTE_MS } from '../time/timeUnits';
+import { armReminder, getDelayMs, type Reminder, type ReminderTimer } from './reminder';
+import {
+  findIntervalAt,
+  listCircuitRuns,
+  listTargetIntervals,
+  RUN_TOLERANCE_MS,
+  type CircuitRun,
+} from './reminderRuns';
+import { isCommandForTarget, isCommandStartingTarget, type TargetStatus } from './reminderTarget';
+
+/** What the app knows at the time `now`, from a live status that is 'ready'. */
+export interface TargetObservation {
+  /** Undefined when the controller lacks the target's equipment. */
+  status: TargetStatus | undefined;
+  pendingCommands: PendingCommand[];
+  isFreezeProtectionOn: boolean;
+  runs: CircuitRun[];
+  now: number;
+}
+
+/** Arms `reminder` when `command`, which is about to be written, turns its target on. */
+export function applyCommand(reminder: Reminder, command: Command, observation: TargetObservation): Reminder {
+  const { status, pendingCommands, now } = observation;
+  if (!reminder.enabled || !status || !isCommandStartingTarget(command, status, pendingCommands)) {
+    return reminder;
+  }
+  const isSameRun = status.isOn && reminder.timer !== null;
+  return isSameRun ? reminder : armReminder(reminder, status.control.controlId, now);
+}
+
+/** Arms `reminder` when its target is on, and cancels it when the target is off with no command pending. */
+export function applyObservation(reminder: Reminder, observation: TargetObservation): Reminder {
+  const { status, pendingCommands } = observation;
+  if (!reminder.enabled || !status) {
+    return { ...reminder, timer: null };
+  }
+  const validReminder = discardInvalidValues(reminder, status, observation.now);
+  if (status.isOn) {
+    return observeTargetOn(validReminder, status, observation);
+  }
+  const isChangePending =
+    status.control.isDelayed || pendingCommands.some(({ command }) => isCommandForTarget(command, status));
+  return isChangePending ? validReminder : observeTargetOff(validReminder, status, observation);
+}
+
+/**
+ * Arms `reminder` from the start of the scheduled run in progress, if no status has done so. The timer then records
+ * whether this run has had its notification, which a change of the delay must neither repeat nor skip.
+ */
+export function armForScheduledRun(
+  reminder: Reminder,
+  status: TargetStatus,
+  runs: CircuitRun[],
+  now: number,
+): Reminder {
+  const interval = listNotifyingIntervals(reminder, status, runs, now).find(
+    ({ startMs, endMs }) => startMs + RUN_TOLERANCE_MS <= now && now < endMs,
+  );
+  if (!reminder.enabled || !interval || (reminder.timer && reminder.timer.fireAt >= interval.startMs)) {
+    return reminder;
+  }
+  return armReminder(reminder, status.control.controlId, interval.startMs);
+}
+
+/** Discards a timer for other circuits, and the times in the future that a wrong date on the phone has left. */
+function discardInvalidValues(reminder: Reminder, status: TargetStatus, now: number): Reminder {
+  const { timer, ignoreRunsUntil, toggledAt } = reminder;
+  const latestValidTime = now + RUN_TOLERANCE_MS;
+  const isTimerValid = timer?.controlId === status.control.controlId && timer.armedAt <= latestValidTime;
+  return {
+    ...reminder,
+    timer: isTimerValid ? timer : null,
+    ignoreRunsUntil: ignoreRunsUntil <= latestValidTime ? ignoreRunsUntil : 0,
+    toggledAt: Math.min(toggledAt, now),
+  };
+}
+
+/** Omits the intervals whose delay elapsed while `reminder` was disabled: they have had no notification. */
+function listNotifyingIntervals(
+  reminder: Reminder,
+  status: TargetStatus,
+  runs: CircuitRun[],
+  now: number,
+): TimeInterval[] {
+  return listTargetIntervals(reminder, status, runs, now).filter(
+    ({ startMs }) => startMs + getDelayMs(reminder) > reminder.toggledAt,
+  );
+}
+
+function observeTargetOn(reminder: Reminder, status: TargetStatus, observation: TargetObservation): Reminder {
+  const { runs, now, isFreezeProtectionOn } = observation;
+  const { timer } = reminder;
+  const intervals = listTargetIntervals(reminder, status, runs, now);
+  const timerInterval = timer ? findIntervalAt(intervals, timer.armedAt) : undefined;
+  if (timer && now < getLatestEndAt(timer, status, timerInterval?.endMs)) {
+    // The schedule list arrives after the first status, so the schedule behind a timer can become known later.
+    const startMs = timerInterval?.startMs ?? timer.armedAt;
+    const shouldRetime =
+      startMs < timer.armedAt && now < Math.min(timer.fireAt, startMs + getDelayMs(reminder));
+    return shouldRetime ? armReminder(reminder, timer.controlId, startMs) : reminder;
+  }
+  if (isFreezeProtectionOn) {
+    return reminder;
+  }
+  const currentInterval = listNotifyingIntervals(reminder, status, runs, now).find(
+    ({ startMs, endMs }) => startMs <= now && now < endMs + RUN_TOLERANCE_MS,
+  );
+  return armReminder(reminder, status.control.controlId, currentInterval?.startMs ?? now);
+}
+
+/** Returns the time after which a target that is on must have been started again since `timer` was armed. */
+function getLatestEndAt(
+  timer: ReminderTimer,
+  status: TargetStatus,
+  scheduledEndAt: number | undefined,
+): number {
+  const eggTimerEndAt = timer.armedAt + status.eggTimerMinutes * MINUTE_MS;
+  const endMs = scheduledEndAt ?? Math.max(eggTimerEndAt, timer.fireAt);
+  return endMs + RUN_TOLERANCE_MS;
+}
+
+function observeTargetOff(
+  reminder: Reminder,
+  status: TargetStatus,
+  { runs, now }: TargetObservation,
+): Reminder {
+  // Within RUN_TOLERANCE_MS of its start, a run whose target was never on may be about to begin.
+  const startedBefore = reminder.timer ? now : now - RUN_TOLERANCE_MS;
+  const stoppedRun = listCircuitRuns(reminder, status, runs)
+    .filter(({ startMs, endMs }) => startMs <= startedBefore && now < endMs)
+    .at(-1);
+  const ignoreRunsUntil = stoppedRun ? stoppedRun.startMs + RUN_TOLERANCE_MS : reminder.ignoreRunsUntil;
+  return { ...reminder, timer: null, ignoreRunsUntil };
+}

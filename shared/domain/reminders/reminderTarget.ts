@@ -1,0 +1,67 @@
+import type { CircuitSettings } from '../circuits/circuitSettings';
+import { buildControls, type Control } from '../circuits/control';
+import { applyPendingCommands, type Command, type PendingCommand } from '../command';
+import { findBody, findCircuit, type Body, type ControllerState } from '../controllerState';
+import type { ReminderTarget } from './reminder';
+
+/** The equipment that a reminder's target stands for on one controller. */
+export interface TargetStatus {
+  target: ReminderTarget;
+  /** The Spa Mode control for 'spaHeat' and 'spaMode'; the Spa jets control for 'spaJets'. */
+  control: Control;
+  /** For 'spaHeat', the body whose heat mode also decides `isOn`; otherwise null. */
+  heatedBody: Body | null;
+  /** 'spaHeat' is on while Spa Mode is on and the heat mode is not Off, whether or not the burner is running. */
+  isOn: boolean;
+  /** The longest time for which the controller lets a manual run last; Infinity without a limit. */
+  eggTimerMinutes: number;
+}
+
+/** Omits the targets whose equipment the controller lacks. */
+export function listTargetStatuses(state: ControllerState, settings: CircuitSettings): TargetStatus[] {
+  const controls = buildControls(state, settings);
+  const spaMode = controls.find((control) => control.role === 'spaMode');
+  const spaJets = controls.find((control) => control.role === 'spaJets');
+  const spa = findBody(state, 'spa');
+  const hasSpaHeat = spa?.supportedHeatModes.some((heatMode) => heatMode !== 'off');
+  const getEggTimerMinutes = (circuitId: number): number =>
+    findCircuit(state, circuitId)?.eggTimerMinutes ?? Infinity;
+  const buildStatus = (target: ReminderTarget, control: Control, heatedBody: Body | null): TargetStatus => ({
+    target,
+    control,
+    heatedBody,
+    isOn: control.isOn && heatedBody?.heatMode !== 'off',
+    eggTimerMinutes: Math.max(...control.circuitIds.map(getEggTimerMinutes)),
+  });
+  return [
+    ...(spaMode && spa && hasSpaHeat ? [buildStatus('spaHeat', spaMode, spa)] : []),
+    ...(spaMode ? [buildStatus('spaMode', spaMode, null)] : []),
+    ...(spaJets ? [buildStatus('spaJets', spaJets, null)] : []),
+  ];
+}
+
+export function isCommandForTarget(command: Command, { control, heatedBody }: TargetStatus): boolean {
+  return command.type === 'setCircuit'
+    ? control.circuitIds.includes(command.circuitId)
+    : command.type === 'setHeatMode' && command.body === heatedBody?.kind;
+}
+
+/** True when the target will be on once `command` and the other `pendingCommands` have taken effect. */
+export function isCommandStartingTarget(
+  command: Command,
+  status: TargetStatus,
+  pendingCommands: PendingCommand[],
+): boolean {
+  if (!isCommandForTarget(command, status) || (command.type === 'setCircuit' && !command.isOn)) {
+    return false;
+  }
+  const { control, heatedBody } = status;
+  const commands: PendingCommand[] = [...pendingCommands, { command, stage: 'queued' }];
+  const requestedStates = commands.flatMap((pending) =>
+    pending.command.type === 'setCircuit' && isCommandForTarget(pending.command, status)
+      ? [pending.command.isOn]
+      : [],
+  );
+  const willCircuitBeOn = requestedStates.at(-1) ?? control.isOn;
+  return willCircuitBeOn && (!heatedBody || applyPendingCommands(heatedBody, commands).heatMode !== 'off');
+}

@@ -1,0 +1,76 @@
+import { hasAnyWord } from '../circuits/circuitName';
+import type { Control } from '../circuits/control';
+import { findBody, type ControllerState } from '../controllerState';
+import { isOverlapping, mergeIntervals, type TimeInterval } from '../time/timeInterval';
+import { DAY_MS, WEEK_MS } from '../time/timeUnits';
+import { WEEKDAYS, type Schedule, type Weekday } from './schedule';
+import { listOccurrences, listScheduleRuns } from './scheduleRuns';
+
+export type ScheduleAdvice =
+  | { type: 'noCirculation'; days: Weekday[] }
+  /** `days` are the start days of the cleaner's runs that circulation does not cover in full. */
+  | { type: 'cleanerWithoutCirculation'; circuitId: number; days: Weekday[] };
+
+/** Recurring schedules repeat weekly, so any week that begins on a Monday gives the same advice. */
+const MONDAY_MS = Date.UTC(2024, 0, 1);
+
+/** A variable-speed pump is often run by generic circuits such as "Pool High" or "Low Speed". */
+const PUMP_WORDS = ['pool', 'pump', 'filter', 'speed', 'filtration', 'pompe', 'bomba', 'filtro'];
+
+/** Returns no advice without a recurring schedule: such a pool may run from the pump's own timer. */
+export function listScheduleAdvice(
+  schedules: Schedule[],
+  controls: Control[],
+  state: ControllerState,
+): ScheduleAdvice[] {
+  const recurringSchedules = schedules.filter((schedule) => schedule.kind === 'recurring');
+  if (recurringSchedules.length === 0) {
+    return [];
+  }
+  const selectSchedules = (control: Control): Schedule[] =>
+    recurringSchedules.filter((schedule) => control.circuitIds.includes(schedule.circuitId));
+  const circulationSchedules = controls
+    .filter((control) => isCirculationControl(control, state))
+    .flatMap(selectSchedules);
+  const circulation = mergeIntervals(
+    listScheduleRuns(circulationSchedules, { startMs: MONDAY_MS, endMs: MONDAY_MS + WEEK_MS + DAY_MS }),
+  );
+  const isCovered = ({ startMs, endMs }: TimeInterval): boolean =>
+    circulation.some((interval) => interval.startMs <= startMs && endMs <= interval.endMs);
+
+  const idleDays = filterDays((day) => !circulation.some((interval) => isOverlapping(interval, day)));
+  const cleanerAdvice = controls
+    .filter((control) => control.category === 'cleaner')
+    .map((control): ScheduleAdvice => {
+      const cleanerSchedules = selectSchedules(control);
+      const days = filterDays((day) =>
+        cleanerSchedules
+          .flatMap((schedule) => listOccurrences(schedule, day))
+          .some((occurrence) => occurrence.startMs >= day.startMs && !isCovered(occurrence)),
+      );
+      return { type: 'cleanerWithoutCirculation', circuitId: Number(control.controlId), days };
+    });
+  const advice: ScheduleAdvice[] = [{ type: 'noCirculation', days: idleDays }, ...cleanerAdvice];
+  return advice.filter(({ days }) => days.length > 0);
+}
+
+function isCirculationControl(control: Control, state: ControllerState): boolean {
+  switch (control.category) {
+    case 'pool':
+      return true;
+    case 'spa':
+      return state.hasDualSetpoints || !findBody(state, 'pool');
+    default:
+      return (
+        control.category === 'generic' &&
+        hasAnyWord(`${control.alias ?? ''} ${control.controllerName}`, PUMP_WORDS)
+      );
+  }
+}
+
+function filterDays(predicate: (day: TimeInterval) => boolean): Weekday[] {
+  return WEEKDAYS.filter((_weekday, index) => {
+    const startMs = MONDAY_MS + index * DAY_MS;
+    return predicate({ startMs, endMs: startMs + DAY_MS });
+  });
+}

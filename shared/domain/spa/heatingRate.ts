@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { heatSourceSchema } from '../controllerState';
+import { temperatureUnitSchema, type TemperatureUnit } from '../temperature';
+import { HOUR_MS, MINUTE_MS } from '../time/timeUnits';
+
+const FAHRENHEIT_PER_DEGREE: Record<TemperatureUnit, number> = { F: 1, C: 1.8 };
+
+/** A rate needs this rise between two exact samples, and as much again for each inexact one. */
+const MIN_RISE_DEGREES = 2;
+const MIN_MEASUREMENT_MS = 2 * MINUTE_MS;
+/** The remembered rate counts as much as this measured rise. */
+const REMEMBERED_WEIGHT_F = 3;
+
+/** Heating has stalled when one degree takes this many times longer than expected. */
+const STALL_FACTOR = 3;
+const MIN_STALL_MS = 10 * MINUTE_MS;
+/** Until a rate is known, anything slower than this counts as a stall. */
+const MIN_RATE_F_PER_HOUR = 2;
+
+const sampleSchema = z.object({
+  /** Epoch milliseconds. */
+  at: z.number(),
+  /** A whole number in the run's unit. */
+  reading: z.number(),
+  /** The app saw the reading step up at `at`, so the water was exactly at the threshold of `reading`. */
+  isExact: z.boolean(),
+});
+export type HeatingSample = z.infer<typeof sampleSchema>;
+
+/** A period of uninterrupted heating from one source. */
+export const heatingRunSchema = z.object({
+  source: heatSourceSchema,
+  unit: temperatureUnitSchema,
+  /** °F an hour, from earlier runs. */
+  rememberedRate: z.number().positive().nullable(),
+  first: sampleSchema,
+  latest: sampleSchema,
+});
+export type HeatingRun = z.infer<typeof heatingRunSchema>;
+
+/** Returns °F an hour, or null when there is neither a remembered rate nor enough data to measure one. */
+export function getHeatingRate({ first, latest, unit, rememberedRate }: HeatingRun): number | null {
+  const riseDegrees = getSampleTemp(latest) - getSampleTemp(first);
+  const durationMs = latest.at - first.at;
+  const inexactCount = [first, latest].filter((sample) => !sample.isExact).length;
+  if (riseDegrees < MIN_RISE_DEGREES * (1 + inexactCount) || durationMs < MIN_MEASUREMENT_MS) {
+    return rememberedRate;
+  }
+  const riseF = riseDegrees * FAHRENHEIT_PER_DEGREE[unit];
+  const measuredRate = riseF / (durationMs / HOUR_MS);
+  return rememberedRate === null
+    ? measuredRate
+    : (measuredRate * riseF + rememberedRate * REMEMBERED_WEIGHT_F) / (riseF + REMEMBERED_WEIGHT_F);
+}
+
+/** Returns the epoch milliseconds at which the reading will show `targetTemp`, or null without a rate. */
+export function predictReadyAt(run: HeatingRun, targetTemp: number, now: number): number | null {
+  const rate = getHeatingRate(run);
+  if (rate === null) {
+    return null;
+  }
+  const degreeMs = getDegreeMs(rate, run.unit);
+  const extrapolatedAt = run.latest.at + (targetTemp - getSampleTemp(run.latest)) * degreeMs;
+  // Until the reading steps up, the water is below the next threshold, however long that takes.
+  const earliestAt = now + (targetTemp - run.latest.reading - 1) * degreeMs;
+  return Math.max(extrapolatedAt, earliestAt);
+}
+
+/** True when the water took far too long to get from the run's latest sample to `reading`. */
+export function hasStalled(run: HeatingRun, reading: number, now: number): boolean {
+  const rate = getHeatingRate(run);
+  const slowestRate = rate === null ? MIN_RATE_F_PER_HOUR : rate / STALL_FACTOR;
+  const degreeCount = Math.max(1, reading - run.latest.reading);
+  return now - run.latest.at > Math.max(MIN_STALL_MS, degreeCount * getDegreeMs(slowestRate, run.unit));
+}
+
+/** An inexact sample lies between the threshold of its reading and the next one. */
+function getSampleTemp({ reading, isExact }: HeatingSample): number {
+  return isExact ? reading : reading + 0.5;
+}
+
+function getDegreeMs(rateFPerHour: number, unit: TemperatureUnit): number {
+  return (FAHRENHEIT_PER_DEGREE[unit] / rateFPerHour) * HOUR_MS;
+}

@@ -1,0 +1,106 @@
+import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
+import { DEFAULT_REMINDERS, setReminderDelay, setReminderEnabled } from '@shared/domain/reminders/reminder';
+import { applyCommand, applyObservation } from '@shared/domain/reminders/reminderArming';
+import { listExpectedNotifications } from '@shared/domain/reminders/reminderNotifications';
+import { expandSchedules } from '@shared/domain/reminders/reminderRuns';
+import { listTargetStatuses } from '@shared/domain/reminders/reminderTarget';
+import { createExactOffset } from '@shared/domain/time/clockOffset';
+import { buildBody, buildState, updateCircuit } from '../circuitExamples';
+
+const FRIDAY = '2027-06-11';
+
+const toMinuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** Applies the reminder rules to one controller. Times are UTC, and start on Friday 11 June 2027 at 12:00. */
+export class ReminderScenario {
+  now = Date.parse(`${FRIDAY}T12:00Z`);
+  state = buildState();
+  settings = DEFAULT_CIRCUIT_SETTINGS;
+  reminders = DEFAULT_REMINDERS;
+  offset = createExactOffset('UTC');
+  schedules = [];
+  pendingCommands = [];
+
+  constructor(delaysByTarget = {}) {
+    for (const [target, delayMinutes] of Object.entries(delaysByTarget)) {
+      this.setDelay(target, delayMinutes);
+      this.setEnabled(target, true);
+    }
+  }
+
+  setTime(time, date = FRIDAY) {
+    this.now = Date.parse(`${date}T${time}Z`);
+  }
+
+  setEnabled(target, enabled) {
+    this.updateReminder(target, setReminderEnabled(this.reminders[target], enabled, this.now));
+  }
+
+  setDelay(target, delayMinutes) {
+    this.updateReminder(target, setReminderDelay(this.reminders[target], delayMinutes, this.now));
+  }
+
+  setSpaHeatMode(heatMode) {
+    this.state = { ...this.state, bodies: [buildBody('pool'), buildBody('spa', { heatMode })] };
+  }
+
+  addSchedule(circuitId, start, end, changes = {}) {
+    const minutes = { startMinute: toMinuteOfDay(start), endMinute: toMinuteOfDay(end) };
+    this.schedules.push({
+      kind: 'recurring',
+      circuitId,
+      days: ['Fri'],
+      heatMode: null,
+      ...minutes,
+      ...changes,
+    });
+  }
+
+  /** Makes `command` pending and applies it as the app does before its write. */
+  sendCommand(command) {
+    this.pendingCommands.push({ command, stage: 'queued' });
+    this.applyRule((reminder, observation) => applyCommand(reminder, command, observation));
+  }
+
+  observe() {
+    this.applyRule(applyObservation);
+  }
+
+  observeCircuit(time, circuitId, isOn) {
+    this.setTime(time);
+    this.state = updateCircuit(this.state, circuitId, { isOn });
+    this.observe();
+  }
+
+  listNotifications() {
+    const statuses = listTargetStatuses(this.state, this.settings);
+    return listExpectedNotifications(this.reminders, statuses, this.listRuns(), this.now);
+  }
+
+  /** Returns the "HH:MM" of each expected notification on `date`, in ascending order. */
+  listFireTimes(date = FRIDAY) {
+    return this.listNotifications()
+      .map(({ fireAt }) => new Date(fireAt).toISOString())
+      .filter((timestamp) => timestamp.startsWith(date))
+      .map((timestamp) => timestamp.slice(11, 16))
+      .sort();
+  }
+
+  private listRuns() {
+    return expandSchedules(this.schedules, this.offset, this.now);
+  }
+
+  private applyRule(rule) {
+    const { state, settings, pendingCommands, now } = this;
+    const { isFreezeProtectionOn } = state;
+    for (const [target, reminder] of Object.entries(this.reminders)) {
+      const status = listTargetStatuses(state, settings).find((candidate) => candidate.target === target);
+      const observation = { status, pendingCommands, isFreezeProtectionOn, runs: this.listRuns(), now };
+      this.updateReminder(target, rule(reminder, observation));
+    }
+  }
+
+  private updateReminder(target, reminder) {
+    this.reminders = { ...this.reminders, [target]: reminder };
+  }
+}

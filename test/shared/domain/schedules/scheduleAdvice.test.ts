@@ -1,0 +1,57 @@
+import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
+import { buildControls } from '@shared/domain/circuits/control';
+import { listScheduleAdvice } from '@shared/domain/schedules/scheduleAdvice';
+import { DAY_PRESETS } from '@shared/domain/schedules/scheduleDays';
+import { BODY_CIRCUITS, buildCircuit, buildState } from '../circuitExamples';
+import { buildSchedule } from './scheduleExamples';
+
+const CLEANER_ID = 504;
+const POOL_HIGH_ID = 506;
+const POOL_LIGHT_ID = 507;
+const STATE = buildState({
+  circuits: [
+    ...BODY_CIRCUITS,
+    buildCircuit(CLEANER_ID, 'Cleaner', { isCleaner: true }),
+    buildCircuit(POOL_HIGH_ID, 'Pool High'),
+    buildCircuit(POOL_LIGHT_ID, 'Pool Light', { function: 'light' }),
+  ],
+});
+
+const listAdvice = (...changesList) =>
+  listScheduleAdvice(changesList.map(buildSchedule), buildControls(STATE, DEFAULT_CIRCUIT_SETTINGS), STATE);
+
+it('names the days without circulation', () => {
+  expect(listAdvice({ days: DAY_PRESETS.weekdays })).toEqual([
+    { type: 'noCirculation', days: ['Sat', 'Sun'] },
+  ]);
+});
+
+it('counts a run that crosses midnight from Sunday for Monday', () => {
+  const days = ['Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+  expect(listAdvice({ days, startMinute: 1320, endMinute: 360 })).toEqual([]);
+});
+
+it('counts a pump speed circuit as circulation', () => {
+  expect(listAdvice({ circuitId: POOL_HIGH_ID })).toEqual([]);
+});
+
+it('does not count a pool light as circulation', () => {
+  expect(listAdvice({ circuitId: POOL_LIGHT_ID })).toMatchObject([{ type: 'noCirculation' }]);
+});
+
+it('points out a cleaner that outlasts the circulation', () => {
+  expect(listAdvice({}, { circuitId: CLEANER_ID, days: ['Mon'], startMinute: 900, endMinute: 1020 })).toEqual(
+    [{ type: 'cleanerWithoutCirculation', circuitId: CLEANER_ID, days: ['Mon'] }],
+  );
+});
+
+it('accepts a cleaner across two adjacent circulation circuits', () => {
+  const poolHigh = { circuitId: POOL_HIGH_ID, startMinute: 960, endMinute: 1080 };
+
+  expect(listAdvice({}, poolHigh, { circuitId: CLEANER_ID, startMinute: 900, endMinute: 1020 })).toEqual([]);
+});
+
+it('gives no advice without a recurring schedule', () => {
+  expect(listAdvice({ kind: 'eggTimer' })).toEqual([]);
+});
