@@ -1,3 +1,4 @@
+import { SerialQueue } from '@shared/controller/SerialQueue';
 import type { KeyValueStorage } from '@/services/Platform';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -29,6 +30,7 @@ interface StoreRecord {
 export class Persistence {
   private readonly records: StoreRecord[] = [];
   private readonly secrets: Secret[] = [];
+  private readonly writeQueue = new SerialQueue();
   private lastWrite: Promise<void> = Promise.resolve();
 
   constructor(
@@ -105,7 +107,7 @@ export class Persistence {
   }
 
   private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    this.lastWrite = this.lastWrite.then(write, write);
+    this.lastWrite = this.writeQueue.enqueue(write);
     this.lastWrite.catch(this.onWriteError);
     return this.lastWrite;
   }

@@ -9,7 +9,7 @@ export const CLOCK_COMMANDS: CliCommand[] = [
     parameters: [],
     description: "Print the controller's date and time, which have no time zone",
     parseArguments: () => async (connection) => {
-      connection.getReadyState();
+      connection.assertReady();
       const clock = await connection.read((reader) => reader.readClock());
       const dateTime = new Date(toWallClockMs(clock.time)).toISOString().slice(0, ISO_DATE_TIME_LENGTH);
       return { dateTime, weekday: getWeekday(clock.time), ...clock };

@@ -12,7 +12,7 @@ export const EQUIPMENT_COMMANDS: CliCommand[] = [
     description: 'Print the pump, chlorinator and chemistry readings and the active delays',
     parseArguments: () => (connection) => {
       // A synchronizing adapter reports zeros.
-      connection.getReadyState();
+      connection.assertReady();
       return readEquipment(connection);
     },
   },

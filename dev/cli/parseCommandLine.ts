@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { parseAddress, parsePort } from '../../shared/domain/input/address';
 import type { ParseResult } from '../../shared/domain/input/parseResult';
-import { parseRemotePassword } from '../../shared/domain/input/remotePassword';
+import { MAX_REMOTE_PASSWORD_LENGTH, parseRemotePassword } from '../../shared/domain/input/remotePassword';
 import { parseSystemName } from '../../shared/domain/input/systemName';
 import { UsageError, type CliAction } from './CliCommand';
 import { COMMANDS } from './commands';
@@ -30,7 +30,7 @@ const INPUT_ERROR_TEXTS = {
   systemNameEmpty: 'is empty',
   systemNameCharacters: 'may contain only the digits 0-9 and A-F',
   systemNameLength: 'must have six digits, as in "Pentair: 01-23-45"',
-  passwordTooLong: 'has more than 32 characters',
+  passwordTooLong: `has more than ${MAX_REMOTE_PASSWORD_LENGTH} characters`,
   passwordCharacters: 'has a character outside Latin-1',
 };
 

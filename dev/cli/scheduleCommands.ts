@@ -14,7 +14,7 @@ export const SCHEDULE_COMMANDS: CliCommand[] = [
     description: 'Print the schedules and egg timers',
     parseArguments: () => (connection) => {
       // A synchronizing adapter lists no schedules.
-      connection.getReadyState();
+      connection.assertReady();
       return listSchedules(connection);
     },
   },

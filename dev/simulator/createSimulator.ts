@@ -25,7 +25,7 @@ import {
 import { TEST_LOGIN } from './testLogin';
 import { Timers } from './Timers';
 
-export { CIRCUIT_FUNCTION, DAY, EQUIPMENT_FLAG, HEAT_MODE, SCHEDULE_FLAG } from './equipment/Equipment';
+export { DAY, EQUIPMENT_FLAG, HEAT_MODE, SCHEDULE_FLAG } from './equipment/Equipment';
 export { CIRCUIT, type Scenario } from './equipment/scenarios';
 export type { Fault } from './faults';
 export { MESSAGE } from './screenlogic/wire';

@@ -91,6 +91,15 @@ export class ControllerConnection {
     return this.snapshot;
   }
 
+  isReady(): boolean {
+    return this.snapshot?.status === 'ready';
+  }
+
+  /** Throws like `getReadyState`. */
+  assertReady(): void {
+    this.getReadyState();
+  }
+
   start(): void {
     this.isStarted = true;
     this.openIfClosed();
@@ -165,7 +174,7 @@ export class ControllerConnection {
   async write<T>(operation: (writer: ControllerWriter, adapter: AdapterInfo) => Promise<T>): Promise<T> {
     const client = this.getClient();
     const assertWritable = async (): Promise<void> => {
-      this.getReadyState();
+      this.assertReady();
       if (client !== this.reconnectingClient.client) {
         throw new ControllerError('offline', 'The connection was replaced before the write');
       }

@@ -11,7 +11,7 @@ import {
   type ControlSetting,
 } from '@shared/domain/circuits/circuitSettings';
 import type { ControllerState } from '@shared/domain/controllerState';
-import isEqual from 'fast-deep-equal';
+import { replaceIfChanged } from '../../stores/replaceIfChanged';
 
 /** Edits the owner's names, visibility choices and role assignments. None of them is written to the controller. */
 export class CircuitSettingsService {
@@ -50,10 +50,7 @@ export class CircuitSettingsService {
 
   private updateSettings(update: (settings: CircuitSettings) => CircuitSettings): void {
     const store = this.context.stores.circuitSettings;
-    const settings = update(store.getState());
-    if (!isEqual(settings, store.getState())) {
-      store.setState(settings);
-    }
+    replaceIfChanged(store, update(store.getState()));
   }
 
   /** The stored adapter id reveals an adapter change, even when the app was closed before this state arrived. */
@@ -67,8 +64,6 @@ export class CircuitSettingsService {
     if (previous.adapterId !== null && previous.adapterId !== adapterId) {
       this.updateSettings((settings) => retainMatchingSettings(settings, previous.circuits, circuits));
     }
-    if (!isEqual(previous, { adapterId, circuits })) {
-      this.knownCircuits.setState({ adapterId, circuits });
-    }
+    replaceIfChanged(this.knownCircuits, { adapterId, circuits });
   }
 }

@@ -1,4 +1,4 @@
-import { subscribeToReady } from '@/services/schedules/subscribeToReady';
+import { subscribeToReady } from '@/services/subscribeToReady';
 import type { ServiceContext } from '@/services/ServiceContext';
 import {
   createClockActivityStore,
@@ -59,7 +59,7 @@ export class ClockService {
       }
     } catch (error) {
       // The connection store reports a connection that has dropped or is not ready.
-      if (this.controller.getSnapshot()?.status === 'ready') {
+      if (this.controller.isReady()) {
         const errorCode = toControllerError(error, 'protocolError').code;
         this.activityStore.setState({ failure: { operation, errorCode } });
       }

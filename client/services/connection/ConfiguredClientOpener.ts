@@ -6,6 +6,7 @@ import { getElapsedMs } from '@shared/controller/timeout';
 import type { ConnectionPath } from '@shared/domain/adapter';
 import { findMovedAdapter } from './findMovedAdapter';
 import { openPath, type ConnectionTarget } from './openPath';
+import { readSavedPassword } from './readSavedPassword';
 import { listPaths, openConcurrently, openInOrder } from './selectPath';
 
 const REDISCOVERY_INTERVAL_MS = 60_000;
@@ -28,7 +29,8 @@ export class ConfiguredClientOpener {
     }
     const [networkType, password] = await Promise.all([
       platform.network.getType().catch(() => 'unknown'),
-      this.readPassword(config),
+      // On its own subnet an adapter needs no password, and the next attempt reads the keychain again.
+      readSavedPassword(this.context).catch(() => null),
     ]);
     const target: ConnectionTarget = { ...config, password: password ?? '' };
     const openConfiguredPath = async (path: ConnectionPath, pathSignal: AbortSignal): Promise<OpenedPath> => {
@@ -71,16 +73,6 @@ export class ConfiguredClientOpener {
   cancelRediscovery(): void {
     this.rediscovery?.abort();
     this.lastRediscoveryAt = -Infinity;
-  }
-
-  /** Returns '' when no password is saved, and null when the keychain is unreadable. */
-  private async readPassword({ hasRemotePassword }: ControllerConfig): Promise<string | null> {
-    try {
-      return (hasRemotePassword ? await this.context.remotePassword.read() : null) ?? '';
-    } catch {
-      // On its own subnet an adapter needs no password, and the next attempt reads the keychain again.
-      return null;
-    }
   }
 
   private recordConnection({ client, path }: OpenedPath): void {

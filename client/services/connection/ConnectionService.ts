@@ -1,3 +1,4 @@
+import { SerialQueue } from '@shared/controller/SerialQueue';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { updateConfig } from '@/stores/configStore';
 import { cacheState } from '@/stores/stateCacheStore';
@@ -12,7 +13,7 @@ import { listPaths } from './selectPath';
 export class ConnectionService {
   readonly controller: ControllerConnection;
   private readonly opener: ConfiguredClientOpener;
-  private lastReconfiguration: Promise<void> = Promise.resolve();
+  private readonly reconfigurationQueue = new SerialQueue();
 
   constructor(private readonly context: ServiceContext) {
     const { platform, stores, hooks } = context;
@@ -52,9 +53,7 @@ export class ConnectionService {
    * Calls run one at a time, so that a slow save cannot store a config after "Forget controller" has erased it.
    */
   reconfigure(changeConfig: () => Promise<void>): Promise<void> {
-    const run = (): Promise<void> => this.runReconfiguration(changeConfig);
-    this.lastReconfiguration = this.lastReconfiguration.then(run, run);
-    return this.lastReconfiguration;
+    return this.reconfigurationQueue.enqueue(() => this.runReconfiguration(changeConfig));
   }
 
   private async runReconfiguration(changeConfig: () => Promise<void>): Promise<void> {

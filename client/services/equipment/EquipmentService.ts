@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '@/services/Platform';
-import { subscribeToReady } from '@/services/schedules/subscribeToReady';
+import { subscribeToReady } from '@/services/subscribeToReady';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import { CONFIRMATION_TIMEOUT_MS } from '@shared/controller/CommandQueue';
@@ -51,8 +51,7 @@ export class EquipmentService {
 
   /** Has no effect unless polling. Never rejects: `store` reports a failure, and the connection stays open. */
   async refresh(): Promise<void> {
-    const isReady = this.controller.getSnapshot()?.status === 'ready';
-    if (!this.poller || !isReady || !this.context.platform.appState.isForeground()) {
+    if (!this.poller || !this.controller.isReady() || !this.context.platform.appState.isForeground()) {
       return;
     }
     try {

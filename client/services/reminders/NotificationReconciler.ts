@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
+import { SerialQueue } from '@shared/controller/SerialQueue';
 import type { Notifier, ScheduledNotification } from './Notifier';
 
 /**
@@ -11,7 +12,7 @@ export class NotificationReconciler {
   readonly store = createStore(() => ({ hasFailed: false }));
   /** The list that the latest update applied in full, or null when the notifier's content is unknown. */
   private applied: ScheduledNotification[] | null = null;
-  private lastTask: Promise<void> = Promise.resolve();
+  private readonly taskQueue = new SerialQueue();
   private queuedUpdate: Promise<void> | null = null;
 
   constructor(
@@ -63,10 +64,9 @@ export class NotificationReconciler {
   }
 
   private enqueue(task: () => Promise<void>): Promise<void> {
-    this.lastTask = this.lastTask.then(task).then(
+    return this.taskQueue.enqueue(task).then(
       () => this.store.setState({ hasFailed: false }),
       () => this.store.setState({ hasFailed: true }),
     );
-    return this.lastTask;
   }
 }

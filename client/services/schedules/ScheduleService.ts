@@ -14,7 +14,7 @@ import { ScheduleWriter } from '@shared/controller/schedules/ScheduleWriter';
 import { VerifiedOperation } from '@shared/controller/schedules/VerifiedOperation';
 import type { Schedule, ScheduleList } from '@shared/domain/schedules/schedule';
 import type { ScheduleRequest } from '@shared/domain/schedules/scheduleValidation';
-import { subscribeToReady } from './subscribeToReady';
+import { subscribeToReady } from '../subscribeToReady';
 
 /** Keeps a copy of the controller's schedules, and changes them. The write methods reject with a ControllerError. */
 export class ScheduleService {
@@ -113,7 +113,7 @@ export class ScheduleService {
       this.handleList(await new VerifiedOperation(this.controller).read((reader) => reader.listSchedules()));
     } catch (error) {
       // The connection store reports a connection that has dropped or is not ready.
-      const isReady = this.controller.getSnapshot()?.status === 'ready';
+      const isReady = this.controller.isReady();
       this.loadStore.setState({ errorCode: isReady ? toControllerError(error, 'protocolError').code : null });
     }
   }

@@ -2,6 +2,7 @@ import type { ConnectionService } from '@/services/connection/ConnectionService'
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { ControllerConfig } from '@/stores/configStore';
 import type { AdapterInfo } from '@shared/domain/adapter';
+import { readSavedPassword } from '../connection/readSavedPassword';
 import { testConnection, type ConnectionSettings, type PathResult, type TestOptions } from './testConnection';
 
 export interface SaveOptions {
@@ -18,11 +19,8 @@ export class SetupService {
     private readonly connection: ConnectionService,
   ) {}
 
-  /** Returns the saved remote password, or '' without one. Rejects when the keychain is unreadable. */
-  async readPassword(): Promise<string> {
-    const { stores, remotePassword } = this.context;
-    const password = stores.config.getState().config?.hasRemotePassword ? await remotePassword.read() : null;
-    return password ?? '';
+  readPassword(): Promise<string> {
+    return readSavedPassword(this.context);
   }
 
   /** Returns null until a first connection has identified the adapter. */

@@ -1,3 +1,4 @@
+import { getElapsedMs } from '@shared/controller/timeout';
 import type { CommandService } from '@/services/CommandService';
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { Stores } from '@/services/ServiceContext';
@@ -119,7 +120,7 @@ export class WatchResponder {
  * sleeps, so `sentAt` is checked too. A paired watch shares the phone's wall clock.
  */
 function isExpired(sentAt: number): boolean {
-  return Math.abs(Date.now() - sentAt) >= WATCH_COMMAND_EXPIRY_MS;
+  return getElapsedMs(sentAt) >= WATCH_COMMAND_EXPIRY_MS;
 }
 
 function describeExpiry(sentAt: number): string {

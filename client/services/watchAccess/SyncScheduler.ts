@@ -1,5 +1,6 @@
 import { getBackoffDelayMs } from '@shared/controller/backoff';
 import { createStore } from 'zustand/vanilla';
+import { SerialQueue } from '@shared/controller/SerialQueue';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { hasErrorCode, ServerError } from './ServerError';
 
@@ -14,7 +15,7 @@ export class SyncScheduler {
   /** `hasFailed` is true from a failed run until the next successful one. */
   readonly store = createStore(() => ({ hasFailed: false }));
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private lastRun: Promise<void> = Promise.resolve();
+  private readonly runQueue = new SerialQueue();
   private failureCount = 0;
   private isStopped = false;
 
@@ -23,7 +24,7 @@ export class SyncScheduler {
   requestSync(delayMs = DEBOUNCE_MS): void {
     clearTimeout(this.timer);
     if (!this.isStopped) {
-      this.timer = setTimeout(() => (this.lastRun = this.lastRun.then(() => this.run())), delayMs);
+      this.timer = setTimeout(() => void this.runQueue.enqueue(() => this.run()), delayMs);
     }
   }
 

@@ -6,7 +6,7 @@ const UNIDENTIFIED_TYPES = ['unknown', 'none'];
 const ID_PREFIX = 'njspc:';
 
 /** The id of a host that was still loading when it was first reached. Any fingerprint may replace it. */
-export const PROVISIONAL_ADAPTER_ID = `${ID_PREFIX}loading`;
+const PROVISIONAL_ADAPTER_ID = `${ID_PREFIX}loading`;
 
 export function assertSupported({ controllerType = 'unknown' }: NjspcState): void {
   if (!SUPPORTED_TYPES.includes(controllerType) && !UNIDENTIFIED_TYPES.includes(controllerType)) {

@@ -3,6 +3,7 @@ import { findSchedule, hasDefinition, isDefinitionApplied } from '../../domain/s
 import { hasFreeSlot, type ScheduleRequest } from '../../domain/schedules/scheduleValidation';
 import type { ControllerConnection } from '../ControllerConnection';
 import { ControllerError } from '../ControllerError';
+import { SerialQueue } from '../SerialQueue';
 import type { PendingCreate, PendingCreateStorage } from './pendingCreate';
 import { ScheduleCreation, type CreationResult } from './ScheduleCreation';
 import { assertEditable, assertUnchanged, ScheduleOperation } from './ScheduleOperation';
@@ -19,7 +20,7 @@ export interface ScheduleWriterListener {
  * its result, and can be repeated after a failure without a duplicate.
  */
 export class ScheduleWriter {
-  private tail: Promise<unknown> = Promise.resolve();
+  private readonly operationQueue = new SerialQueue();
   private lastCreated: { pendingCreate: PendingCreate; scheduleId: number } | null = null;
 
   constructor(
@@ -76,7 +77,7 @@ export class ScheduleWriter {
   /** Finishes the create that `storage` holds, if any. After a rejection it is still there. */
   async resumeCreate(): Promise<void> {
     if (this.storage.read()) {
-      this.connection.getReadyState();
+      this.connection.assertReady();
       // The operation is created at its turn, so that it has the whole timeout to fill or delete the slot.
       await this.enqueue(() => this.finishPendingCreate(this.createOperation()));
     }
@@ -93,10 +94,7 @@ export class ScheduleWriter {
   }
 
   private enqueue(task: () => Promise<void>): Promise<void> {
-    const previous = this.tail;
-    const result = this.connection.keepOpenDuring(() => previous.then(task));
-    this.tail = result.catch(() => undefined);
-    return result;
+    return this.connection.keepOpenDuring(() => this.operationQueue.enqueue(task));
   }
 
   private async writeCreate(

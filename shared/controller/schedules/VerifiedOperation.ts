@@ -36,7 +36,7 @@ export class VerifiedOperation {
     if (status.phase !== 'connected') {
       throw new ControllerError('offline', `Connection phase is ${status.phase}`);
     }
-    connection.getReadyState();
+    connection.assertReady();
     this.adapter = status.adapter;
   }
 
@@ -44,11 +44,11 @@ export class VerifiedOperation {
   read<T>(operation: (reader: ControllerReader) => Promise<T>): Promise<T> {
     return this.connection.read(async (reader, adapter) => {
       this.assertSameAdapter(adapter);
-      this.connection.getReadyState();
+      this.connection.assertReady();
       const requestedAt = Date.now();
       const result = await operation(reader);
       assertNotExpired(requestedAt, 'The read');
-      this.connection.getReadyState();
+      this.connection.assertReady();
       return result;
     });
   }

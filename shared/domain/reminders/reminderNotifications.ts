@@ -3,7 +3,7 @@ import { findIntervalAt, listTargetIntervals, REMINDER_HORIZON_MS, type CircuitR
 import type { TargetStatus } from './reminderTarget';
 
 /** iOS keeps 64 scheduled notifications for an app; the rest are left to other features. */
-export const MAX_REMINDER_NOTIFICATION_COUNT = 60;
+const MAX_REMINDER_NOTIFICATION_COUNT = 60;
 
 export interface ReminderNotification {
   status: TargetStatus;

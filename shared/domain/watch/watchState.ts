@@ -48,7 +48,6 @@ const watchControlSchema = z
     isProtectingFromFreeze: z.boolean(),
   })
   .meta({ id: 'WatchControl' });
-export type WatchControl = z.infer<typeof watchControlSchema>;
 
 /** `targetTemp` is in `controllerUnit` and is the value to send; `displayTemp` is in `displayUnit`. */
 const watchTargetSchema = z

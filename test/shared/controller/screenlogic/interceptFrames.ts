@@ -21,7 +21,7 @@ export function replacePayload(getPayload: (payload: Buffer) => Uint8Array): Rep
 }
 
 /** Wraps the simulator's `connectTcp`, which delivers one frame in each chunk. */
-export function interceptFrames(simulatorConnectTcp: ConnectTcp) {
+function interceptFrames(simulatorConnectTcp: ConnectTcp) {
   const replacers = new Map<number, Replacer>();
   const writtenChunks: Buffer[] = [];
   const connectTcp: ConnectTcp = async (endpoint, handlers, signal) => {

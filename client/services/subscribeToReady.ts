@@ -4,7 +4,7 @@ import type { ControllerConnection } from '@shared/controller/ControllerConnecti
 export function subscribeToReady(controller: ControllerConnection, listener: () => void): void {
   let wasReady = false;
   const handleChange = (): void => {
-    const isReady = controller.getSnapshot()?.status === 'ready';
+    const isReady = controller.isReady();
     const hasBecomeReady = isReady && !wasReady;
     wasReady = isReady;
     if (hasBecomeReady) {

@@ -1,0 +1,7 @@
+import type { ServiceContext } from '../ServiceContext';
+
+/** Returns the saved remote password, or '' without one. Rejects when the keychain is unreadable. */
+export async function readSavedPassword({ stores, remotePassword }: ServiceContext): Promise<string> {
+  const password = stores.config.getState().config?.hasRemotePassword ? await remotePassword.read() : null;
+  return password ?? '';
+}
