@@ -1,8 +1,12 @@
-import type { WallClockTime } from '../../../shared/domain/time/wallClockTime';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../../../shared/domain/time/timeUnits';
+import {
+  fromWallClockMs,
+  toWallClockMs,
+  type WallClockTime,
+} from '../../../shared/domain/time/wallClockTime';
 import type { SimulatorContext } from '../SimulatorContext';
 import { expireEggTimers, finishDelays, runSchedules } from './circuitRules';
 import type { Equipment } from './Equipment';
-import { MINUTE_MS, MINUTES_PER_DAY } from './scheduleRules';
 import { advanceWater } from './water';
 
 /** A longer jump of the system clock, as `jest.setSystemTime` makes, is simulated only this far back. */
@@ -57,20 +61,12 @@ export class Controller {
   }
 
   getClock(): WallClockTime {
-    const date = new Date(this.getWallClockMs());
-    return {
-      year: date.getUTCFullYear(),
-      month: date.getUTCMonth() + 1,
-      day: date.getUTCDate(),
-      hour: date.getUTCHours(),
-      minute: date.getUTCMinutes(),
-      second: date.getUTCSeconds(),
-    };
+    return fromWallClockMs(this.getWallClockMs());
   }
 
-  setClock({ year, month, day, hour, minute, second }: WallClockTime): void {
+  setClock(time: WallClockTime): void {
     this.update(() => {
-      this.clockOffsetMs = Date.UTC(year, month - 1, day, hour, minute, second) - Date.now();
+      this.clockOffsetMs = toWallClockMs(time) - Date.now();
     });
   }
 

@@ -101,7 +101,7 @@ export interface Equipment {
   circuits: SimulatedCircuit[];
   schedules: ScheduleRecord[];
   chlorinator: { saltPpm: number; poolOutputPercent: number; spaOutputPercent: number };
-  chemistry: { ph: number; orpMv: number };
+  chemistry: { ph: number; orpMillivolts: number };
   /** The latest light command. */
   lightCommand: number | null;
 }

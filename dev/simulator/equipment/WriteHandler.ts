@@ -59,11 +59,11 @@ export class WriteHandler {
         return controller.update((equipment) => this.requestSwitch(equipment, write.circuitId, write.isOn));
       case 'setTarget':
         return controller.update((equipment) => {
-          patch(findSimulatedBody(equipment, write.body), { targetTemp: write.targetTemp });
+          assignIfPresent(findSimulatedBody(equipment, write.body), { targetTemp: write.targetTemp });
         });
       case 'setHeatMode':
         return controller.update((equipment) => {
-          patch(findSimulatedBody(equipment, write.body), { heatMode: write.heatMode });
+          assignIfPresent(findSimulatedBody(equipment, write.body), { heatMode: write.heatMode });
         });
       case 'lightCommand':
         return this.runLightCommand(write.command);
@@ -74,7 +74,9 @@ export class WriteHandler {
         return controller.setClock(write.time);
       case 'setEggTimer':
         return controller.update((equipment) => {
-          patch(findSimulatedCircuit(equipment, write.circuitId), { eggTimerMinutes: write.minutes });
+          assignIfPresent(findSimulatedCircuit(equipment, write.circuitId), {
+            eggTimerMinutes: write.minutes,
+          });
         }, 'eggTimers');
       case 'addSchedule':
       case 'setSchedule':
@@ -134,7 +136,7 @@ export class WriteHandler {
 }
 
 /** A write for a missing body or circuit has no effect. */
-function patch<Target extends object>(target: Target | undefined, values: Partial<Target>): void {
+function assignIfPresent<Target extends object>(target: Target | undefined, values: Partial<Target>): void {
   if (target) {
     Object.assign(target, values);
   }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import type { Fault } from '../faults';
 import {
   CIRCUIT_FUNCTION,
@@ -9,7 +10,7 @@ import {
   type ScheduleRecord,
   type SimulatedCircuit,
 } from './Equipment';
-import { findScheduleTransitions, isRunOnce, MINUTE_MS } from './scheduleRules';
+import { findScheduleTransitions, isRunOnce } from './scheduleRules';
 
 const VALVE_DELAY_MS = 30_000;
 const COOL_DOWN_DELAY_MS = 300_000;

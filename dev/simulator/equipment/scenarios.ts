@@ -124,7 +124,7 @@ function createEasyTouch(): Equipment {
       }),
     ],
     chlorinator: { saltPpm: 3200, poolOutputPercent: 50, spaOutputPercent: 10 },
-    chemistry: { ph: 7.5, orpMv: 720 },
+    chemistry: { ph: 7.5, orpMillivolts: 720 },
     lightCommand: null,
   };
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS, MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
 import {
   DAY,
   DEFAULT_EGG_TIMER_MINUTES,
@@ -8,9 +9,6 @@ import {
   type ScheduleRecord,
   type SimulatedCircuit,
 } from './Equipment';
-
-export const MINUTE_MS = 60_000;
-export const MINUTES_PER_DAY = 1440;
 
 /** The defaults are those of a slot that was added and never filled: the pool, daily, 08:00 to 17:00. */
 export function createScheduleRecord(values: Partial<ScheduleRecord> & { id: number }): ScheduleRecord {

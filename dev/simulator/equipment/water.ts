@@ -1,4 +1,5 @@
 import type { TemperatureUnit } from '../../../shared/domain/temperature';
+import { HOUR_MS } from '../../../shared/domain/time/timeUnits';
 import {
   findSimulatedBody,
   findSimulatedCircuit,
@@ -10,7 +11,6 @@ import {
 
 /** After circulation starts, the sensor reads the water left in the pipes for this long. */
 export const PIPE_FLUSH_MS = 120_000;
-const HOUR_MS = 3_600_000;
 /** IntelliTouch i10+3D, the only model with a pump for each body. */
 const DUAL_EQUIPMENT_CONTROLLER_TYPE = 5;
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS, MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
 import type { Controller } from '../equipment/Controller';
 import type { ControllerWrite } from '../equipment/ControllerWrite';
 import {
@@ -7,7 +8,6 @@ import {
   type SimulatedBody,
 } from '../equipment/Equipment';
 import { createCircuit } from '../equipment/scenarios';
-import { MINUTE_MS, MINUTES_PER_DAY } from '../equipment/scheduleRules';
 import { hasSharedPump, isBodyOn } from '../equipment/water';
 import type { WriteHandler } from '../equipment/WriteHandler';
 import type { SimulatorContext } from '../SimulatorContext';

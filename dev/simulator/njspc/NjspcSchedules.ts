@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
 import type { ControllerWrite } from '../equipment/ControllerWrite';
 import {
   CIRCUIT_ID_OFFSET,
@@ -11,7 +12,6 @@ import {
   type Equipment,
   type ScheduleRecord,
 } from '../equipment/Equipment';
-import { MINUTES_PER_DAY } from '../equipment/scheduleRules';
 import type { WriteHandler } from '../equipment/WriteHandler';
 import type { SimulatorContext } from '../SimulatorContext';
 import {

@@ -135,7 +135,7 @@ function describeReadings(equipment: Equipment, faults: Set<Fault>): object {
     }),
     chlorinators: hasEquipmentFlag(equipment, EQUIPMENT_FLAG.chlorinator) ? [chlorinator] : [],
     chemControllers: hasEquipmentFlag(equipment, EQUIPMENT_FLAG.intelliChem)
-      ? [{ id: 1, ph: { level: equipment.chemistry.ph }, orp: { level: equipment.chemistry.orpMv } }]
+      ? [{ id: 1, ph: { level: equipment.chemistry.ph }, orp: { level: equipment.chemistry.orpMillivolts } }]
       : [],
   };
 }

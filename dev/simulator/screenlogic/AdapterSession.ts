@@ -117,7 +117,7 @@ export class AdapterSession {
     if (this.stage === 'rejected') {
       this.close();
     } else if (frame.messageId === MESSAGE.challenge) {
-      this.respond(frame, new PayloadWriter().string(this.context.settings.macAddress).toBytes());
+      this.respond(frame, new PayloadWriter().writeString(this.context.settings.macAddress).toBytes());
     } else if (frame.messageId === MESSAGE.login) {
       this.answerLogin(frame);
     } else if (this.stage !== 'ready') {
@@ -139,10 +139,10 @@ export class AdapterSession {
     if (path === 'local' && faults.has('localLoginTimeout')) {
       return;
     }
-    frame.payload.u32(); // Schema version
-    frame.payload.u32(); // Connection type
-    frame.payload.string(); // Client name
-    const block = frame.payload.byteArray();
+    frame.payload.readUint32(); // Schema version
+    frame.payload.readUint32(); // Connection type
+    frame.payload.readString(); // Client name
+    const block = frame.payload.readByteArray();
     const isPasswordRequired = path === 'remote' || faults.has('localPasswordRequired');
     const isPasswordCorrect =
       !faults.has('passwordRejected') &&
@@ -156,8 +156,8 @@ export class AdapterSession {
   }
 
   private answerSubscription(frame: RequestFrame): void {
-    frame.payload.u32(); // Controller index
-    const subscriberId = frame.payload.u32();
+    frame.payload.readUint32(); // Controller index
+    const subscriberId = frame.payload.readUint32();
     if (frame.messageId === MESSAGE.subscribe) {
       this.subscriberId = subscriberId;
       this.context.log.subscriptions.push({ timeMs: Date.now(), path: this.path });

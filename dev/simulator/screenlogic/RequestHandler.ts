@@ -31,7 +31,7 @@ export class RequestHandler {
   /** Returns the response payload, or null for an unknown `messageId`. Throws BadParameterError. */
   answerRequest(messageId: number, payload: PayloadReader, path: ScreenLogicPath): Uint8Array | null {
     const hasControllerIndex = messageId >= POOL_MESSAGE_IDS.first && messageId <= POOL_MESSAGE_IDS.last;
-    if (hasControllerIndex && payload.u32() !== 0) {
+    if (hasControllerIndex && payload.readUint32() !== 0) {
       throw new BadParameterError(`controllerIndex of message ${messageId} is not 0`);
     }
     const write = this.decodeWrite(messageId, payload);
@@ -43,7 +43,9 @@ export class RequestHandler {
       throw new BadParameterError('fault scheduleUpdateRefused is active');
     }
     this.writeHandler.receiveWrite(write, path);
-    return write.type === 'addSchedule' ? new PayloadWriter().u32(write.record.id).toBytes() : EMPTY_PAYLOAD;
+    return write.type === 'addSchedule'
+      ? new PayloadWriter().writeUint32(write.record.id).toBytes()
+      : EMPTY_PAYLOAD;
   }
 
   private answerRead(messageId: number, payload: PayloadReader): Uint8Array | null {
@@ -63,14 +65,14 @@ export class RequestHandler {
       case MESSAGE.equipmentConfig:
         return encodeEquipmentConfig(equipment);
       case MESSAGE.listSchedules: {
-        const isRunOnceList = payload.u32() === RUN_ONCE_KIND;
+        const isRunOnceList = payload.readUint32() === RUN_ONCE_KIND;
         return encodeSchedules(equipment.schedules.filter((record) => isRunOnce(record) === isRunOnceList));
       }
       case MESSAGE.pumpStatus:
         if (faults.has('pumpRequestRefused')) {
           throw new BadParameterError('fault pumpRequestRefused is active');
         }
-        return encodePumpStatus(equipment, payload.u32(), faults.has('invalidPumpReading'));
+        return encodePumpStatus(equipment, payload.readUint32(), faults.has('invalidPumpReading'));
       case MESSAGE.chlorinatorStatus:
         return encodeChlorinatorStatus(equipment);
       case MESSAGE.chemistry:
@@ -83,21 +85,25 @@ export class RequestHandler {
   private decodeWrite(messageId: number, payload: PayloadReader): ControllerWrite | null {
     switch (messageId) {
       case MESSAGE.setCircuit:
-        return { type: 'setCircuit', circuitId: this.readCircuitId(payload), isOn: payload.u32() !== 0 };
+        return {
+          type: 'setCircuit',
+          circuitId: this.readCircuitId(payload),
+          isOn: payload.readUint32() !== 0,
+        };
       case MESSAGE.setTarget:
-        return { type: 'setTarget', body: readBodyKind(payload), targetTemp: payload.u32() };
+        return { type: 'setTarget', body: readBodyKind(payload), targetTemp: payload.readUint32() };
       case MESSAGE.setHeatMode:
-        return { type: 'setHeatMode', body: readBodyKind(payload), heatMode: payload.u32() };
+        return { type: 'setHeatMode', body: readBodyKind(payload), heatMode: payload.readUint32() };
       case MESSAGE.lightCommand:
-        return { type: 'lightCommand', command: payload.u32() };
+        return { type: 'lightCommand', command: payload.readUint32() };
       case MESSAGE.cancelDelays:
         return { type: 'cancelDelays' };
       case MESSAGE.setClock:
         return readClockWrite(payload);
       case MESSAGE.setEggTimer:
-        return { type: 'setEggTimer', circuitId: this.readCircuitId(payload), minutes: payload.u32() };
+        return { type: 'setEggTimer', circuitId: this.readCircuitId(payload), minutes: payload.readUint32() };
       case MESSAGE.addSchedule:
-        return { type: 'addSchedule', record: this.createUnfilledRecord(payload.u32()) };
+        return { type: 'addSchedule', record: this.createUnfilledRecord(payload.readUint32()) };
       case MESSAGE.setSchedule:
         return { type: 'setSchedule', record: this.readScheduleRecord(payload) };
       case MESSAGE.deleteSchedule:
@@ -117,17 +123,17 @@ export class RequestHandler {
     return {
       id: this.readScheduleId(payload),
       circuitId: this.readCircuitId(payload),
-      startMinute: payload.u32(),
-      endMinute: payload.u32(),
-      days: payload.u32(),
-      flags: payload.u32(),
-      heatMode: payload.u32(),
-      heatSetpoint: payload.u32(),
+      startMinute: payload.readUint32(),
+      endMinute: payload.readUint32(),
+      days: payload.readUint32(),
+      flags: payload.readUint32(),
+      heatMode: payload.readUint32(),
+      heatSetpoint: payload.readUint32(),
     };
   }
 
   private readScheduleId(payload: PayloadReader): number {
-    const scheduleId = payload.u32();
+    const scheduleId = payload.readUint32();
     if (!this.writeHandler.listUsedScheduleIds().includes(scheduleId)) {
       throw new BadParameterError(`scheduleId ${scheduleId} is not allocated`);
     }
@@ -135,7 +141,7 @@ export class RequestHandler {
   }
 
   private readCircuitId(payload: PayloadReader): number {
-    const circuitId = payload.u32();
+    const circuitId = payload.readUint32();
     if (!findSimulatedCircuit(this.controller.getEquipment(), circuitId)) {
       throw new BadParameterError(`circuitId ${circuitId} does not exist`);
     }
@@ -144,7 +150,7 @@ export class RequestHandler {
 }
 
 function readBodyKind(payload: PayloadReader): BodyKind {
-  const bodyIndex = payload.u32();
+  const bodyIndex = payload.readUint32();
   const kind = BODY_KINDS[bodyIndex];
   if (!kind) {
     throw new BadParameterError(`body ${bodyIndex} is neither 0 nor 1`);
@@ -153,17 +159,17 @@ function readBodyKind(payload: PayloadReader): BodyKind {
 }
 
 function readClockWrite(payload: PayloadReader): ControllerWrite {
-  const year = payload.u16();
-  const month = payload.u16();
-  payload.u16(); // The weekday is ignored.
+  const year = payload.readUint16();
+  const month = payload.readUint16();
+  payload.readUint16(); // The weekday is ignored.
   const time = {
     year,
     month,
-    day: payload.u16(),
-    hour: payload.u16(),
-    minute: payload.u16(),
-    second: payload.u16(),
+    day: payload.readUint16(),
+    hour: payload.readUint16(),
+    minute: payload.readUint16(),
+    second: payload.readUint16(),
   };
-  payload.u16(); // The millisecond is ignored.
-  return { type: 'setClock', time, adjustsForDst: payload.u32() !== 0 };
+  payload.readUint16(); // The millisecond is ignored.
+  return { type: 'setClock', time, adjustsForDst: payload.readUint32() !== 0 };
 }

@@ -84,14 +84,14 @@ export class ScreenLogicAdapter implements SessionOwner {
       case 'status':
         return this.pushChangedStatus();
       case 'schedules':
-        this.pushFrame(MESSAGE.scheduleWriteNotice, new PayloadWriter().u32(1));
+        this.pushFrame(MESSAGE.scheduleWriteNotice, new PayloadWriter().writeUint32(1));
         return this.pushFrame(MESSAGE.schedulesPush, new PayloadWriter());
       case 'eggTimers':
         return this.pushFrame(MESSAGE.eggTimerPush, new PayloadWriter());
       case 'lightProgress':
         return this.pushFrame(
           MESSAGE.lightProgressPush,
-          new PayloadWriter().u32(change.command, change.progress, change.limit).string(''),
+          new PayloadWriter().writeUint32(change.command, change.progress, change.limit).writeString(''),
         );
     }
   }

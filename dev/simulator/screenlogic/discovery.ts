@@ -16,10 +16,10 @@ export function answerDiscoveryProbe(
     return null;
   }
   const fields = new PayloadWriter()
-    .u32(2)
-    .u8(...endpoint.host.split('.').map(Number))
-    .u16(endpoint.port)
-    .u8(2, 12, ...new TextEncoder().encode(getSystemName(context)));
+    .writeUint32(2)
+    .writeUint8(...endpoint.host.split('.').map(Number))
+    .writeUint16(endpoint.port)
+    .writeUint8(2, 12, ...new TextEncoder().encode(getSystemName(context)));
   const reply = new Uint8Array(REPLY_LENGTH);
   reply.set(fields.toBytes());
   return reply;

@@ -15,10 +15,10 @@ function encodeLookupResponse(endpoint: Endpoint | undefined): Uint8Array {
   // The real dispatcher also sends bytes after the last known field.
   const trailingBytes = [0, 0, 0, 0, 0, 0, 0];
   return new PayloadWriter()
-    .u8(isFound, 1)
-    .string(endpoint?.host ?? '')
-    .u16(endpoint?.port ?? 0)
-    .u8(isFound, 0, ...trailingBytes)
+    .writeUint8(isFound, 1)
+    .writeString(endpoint?.host ?? '')
+    .writeUint16(endpoint?.port ?? 0)
+    .writeUint8(isFound, 0, ...trailingBytes)
     .toBytes();
 }
 
@@ -26,7 +26,7 @@ function answerLookup(context: SimulatorContext, network: Network, frame: Reques
   if (frame.messageId !== MESSAGE.lookup) {
     return buildFrame(frame.tag, MESSAGE.unknownRequest);
   }
-  const systemName = frame.payload.string();
+  const systemName = frame.payload.readString();
   context.log.lookups.push({ timeMs: Date.now(), systemName });
   const system = [...network.devices]
     .map((device) => device.context)

@@ -8,7 +8,7 @@ const INVALID_RUNNING_STATE = 0xffffffff;
 const PUMP_PRESET_COUNT = 8;
 const PRESET_RPM = 2350;
 const CHEMISTRY_LENGTH = 42;
-const CHEMISTRY_SETPOINTS = { ph: 7.5, orpMv: 700 };
+const CHEMISTRY_SETPOINTS = { ph: 7.5, orpMillivolts: 700 };
 /** The byte counts of the twelve arrays in the equipment config. */
 const EQUIPMENT_ARRAY_LENGTHS = [17, 8, 24, 56, 3, 2, 16, 16, 5, 25, 360, 8];
 const SOLAR_ARRAY_INDEX = 4;
@@ -21,52 +21,72 @@ export function encodePumpStatus(
   const isInstalled = listPumpIndexes(equipment).includes(pumpIndex);
   const { isRunning, watts, rpm, gallonsPerMinute } = readPump(equipment, pumpIndex);
   const writer = new PayloadWriter()
-    .u32(isInstalled ? PUMP_TYPE.variableSpeedAndFlow : PUMP_TYPE.none)
-    .u32(isReadingInvalid ? INVALID_RUNNING_STATE : Number(isRunning), watts, rpm, 0, gallonsPerMinute, 255);
+    .writeUint32(isInstalled ? PUMP_TYPE.variableSpeedAndFlow : PUMP_TYPE.none)
+    .writeUint32(
+      isReadingInvalid ? INVALID_RUNNING_STATE : Number(isRunning),
+      watts,
+      rpm,
+      0,
+      gallonsPerMinute,
+      255,
+    );
   for (let presetIndex = 0; presetIndex < PUMP_PRESET_COUNT; presetIndex += 1) {
     const body = equipment.bodies[presetIndex];
-    writer.u32(body ? body.circuitId - CIRCUIT_ID_OFFSET : 0, PRESET_RPM, 1);
+    writer.writeUint32(body ? body.circuitId - CIRCUIT_ID_OFFSET : 0, PRESET_RPM, 1);
   }
   return writer.toBytes();
 }
 
 export function encodeChlorinatorStatus(equipment: Equipment): Uint8Array {
   if (!hasEquipmentFlag(equipment, EQUIPMENT_FLAG.chlorinator)) {
-    return new PayloadWriter().u32(0, 0, 0, 0, 0, 0, 0).toBytes();
+    return new PayloadWriter().writeUint32(0, 0, 0, 0, 0, 0, 0).toBytes();
   }
   const { poolOutputPercent, spaOutputPercent, saltPpm } = equipment.chlorinator;
   const isProducing = readPump(equipment, 0).isRunning;
   return new PayloadWriter()
-    .u32(1, Number(isProducing), poolOutputPercent, spaOutputPercent, saltPpm / SALT_PPM_PER_UNIT, 0, 0)
+    .writeUint32(
+      1,
+      Number(isProducing),
+      poolOutputPercent,
+      spaOutputPercent,
+      saltPpm / SALT_PPM_PER_UNIT,
+      0,
+      0,
+    )
     .toBytes();
 }
 
 export function encodeChemistry(equipment: Equipment): Uint8Array {
   const content = new Uint8Array(CHEMISTRY_LENGTH);
   if (hasEquipmentFlag(equipment, EQUIPMENT_FLAG.intelliChem)) {
-    const values = [equipment.chemistry, CHEMISTRY_SETPOINTS].flatMap(({ ph, orpMv }) => [
+    const values = [equipment.chemistry, CHEMISTRY_SETPOINTS].flatMap(({ ph, orpMillivolts }) => [
       Math.round(ph * 100),
-      orpMv,
+      orpMillivolts,
     ]);
     // These four u16, from content offset 1, are the protocol's only big-endian fields.
     values.forEach((value, index) => new DataView(content.buffer).setUint16(1 + index * 2, value, false));
   }
-  return new PayloadWriter().byteArray(content).toBytes();
+  return new PayloadWriter().writeByteArray(content).toBytes();
 }
 
 /** Only the solar bits of the first two bodies are filled in. */
 export function encodeEquipmentConfig(equipment: Equipment): Uint8Array {
-  const writer = new PayloadWriter().u8(equipment.controllerType, equipment.hardwareType, 0, 0).u32(0);
+  const writer = new PayloadWriter()
+    .writeUint8(equipment.controllerType, equipment.hardwareType, 0, 0)
+    .writeUint32(0);
   EQUIPMENT_ARRAY_LENGTHS.forEach((length, index) => {
     const content = new Uint8Array(length);
     if (index === SOLAR_ARRAY_INDEX && hasEquipmentFlag(equipment, EQUIPMENT_FLAG.solar)) {
       content[0] = 0x02 | 0x10;
     }
-    writer.byteArray(content);
+    writer.writeByteArray(content);
   });
   return writer.toBytes();
 }
 
 export function encodeFirmwareVersion(): Uint8Array {
-  return new PayloadWriter().string('POOL: 5.2 Build 738.0 Rel').u32(2, 5, 2, 2, 2, 12).toBytes();
+  return new PayloadWriter()
+    .writeString('POOL: 5.2 Build 738.0 Rel')
+    .writeUint32(2, 5, 2, 2, 2, 12)
+    .toBytes();
 }

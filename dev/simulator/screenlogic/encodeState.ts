@@ -35,8 +35,8 @@ const LIGHT_COLORS: [name: string, red: number, green: number, blue: number][] =
 export function encodeConfig(equipment: Equipment): Uint8Array {
   const { min, max } = equipment.targetLimits;
   const writer = new PayloadWriter()
-    .u32(CONTROLLER_ID)
-    .u8(
+    .writeUint32(CONTROLLER_ID)
+    .writeUint8(
       min,
       max,
       min,
@@ -46,42 +46,42 @@ export function encodeConfig(equipment: Equipment): Uint8Array {
       equipment.hardwareType,
       0,
     )
-    .u32(equipment.equipmentFlags)
-    .string('Water Features')
-    .u32(equipment.circuits.length);
+    .writeUint32(equipment.equipmentFlags)
+    .writeString('Water Features')
+    .writeUint32(equipment.circuits.length);
   equipment.circuits.forEach((circuit, index) => {
     const isFreezeProtected = circuit.functionCode === CIRCUIT_FUNCTION.pool;
     writer
-      .u32(circuit.id)
-      .string(circuit.name, circuit.nameEncoding)
-      .u8(
+      .writeUint32(circuit.id)
+      .writeString(circuit.name, circuit.nameEncoding)
+      .writeUint8(
         FIRST_CUSTOM_NAME_INDEX + index,
         circuit.functionCode,
         circuit.interfaceCode,
         Number(isFreezeProtected),
       )
-      .u8(0, 0, 0, circuit.id - CIRCUIT_ID_OFFSET)
-      .u16(circuit.eggTimerMinutes, 0);
+      .writeUint8(0, 0, 0, circuit.id - CIRCUIT_ID_OFFSET)
+      .writeUint16(circuit.eggTimerMinutes, 0);
   });
-  writer.u32(LIGHT_COLORS.length);
+  writer.writeUint32(LIGHT_COLORS.length);
   for (const [name, ...channels] of LIGHT_COLORS) {
-    writer.string(name).u32(...channels);
+    writer.writeString(name).writeUint32(...channels);
   }
   const pumpBytes = new Array<number>(MAX_PUMP_COUNT).fill(0);
   const tabFlags = 127;
   return writer
-    .u8(...pumpBytes)
-    .u32(tabFlags, 0)
+    .writeUint8(...pumpBytes)
+    .writeUint32(tabFlags, 0)
     .toBytes();
 }
 
 /** A synchronizing adapter sends its usual records with every value zero. */
 function encodeSynchronizingStatus({ bodies, circuits }: Equipment): Uint8Array {
-  const writer = new PayloadWriter().u32(CONTROLLER_STATE.synchronizing, 0, 0, 0, bodies.length);
-  bodies.forEach((body) => writer.u32(BODY_KINDS.indexOf(body.kind), 0, 0, 0, 0, 0));
-  writer.u32(circuits.length);
-  circuits.forEach((circuit) => writer.u32(circuit.id, 0, 0));
-  return writer.u32(0, 0, 0, 0, 0, 0, 0).toBytes();
+  const writer = new PayloadWriter().writeUint32(CONTROLLER_STATE.synchronizing, 0, 0, 0, bodies.length);
+  bodies.forEach((body) => writer.writeUint32(BODY_KINDS.indexOf(body.kind), 0, 0, 0, 0, 0));
+  writer.writeUint32(circuits.length);
+  circuits.forEach((circuit) => writer.writeUint32(circuit.id, 0, 0));
+  return writer.writeUint32(0, 0, 0, 0, 0, 0, 0).toBytes();
 }
 
 function writeChemistrySummary(writer: PayloadWriter, equipment: Equipment): void {
@@ -91,9 +91,9 @@ function writeChemistrySummary(writer: PayloadWriter, equipment: Equipment): voi
   if (hasEquipmentFlag(equipment, EQUIPMENT_FLAG.intelliChem)) {
     const saturationIndex = -8;
     const tankLevel = 5;
-    writer.u32(
+    writer.writeUint32(
       Math.round(chemistry.ph * 100),
-      chemistry.orpMv,
+      chemistry.orpMillivolts,
       saturationIndex,
       saltUnits,
       tankLevel,
@@ -101,7 +101,7 @@ function writeChemistrySummary(writer: PayloadWriter, equipment: Equipment): voi
       0,
     );
   } else {
-    writer.u32(0, 0, 0, saltUnits, 0, 0, 0);
+    writer.writeUint32(0, 0, 0, saltUnits, 0, 0, 0);
   }
 }
 
@@ -117,27 +117,27 @@ export function encodeStatus(controller: Controller, faults: Set<Fault>): Uint8A
       Number(equipment.circuits.some((circuit) => circuit.functionCode === functionCode && circuit.delay)),
   );
   const writer = new PayloadWriter()
-    .u32(faults.has('serviceMode') ? CONTROLLER_STATE.service : CONTROLLER_STATE.ready)
-    .u8(faults.has('freezeProtection') ? FREEZE_PROTECTION_FLAG : 0, 0, ...delayFlags, 0, 0, 0)
-    .u32(airTemp, bodies.length);
+    .writeUint32(faults.has('serviceMode') ? CONTROLLER_STATE.service : CONTROLLER_STATE.ready)
+    .writeUint8(faults.has('freezeProtection') ? FREEZE_PROTECTION_FLAG : 0, 0, ...delayFlags, 0, 0, 0)
+    .writeUint32(airTemp, bodies.length);
   for (const body of bodies) {
     const coolSetpoint = body.kind === 'spa' ? airTemp : POOL_COOL_SETPOINT;
     writer
-      .u32(BODY_KINDS.indexOf(body.kind), body.reading, getHeatStatus(equipment, body))
-      .u32(body.targetTemp, coolSetpoint, body.heatMode);
+      .writeUint32(BODY_KINDS.indexOf(body.kind), body.reading, getHeatStatus(equipment, body))
+      .writeUint32(body.targetTemp, coolSetpoint, body.heatMode);
   }
-  writer.u32(equipment.circuits.length);
+  writer.writeUint32(equipment.circuits.length);
   for (const circuit of equipment.circuits) {
-    writer.u32(circuit.id, Number(circuit.isOn)).u8(0, 0, 0, Number(circuit.delay !== null));
+    writer.writeUint32(circuit.id, Number(circuit.isOn)).writeUint8(0, 0, 0, Number(circuit.delay !== null));
   }
   writeChemistrySummary(writer, equipment);
   return writer.toBytes();
 }
 
 export function encodeSchedules(records: ScheduleRecord[]): Uint8Array {
-  const writer = new PayloadWriter().u32(records.length);
+  const writer = new PayloadWriter().writeUint32(records.length);
   for (const { id, circuitId, startMinute, endMinute, days, flags, heatMode, heatSetpoint } of records) {
-    writer.u32(id, circuitId, startMinute, endMinute, days, flags, heatMode, heatSetpoint);
+    writer.writeUint32(id, circuitId, startMinute, endMinute, days, flags, heatMode, heatSetpoint);
   }
   return writer.toBytes();
 }
@@ -145,7 +145,7 @@ export function encodeSchedules(records: ScheduleRecord[]): Uint8Array {
 export function encodeClock(controller: Controller): Uint8Array {
   const { year, month, day, hour, minute, second } = controller.getClock();
   return new PayloadWriter()
-    .u16(year, month, getWeekdayIndex(controller.getWallClockMs()), day, hour, minute, second, 0)
-    .u32(Number(controller.adjustsForDst))
+    .writeUint16(year, month, getWeekdayIndex(controller.getWallClockMs()), day, hour, minute, second, 0)
+    .writeUint32(Number(controller.adjustsForDst))
     .toBytes();
 }

@@ -44,34 +44,34 @@ export class BadParameterError extends Error {}
 export class PayloadWriter {
   private readonly bytes: number[] = [];
 
-  u8(...values: number[]): this {
+  writeUint8(...values: number[]): this {
     this.bytes.push(...values.map((value) => value & 0xff));
     return this;
   }
 
-  u16(...values: number[]): this {
+  writeUint16(...values: number[]): this {
     values.forEach((value) => this.bytes.push(value & 0xff, (value >> 8) & 0xff));
     return this;
   }
 
   /** Writes a negative value in two's complement. */
-  u32(...values: number[]): this {
-    values.forEach((value) => this.u16(value, value >> 16));
+  writeUint32(...values: number[]): this {
+    values.forEach((value) => this.writeUint16(value, value >> 16));
     return this;
   }
 
   /** Writes the count, `content`, and padding to a multiple of four bytes. */
-  byteArray(content: ArrayLike<number>, countFlags = 0): this {
+  writeByteArray(content: ArrayLike<number>, countFlags = 0): this {
     const padding = new Array<number>((4 - (content.length % 4)) % 4).fill(0);
-    return this.u32(content.length | countFlags).u8(...Array.from(content), ...padding);
+    return this.writeUint32(content.length | countFlags).writeUint8(...Array.from(content), ...padding);
   }
 
-  string(text: string, encoding: 'utf8' | 'utf16' = 'utf8'): this {
+  writeString(text: string, encoding: 'utf8' | 'utf16' = 'utf8'): this {
     if (encoding === 'utf8') {
-      return this.byteArray(new TextEncoder().encode(text));
+      return this.writeByteArray(new TextEncoder().encode(text));
     }
     const codeUnits = text.split('').map((character) => character.charCodeAt(0));
-    return this.byteArray(new PayloadWriter().u16(...codeUnits).toBytes(), UTF16_FLAG);
+    return this.writeByteArray(new PayloadWriter().writeUint16(...codeUnits).toBytes(), UTF16_FLAG);
   }
 
   toBytes(): Uint8Array {
@@ -85,27 +85,27 @@ export class PayloadReader {
 
   constructor(private readonly payload: Uint8Array) {}
 
-  u16(): number {
-    const [low = 0, high = 0] = this.take(2);
+  readUint16(): number {
+    const [low = 0, high = 0] = this.readBytes(2);
     return low + high * 0x100;
   }
 
-  u32(): number {
-    return this.u16() + this.u16() * 0x10000;
+  readUint32(): number {
+    return this.readUint16() + this.readUint16() * 0x10000;
   }
 
-  byteArray(): Uint8Array {
-    const count = this.u32();
-    const content = this.take(count);
+  readByteArray(): Uint8Array {
+    const count = this.readUint32();
+    const content = this.readBytes(count);
     this.offset += (4 - (count % 4)) % 4;
     return content;
   }
 
-  string(): string {
-    return new TextDecoder().decode(this.byteArray());
+  readString(): string {
+    return new TextDecoder().decode(this.readByteArray());
   }
 
-  private take(count: number): Uint8Array {
+  private readBytes(count: number): Uint8Array {
     if (this.offset + count > this.payload.length) {
       throw new BadParameterError(
         `payload of ${this.payload.length} bytes ends before offset ${this.offset + count}`,
@@ -134,7 +134,10 @@ export function buildFrame(
   messageId: number,
   payload: Uint8Array = new Uint8Array(),
 ): Uint8Array {
-  return concatBytes(new PayloadWriter().u16(tag, messageId).u32(payload.length).toBytes(), payload);
+  return concatBytes(
+    new PayloadWriter().writeUint16(tag, messageId).writeUint32(payload.length).toBytes(),
+    payload,
+  );
 }
 
 /** Collects a client's byte stream. */
@@ -161,9 +164,9 @@ export class RequestBuffer {
       return null;
     }
     const header = new PayloadReader(this.bytes);
-    const tag = header.u16();
-    const messageId = header.u16();
-    const frame = this.takeBytes(HEADER_LENGTH + header.u32());
+    const tag = header.readUint16();
+    const messageId = header.readUint16();
+    const frame = this.takeBytes(HEADER_LENGTH + header.readUint32());
     return frame && { tag, messageId, payload: new PayloadReader(frame.subarray(HEADER_LENGTH)) };
   }
 }

@@ -33,11 +33,15 @@ async function openClient(
     return frames.pop();
   }
   const request = (messageId: number, ...fields: number[]) =>
-    send(messageId, new PayloadWriter().u32(0, ...fields));
+    send(messageId, new PayloadWriter().writeUint32(0, ...fields));
   socket.write(Buffer.from('CONNECTSERVERHOST\r\n\r\n'));
   const login = await send(
     MESSAGE.login,
-    new PayloadWriter().u32(348, 0).string('Android').byteArray(Buffer.from(block, 'hex')).u32(2),
+    new PayloadWriter()
+      .writeUint32(348, 0)
+      .writeString('Android')
+      .writeByteArray(Buffer.from(block, 'hex'))
+      .writeUint32(2),
   );
   return { socket, frames, onClose, request, loginResponseId: login?.messageId };
 }
@@ -107,7 +111,7 @@ describe('requests', () => {
     await jest.advanceTimersByTimeAsync(20_000);
 
     const pushes = client.frames.filter((frame) => frame.messageId === MESSAGE.lightProgressPush);
-    const progress = pushes.map(({ payload }) => [payload.u32(), payload.u32()].join());
+    const progress = pushes.map(({ payload }) => [payload.readUint32(), payload.readUint32()].join());
     expect([progress.length, ...progress.slice(-2)]).toEqual([16, '5,15', '0,0']);
   });
 

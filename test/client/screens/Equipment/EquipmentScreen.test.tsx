@@ -50,7 +50,8 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
   it('says in words whether pH and ORP are in their usual ranges', async () => {
     await renderEquipment({
       config,
-      prepare: ({ simulator }) => simulator.panel.updateEquipment({ chemistry: { ph: 8.1, orpMv: 720 } }),
+      prepare: ({ simulator }) =>
+        simulator.panel.updateEquipment({ chemistry: { ph: 8.1, orpMillivolts: 720 } }),
     });
 
     expect(screen.getAllByText(/^(Low|In range|High)$/).map(({ props }) => props.children)).toEqual([
@@ -63,7 +64,8 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
   it('hides a missing probe', async () => {
     await renderEquipment({
       config,
-      prepare: ({ simulator }) => simulator.panel.updateEquipment({ chemistry: { ph: 7.4, orpMv: 0 } }),
+      prepare: ({ simulator }) =>
+        simulator.panel.updateEquipment({ chemistry: { ph: 7.4, orpMillivolts: 0 } }),
     });
 
     expect(screen.queryByText('ORP')).toBeNull();

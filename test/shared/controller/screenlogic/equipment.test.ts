@@ -20,7 +20,7 @@ it.each([
 
 it('hides an invalid running state and an unmeasured flow', async () => {
   const { client, replaceResponse } = await openInterceptedClient();
-  const payload = new PayloadWriter().u32(2, 0xffffffff, 735, 2300, 0, 255, 255).toBytes();
+  const payload = new PayloadWriter().writeUint32(2, 0xffffffff, 735, 2300, 0, 255, 255).toBytes();
   replaceResponse(
     MESSAGE.pumpStatus,
     replacePayload(() => payload),
@@ -33,7 +33,7 @@ it('hides an invalid running state and an unmeasured flow', async () => {
 
 it('hides the reading of a missing probe', async () => {
   const { simulator, client } = await openInterceptedClient();
-  simulator.panel.updateEquipment({ chemistry: { ph: 7.4, orpMv: 0 } });
+  simulator.panel.updateEquipment({ chemistry: { ph: 7.4, orpMillivolts: 0 } });
 
   expect((await runUntilSettled(client.readEquipment())).chemistry).toEqual({ ph: 7.4, orpMillivolts: null });
 });

@@ -9,7 +9,7 @@ const HYBRID_WITH_SOLAR_FLAGS = 0x1_0001;
 
 async function readSpa({ equipmentFlags = 0x1, heatMode = HEAT_MODE.heater as number, firmwareBuild = 738 }) {
   const { simulator, client, replaceResponse } = await openInterceptedClient();
-  const version = new PayloadWriter().string(`POOL: 5.2 Build ${firmwareBuild}.0 Rel`).toBytes();
+  const version = new PayloadWriter().writeString(`POOL: 5.2 Build ${firmwareBuild}.0 Rel`).toBytes();
   replaceResponse(
     MESSAGE.firmwareVersion,
     replacePayload(() => version),

@@ -63,7 +63,9 @@ it('reassembles any frames from any chunks', () => {
 
 it.each(['utf8', 'utf16'] as const)('reads any %s string and the field after it', (encoding) => {
   const property = fc.property(fc.string({ unit: 'grapheme' }), (text) => {
-    const reader = new PayloadReader(new PayloadWriter().string(text, encoding).u32(7).toBytes());
+    const reader = new PayloadReader(
+      new PayloadWriter().writeString(text, encoding).writeUint32(7).toBytes(),
+    );
     expect([reader.readString(), reader.readUint32()]).toEqual([text, 7]);
   });
 

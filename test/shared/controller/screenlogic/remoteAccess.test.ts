@@ -24,7 +24,12 @@ function createRemoteAdapter(simulatorOptions?: SimulatorOptions) {
     licence = 1,
     portOpen = 1,
   }) => {
-    const payload = new PayloadWriter().u8(1, licence).string(host).u16(port).u8(portOpen, 0).toBytes();
+    const payload = new PayloadWriter()
+      .writeUint8(1, licence)
+      .writeString(host)
+      .writeUint16(port)
+      .writeUint8(portOpen, 0)
+      .toBytes();
     replaceResponse(
       MESSAGE.lookup,
       replacePayload(() => payload),
