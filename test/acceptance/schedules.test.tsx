@@ -7,11 +7,12 @@ import {
   renderSchedules,
   saveSchedule,
 } from '../client/screens/Schedules/scheduleActions';
-import { ADAPTERS, LIGHT_RECORD } from '../client/services/schedules/scheduleScenario';
+import { LIGHT_RECORD } from '../client/services/schedules/scheduleScenario';
+import { ADAPTERS } from '../support/adapters';
 
 it.each(ADAPTERS)(
-  'acceptance check 7: a new schedule is listed, also after a force-quit ($name)',
-  async ({ config }) => {
+  'acceptance check 7: a new schedule is listed, also after a force-quit (%s)',
+  async (_, config) => {
     const app = await renderSchedules([], { config });
 
     await enterLightSchedule(app);

@@ -1,3 +1,4 @@
+import { sleep } from '@shared/controller/timeout';
 import type { ApiSchemas } from '@/services/watchAccess/ServerApi';
 import axios, { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
@@ -36,9 +37,9 @@ export class FakeServer {
     const body = config.data ? JSON.parse(config.data) : { ...config.params };
     this.requests.push({ route, body });
     if (this.delayMs > 0) {
-      await new Promise((resolve) => setTimeout(resolve, this.delayMs));
+      await sleep(this.delayMs);
     }
-    const { status, data, headers = {} } = this.replies.get(route) ?? this.answer(route, body, config);
+    const { status, data, headers = {} } = this.replies.get(route) ?? this.buildReply(route, body, config);
     const response = { status, statusText: '', data, headers, config };
     if (status >= 400) {
       throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
@@ -64,7 +65,11 @@ export class FakeServer {
     return { linkId, relayToken: `relay-token-${this.linkCount}` };
   }
 
-  private answer(route: string, body: Record<string, unknown>, config: InternalAxiosRequestConfig): Reply {
+  private buildReply(
+    route: string,
+    body: Record<string, unknown>,
+    config: InternalAxiosRequestConfig,
+  ): Reply {
     if (route === 'POST /auth/code') {
       return { status: 204 };
     }
@@ -75,11 +80,11 @@ export class FakeServer {
         : createErrorReply(400, 'wrongCode');
     }
     return this.isSessionValid && config.headers.Authorization === `Bearer ${ACCOUNT_TOKEN}`
-      ? this.answerAuthorized(route, body)
+      ? this.buildAuthorizedReply(route, body)
       : createErrorReply(401, 'unauthorized');
   }
 
-  private answerAuthorized(route: string, body: Record<string, unknown>): Reply {
+  private buildAuthorizedReply(route: string, body: Record<string, unknown>): Reply {
     const isForLink = body.linkId === this.link?.linkId;
     switch (route) {
       case 'GET /watch/link':

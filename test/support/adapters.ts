@@ -1,7 +1,10 @@
 import { NJSPC_CONFIG } from './seedStorage';
 
-/** The rows of a `describe.each` that runs on both adapters: a name and the config changes that select it. */
+/**
+ * The rows of a `describe.each` that runs on both adapters: a name, the config changes that select it, and the offset
+ * from a simulator circuit id to the adapter's.
+ */
 export const ADAPTERS = [
-  ['ScreenLogic', {}],
-  ['njsPC', NJSPC_CONFIG],
+  ['ScreenLogic', {}, 0],
+  ['njsPC', NJSPC_CONFIG, -499],
 ] as const;

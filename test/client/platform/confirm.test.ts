@@ -4,26 +4,31 @@ import { Alert } from 'react-native';
 jest.mock('react-native', () => ({ Alert: { alert: jest.fn() } }));
 
 function openDialog() {
-  const answer = confirm({ title: 'Title', message: 'Message', confirmLabel: 'Yes', cancelLabel: 'No' });
+  const confirmation = confirm({
+    title: 'Title',
+    message: 'Message',
+    confirmLabel: 'Yes',
+    cancelLabel: 'No',
+  });
   const [, , buttons, options] = (Alert.alert as jest.Mock).mock.lastCall;
-  return { answer, buttons, options };
+  return { confirmation, buttons, options };
 }
 
 it.each([
   ['Yes', true],
   ['No', false],
 ])('resolves the button "%s" with %s', async (label, expected) => {
-  const { answer, buttons } = openDialog();
+  const { confirmation, buttons } = openDialog();
 
   buttons.find(({ text }) => text === label).onPress();
 
-  expect(await answer).toBe(expected);
+  expect(await confirmation).toBe(expected);
 });
 
 it('resolves with false when the Android back button dismisses the dialog', async () => {
-  const { answer, options } = openDialog();
+  const { confirmation, options } = openDialog();
 
   options.onDismiss();
 
-  expect(await answer).toBe(false);
+  expect(await confirmation).toBe(false);
 });

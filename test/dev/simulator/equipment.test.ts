@@ -86,14 +86,15 @@ describe('water', () => {
 });
 
 describe('schedules', () => {
-  const isOn = (panel: ReturnType<typeof createPanel>, circuitId: number) => panel.getCircuit(circuitId).isOn;
+  const isCircuitOn = (panel: ReturnType<typeof createPanel>, circuitId: number) =>
+    panel.getCircuit(circuitId).isOn;
 
   it('switch nothing unless runsSchedules is set', () => {
     const panel = createPanel();
 
     advanceMinutes(61);
 
-    expect(isOn(panel, CIRCUIT.poolLight)).toBe(false);
+    expect(isCircuitOn(panel, CIRCUIT.poolLight)).toBe(false);
   });
 
   it("start and end by the controller's clock", () => {
@@ -101,7 +102,7 @@ describe('schedules', () => {
 
     const states = [59, 1, 239, 1].map((minutes) => {
       advanceMinutes(minutes);
-      return isOn(panel, CIRCUIT.poolLight);
+      return isCircuitOn(panel, CIRCUIT.poolLight);
     });
 
     expect(states).toEqual([false, true, true, false]);
@@ -112,9 +113,9 @@ describe('schedules', () => {
     panel.putSchedule({ circuitId: CIRCUIT.aux3, startMinute: 23 * 60, endMinute: 60, days: DAY.fri });
 
     advanceMinutes(6.5 * 60);
-    expect(isOn(panel, CIRCUIT.aux3)).toBe(true);
+    expect(isCircuitOn(panel, CIRCUIT.aux3)).toBe(true);
     advanceMinutes(30);
-    expect(isOn(panel, CIRCUIT.aux3)).toBe(false);
+    expect(isCircuitOn(panel, CIRCUIT.aux3)).toBe(false);
   });
 
   it('apply their heat fields at the start', () => {
@@ -133,7 +134,7 @@ describe('schedules', () => {
 
     advanceMinutes(5);
 
-    expect([isOn(panel, CIRCUIT.aux3), panel.getSchedules()]).toEqual([true, []]);
+    expect([isCircuitOn(panel, CIRCUIT.aux3), panel.getSchedules()]).toEqual([true, []]);
   });
 
   it('never run beyond the last slot', () => {
@@ -143,7 +144,7 @@ describe('schedules', () => {
 
     advanceMinutes(10);
 
-    expect(isOn(panel, CIRCUIT.aux3)).toBe(false);
+    expect(isCircuitOn(panel, CIRCUIT.aux3)).toBe(false);
   });
 
   it('pause in service mode', () => {
@@ -153,7 +154,7 @@ describe('schedules', () => {
 
     advanceMinutes(61);
 
-    expect(isOn(simulator.panel, CIRCUIT.poolLight)).toBe(false);
+    expect(isCircuitOn(simulator.panel, CIRCUIT.poolLight)).toBe(false);
   });
 
   it('end a manual run after its egg timer', () => {
@@ -161,9 +162,9 @@ describe('schedules', () => {
     panel.setCircuit(CIRCUIT.jets, true);
 
     advanceMinutes(29);
-    expect(isOn(panel, CIRCUIT.jets)).toBe(true);
+    expect(isCircuitOn(panel, CIRCUIT.jets)).toBe(true);
     advanceMinutes(1);
-    expect(isOn(panel, CIRCUIT.jets)).toBe(false);
+    expect(isCircuitOn(panel, CIRCUIT.jets)).toBe(false);
   });
 });
 

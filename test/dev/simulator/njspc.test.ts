@@ -8,14 +8,14 @@ function createClient(options: SimulatorOptions = { applyDelayMs: 0 }) {
   const simulator = createSimulator(options);
   const { host, port } = simulator.settings.njspcEndpoint;
   const http = axios.create({ baseURL: `http://${host}:${port}`, adapter: simulator.httpAdapter });
-  const get = async (path: string) => (await http.get(path)).data;
-  return { simulator, panel: simulator.panel, http, get };
+  const getJson = async (path: string) => (await http.get(path)).data;
+  return { simulator, panel: simulator.panel, http, getJson };
 }
 
 it('serves the same equipment as the ScreenLogic adapter', async () => {
-  const { get } = createClient();
+  const { getJson } = createClient();
 
-  expect((await get('/state/all')).temps).toMatchObject({
+  expect((await getJson('/state/all')).temps).toMatchObject({
     air: 71,
     bodies: [
       { id: 1, circuit: 6, isOn: true, temp: 79, setPoint: 82, heatMode: { name: 'solarpref' } },
@@ -55,15 +55,15 @@ it('turns the spa off when asked to turn the pool on', async () => {
 });
 
 it('reports ready without circuits during a false ready', async () => {
-  const { simulator, get } = createClient();
+  const { simulator, getJson } = createClient();
   simulator.setFault('njspcFalseReady');
 
-  expect(await get('/state/all')).toMatchObject({ status: { name: 'ready' }, circuits: [] });
+  expect(await getJson('/state/all')).toMatchObject({ status: { name: 'ready' }, circuits: [] });
 });
 
 it('serves the last values and counter while the controller is silent', async () => {
-  const { simulator, panel, get } = createClient();
-  const readAll = () => Promise.all([get('/state/all'), get('/state/rs485Port/0')]);
+  const { simulator, panel, getJson } = createClient();
+  const readAll = () => Promise.all([getJson('/state/all'), getJson('/state/rs485Port/0')]);
   const expected = await readAll();
   simulator.setFault('njspcStaleData');
 
@@ -74,12 +74,12 @@ it('serves the last values and counter while the controller is silent', async ()
 });
 
 it('reports a wrong date when the previous month lacks the new day', async () => {
-  const { http, panel, get } = createClient();
+  const { http, panel, getJson } = createClient();
   panel.setClock({ year: 2027, month: 2, day: 28, hour: 9, minute: 0, second: 0 });
 
   await http.put('/config/dateTime', { year: 27, month: 3, date: 31, hour: 9, min: 0, dow: 8 });
 
-  expect([panel.getClock().day, (await get('/state/all')).time.slice(0, 10)]).toEqual([31, '2027-03-03']);
+  expect([panel.getClock().day, (await getJson('/state/all')).time.slice(0, 10)]).toEqual([31, '2027-03-03']);
 });
 
 it('converts the Sunday-first day mask of a new schedule', async () => {
@@ -91,18 +91,18 @@ it('converts the Sunday-first day mask of a new schedule', async () => {
 });
 
 it('passes the Monday-first day mask through a ScreenLogic link', async () => {
-  const { simulator, get } = createClient();
+  const { simulator, getJson } = createClient();
   simulator.setFault('njspcScreenLogicLink');
 
-  expect((await get('/config/options/schedules')).schedules[2].scheduleDays).toBe(DAY.fri | DAY.sat);
+  expect((await getJson('/config/options/schedules')).schedules[2].scheduleDays).toBe(DAY.fri | DAY.sat);
 });
 
 it('drops a schedule from its list after a rejected update, while the controller keeps it', async () => {
-  const { http, panel, get } = createClient();
+  const { http, panel, getJson } = createClient();
 
   await expect(http.put('/config/schedule', { id: 1, circuit: 77 })).rejects.toMatchObject({ status: 400 });
 
-  expect((await get('/config/options/schedules')).schedules).toMatchObject([{ id: 2 }, { id: 3 }]);
+  expect((await getJson('/config/options/schedules')).schedules).toMatchObject([{ id: 2 }, { id: 3 }]);
   expect(panel.getSchedules()).toHaveLength(3);
 });
 

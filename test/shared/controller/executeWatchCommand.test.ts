@@ -13,7 +13,7 @@ const GROUPED_LIGHTS = {
 const GROUPED_LIGHTS_ON = { ...LIGHTS_ON, controlId: `${CIRCUIT.poolLight}+${CIRCUIT.spaLight}` };
 
 /** Returns the result that exists 8 s after the command, and the writes of the following minute too. */
-async function execute(command, { faults = [], simulatorOptions = {}, ...options } = {}) {
+async function runCommand(command, { faults = [], simulatorOptions = {}, ...options } = {}) {
   const { services, simulator } = await startServices({
     simulator: simulatorOptions,
     prepare: (environment) => faults.forEach((fault) => environment.simulator.setFault(fault)),
@@ -40,7 +40,7 @@ describe('executeWatchCommand', () => {
     [{ type: 'setTarget', body: 'spa', targetTemp: 100, unit: 'F' }, 'setTarget'],
     [{ type: 'setHeatMode', body: 'spa', heatMode: 'off' }, 'setHeatMode'],
   ])('writes %j once and confirms it', async (command, type) => {
-    const { result, writes } = await execute(command);
+    const { result, writes } = await runCommand(command);
 
     expect(result).toEqual({ outcome: 'confirmed', errorCode: null });
     expect(writes).toMatchObject([{ type }]);
@@ -51,17 +51,17 @@ describe('executeWatchCommand', () => {
     [{ type: 'setTarget', body: 'spa', targetTemp: 105, unit: 'F' }, 'targetOutOfRange'],
     [{ type: 'setTarget', body: 'spa', targetTemp: 40, unit: 'C' }, 'unitMismatch'],
   ])('refuses %j with %s', async (command, errorCode) => {
-    expect(await execute(command)).toEqual({ result: { outcome: 'notWritten', errorCode }, writes: [] });
+    expect(await runCommand(command)).toEqual({ result: { outcome: 'notWritten', errorCode }, writes: [] });
   });
 
   it('refuses a command in service mode', async () => {
-    const { result } = await execute(LIGHTS_ON, { faults: ['serviceMode'] });
+    const { result } = await runCommand(LIGHTS_ON, { faults: ['serviceMode'] });
 
     expect(result).toEqual({ outcome: 'notWritten', errorCode: 'notReady' });
   });
 
   it('switches every circuit of grouped lights', async () => {
-    const { result, writes } = await execute(GROUPED_LIGHTS_ON, { circuitSettings: GROUPED_LIGHTS });
+    const { result, writes } = await runCommand(GROUPED_LIGHTS_ON, { circuitSettings: GROUPED_LIGHTS });
 
     expect(result.outcome).toBe('confirmed');
     expect(writes).toHaveLength(2);
@@ -70,14 +70,14 @@ describe('executeWatchCommand', () => {
   it('reports a group that expired between its writes as unconfirmed', async () => {
     const options = { circuitSettings: GROUPED_LIGHTS, beforeWrite: () => sleep(3_500) };
 
-    const { result, writes } = await execute(GROUPED_LIGHTS_ON, options);
+    const { result, writes } = await runCommand(GROUPED_LIGHTS_ON, options);
 
     expect(result).toEqual({ outcome: 'unconfirmed', errorCode: 'expired' });
     expect(writes).toHaveLength(1);
   });
 
   it('reports an ignored command as unconfirmed and never resends it', async () => {
-    const { result, writes } = await execute(LIGHTS_ON, { faults: ['ignoreCommands'] });
+    const { result, writes } = await runCommand(LIGHTS_ON, { faults: ['ignoreCommands'] });
 
     expect(result).toEqual({ outcome: 'unconfirmed', errorCode: 'notConfirmed' });
     expect(writes).toHaveLength(1);
@@ -86,14 +86,14 @@ describe('executeWatchCommand', () => {
   it('counts the connection time toward the expiry', async () => {
     const options = { faults: ['localUnreachable'], simulatorOptions: { roundTripMs: 900 } };
 
-    expect(await execute(LIGHTS_ON, options)).toEqual({
+    expect(await runCommand(LIGHTS_ON, options)).toEqual({
       result: { outcome: 'notWritten', errorCode: 'expired' },
       writes: [],
     });
   });
 
   it.each([6_000, 9_000])('never writes after a beforeWrite that takes %i ms', async (durationMs) => {
-    expect(await execute(LIGHTS_ON, { beforeWrite: () => sleep(durationMs) })).toEqual({
+    expect(await runCommand(LIGHTS_ON, { beforeWrite: () => sleep(durationMs) })).toEqual({
       result: { outcome: 'notWritten', errorCode: 'expired' },
       writes: [],
     });
@@ -102,7 +102,7 @@ describe('executeWatchCommand', () => {
   it('drops the write when beforeWrite rejects', async () => {
     const beforeWrite = () => Promise.reject(new Error('The link was revoked'));
 
-    expect(await execute(LIGHTS_ON, { beforeWrite })).toMatchObject({
+    expect(await runCommand(LIGHTS_ON, { beforeWrite })).toMatchObject({
       result: { outcome: 'notWritten' },
       writes: [],
     });

@@ -1,7 +1,7 @@
 import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
 import { buildControls } from '@shared/domain/circuits/control';
 import { findLightShowControl, getLightShowProgress } from '@shared/domain/lightShowRules';
-import { buildState, POOL_LIGHT_ID, updateCircuit } from './circuitExamples';
+import { buildState, POOL_LIGHT_ID, updateCircuit } from './stateExamples';
 
 it.each([
   [true, true, 'poolLights'],

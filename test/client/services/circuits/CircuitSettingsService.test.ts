@@ -1,5 +1,6 @@
 import { buildControls, findCircuitControl } from '@shared/domain/circuits/control';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
+import { resaveSettings } from '../../../support/resaveSettings';
 import { advanceTimers, startServices } from '../../../support/startServices';
 
 function getName({ stores }, circuitId) {
@@ -49,12 +50,8 @@ it('keeps the previous alias when the new one is too long', async () => {
 
 it('keeps only matching aliases when the app restarts before the new adapter answers', async () => {
   const { services, simulator, relaunch } = await startWithAliases();
-  const { mode, localHost, localPort, systemName } = services.stores.config.getState().config;
   simulator.setFault('unplugged');
-  await services.setup.saveSettings(
-    { mode, localHost, localPort, systemName, password: simulator.settings.password },
-    { adapter: null, isAdapterChange: true },
-  );
+  await resaveSettings(services, { password: simulator.settings.password, isAdapterChange: true });
   await advanceTimers(0);
   simulator.settings.macAddress = '00-C0-33-AA-BB-CC';
   simulator.panel.updateCircuit(CIRCUIT.aux3, { name: 'Slide' });

@@ -1,9 +1,10 @@
 import { fromWallClockMs } from '@shared/domain/time/wallClockTime';
 import { MINUTE_MS } from '../../../../shared/domain/time/timeUnits';
 import { parseWallClockMs } from '../../../shared/domain/schedules/scheduleExamples';
+import { ADAPTERS } from '../../../support/adapters';
 import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers, startServices } from '../../../support/startServices';
-import { ADAPTERS, waitForOutcome } from '../schedules/scheduleScenario';
+import { waitForOutcome } from '../schedules/scheduleScenario';
 
 const parseTime = (text) => fromWallClockMs(parseWallClockMs(text));
 
@@ -18,17 +19,17 @@ async function connectWithAutoSync(controllerTime, { adjustsForDst = true, ...op
   return { ...app, services };
 }
 
-describe.each(ADAPTERS)('through $name', ({ config }) => {
-  const travel = { config, device: { timeZone: 'Europe/Paris' } };
+describe.each(ADAPTERS)('through %s', (_, config) => {
+  const phoneInParis = { config, device: { timeZone: 'Europe/Paris' } };
 
   it('leaves a correct Phoenix clock alone while the phone is in Paris', async () => {
-    const { simulator } = await connectWithAutoSync('2026-07-10T18:42', travel);
+    const { simulator } = await connectWithAutoSync('2026-07-10T18:42', phoneInParis);
 
     expect(simulator.log.writes).toEqual([]);
   });
 
   it('sets a slow clock to Phoenix time while the phone is in Paris', async () => {
-    const { simulator } = await connectWithAutoSync('2026-07-10T18:35', travel);
+    const { simulator } = await connectWithAutoSync('2026-07-10T18:35', phoneInParis);
 
     expect(simulator.log.writes).toMatchObject([{ type: 'setClock', time: parseTime('2026-07-10T18:42') }]);
   });

@@ -1,4 +1,5 @@
 import { ControllerError } from '@shared/controller/ControllerError';
+import { sleep } from '@shared/controller/timeout';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { createSwitchCommand, sendTracked } from './sendTracked';
@@ -88,7 +89,7 @@ it.each([
 
 it('drops a command that has waited 10 s for its write', async () => {
   const { services, simulator } = await startServices();
-  const beforeWrite = () => new Promise((resolve) => setTimeout(resolve, 11_000));
+  const beforeWrite = () => sleep(11_000);
 
   const result = sendTracked(services, lightsOn, { beforeWrite });
   await advanceTimers(20_000);

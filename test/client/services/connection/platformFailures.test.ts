@@ -27,7 +27,7 @@ describe('an unreadable keychain', () => {
     expect(simulator.log.logins).toEqual([]);
   });
 
-  it('does not blame the saved password for a local rejection', async () => {
+  it('does not report a local rejection as passwordRejected', async () => {
     const { services } = await startWithUnreadableKeychain('localPasswordRequired');
 
     expect(getConnectionSummary(services)).toBe('offline');

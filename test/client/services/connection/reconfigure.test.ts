@@ -1,4 +1,6 @@
+import { sleep } from '@shared/controller/timeout';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
+import { resaveSettings } from '../../../support/resaveSettings';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { createSwitchCommand, sendTracked } from '../commands/sendTracked';
 import { buildRequest, SETTLE_TIME_MS, trackOutcome } from '../schedules/scheduleScenario';
@@ -7,18 +9,16 @@ import { buildRequest, SETTLE_TIME_MS, trackOutcome } from '../schedules/schedul
 function delayStorage(storage, methodName, delayMs) {
   const method = storage[methodName].bind(storage);
   storage[methodName] = async (...methodArguments) => {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    await sleep(delayMs);
     return method(...methodArguments);
   };
 }
 
 it('stays forgotten when the controller is forgotten during a slow save of the settings', async () => {
   const { services, simulator, platform } = await startServices();
-  const { mode, localHost, localPort, systemName } = services.stores.config.getState().config;
   delayStorage(platform.secureStorage, 'setItem', 500);
 
-  const settings = { mode, localHost, localPort, systemName, password: 'new' };
-  void services.setup.saveSettings(settings, { adapter: null, isAdapterChange: false });
+  void resaveSettings(services, { password: 'new' });
   void services.setup.forgetController();
   await advanceTimers(5_000);
 

@@ -1,7 +1,7 @@
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { countAttempts, getConnectionSummary, prepareFaults } from './connectionState';
 
-it('recovers from an adapter that closes three connections while booting, without blaming the password', async () => {
+it('recovers from an adapter that closes three connections while booting, without logging passwordRejected', async () => {
   const { services, simulator } = await startServices({ config: { mode: 'local' } });
 
   simulator.reboot(3);
@@ -80,10 +80,10 @@ it('changes path when the network changes', async () => {
 it('keeps the last state when malformed bytes close the connection', async () => {
   const { services, simulator } = await startServices();
   const { state } = services.stores.stateCache.getState();
-  const headerWithAbsurdLength = Uint8Array.of(0, 0, 0xd4, 0x30, 0xff, 0xff, 0xff, 0x7f);
+  const headerWithOversizedLength = Uint8Array.of(0, 0, 0xd4, 0x30, 0xff, 0xff, 0xff, 0x7f);
 
   simulator.setFault('localLoginTimeout');
-  simulator.injectBytes(headerWithAbsurdLength);
+  simulator.injectBytes(headerWithOversizedLength);
   await advanceTimers(0);
 
   expect(getConnectionSummary(services)).toBe('connecting');

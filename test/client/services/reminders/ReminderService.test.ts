@@ -1,6 +1,8 @@
+import { sleep } from '@shared/controller/timeout';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { CIRCUIT, DAY } from '../../../../dev/simulator/createSimulator';
 import { START_TIME_MS } from '../../../support/fixedTime';
+import { resaveSettings } from '../../../support/resaveSettings';
 import { advanceTimers, startServices } from '../../../support/startServices';
 
 const JETS_ON = { type: 'setCircuit', circuitId: CIRCUIT.jets, isOn: true } as const;
@@ -34,9 +36,7 @@ describe('arming by command', () => {
     'writes a %s command only after scheduling its notification',
     async (origin) => {
       const { services, simulator, notifier } = await startWithReminder();
-      jest
-        .spyOn(notifier, 'schedule')
-        .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 500)));
+      jest.spyOn(notifier, 'schedule').mockReturnValueOnce(sleep(500));
 
       void services.commands.sendCommand(JETS_ON, origin);
       await advanceTimers(2_000);
@@ -249,13 +249,9 @@ describe('reset', () => {
 
   it('disarms and stays enabled after an adapter change', async () => {
     const { services, simulator, notifier } = await startWithArmedReminder();
-    const { mode, localHost, localPort, systemName } = services.stores.config.getState().config;
     simulator.setFault('unplugged');
 
-    await services.setup.saveSettings(
-      { mode, localHost, localPort, systemName, password: '' },
-      { adapter: null, isAdapterChange: true },
-    );
+    await resaveSettings(services, { isAdapterChange: true });
 
     expect(await notifier.listScheduled()).toEqual([]);
     expect(services.reminders.store.getState().spaJets).toMatchObject({ enabled: true, timer: null });

@@ -1,3 +1,4 @@
+import { updateConfig } from '@/stores/configStore';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers } from '../../../support/startServices';
 import {
@@ -84,7 +85,7 @@ it("never adopts the owner's own schedule that looks like the default record", a
   expect(simulator.panel.getSchedules()).toMatchObject([{ id: 700, circuitId: CIRCUIT.pool }, LIGHT_RECORD]);
 });
 
-it('does not guess between two new default records', async () => {
+it('fills neither of two new default records', async () => {
   const { services, simulator } = await interruptCreate('dropBeforeScheduleAddResponse');
   simulator.panel.putSchedule({});
 
@@ -96,10 +97,20 @@ it('does not guess between two new default records', async () => {
   ]);
 });
 
+it('sends no fill to another adapter that answers the reconnection during a save', async () => {
+  const { services, simulator } = await startEmptyController();
+  updateConfig(services.stores.config, { adapter: null });
+  simulator.settings.macAddress = '00-C0-33-AA-BB-CC';
+  simulator.setFault('dropAfterScheduleAdd');
+
+  const outcome = await waitForOutcome(services.schedules.createSchedule(buildRequest(), 'draft'));
+
+  expect([outcome, listWriteTypes(simulator)]).toEqual(['adapterMismatch', ['addSchedule']]);
+});
+
 it('does not resume on another adapter', async () => {
   const { services, simulator } = await interruptCreate();
-  const { config } = services.stores.config.getState();
-  services.stores.config.setState({ config: { ...config, adapter: null } });
+  updateConfig(services.stores.config, { adapter: null });
   simulator.settings.macAddress = '00-C0-33-AA-BB-CC';
 
   await reconnect(simulator);

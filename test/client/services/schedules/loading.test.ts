@@ -1,9 +1,10 @@
+import { ADAPTERS } from '../../../support/adapters';
 import { advanceTimers, startServices } from '../../../support/startServices';
-import { ADAPTERS, LIGHT_RECORD, startEmptyController } from './scheduleScenario';
+import { LIGHT_RECORD, startEmptyController } from './scheduleScenario';
 
 const getSchedules = (services) => services.schedules.store.getState().list?.schedules;
 
-it.each(ADAPTERS)('loads three schedules and an egg timer at connect through $name', async ({ config }) => {
+it.each(ADAPTERS)('loads three schedules and an egg timer at connect through %s', async (_, config) => {
   const { services } = await startServices({ config });
 
   expect(

@@ -2,17 +2,10 @@ import type { ScheduleDefinition } from '@shared/domain/schedules/schedule';
 import { CIRCUIT, DAY } from '../../../../dev/simulator/createSimulator';
 import { buildDefinition } from '../../../shared/domain/schedules/scheduleExamples';
 import type { EnvironmentOptions } from '../../../support/createTestEnvironment';
-import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers, startServices } from '../../../support/startServices';
 
 /** Longer than a failed save and the recovery that follows it. */
 export const SETTLE_TIME_MS = 70_000;
-
-/** `idOffset` converts a simulator circuit id to the adapter's. */
-export const ADAPTERS = [
-  { name: 'ScreenLogic', config: {}, idOffset: 0 },
-  { name: 'njsPC', config: NJSPC_CONFIG, idOffset: -499 },
-];
 
 /** The simulator's record for `buildRequest()`. */
 export const LIGHT_RECORD = {

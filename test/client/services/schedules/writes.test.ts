@@ -1,8 +1,8 @@
 import { CIRCUIT, DAY, HEAT_MODE, SCHEDULE_FLAG } from '../../../../dev/simulator/createSimulator';
+import { ADAPTERS } from '../../../support/adapters';
 import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers } from '../../../support/startServices';
 import {
-  ADAPTERS,
   buildRequest,
   LIGHT_RECORD,
   listWriteTypes,
@@ -20,7 +20,7 @@ async function startWithRecord(options = {}, record = {}) {
   return { ...app, shownRecord, scheduleId: app.simulator.panel.getSchedules()[0].id };
 }
 
-describe.each(ADAPTERS)('through $name', ({ config, idOffset }) => {
+describe.each(ADAPTERS)('through %s', (_, config, idOffset) => {
   const buildLightRequest = (changes = {}) =>
     buildRequest({ circuitId: CIRCUIT.poolLight + idOffset, ...changes });
 

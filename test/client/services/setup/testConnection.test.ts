@@ -68,7 +68,7 @@ it('recognises an adapter of another type as a different adapter', async () => {
   expect(await listOutcomes(services, { localHost: '192.168.1.60' })).toEqual(['local adapterMismatch']);
 });
 
-it('blames the permission rather than the address while local network access is denied', async () => {
+it('reports localNetworkDenied instead of adapterNotFound while local network access is denied', async () => {
   const { services } = await startServices({ config: null, device: { localNetworkPermission: 'denied' } });
 
   expect(await listOutcomes(services, { localHost: '192.168.1.99' })).toEqual(['local localNetworkDenied']);

@@ -67,10 +67,10 @@ it.each([
   ['"Done with the spa" is not yet confirmed', ({ services }) => services.spaSequence.runSequence('finish')],
   ['it is disabled', ({ services }) => services.readyNotification.setEnabled(false)],
   ['the controller is forgotten', ({ services }) => services.setup.forgetController()],
-])('is cancelled when %s', async (_, act) => {
+])('is cancelled when %s', async (_, triggerCancellation) => {
   const app = await startWarming();
 
-  void act(app);
+  void triggerCancellation(app);
   await advanceTimers(0);
 
   expect(await app.platform.notifier.listScheduled()).toEqual([]);

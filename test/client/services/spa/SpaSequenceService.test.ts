@@ -1,6 +1,8 @@
 import { CIRCUIT, HEAT_MODE } from '../../../../dev/simulator/createSimulator';
 import { ADAPTERS } from '../../../support/adapters';
+import { resaveSettings } from '../../../support/resaveSettings';
 import { advanceTimers, startServices } from '../../../support/startServices';
+import { listWriteTypes } from '../schedules/scheduleScenario';
 
 function startWithHeatOff(options = {}) {
   return startServices({
@@ -14,7 +16,6 @@ async function runSequence(services, kind, durationMs = 15_000) {
   await advanceTimers(durationMs);
 }
 
-const listWriteTypes = (simulator) => simulator.log.writes.map(({ type }) => type);
 const getFailure = (services) => services.spaSequence.store.getState().failure;
 
 describe.each(ADAPTERS)('on %s', (_, config) => {
@@ -158,10 +159,7 @@ it('discards the heat override and the heating rate when the adapter changes', a
   await runSequence(services, 'warmUp', 12 * 60_000);
   simulator.setFault('unplugged');
 
-  await services.setup.saveSettings(
-    { ...services.stores.config.getState().config, password: '' },
-    { adapter: null, isAdapterChange: true },
-  );
+  await resaveSettings(services, { isAdapterChange: true });
 
   expect(services.spaSequence.overrideStore.getState().override).toBeNull();
   expect(services.spaReadiness.historyStore.getState().rates).toEqual({});

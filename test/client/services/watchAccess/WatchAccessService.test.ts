@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
-import type { Services } from '@/services/createServices';
 import {
   ACCOUNT_TOKEN,
   createErrorReply,
@@ -7,6 +6,7 @@ import {
   FakeServer,
   SIGN_IN_CODE,
 } from '../../../support/FakeServer';
+import { resaveSettings } from '../../../support/resaveSettings';
 import { advanceTimers, startServices } from '../../../support/startServices';
 
 const PUT_LINK = 'PUT /watch/link';
@@ -25,14 +25,6 @@ async function startLinked() {
   const environment = await startSignedIn();
   await environment.watchAccess.enableAccess();
   return environment;
-}
-
-function savePassword({ setup, stores }: Services, password: string, isAdapterChange = false) {
-  const { mode, localHost, localPort, systemName } = stores.config.getState().config;
-  return setup.saveSettings(
-    { mode, localHost, localPort, systemName, password },
-    { adapter: null, isAdapterChange },
-  );
 }
 
 describe('enabling access', () => {
@@ -127,7 +119,7 @@ describe('changes on the phone', () => {
   it('are sent after a restart', async () => {
     const { services, server, relaunch } = await startLinked();
     server.isReachable = false;
-    await savePassword(services, 'changed');
+    await resaveSettings(services, { password: 'changed' });
     await advanceTimers(DEBOUNCE_MS);
     await relaunch();
     server.isReachable = true;
@@ -146,7 +138,7 @@ describe('changes on the phone', () => {
   it('do not repeat a rejected password, also after a restart', async () => {
     const { services, server, relaunch } = await startLinked();
     server.replies.set(PUT_LINK, createErrorReply(502, 'passwordRejected'));
-    await savePassword(services, 'wrong');
+    await resaveSettings(services, { password: 'wrong' });
     await advanceTimers(MINUTE_MS);
     const { watchAccess } = await relaunch();
     await advanceTimers(MINUTE_MS);
@@ -180,7 +172,7 @@ describe('changes on the phone', () => {
 describe('revocation', () => {
   it('follows a change of adapter, whose credentials never reach the link', async () => {
     const { services, server } = await startLinked();
-    await savePassword(services, 'other pool', true);
+    await resaveSettings(services, { password: 'other pool', isAdapterChange: true });
     await advanceTimers(DEBOUNCE_MS);
     expect(server.link).toBeNull();
     expect(server.listBodies(PUT_LINK)).toEqual([]);

@@ -66,7 +66,7 @@ describe('handshake', () => {
   });
 
   it.each(['booting', 'localLoginTimeout'] as const)(
-    'does not blame the password for the fault %s',
+    'reports adapterNotFound for the fault %s',
     async (fault) => {
       const { simulator, options } = createInterceptedAdapter();
       simulator.setFault(fault);

@@ -58,8 +58,8 @@ it('skips a frame with an unknown message id', async () => {
 
 it.each([
   ['a truncated payload', replacePayload((payload) => payload.subarray(0, 30))],
-  ['an absurd count', replacePayload((payload) => replaceUint32(payload, BODY_COUNT_OFFSET, 0xffffffff))],
-  ['an absurd length', ({ bytes }) => [replaceUint32(bytes, 4, 65_537)]],
+  ['an oversized count', replacePayload((payload) => replaceUint32(payload, BODY_COUNT_OFFSET, 0xffffffff))],
+  ['an oversized length', ({ bytes }) => [replaceUint32(bytes, 4, 65_537)]],
   ['an unexpected id on the pending tag', ({ tag }) => [buildFrame(tag, 4242)]],
 ] as [string, Replacer][])('closes with protocolError after %s', async (_, replacer) => {
   const { simulator, client, events, replaceResponse } = await openInterceptedClient();

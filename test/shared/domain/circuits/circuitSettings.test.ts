@@ -6,7 +6,7 @@ import {
   retainMatchingSettings,
   updateControlSetting,
 } from '@shared/domain/circuits/circuitSettings';
-import { AUX_ID, buildBody, buildCircuit, buildState, JETS_ID, POOL_LIGHT_ID } from '../circuitExamples';
+import { AUX_ID, buildBody, buildCircuit, buildState, JETS_ID, POOL_LIGHT_ID } from '../stateExamples';
 
 describe('updateControlSetting', () => {
   it('keeps the other fields of the control', () => {

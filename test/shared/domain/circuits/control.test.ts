@@ -10,14 +10,14 @@ import {
   POOL_ID,
   POOL_LIGHT_ID,
   updateCircuit,
-} from '../circuitExamples';
+} from '../stateExamples';
 
 const buildLight = (id, name, changes = {}) => buildCircuit(id, name, { function: 'light', ...changes });
-const withCircuits = (...circuits) => buildState({ circuits: [...BODY_CIRCUITS, ...circuits] });
+const buildStateWithCircuits = (...circuits) => buildState({ circuits: [...BODY_CIRCUITS, ...circuits] });
 const listControls = (state, settings = {}) =>
   buildControls(state, { ...DEFAULT_CIRCUIT_SETTINGS, ...settings });
-const findRole = (controls, role) => controls.find((control) => control.role === role);
-const findId = (controls, id) => controls.find((control) => control.controlId === String(id));
+const findByRole = (controls, role) => controls.find((control) => control.role === role);
+const findById = (controls, id) => controls.find((control) => control.controlId === String(id));
 
 describe('main controls', () => {
   it('lists the four roles before the other circuits', () => {
@@ -27,24 +27,26 @@ describe('main controls', () => {
   });
 
   it('identifies the pool circuit by id when it is named "Pool Low" beside a "Pool High"', () => {
-    const state = updateCircuit(withCircuits(buildCircuit(504, 'Pool High')), POOL_ID, {
+    const state = updateCircuit(buildStateWithCircuits(buildCircuit(504, 'Pool High')), POOL_ID, {
       controllerName: 'Pool Low',
     });
 
-    expect(findRole(listControls(state), 'poolCirculation').circuitIds).toEqual([POOL_ID]);
+    expect(findByRole(listControls(state), 'poolCirculation').circuitIds).toEqual([POOL_ID]);
   });
 
   it('has no Spa jets control without a jets circuit', () => {
-    expect(findRole(listControls(withCircuits(buildCircuit(501, 'Air Blower'))), 'spaJets')).toBeUndefined();
+    expect(
+      findByRole(listControls(buildStateWithCircuits(buildCircuit(501, 'Air Blower'))), 'spaJets'),
+    ).toBeUndefined();
   });
 
   it('takes the jets circuit with the lowest id, even when the controller hides it', () => {
-    const state = withCircuits(
+    const state = buildStateWithCircuits(
       buildCircuit(508, 'Jets', { function: 'jets' }),
       buildCircuit(501, 'Jets', { function: 'jets', isHidden: true }),
     );
 
-    expect(findRole(listControls(state), 'spaJets')).toMatchObject({
+    expect(findByRole(listControls(state), 'spaJets')).toMatchObject({
       circuitIds: [501],
       showOnDashboard: true,
     });
@@ -66,38 +68,40 @@ describe('main controls', () => {
     ],
     ['nowhere', [buildLight(501, 'Yard Light')], undefined],
   ])('finds the pool lights %s', (_description, lights, expectedIds) => {
-    expect(findRole(listControls(withCircuits(...lights)), 'poolLights')?.circuitIds).toEqual(expectedIds);
+    expect(findByRole(listControls(buildStateWithCircuits(...lights)), 'poolLights')?.circuitIds).toEqual(
+      expectedIds,
+    );
   });
 });
 
 describe('a group of pool lights', () => {
   const controls = listControls(
-    withCircuits(buildLight(511, 'Pool Light'), buildLight(512, 'Pool Light', { isOn: true })),
+    buildStateWithCircuits(buildLight(511, 'Pool Light'), buildLight(512, 'Pool Light', { isOn: true })),
   );
 
   it('is on when any of its circuits is on', () => {
-    expect(findRole(controls, 'poolLights').isOn).toBe(true);
+    expect(findByRole(controls, 'poolLights').isOn).toBe(true);
   });
 
   it('switches each of its circuits', () => {
-    expect(buildSwitchCommands(findRole(controls, 'poolLights'), false)).toEqual([
+    expect(buildSwitchCommands(findByRole(controls, 'poolLights'), false)).toEqual([
       { type: 'setCircuit', circuitId: 511, isOn: false },
       { type: 'setCircuit', circuitId: 512, isOn: false },
     ]);
   });
 
   it('also lists each circuit alone, off the dashboard', () => {
-    expect(findId(controls, 511)).toMatchObject({ role: null, showOnDashboard: false });
+    expect(findById(controls, 511)).toMatchObject({ role: null, showOnDashboard: false });
   });
 });
 
 describe('settings', () => {
   it('applies an alias to one of two circuits with the same name', () => {
-    const state = withCircuits(buildCircuit(503, 'Fountain'), buildCircuit(504, 'Fountain'));
+    const state = buildStateWithCircuits(buildCircuit(503, 'Fountain'), buildCircuit(504, 'Fountain'));
 
     const controls = listControls(state, { controls: { '504': { alias: 'Frog 🐸' } } });
 
-    expect([findId(controls, 503).customName, findId(controls, 504).customName]).toEqual([
+    expect([findById(controls, 503).customName, findById(controls, 504).customName]).toEqual([
       'Fountain',
       'Frog 🐸',
     ]);
@@ -108,29 +112,31 @@ describe('settings', () => {
     ['Feature 1', false],
     ['Waterfall', true],
   ])('defaults showOnDashboard of "%s" to %s', (name, expected) => {
-    expect(findId(listControls(withCircuits(buildCircuit(503, name))), 503).showOnDashboard).toBe(expected);
+    expect(findById(listControls(buildStateWithCircuits(buildCircuit(503, name))), 503).showOnDashboard).toBe(
+      expected,
+    );
   });
 
   it('moves the Spa jets role to the assigned circuit', () => {
     const controls = listControls(buildState(), { spaJetsCircuitIds: [AUX_ID] });
 
-    expect([findId(controls, AUX_ID).role, findId(controls, JETS_ID).role]).toEqual(['spaJets', null]);
+    expect([findById(controls, AUX_ID).role, findById(controls, JETS_ID).role]).toEqual(['spaJets', null]);
   });
 
   it('does not detect a circuit for one role when it is assigned to the other', () => {
     const controls = listControls(buildState(), { spaJetsCircuitIds: [POOL_LIGHT_ID] });
 
-    expect(findRole(controls, 'poolLights')).toBeUndefined();
+    expect(findByRole(controls, 'poolLights')).toBeUndefined();
   });
 
   it('hides a role with an empty assignment', () => {
-    expect(findRole(listControls(buildState(), { spaJetsCircuitIds: [] }), 'spaJets')).toBeUndefined();
+    expect(findByRole(listControls(buildState(), { spaJetsCircuitIds: [] }), 'spaJets')).toBeUndefined();
   });
 
   it('takes the icon category from the alias', () => {
     const controls = listControls(buildState(), { controls: { [AUX_ID]: { alias: 'Lumière' } } });
 
-    expect(findId(controls, AUX_ID).category).toBe('light');
+    expect(findById(controls, AUX_ID).category).toBe('light');
   });
 });
 
@@ -141,6 +147,6 @@ describe('isProtectingFromFreeze', () => {
   ])('for the running circuit %i during freeze protection is %s', (circuitId, expected) => {
     const state = updateCircuit(buildState({ isFreezeProtectionOn: true }), circuitId, { isOn: true });
 
-    expect(isProtectingFromFreeze(findId(listControls(state), circuitId), state)).toBe(expected);
+    expect(isProtectingFromFreeze(findById(listControls(state), circuitId), state)).toBe(expected);
   });
 });

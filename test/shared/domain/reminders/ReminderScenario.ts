@@ -5,7 +5,7 @@ import { listExpectedNotifications } from '@shared/domain/reminders/reminderNoti
 import { expandSchedules } from '@shared/domain/reminders/reminderRuns';
 import { listTargetStatuses } from '@shared/domain/reminders/reminderTarget';
 import { createExactOffset } from '@shared/domain/time/clockOffset';
-import { buildBody, buildState, updateCircuit } from '../circuitExamples';
+import { buildBody, buildState, updateCircuit } from '../stateExamples';
 
 const FRIDAY = '2027-06-11';
 

@@ -1,6 +1,6 @@
 import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
 import { listTargetStatuses } from '@shared/domain/reminders/reminderTarget';
-import { AUX_ID, buildBody, buildState, JETS_ID, SPA_ID, updateCircuit } from '../circuitExamples';
+import { AUX_ID, buildBody, buildState, JETS_ID, SPA_ID, updateCircuit } from '../stateExamples';
 import { ReminderScenario } from './ReminderScenario';
 
 const switchCircuit = (circuitId, isOn) => ({ type: 'setCircuit', circuitId, isOn });

@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '@shared/domain/schedules/schedule';
 import { createExactOffset } from '@shared/domain/time/clockOffset';
-import { JETS_ID, SPA_ID } from '../circuitExamples';
+import { JETS_ID, SPA_ID } from '../stateExamples';
 import { ReminderScenario } from './ReminderScenario';
 
 const SATURDAY = '2027-06-12';

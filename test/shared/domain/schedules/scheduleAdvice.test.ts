@@ -2,7 +2,7 @@ import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSetting
 import { buildControls } from '@shared/domain/circuits/control';
 import { listScheduleAdvice } from '@shared/domain/schedules/scheduleAdvice';
 import { DAY_PRESETS } from '@shared/domain/schedules/scheduleDays';
-import { BODY_CIRCUITS, buildCircuit, buildState } from '../circuitExamples';
+import { BODY_CIRCUITS, buildCircuit, buildState } from '../stateExamples';
 import { buildSchedule } from './scheduleExamples';
 
 const CLEANER_ID = 504;

@@ -1,5 +1,5 @@
 import { WEEKDAYS, type Schedule, type ScheduleDefinition } from '@shared/domain/schedules/schedule';
-import { POOL_ID } from '../circuitExamples';
+import { POOL_ID } from '../stateExamples';
 
 /** `text` is a date and time without a zone: "2026-07-10T18:42". */
 export function parseWallClockMs(text: string) {

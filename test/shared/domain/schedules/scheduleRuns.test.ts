@@ -7,7 +7,7 @@ import {
 import { buildDayTimeline, selectRelevantLanes } from '@shared/domain/schedules/scheduleTimeline';
 import fc from 'fast-check';
 import { DAY_MS, MINUTE_MS } from '@shared/domain/time/timeUnits';
-import { JETS_ID, POOL_ID } from '../circuitExamples';
+import { JETS_ID, POOL_ID } from '../stateExamples';
 import { buildSchedule, parseWallClockMs } from './scheduleExamples';
 
 const FRIDAY_MS = parseWallClockMs('2026-07-10T00:00');

@@ -1,5 +1,5 @@
 import { listScheduleViolations } from '@shared/domain/schedules/scheduleValidation';
-import { buildState, JETS_ID } from '../circuitExamples';
+import { buildState, JETS_ID } from '../stateExamples';
 import { buildDefinition } from './scheduleExamples';
 
 const listCauses = (changes, unit = 'F') =>

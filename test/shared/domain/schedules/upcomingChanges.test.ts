@@ -1,7 +1,7 @@
 import { recordCircuitStarts } from '@shared/domain/circuits/circuitStarts';
 import { listControlChanges, listNextChanges } from '@shared/domain/schedules/upcomingChanges';
 import { createExactOffset } from '@shared/domain/time/clockOffset';
-import { buildState, JETS_ID, POOL_ID, POOL_LIGHT_ID, updateCircuit } from '../circuitExamples';
+import { buildState, JETS_ID, POOL_ID, POOL_LIGHT_ID, updateCircuit } from '../stateExamples';
 import { buildSchedule, parseWallClockMs } from './scheduleExamples';
 
 /** `time` is on Friday 10 July. In UTC, epoch and wall-clock milliseconds are equal. */

@@ -1,7 +1,7 @@
 import { EMPTY_SPA_HISTORY, recordSpaObservation } from '@shared/domain/spa/spaHistory';
 import { getReadyNotificationTime, getSpaReadiness } from '@shared/domain/spa/spaReadiness';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
-import { buildBody, buildState, SPA_ID, updateCircuit } from '../circuitExamples';
+import { buildBody, buildState, SPA_ID, updateCircuit } from '../stateExamples';
 
 const POLL_INTERVAL_MS = 5_000;
 
@@ -20,7 +20,7 @@ class ObservedSpa {
     this.history = { ...EMPTY_SPA_HISTORY, rates };
   }
 
-  watch(minuteCount, degreesPerHour = 0) {
+  pollFor(minuteCount, degreesPerHour = 0) {
     for (let elapsedMs = 0; elapsedMs < minuteCount * MINUTE_MS; elapsedMs += POLL_INTERVAL_MS) {
       this.advance(POLL_INTERVAL_MS, degreesPerHour);
     }
@@ -28,7 +28,7 @@ class ObservedSpa {
   }
 
   /** Lets time pass without a poll, then polls once. */
-  skip(minuteCount, degreesPerHour = 0) {
+  pollAfterGap(minuteCount, degreesPerHour = 0) {
     this.advance(minuteCount * MINUTE_MS, degreesPerHour);
     return this.getReadiness();
   }
@@ -60,11 +60,11 @@ class ObservedSpa {
 }
 
 it('gives no time during the first two minutes, even with a remembered rate', () => {
-  expect(new ObservedSpa({ heater: 30 }).watch(2, 30).phase).toBe('estimating');
+  expect(new ObservedSpa({ heater: 30 }).pollFor(2, 30).phase).toBe('estimating');
 });
 
 it('gives a time from the remembered rate once two minutes have passed', () => {
-  expect(new ObservedSpa({ heater: 30 }).watch(2.1)).toMatchObject({
+  expect(new ObservedSpa({ heater: 30 }).pollFor(2.1)).toMatchObject({
     phase: 'warming',
     remainingMinutes: 43,
   });
@@ -73,69 +73,69 @@ it('gives a time from the remembered rate once two minutes have passed', () => {
 it('counts the two minutes from the end of a valve delay', () => {
   const spa = new ObservedSpa({ heater: 30 });
   spa.isDelayed = true;
-  spa.watch(1);
+  spa.pollFor(1);
   spa.isDelayed = false;
 
-  expect(spa.watch(1.5).phase).toBe('estimating');
+  expect(spa.pollFor(1.5).phase).toBe('estimating');
 });
 
-it('does not call a spa ready while the sensor reads hot pipes', () => {
+it('does not report ready while the sensor reads hot pipes', () => {
   const spa = new ObservedSpa();
   spa.waterTemp = 105;
 
-  expect(spa.watch(1).phase).toBe('estimating');
+  expect(spa.pollFor(1).phase).toBe('estimating');
 });
 
-it('learns nothing from the jump between the pipes and the spa', () => {
+it('derives no rate from the jump between the pipes and the spa', () => {
   const spa = new ObservedSpa();
   spa.waterTemp = 65;
-  spa.watch(1.5);
+  spa.pollFor(1.5);
   spa.waterTemp = 85;
-  spa.watch(20, 30);
+  spa.pollFor(20, 30);
 
   expect(spa.history.rates.heater).toBeCloseTo(30, 0);
 });
 
-it('invents no rate from a single step of the reading', () => {
-  expect(new ObservedSpa().watch(10, 10).phase).toBe('estimating');
+it('derives no rate from a single step of the reading', () => {
+  expect(new ObservedSpa().pollFor(10, 10).phase).toBe('estimating');
 });
 
 it('does not use the heater rate for solar', () => {
   const spa = new ObservedSpa({ heater: 30 });
   spa.spa.heatSource = 'solar';
 
-  expect(spa.watch(5, 5).phase).toBe('estimating');
+  expect(spa.pollFor(5, 5).phase).toBe('estimating');
 });
 
 it('remembers the rate of a Celsius controller in °F an hour', () => {
   const spa = new ObservedSpa();
   Object.assign(spa, { controllerUnits: 'C', waterTemp: 25 });
   spa.spa.targetTemp = 39;
-  spa.watch(40, 10);
+  spa.pollFor(40, 10);
 
   expect(spa.history.rates.heater).toBeCloseTo(18, 0);
 });
 
 it('follows a spa that heats more slowly than remembered', () => {
   const spa = new ObservedSpa({ heater: 30 });
-  spa.watch(50, 20);
+  spa.pollFor(50, 20);
 
   expect(spa.history.rates.heater).toBeLessThan(22);
 });
 
 it('measures a rate across a gap that ends well below the target', () => {
   const spa = new ObservedSpa();
-  spa.watch(2.1);
-  spa.skip(30, 20);
+  spa.pollFor(2.1);
+  spa.pollAfterGap(30, 20);
 
   expect(spa.history.rates.heater).toBeCloseTo(20, 0);
 });
 
 it('measures no rate across a gap in which the water may have reached the target', () => {
   const spa = new ObservedSpa();
-  spa.watch(2.1);
+  spa.pollFor(2.1);
   spa.waterTemp = 101;
-  spa.skip(120);
+  spa.pollAfterGap(120);
 
   expect(spa.history.rates).toEqual({});
 });
@@ -143,28 +143,28 @@ it('measures no rate across a gap in which the water may have reached the target
 it('waits two minutes after a start that it did not see', () => {
   const spa = new ObservedSpa({ heater: 30 });
 
-  expect([spa.skip(20, 30).phase, spa.watch(2, 30).phase]).toEqual(['estimating', 'warming']);
+  expect([spa.pollAfterGap(20, 30).phase, spa.pollFor(2, 30).phase]).toEqual(['estimating', 'warming']);
 });
 
-it('calls a spa ready at once when it finds it hot', () => {
+it('reports ready at once when the first reading is at the target', () => {
   const spa = new ObservedSpa();
   spa.waterTemp = 102;
 
-  expect(spa.skip(60).phase).toBe('ready');
+  expect(spa.pollAfterGap(60).phase).toBe('ready');
 });
 
 it('reports a stall instead of a time when the reading stops rising', () => {
   const spa = new ObservedSpa();
-  spa.watch(15, 30);
+  spa.pollFor(15, 30);
 
-  expect(spa.watch(11).phase).toBe('stalled');
+  expect(spa.pollFor(11).phase).toBe('stalled');
 });
 
 it('leaves a stall out of the rate', () => {
   const spa = new ObservedSpa();
-  spa.watch(15, 30);
-  spa.watch(30);
-  spa.watch(15, 30);
+  spa.pollFor(15, 30);
+  spa.pollFor(30);
+  spa.pollFor(15, 30);
 
   expect(spa.history.rates.heater).toBeCloseTo(30, 0);
 });
@@ -173,31 +173,31 @@ it('gives no time while the controller is not heating', () => {
   const spa = new ObservedSpa({ heater: 30 });
   Object.assign(spa.spa, { heating: false, heatSource: null });
 
-  expect(spa.watch(3).phase).toBe('heaterIdle');
+  expect(spa.pollFor(3).phase).toBe('heaterIdle');
 });
 
 it('moves the time with the target', () => {
   const spa = new ObservedSpa({ heater: 30 });
-  const { readyAt } = spa.watch(10, 30);
+  const { readyAt } = spa.pollFor(10, 30);
   spa.spa.targetTemp = 104;
 
-  expect(spa.watch(0.1, 30).readyAt).toBe(readyAt + 4 * MINUTE_MS);
+  expect(spa.pollFor(0.1, 30).readyAt).toBe(readyAt + 4 * MINUTE_MS);
 });
 
 it('stays ready while the thermostat cycles', () => {
   const spa = new ObservedSpa();
-  spa.watch(44, 30);
+  spa.pollFor(44, 30);
   spa.waterTemp = 101;
 
-  expect(spa.watch(1).phase).toBe('ready');
+  expect(spa.pollFor(1).phase).toBe('ready');
 });
 
 it('warms again when the target is raised after it was reached', () => {
   const spa = new ObservedSpa();
-  spa.watch(44, 30);
+  spa.pollFor(44, 30);
   spa.spa.targetTemp = 104;
 
-  expect(spa.watch(0.1)).toMatchObject({ phase: 'warming', progress: 0 });
+  expect(spa.pollFor(0.1)).toMatchObject({ phase: 'warming', progress: 0 });
 });
 
 describe('notification time', () => {

@@ -1,7 +1,7 @@
 import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
 import { updateHeatOverride } from '@shared/domain/spa/spaHeatOverride';
 import { planSpaSequence } from '@shared/domain/spa/spaSequence';
-import { buildBody, buildState, JETS_ID, SPA_ID, updateCircuit } from '../circuitExamples';
+import { buildBody, buildState, JETS_ID, SPA_ID, updateCircuit } from '../stateExamples';
 
 function planSteps(kind, { spa = {}, onIds = [], stateChanges = {}, ...input } = {}) {
   const offState = buildState({ bodies: [buildBody('pool'), buildBody('spa', spa)], ...stateChanges });

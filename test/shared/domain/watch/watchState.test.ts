@@ -1,7 +1,7 @@
 import { buildWatchState, watchStateSchema } from '@shared/domain/watch/watchState';
 import { EXAMPLE_SETTINGS, EXAMPLE_STATE, EXAMPLE_TIME, readWatchExample } from './watchExamples';
 
-function buildState(stateChanges = {}, settingsChanges = {}) {
+function buildExampleState(stateChanges = {}, settingsChanges = {}) {
   return buildWatchState({
     status: 'ready',
     state: { ...EXAMPLE_STATE, ...stateChanges },
@@ -12,17 +12,17 @@ function buildState(stateChanges = {}, settingsChanges = {}) {
 
 describe('buildWatchState', () => {
   it('builds the example that the Swift tests decode', () => {
-    expect(buildState()).toEqual(watchStateSchema.parse(readWatchExample('state')));
+    expect(buildExampleState()).toEqual(watchStateSchema.parse(readWatchExample('state')));
   });
 
   it('lists the main controls in tile order, then the selected circuits under their aliases', () => {
-    const names = buildState().readings.controls.map(({ name, role }) => name ?? role);
+    const names = buildExampleState().readings.controls.map(({ name, role }) => name ?? role);
 
     expect(names).toEqual(['poolLights', 'spaJets', 'poolCirculation', 'spaMode', 'Waterfall']);
   });
 
   it('pairs each display value with the value to send', () => {
-    const spa = buildState({}, { units: 'C' }).readings.bodies[1];
+    const spa = buildExampleState({}, { units: 'C' }).readings.bodies[1];
 
     expect(spa.target).toEqual({ targetTemp: 102, displayTemp: 39 });
     expect(spa.targetOptions).toEqual([
@@ -33,7 +33,7 @@ describe('buildWatchState', () => {
   });
 
   it('labels the solar modes for a heat pump', () => {
-    const pool = buildState({ hasHeatPump: true }).readings.bodies[0];
+    const pool = buildExampleState({ hasHeatPump: true }).readings.bodies[0];
 
     expect(pool.heatModeOptions.map(({ label }) => label)).toEqual([
       'off',
@@ -44,7 +44,7 @@ describe('buildWatchState', () => {
   });
 
   it('marks only the running circulation under freeze protection', () => {
-    const { controls } = buildState({ isFreezeProtectionOn: true }).readings;
+    const { controls } = buildExampleState({ isFreezeProtectionOn: true }).readings;
 
     expect(controls.filter((control) => control.isProtectingFromFreeze)).toMatchObject([
       { role: 'poolCirculation' },
@@ -52,7 +52,7 @@ describe('buildWatchState', () => {
   });
 
   it('names dual setpoints after their circuits, without the Spa Mode hint', () => {
-    const { bodies } = buildState({ hasDualSetpoints: true }).readings;
+    const { bodies } = buildExampleState({ hasDualSetpoints: true }).readings;
 
     expect(bodies).toMatchObject([{ name: 'Pool' }, { name: 'Spa', needsSpaMode: false }]);
   });
