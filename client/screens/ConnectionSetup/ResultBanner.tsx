@@ -26,7 +26,11 @@ export function ResultBanner({ result, hasOtherConnection }: ResultBannerProps):
           tone="success"
           icon="check-circle"
           title={t(`setup:test.connected.${result.path}`)}
-          message={describeController(result.snapshot, t)}
+          message={
+            hasOtherConnection && result.path === 'remote'
+              ? t('setup:test.worksAway')
+              : describeController(result.snapshot, t)
+          }
           isAnnounced
         />
       );

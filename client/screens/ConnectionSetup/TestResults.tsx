@@ -16,12 +16,15 @@ interface TestResultsProps {
 export function TestResults({ results, activePath }: TestResultsProps): ReactElement {
   const t = useTranslate();
   const progressText = activePath && t(`setup:test.progress.${activePath}`);
-  const hasConnection = findSuccess(results) !== undefined;
   useAnnouncement(results.length === 0 ? progressText : null);
   return (
     <>
       {results.map((result) => (
-        <ResultBanner key={result.path} result={result} hasOtherConnection={hasConnection} />
+        <ResultBanner
+          key={result.path}
+          result={result}
+          hasOtherConnection={findSuccess(results.filter((other) => other !== result)) !== undefined}
+        />
       ))}
       {progressText && (
         <ListGroup>

@@ -33,6 +33,18 @@ describe('Test', () => {
     expect(screen.getByText(/^EasyTouch.* · pool, spa and \d+ circuits$/)).toBeOnTheScreen();
   });
 
+  it('summarises the controller once when both paths connect', async () => {
+    const { pressTest } = await renderConnectionSetup();
+    await fillField(ADDRESS, '192.168.1.50');
+    await fillField('System name', TEST_LOGIN.systemName);
+    await fillField('Remote password', TEST_LOGIN.password);
+
+    await pressTest();
+
+    expect(screen.getAllByText(/^EasyTouch/)).toHaveLength(1);
+    expect(screen.getByText('Works away from home too.')).toBeOnTheScreen();
+  });
+
   it('shows the local result while the remote path is still being tried', async () => {
     const { simulator, user } = await renderConnectionSetup();
     simulator.setFault('dispatcherTimeout');

@@ -28,7 +28,7 @@ it('shows both clocks and the drift in words', async () => {
   await renderClock({ minute: 35 });
 
   expect(screen.getByLabelText(/^Controller, 6:35\sPM, Fri, Jul 10/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^This phone, 6:42\sPM/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^This device, 6:42\sPM/)).toBeOnTheScreen();
   expect(screen.getByText('The controller is 7 minutes behind, so schedules start late.')).toBeOnTheScreen();
 });
 
@@ -73,7 +73,7 @@ it("names the pool's zone while the phone is in another, until the phone's is ad
   const app = await renderClock({}, { device: { timeZone: 'Europe/Paris' } });
   expect(screen.getByText("The pool's time zone is Phoenix")).toBeOnTheScreen();
 
-  await pressButton(app, "Use this phone's time zone");
+  await pressButton(app, "Use this device's time zone");
 
   expect(screen.getByText(/^The controller is 9 hours behind/)).toBeOnTheScreen();
 });

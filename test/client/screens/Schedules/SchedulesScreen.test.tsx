@@ -62,8 +62,8 @@ it('points out a day without circulation, and a cleaner outside it', async () =>
     { circuitId: CIRCUIT.cleaner, days: DAY.mon, startMinute: 420 },
   ]);
 
-  expect(screen.getByText(/^No circulation is scheduled: Sun\./)).toBeOnTheScreen();
-  expect(screen.getByText(/^Cleaner is scheduled outside circulation hours: Mon\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^No circulation is scheduled \(Sun\)\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^Cleaner is scheduled outside circulation hours \(Mon\)\./)).toBeOnTheScreen();
 });
 
 it('shows the cached list read-only after an offline launch', async () => {

@@ -63,10 +63,10 @@ describe('while linked', () => {
     const { press, server } = await renderWatchAccess('linked', {
       prepareServer: (server) => (server.isReachable = false),
     });
-    expect(screen.getByText(/Can’t reach the Warmside server/)).toBeVisible();
+    expect(screen.getByText(/Can't reach the Warmside server/)).toBeVisible();
     server.isReachable = true;
     await press('Retry');
-    expect(screen.queryByText(/Can’t reach the Warmside server/)).toBeNull();
+    expect(screen.queryByText(/Can't reach the Warmside server/)).toBeNull();
   });
 
   it('sends the password again on Retry after the relay has reported a rejection', async () => {

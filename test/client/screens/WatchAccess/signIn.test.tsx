@@ -33,8 +33,8 @@ it('explains an invalid email without a request', async () => {
 });
 
 it.each([
-  [/Can’t reach the Warmside server/, { status: 502, data: 'Bad Gateway' }],
-  [/couldn’t send the email/, createErrorReply(503, 'mailUnavailable')],
+  [/Can't reach the Warmside server/, { status: 502, data: 'Bad Gateway' }],
+  [/couldn't send the email/, createErrorReply(503, 'mailUnavailable')],
   [/Try again in 42 minutes/, createErrorReply(429, 'rateLimited', { 'retry-after': '2500' })],
 ])('keeps the email and says %s', async (message, reply) => {
   const { press, server } = await renderWatchAccess('signedOut');
@@ -56,7 +56,7 @@ it('explains an incomplete code without a request', async () => {
 it('says that a code is wrong', async () => {
   await renderCodeForm();
   await submitCode('654321');
-  expect(screen.getByRole('alert', { name: /That code isn’t right/ })).toBeVisible();
+  expect(screen.getByRole('alert', { name: /That code isn't right/ })).toBeVisible();
 });
 
 it('replaces an expired code with a new one', async () => {
