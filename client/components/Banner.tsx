@@ -1,6 +1,6 @@
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsLargeText } from '@/hooks/useLayout';
+import { useIsLargeText, useIsNarrowLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,11 +35,13 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { foreground, background } = useTheme().tones[tone];
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
 
   const actions = [action, secondaryAction].filter((item) => item !== undefined);
   const isInline =
-    !action || (!isLargeText && !secondaryAction && action.title.length <= MAX_INLINE_TITLE_LENGTH);
+    !action ||
+    (!isLargeText && !isNarrow && !secondaryAction && action.title.length <= MAX_INLINE_TITLE_LENGTH);
   return (
     <View style={[styles.banner, { backgroundColor: background }]}>
       <View style={!isInline && styles.topIcon}>

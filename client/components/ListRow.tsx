@@ -63,7 +63,11 @@ export function ListRow({
           </AppText>
           {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         </View>
-        {value ? <AppText color="secondaryText">{value}</AppText> : null}
+        {value ? (
+          <AppText color="secondaryText" style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
         {detail}
         {isLargeText ? trailing : null}
       </View>
@@ -114,5 +118,6 @@ const styles = StyleSheet.create({
   },
   largeTexts: { rowGap: SPACING.sm },
   titles: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -129,7 +129,9 @@ export const SIZES = {
   row: 60,
   formMaxWidth: 640,
   screenMaxWidth: 1200,
+  regularLayoutMinWidth: 360,
   wideLayoutMinWidth: 768,
+  extraWideLayoutMinWidth: 1000,
 } as const;
 
 export const DISABLED_OPACITY = 0.5;

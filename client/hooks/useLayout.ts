@@ -8,6 +8,16 @@ export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= SIZES.wideLayoutMinWidth;
 }
 
+/** True when there is room for a sidebar with labels beside its icons, and for wide margins. */
+export function useIsExtraWideLayout(): boolean {
+  return useWindowDimensions().width >= SIZES.extraWideLayoutMinWidth;
+}
+
+/** True on the smallest phones and in a tablet's narrowest split view. */
+export function useIsNarrowLayout(): boolean {
+  return useWindowDimensions().width < SIZES.regularLayoutMinWidth;
+}
+
 /** True at text sizes at which side-by-side content must stack. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_MIN_SCALE;

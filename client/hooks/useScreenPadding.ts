@@ -3,7 +3,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWideLayout } from './useLayout';
+import { useIsExtraWideLayout, useIsWideLayout } from './useLayout';
 
 export type ScreenWidth = 'form' | 'full';
 
@@ -12,7 +12,7 @@ export function useScreenPadding(width: ScreenWidth = 'form'): ViewStyle {
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const isWide = useIsWideLayout();
-  const margin = isWide ? SPACING.xxl : SPACING.xl;
+  const margin = useIsExtraWideLayout() ? SPACING.xxl : SPACING.xl;
   const isBesideSidebar = isWide && tabBarHeight !== undefined;
   return {
     flexGrow: 1,

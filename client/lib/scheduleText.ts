@@ -1,13 +1,13 @@
 import type { NamedControl } from '@/hooks/useControls';
-import { findCircuitControl } from '@shared/domain/control';
-import type { Schedule, ScheduleDefinition, Weekday } from '@shared/domain/schedule';
-import { findDayPreset } from '@shared/domain/scheduleDays';
-import { endsOnNextDay } from '@shared/domain/scheduleRuns';
+import { findCircuitControl } from '@shared/domain/circuits/control';
+import type { Schedule, ScheduleDefinition, Weekday } from '@shared/domain/schedules/schedule';
+import { findDayPreset } from '@shared/domain/schedules/scheduleDays';
+import { endsOnNextDay } from '@shared/domain/schedules/scheduleRuns';
 import type { Formatters } from './Formatters';
 import type { Translate } from './i18n';
 
-/** Beyond this many characters a phone's row would wrap inside the days, so they get their own line. */
-const MAX_SINGLE_LINE_LENGTH = 28;
+/** From this many consecutive days on, a range is shorter than a list. */
+const MIN_RANGE_DAY_COUNT = 4;
 
 /** Adds the circuit's position among its namesakes when several circuits have the same name. */
 export function getScheduledCircuitName(circuitId: number, controls: NamedControl[], t: Translate): string {
@@ -20,28 +20,44 @@ export function getScheduledCircuitName(circuitId: number, controls: NamedContro
   return namesakes.length > 1 ? `${name} (${namesakes.indexOf(control) + 1})` : name;
 }
 
-/** "Every day", "Weekdays" or "Fri, Sat". */
+/** "Every day", "Weekdays", "Mon – Sat" or "Fri, Sat". */
 export function describeDays(days: Weekday[], t: Translate, formatters: Formatters): string {
   const presetName = findDayPreset(days);
-  return presetName
-    ? t(`schedules:days.${presetName}`)
-    : formatters.weekdays
-        .filter((weekday) => days.includes(weekday))
-        .map((weekday) => formatters.formatWeekday(weekday, 'short'))
-        .join(', ');
+  if (presetName) {
+    return t(`schedules:days.${presetName}`);
+  }
+  const { weekdays } = formatters;
+  const names = weekdays
+    .filter((weekday) => days.includes(weekday))
+    .map((weekday) => formatters.formatWeekday(weekday, 'short'));
+  const indexes = days.map((weekday) => weekdays.indexOf(weekday));
+  const isConsecutive = Math.max(...indexes) - Math.min(...indexes) === days.length - 1;
+  return isConsecutive && days.length >= MIN_RANGE_DAY_COUNT
+    ? `${names[0]} – ${names[names.length - 1]}`
+    : names.join(', ');
+}
+
+/** Joins the non-empty `parts` on one line, or gives each its own line when that would exceed `maxLineLength`. */
+export function joinParts(parts: (string | false | null)[], maxLineLength: number): string {
+  const texts = parts.filter(Boolean);
+  const line = texts.join(' · ');
+  return line.length > maxLineLength ? texts.join('\n') : line;
 }
 
 /** "7:00 PM – 11:00 PM · Fri, Sat", or what a special schedule does. */
-export function describeSchedule(schedule: Schedule, t: Translate, formatters: Formatters): string {
+export function describeSchedule(
+  schedule: Schedule,
+  t: Translate,
+  formatters: Formatters,
+  maxLineLength = Infinity,
+): string {
   const days = describeDays(schedule.days, t, formatters);
   switch (schedule.kind) {
-    case 'recurring': {
-      const times = describeTimes(schedule, t, formatters);
-      return [times, days].join(times.length + days.length > MAX_SINGLE_LINE_LENGTH ? '\n' : ' · ');
-    }
+    case 'recurring':
+      return joinParts([describeTimes(schedule, t, formatters), days], maxLineLength);
     case 'runOnce': {
       const start = formatters.formatMinuteOfDay(schedule.startMinute);
-      return [t('schedules:row.runOnce', { start }), days].filter(Boolean).join(' · ');
+      return joinParts([t('schedules:row.runOnce', { start }), days], maxLineLength);
     }
     case 'eggTimer':
       return schedule.eggTimerMinutes === null

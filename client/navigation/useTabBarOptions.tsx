@@ -1,23 +1,21 @@
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
-import { useIsWideLayout } from '@/hooks/useLayout';
+import { useIsExtraWideLayout, useIsWideLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const TAB_BAR_HEIGHT = 56;
 const SIDEBAR_WIDTH = 230;
-
-/** In a narrower window the sidebar puts its labels below the icons, to leave room for two columns. */
-const FULL_SIDEBAR_MIN_WINDOW_WIDTH = 1_000;
 
 /** Returns the options of a blurred bottom bar, or of a sidebar in the wide layout. */
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const { colors, tones, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const isFullSidebar = useWindowDimensions().width >= FULL_SIDEBAR_MIN_WINDOW_WIDTH;
+  // In a narrower window the sidebar puts its labels below the icons, to leave room for two columns.
+  const isFullSidebar = useIsExtraWideLayout();
 
   if (isWide) {
     return {

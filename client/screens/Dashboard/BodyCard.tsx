@@ -5,6 +5,7 @@ import { SpringPressable } from '@/components/SpringPressable';
 import { Waves } from '@/components/Waves';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useBodyStatus } from '@/hooks/useBodyStatus';
+import { useIsNarrowLayout } from '@/hooks/useLayout';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -38,6 +39,7 @@ export const BodyCard = memo(function BodyCard({
   const { colors } = useTheme();
   const formatTemperature = useTemperatureFormatter();
   const status = useBodyStatus(body);
+  const isNarrow = useIsNarrowLayout();
   const [readingWidth, setReadingWidth] = useState(Infinity);
 
   const reading = body.currentTemp === null ? null : formatTemperature(body.currentTemp);
@@ -57,7 +59,7 @@ export const BodyCard = memo(function BodyCard({
       style={styles.card}
     >
       <BodySurface kind={body.kind}>
-        <View style={styles.readings}>
+        <View style={[styles.readings, isNarrow && styles.narrowReadings]}>
           <View style={styles.row}>
             <Icon name={icon} size={22} color={colors.onFill} />
             <AppText variant="headline" color="onFill" style={styles.name}>
@@ -79,7 +81,7 @@ export const BodyCard = memo(function BodyCard({
         </View>
         <View>
           <Waves isMoving={status.isWaterMoving} />
-          <View style={styles.settings}>
+          <View style={[styles.settings, isNarrow && styles.narrowSettings]}>
             <AppText variant="cardTitle" color="onFill">
               {target}
             </AppText>
@@ -99,4 +101,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flex: 1, marginRight: -SPACING.sm },
   settings: { padding: SPACING.lg, paddingTop: SPACING.xs, paddingRight: SPACING.xs },
+  narrowReadings: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  narrowSettings: { paddingLeft: SPACING.md },
 });

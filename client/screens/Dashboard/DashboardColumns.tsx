@@ -34,6 +34,6 @@ export function DashboardColumns({ water, controls, details }: DashboardColumnsP
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.md },
-  columns: { flexDirection: 'row', gap: SPACING.xl + SPACING.xs },
+  columns: { flexDirection: 'row', gap: SPACING.xl },
   column: { flex: 1 },
 });

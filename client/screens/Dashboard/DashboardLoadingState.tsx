@@ -13,11 +13,18 @@ const BODY_CARD_HEIGHT = 206;
 const TILE_HEIGHT = 114;
 
 /** Stands in for the readings before the first state: a skeleton while connecting, an explanation afterwards. */
-export function DashboardLoadingState(): ReactElement {
+export function DashboardLoadingState(): ReactElement | null {
   const t = useTranslate();
   const isConnecting = useConnection(
     ({ status }) => status.phase === 'connecting' || status.phase === 'closed',
   );
+  const isUnsupported = useConnection(
+    ({ status }) => status.phase === 'offline' && status.error.code === 'unsupportedSystem',
+  );
+  if (isUnsupported) {
+    // No reading will arrive, and the connection banner says why.
+    return null;
+  }
   if (!isConnecting) {
     return (
       <EmptyState

@@ -3,16 +3,21 @@ import { ControlIcon } from '@/components/ControlIcon';
 import { Icon, type IconName } from '@/components/Icon';
 import { ListGroupItem } from '@/components/ListGroupItem';
 import { ListRow } from '@/components/ListRow';
+import { SIZES } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getHeatModeName } from '@/lib/displayNames';
-import { describeSchedule } from '@/lib/scheduleText';
-import type { ControlCategory } from '@shared/domain/control';
-import type { Schedule } from '@shared/domain/schedule';
+import { describeSchedule, joinParts } from '@/lib/scheduleText';
+import type { ControlCategory } from '@shared/domain/circuits/control';
+import type { Schedule } from '@shared/domain/schedules/schedule';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+
+/** The margins, the icon and the badge's padding beside a row's text, in points. */
+const ROW_RESERVED_WIDTH = 164;
+const AVERAGE_CHARACTER_WIDTH = 7;
 
 const SPECIAL_ICONS: Record<Schedule['kind'], IconName> = {
   recurring: 'repeat',
@@ -43,6 +48,13 @@ export const ScheduleRow = memo(function ScheduleRow(props: ScheduleRowProps): R
   );
 });
 
+/** Estimates the number of characters that fit on one line of a subtitle beside `badgeText`. */
+function useMaxLineLength(badgeText = ''): number {
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth = Math.min(width, SIZES.formMaxWidth) - ROW_RESERVED_WIDTH;
+  return textWidth / (AVERAGE_CHARACTER_WIDTH * fontScale) - badgeText.length;
+}
+
 function RecurringRow({
   schedule,
   name,
@@ -54,17 +66,18 @@ function RecurringRow({
   const t = useTranslate();
   const formatters = useFormatters();
   const formatTemperature = useTemperatureFormatter();
+  const status = t(activity === 'idle' ? 'schedules:row.off' : 'schedules:row.run');
+  const maxLineLength = useMaxLineLength(status);
   const { heatMode, heatSetpoint } = schedule;
   const heatTexts = [
     heatMode === 'off' ? t('schedules:row.heatOff') : heatMode && getHeatModeName(heatMode, hasHeatPump, t),
     heatSetpoint !== null && t('schedules:row.target', { temperature: formatTemperature(heatSetpoint) }),
   ];
   const lines = [
-    describeSchedule(schedule, t, formatters),
-    heatTexts.filter(Boolean).join(' · '),
+    describeSchedule(schedule, t, formatters, maxLineLength),
+    joinParts(heatTexts, maxLineLength),
     activity === 'switchedOff' && t('schedules:row.switchedOff'),
   ].filter(Boolean);
-  const status = t(activity === 'idle' ? 'schedules:row.off' : 'schedules:row.run');
   return (
     <ListRow
       accessible
@@ -82,12 +95,13 @@ function RecurringRow({
 function SpecialRow({ schedule, name }: ScheduleRowProps): ReactElement {
   const t = useTranslate();
   const formatters = useFormatters();
+  const maxLineLength = useMaxLineLength();
   const { colors } = useTheme();
   return (
     <ListRow
       title={name}
       titleColor="secondaryText"
-      subtitle={describeSchedule(schedule, t, formatters)}
+      subtitle={describeSchedule(schedule, t, formatters, maxLineLength)}
       icon={SPECIAL_ICONS[schedule.kind]}
       tone="neutral"
       trailing={

@@ -20,6 +20,10 @@ it('formats a time in the zone of the device', () => {
   expect(createFormatters().formatTime(EVENING_MS)).toMatch(/^6:42\sPM$/);
 });
 
+it('keeps a time on one line', () => {
+  expect(createFormatters().formatTime(EVENING_MS)).not.toContain(' ');
+});
+
 it("follows the device's 24-hour setting", () => {
   expect(createFormatters('en', { uses24HourClock: true }).formatMinuteOfDay(5)).toBe('00:05');
 });

@@ -105,6 +105,12 @@ it('offers no control for an unsupported system', async () => {
   expect(screen.queryByRole('switch')).toBeNull();
 });
 
+it('promises no readings for an unsupported system', async () => {
+  await renderApp({ config: {}, simulator: { scenario: 'unsupported' } });
+
+  expect(screen.queryByText('No readings yet')).toBeNull();
+});
+
 it("leads to the system's settings when local network access is denied", async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const { user } = await renderConnectedApp({
