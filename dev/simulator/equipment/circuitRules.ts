@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@shared/domain/time/timeUnits';
+import { MINUTE_MS } from '../../../shared/domain/time/timeUnits';
 import type { Fault } from '../faults';
 import {
   CIRCUIT_FUNCTION,

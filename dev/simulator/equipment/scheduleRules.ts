@@ -1,4 +1,4 @@
-import { MINUTE_MS, MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
+import { MINUTE_MS, MINUTES_PER_DAY } from '../../../shared/domain/time/timeUnits';
 import {
   DAY,
   DEFAULT_EGG_TIMER_MINUTES,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
+import { MINUTES_PER_DAY } from '../../../shared/domain/time/timeUnits';
 import type { ControllerWrite } from '../equipment/ControllerWrite';
 import {
   CIRCUIT_ID_OFFSET,
