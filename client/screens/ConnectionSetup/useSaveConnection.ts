@@ -16,7 +16,7 @@ interface SaveConnection {
 }
 
 export function useSaveConnection(test: ConnectionTest): SaveConnection {
-  const { setup } = useServices();
+  const { setup, stores } = useServices();
   const t = useTranslate();
   const confirm = useConfirm();
   const revokeBeforeReset = useRevokeBeforeReset();
@@ -53,7 +53,10 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
     if (!results) {
       return 'idle';
     }
-    switch (chooseSaveAction(results)) {
+    const { config } = stores.config.getState();
+    const isAddressEdited =
+      settings.localHost !== config?.localHost || settings.localPort !== config.localPort;
+    switch (chooseSaveAction(results, isAddressEdited)) {
       case 'save':
         return storeSettings(settings, results, isAdapterChange);
       case 'confirmAdapterChange':

@@ -87,6 +87,17 @@ it('shows the other controller after a confirmed change of adapter', async () =>
   expect(screen.getByRole('button', { name: /^Pool, 88°/ })).toBeOnTheScreen();
 });
 
+it("refuses another adapter's address beside the saved adapter's system name", async () => {
+  const { simulator, services, pressSave } = await renderConnectionSetup({ config: {} });
+  addOtherAdapter(simulator);
+  await fillField(ADDRESS, OTHER_ADAPTER.localEndpoint.host);
+
+  await pressSave();
+
+  expect(screen.getByText(/must lead to the same adapter/)).toBeOnTheScreen();
+  expect(services.stores.config.getState().config?.localHost).toBe('192.168.1.50');
+});
+
 it('leaves the form only after the user agrees to discard the edits', async () => {
   const { nativeUi } = await renderConnectionSetup();
   await fillField(ADDRESS, '192.168.1.50');

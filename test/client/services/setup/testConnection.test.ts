@@ -86,5 +86,5 @@ it.each<[PathFailure['outcome'], PathFailure['outcome'], string]>([
     { path: 'remote', outcome: remoteOutcome },
   ];
 
-  expect(chooseSaveAction(results)).toBe(expectedAction);
+  expect(chooseSaveAction(results, false)).toBe(expectedAction);
 });
