@@ -23,7 +23,7 @@ interface CircuitRowProps {
   rowCount: number;
   isExpanded: boolean;
   unsavedText: string | undefined;
-  onToggleExpanded(controlId: string): void;
+  onToggleExpanded(key: string): void;
   onUnsavedTextChange(controlId: string, text: string | undefined): void;
 }
 
@@ -70,7 +70,7 @@ export const CircuitRow = memo(function CircuitRow({
             leading={<ControlIcon category={control.category} isActive={isOn && !isDisabled} />}
             trailing={isExpanded ? undefined : visibilityIcons}
             hasChevron={!isExpanded}
-            onPress={() => onToggleExpanded(control.controlId)}
+            onPress={() => onToggleExpanded(control.role ?? control.controlId)}
             aria-label={labelParts.filter(Boolean).join(', ')}
             aria-expanded={isExpanded}
             accessibilityHint={t('circuits:row.expandHint')}

@@ -34,11 +34,12 @@ export function CircuitsScreen(): ReactElement {
   const controls = useControls();
   const screenPadding = useScreenPadding('form');
   const refreshControl = useRefreshControl(() => connection.refresh());
-  const [expandedId, setExpandedId] = useState<string | null>(null);
+  // A main control's key is its role, because a reassignment changes its controlId.
+  const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const [unsavedTexts, setUnsavedTexts] = useState<Record<string, string | undefined>>({});
 
   const toggleExpanded = useCallback(
-    (controlId: string) => setExpandedId((previousId) => (previousId === controlId ? null : controlId)),
+    (key: string) => setExpandedKey((previousKey) => (previousKey === key ? null : key)),
     [],
   );
   const setUnsavedText = useCallback(
@@ -59,7 +60,7 @@ export function CircuitsScreen(): ReactElement {
             control={item}
             index={index}
             rowCount={section.data.length}
-            isExpanded={item.controlId === expandedId}
+            isExpanded={(item.role ?? item.controlId) === expandedKey}
             unsavedText={unsavedTexts[item.controlId]}
             onToggleExpanded={toggleExpanded}
             onUnsavedTextChange={setUnsavedText}

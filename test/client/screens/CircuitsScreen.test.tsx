@@ -1,5 +1,5 @@
 import * as controlSwitchModule from '@/hooks/useControlSwitch';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { CIRCUIT } from '../../../dev/simulator/createSimulator';
 import { advanceTimers, renderApp, renderConnectedApp } from '../../support/renderApp';
 
@@ -124,6 +124,16 @@ describe('assignment', () => {
     await user.press(screen.getByRole('switch', { name: 'Choose automatically' }));
 
     expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Pool Light/);
+  });
+
+  it('keeps a main control expanded when its circuits change', async () => {
+    const { services } = await openCircuits({}, 'Pool lights');
+
+    await act(() =>
+      services.circuitSettings.assignCircuits('poolLights', [CIRCUIT.poolLight, CIRCUIT.spaLight]),
+    );
+
+    expect(screen.getByRole('button', { expanded: true })).toHaveAccessibleName(/^Pool lights/);
   });
 });
 
