@@ -5,7 +5,7 @@ test('Body detail of the spa', async ({ page, simulator, openConnectedApp, saveS
   await openConnectedApp();
   await page.getByRole('button', { name: /^Spa, / }).click();
   await expect(page.getByText('Spa heats only while Spa Mode is on')).toBeVisible();
-  await saveScreenshots('body-detail-hint', { variants: ['light', 'fr-320'], isFullHeight: true });
+  await saveScreenshots('body-detail-hint', { isFullHeight: true });
 
   simulator.panel.setCircuit(CIRCUIT.spa, true);
   simulator.panel.setWaterTemp('spa', 94);
@@ -24,10 +24,10 @@ test('Body detail of a pool with a heat pump', async ({
   await openConnectedApp({ config: { mode: 'local' } });
   await page.getByRole('button', { name: /^Pool, / }).click();
   await expect(page.getByRole('radio', { name: 'Other' })).toBeChecked();
-  await saveScreenshots('body-detail-heat-pump', { variants: ['light', 'fr-320'], isFullHeight: true });
+  await saveScreenshots('body-detail-heat-pump', { isFullHeight: true });
 
   simulator.setFault('unplugged');
   simulator.dropConnections();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await saveScreenshots('body-detail-offline', { variants: ['light'] });
+  await saveScreenshots('body-detail-offline');
 });

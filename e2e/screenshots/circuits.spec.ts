@@ -1,5 +1,6 @@
 import { CIRCUIT } from '../../dev/simulator/createSimulator';
 import { expect, test } from '../support/fixtures';
+import { ALL_VARIANTS, TRANSIENT_STATE } from '../support/saveScreenshots';
 
 const openTab = (page) => page.getByRole('tab', { name: 'Circuits' }).click();
 
@@ -12,10 +13,10 @@ test('list, alias and assignment', async ({ page, simulator, openConnectedApp, s
   await page.getByRole('button', { name: /^AUX 3/ }).click();
   await page.getByRole('switch', { name: 'Show on dashboard' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Waterfall');
-  await saveScreenshots('circuits-expanded', { isFullHeight: true });
+  await saveScreenshots('circuits-expanded', { variants: ALL_VARIANTS, isFullHeight: true });
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Waterfall by the big rocks');
-  await saveScreenshots('circuits-alias-too-long', { variants: ['light', 'fr-320'], isFullHeight: true });
+  await saveScreenshots('circuits-alias-too-long', { isFullHeight: true });
 
   await page.getByRole('button', { name: /^Spa jets/ }).click();
   await page.getByRole('button', { name: 'Change circuits' }).click();
@@ -35,17 +36,17 @@ test('offline, with no jets and a long alias', async ({
   await page.getByRole('button', { name: /^Underwater/ }).click();
   simulator.setFault('unplugged');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await saveScreenshots('circuits-offline', { variants: ['light', 'fr-320'], isFullHeight: true });
+  await saveScreenshots('circuits-offline', { isFullHeight: true });
 });
 
 test('before the first state', async ({ page, simulator, openApp, saveScreenshots }) => {
   simulator.setFault('timeout');
   await openApp({ config: {} });
   await openTab(page);
-  await saveScreenshots('circuits-loading', { variants: ['light'] });
+  await saveScreenshots('circuits-loading', TRANSIENT_STATE);
 
   await expect(page.getByText("Circuits aren't loaded yet")).toBeVisible();
-  await saveScreenshots('circuits-unavailable', { variants: ['light'] });
+  await saveScreenshots('circuits-unavailable');
 });
 
 test('no circuits', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
@@ -54,5 +55,5 @@ test('no circuits', async ({ page, simulator, openConnectedApp, saveScreenshots 
   );
   await openConnectedApp();
   await openTab(page);
-  await saveScreenshots('circuits-empty', { variants: ['light'] });
+  await saveScreenshots('circuits-empty');
 });

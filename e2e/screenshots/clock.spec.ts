@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { ALL_VARIANTS } from '../support/saveScreenshots';
 
 async function openClock(page) {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -9,20 +10,20 @@ test('slow, then synced', async ({ page, simulator, openConnectedApp, saveScreen
   simulator.panel.setClock({ ...simulator.panel.getClock(), minute: 35 });
   await openConnectedApp();
   await openClock(page);
-  await saveScreenshots('clock', { isFullHeight: true });
+  await saveScreenshots('clock', { variants: ALL_VARIANTS, isFullHeight: true });
 
   await page.getByRole('switch', { name: 'Auto sync' }).click();
   await expect(page.getByText('The controller is on time.')).toBeVisible();
-  await saveScreenshots('clock-synced', { variants: ['light'] });
+  await saveScreenshots('clock-synced');
 });
 
 test('in another time zone, then offline', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
   simulator.panel.setClock({ ...simulator.panel.getClock(), hour: 21 });
   await openConnectedApp({ config: { mode: 'local', timeZone: 'America/New_York' } });
   await openClock(page);
-  await saveScreenshots('clock-time-zone', { variants: ['light'] });
+  await saveScreenshots('clock-time-zone');
 
   simulator.setFault('unplugged');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await saveScreenshots('clock-offline', { variants: ['light'], isFullHeight: true });
+  await saveScreenshots('clock-offline', { isFullHeight: true });
 });

@@ -1,11 +1,12 @@
 import { EQUIPMENT_FLAG } from '../../dev/simulator/createSimulator';
 import { expect, test } from '../support/fixtures';
+import { ALL_VARIANTS } from '../support/saveScreenshots';
 
 test('Equipment', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
   await openConnectedApp({ config: { mode: 'local' } });
   await page.getByRole('button', { name: /^Equipment/ }).click();
   await expect(page.getByText('Chlorinator')).toBeVisible();
-  await saveScreenshots('equipment', { isFullHeight: true });
+  await saveScreenshots('equipment', { variants: ALL_VARIANTS, isFullHeight: true });
 
   await page.reload();
   simulator.setFault('coolDownDelay');
@@ -14,12 +15,12 @@ test('Equipment', async ({ page, simulator, openConnectedApp, saveScreenshots })
   await page.getByRole('switch', { name: 'Pool circulation' }).click();
   await page.getByRole('button', { name: 'Equipment, A delay is active' }).click();
   await expect(page.getByText('Pool delay')).toBeVisible();
-  await saveScreenshots('equipment-delay', { variants: ['light', 'fr-320'], isFullHeight: true });
+  await saveScreenshots('equipment-delay', { isFullHeight: true });
 
   simulator.setFault('unplugged');
   simulator.dropConnections();
   await expect(page.getByText('Waiting for your controller')).toBeVisible();
-  await saveScreenshots('equipment-offline', { variants: ['light'] });
+  await saveScreenshots('equipment-offline');
 });
 
 test('Equipment without a reading', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
@@ -28,5 +29,5 @@ test('Equipment without a reading', async ({ page, simulator, openConnectedApp, 
   await openConnectedApp();
   await page.getByRole('button', { name: /^Equipment/ }).click();
   await expect(page.getByText('No readings right now')).toBeVisible();
-  await saveScreenshots('equipment-empty', { variants: ['light'] });
+  await saveScreenshots('equipment-empty');
 });

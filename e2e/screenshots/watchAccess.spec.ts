@@ -13,33 +13,30 @@ import {
 // The server reports the last contact in real time.
 test.use({ startTimeMs: null });
 
-const ALL_VARIANTS = { isFullHeight: true };
-const TWO_VARIANTS = { isFullHeight: true, variants: ['light', 'fr-320'] };
-
 test('watch access', async ({ page, request, server, simulator, openConnectedApp, saveScreenshots }) => {
-  const saveState = async (name, text, options) => {
+  const saveState = async (name, text) => {
     await expect(page.getByText(text)).toBeVisible();
-    await saveScreenshots(`watch-access-${name}`, options);
+    await saveScreenshots(`watch-access-${name}`, { isFullHeight: true });
   };
   await openConnectedApp({ preview: { serverUrl: server.url } });
   await openWatchAccess(page);
-  await saveState('signed-out', 'Send code', ALL_VARIANTS);
+  await saveState('signed-out', 'Send code');
 
   const code = await requestCode(page, server);
   await enterCode(page, code === '000000' ? '000001' : '000000');
-  await saveState('wrong-code', /isn’t right/, TWO_VARIANTS);
+  await saveState('wrong-code', /isn't right/);
 
   await enterCode(page, code);
-  await saveState('enable', ENABLE_ACCESS, ALL_VARIANTS);
+  await saveState('enable', ENABLE_ACCESS);
 
   simulator.setFault('dispatcherTimeout');
   await page.getByRole('button', { name: ENABLE_ACCESS }).click();
-  await saveState('enabling', /^Checking remote access/, { variants: ['light'] });
-  await saveState('enable-failed', /couldn’t reach your pool/, TWO_VARIANTS);
+  await saveState('enabling', /^Checking remote access/);
+  await saveState('enable-failed', /couldn't reach your pool/);
 
   simulator.clearFault('dispatcherTimeout');
   await page.getByRole('button', { name: ENABLE_ACCESS }).click();
-  await saveState('waiting', /on your watch to finish/, TWO_VARIANTS);
+  await saveState('waiting', /on your watch to finish/);
 
   const { relayToken } = await page.evaluate('warmside.watchAccess.readRelayCredentials()');
   const readStateAndReopen = async () => {
@@ -48,21 +45,21 @@ test('watch access', async ({ page, request, server, simulator, openConnectedApp
     await openWatchAccess(page);
   };
   await readStateAndReopen();
-  await saveState('linked', /^Last contact/, ALL_VARIANTS);
+  await saveState('linked', /^Last contact/);
 
   simulator.setFault('passwordRejected');
   simulator.dropConnections('remote');
   await readStateAndReopen();
-  await saveState('password-rejected', /^Your watch can’t reach/, TWO_VARIANTS);
+  await saveState('password-rejected', /^Your watch can't reach/);
 
   await page.route(`${server.url}/**`, (route) => route.abort());
   await pressAndConfirm(page, 'Revoke');
-  await saveState('unreachable', /^Can’t reach the Warmside server/, TWO_VARIANTS);
+  await saveState('unreachable', /^Can't reach the Warmside server/);
 
   await page.evaluate(
     `warmside.watchAccess.store.setState({ account: { email: '${EMAIL}', isSessionExpired: true } })`,
   );
-  await saveState('session-expired', 'Sign in again', TWO_VARIANTS);
+  await saveState('session-expired', 'Sign in again');
 });
 
 test('watch access without remote access', async ({ page, server, openConnectedApp, saveScreenshots }) => {
@@ -71,9 +68,9 @@ test('watch access without remote access', async ({ page, server, openConnectedA
   await enterCode(page, await requestCode(page, server, 'alexandra.montgomery-fields@example.com'));
   await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
   await expect(page.getByText('Remote access needed')).toBeVisible();
-  await saveScreenshots('watch-access-remote-needed', TWO_VARIANTS);
+  await saveScreenshots('watch-access-remote-needed', { isFullHeight: true });
 
   await openConnectedApp({ config: NJSPC_CONFIG });
   await openWatchAccess(page);
-  await saveScreenshots('watch-access-unsupported-adapter', TWO_VARIANTS);
+  await saveScreenshots('watch-access-unsupported-adapter', { isFullHeight: true });
 });

@@ -1,9 +1,10 @@
 import { expect, test } from '../support/fixtures';
+import { ALL_VARIANTS } from '../support/saveScreenshots';
 
 test('Welcome and its help note', async ({ page, openApp, saveScreenshots }) => {
   await openApp();
   await expect(page.getByRole('button', { name: 'Set up connection' })).toBeVisible();
-  await saveScreenshots('welcome');
+  await saveScreenshots('welcome', { variants: ALL_VARIANTS });
 
   await page.getByRole('button', { name: 'Not compatible?' }).click();
   await expect(page.getByText('Check your controller')).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Services } from '@/services/createServices';
 import type { Preferences } from '@/stores/preferencesStore';
 import type { Page } from '@playwright/test';
-import { PHONE, SMALL_PHONE, TABLET, type DeviceScreen } from './screens';
+import { PHONE, SMALL_PHONE, TABLET, TABLET_PORTRAIT, TABLET_SPLIT_VIEW, type DeviceScreen } from './screens';
 
 /** dev/index.tsx defines it in the page. */
 declare const warmside: Services;
@@ -14,6 +14,9 @@ const VARIANTS = {
   dark: { screen: PHONE, colorScheme: 'dark', language: 'system' },
   'fr-320': { screen: SMALL_PHONE, colorScheme: 'light', language: 'fr' },
   tablet: { screen: TABLET, colorScheme: 'light', language: 'system' },
+  'tablet-portrait': { screen: TABLET_PORTRAIT, colorScheme: 'dark', language: 'system' },
+  'tablet-split': { screen: TABLET_SPLIT_VIEW, colorScheme: 'light', language: 'system' },
+  es: { screen: PHONE, colorScheme: 'light', language: 'es' },
 } as const;
 
 type VariantName = keyof typeof VARIANTS;
@@ -23,6 +26,11 @@ export interface ScreenshotOptions {
   /** Lengthens the screen until nothing scrolls. */
   isFullHeight?: boolean;
 }
+
+/** For a state that a timeout ends before the default variants are saved. */
+export const TRANSIENT_STATE: ScreenshotOptions = { variants: ['light', 'dark'] };
+
+export const ALL_VARIANTS = Object.keys(VARIANTS) as VariantName[];
 
 function setLanguage(page: Page, language: Preferences['language']) {
   return page.evaluate((language) => warmside.stores.preferences.setState({ language }), language);
