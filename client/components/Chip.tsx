@@ -11,7 +11,7 @@ import { SpringPressable } from './SpringPressable';
 interface ChipProps extends ButtonAction {
   icon?: IconName;
   tone?: Tone;
-  /** Uses the surface colour, for a chip that lies on its own tone. */
+  /** For a chip that lies on its own tone, from which it must stand out. */
   isRaised?: boolean;
 }
 
@@ -21,7 +21,7 @@ export function Chip({ icon, tone = 'primary', isRaised, ...action }: ChipProps)
   return (
     <SpringPressable
       {...getActionProps(action)}
-      style={[styles.chip, { backgroundColor: isRaised ? colors.surface : background }]}
+      style={[styles.chip, { backgroundColor: isRaised ? colors.raisedChip : background }]}
     >
       {action.isLoading ? <Spinner color={foreground} /> : null}
       {icon ? <Icon name={icon} size={16} color={foreground} /> : null}

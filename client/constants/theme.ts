@@ -26,6 +26,7 @@ const LIGHT_COLORS = {
   switchOffTrack: '#CBD5E1',
   scrim: 'rgba(10, 22, 40, 0.45)',
   tabBar: 'rgba(255, 255, 255, 0.9)',
+  raisedChip: '#FFFFFF',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -68,6 +69,7 @@ export const DARK_THEME: Theme = {
     switchOffTrack: '#3F5069',
     scrim: 'rgba(0, 0, 0, 0.6)',
     tabBar: 'rgba(21, 36, 59, 0.9)',
+    raisedChip: 'rgba(0, 0, 0, 0.3)',
   },
   tones: {
     primary: { foreground: '#5AB0FF', background: '#14375C' },

@@ -13,7 +13,7 @@ const BODY_CARD_HEIGHT = 206;
 const TILE_HEIGHT = 114;
 
 /** Stands in for the readings before the first state: a skeleton while connecting, an explanation afterwards. */
-export function DashboardLoadingState(): ReactElement | null {
+export function DashboardLoadingState(): ReactElement {
   const t = useTranslate();
   const isConnecting = useConnection(
     ({ status }) => status.phase === 'connecting' || status.phase === 'closed',
@@ -22,8 +22,14 @@ export function DashboardLoadingState(): ReactElement | null {
     ({ status }) => status.phase === 'offline' && status.error.code === 'unsupportedSystem',
   );
   if (isUnsupported) {
-    // No reading will arrive, and the connection banner says why.
-    return null;
+    return (
+      <EmptyState
+        icon="help-circle"
+        tone="neutral"
+        title={t('dashboard:help.otherSystems.title')}
+        message={t('dashboard:help.otherSystems.message')}
+      />
+    );
   }
   if (!isConnecting) {
     return (
