@@ -4,6 +4,7 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
+import { HOUR_MS } from '../../shared/domain/time/timeUnits';
 import { createApp } from './app';
 import type { Config } from './config';
 import { applyMigrations } from './db/database';
@@ -15,7 +16,7 @@ import { createServices, type Services } from './services';
 /** The same relative path holds from src/ and from dist/. */
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-const MAINTENANCE_INTERVAL_MS = 60 * 60_000;
+const MAINTENANCE_INTERVAL_MS = HOUR_MS;
 
 /** Long enough for a command's 8 s reply or a 10 s remote login. */
 const SHUTDOWN_TIMEOUT_MS = 12_000;

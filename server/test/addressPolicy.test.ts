@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { isPublicAddress } from '../src/net/addressPolicy';
-import { summarize } from './support/createApiClient';
+import { summarizeReply } from './support/createApiClient';
 import { startTestServer } from './support/startTestServer';
 
 it.each(['11.0.0.1', '172.32.0.1', '100.128.0.1'])('classifies %s as public', (host) => {
@@ -28,7 +28,7 @@ it.each([
 it('makes no connection to a private address from the in-memory dispatcher', async () => {
   const remoteEndpoint = { host: '192.168.1.77', port: 80 };
   const server = await startTestServer({ isAddressAllowed: isPublicAddress, simulator: { remoteEndpoint } });
-  expect(summarize(await server.postLink(await server.signIn()))).toBe('502 adapterUnreachable');
+  expect(summarizeReply(await server.postLink(await server.signIn()))).toBe('502 adapterUnreachable');
   expect(server.simulator.network.connectionAttempts).toMatchObject([{ target: 'dispatcher' }]);
 });
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { EMAIL, LIGHTS_ON, summarize } from './support/createApiClient';
+import { EMAIL, LIGHTS_ON, summarizeReply } from './support/createApiClient';
 import { startTestServer } from './support/startTestServer';
 
 const createFieldError = (field: string) => ({
@@ -51,7 +51,7 @@ it.each([
 ])('answers a body of %i bytes with %s', async (byteCount, expected) => {
   const { http } = await startTestServer();
   const body = JSON.stringify({ email: EMAIL }).padEnd(byteCount);
-  expect(summarize(await http.post('/auth/code').type('json').send(body))).toBe(expected);
+  expect(summarizeReply(await http.post('/auth/code').type('json').send(body))).toBe(expected);
 });
 
 it.each([
@@ -59,5 +59,5 @@ it.each([
   ['/unknown/%zz', '404 notFound'],
 ])('answers GET %s without a token with %s', async (path, expected) => {
   const { http } = await startTestServer();
-  expect(summarize(await http.get(path))).toBe(expected);
+  expect(summarizeReply(await http.get(path))).toBe(expected);
 });

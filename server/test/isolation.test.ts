@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { CIRCUIT, createSimulator } from '../../dev/simulator/createSimulator';
 import { DEFAULT_WATCH_SETTINGS } from '../dev/spawnDevServer';
-import { EMAIL, OTHER_EMAIL, summarize } from './support/createApiClient';
+import { EMAIL, OTHER_EMAIL, summarizeReply } from './support/createApiClient';
 import { startTestServer } from './support/startTestServer';
 
 describe('another account', () => {
@@ -18,7 +18,7 @@ describe('another account', () => {
   it('cannot update the link by its id', async () => {
     const { putLink, link, otherToken } = await startWithTwoAccounts();
     const reply = await putLink(otherToken, { linkId: link.linkId, settings: DEFAULT_WATCH_SETTINGS });
-    expect(summarize(reply)).toBe('404 linkNotFound');
+    expect(summarizeReply(reply)).toBe('404 linkNotFound');
   });
 
   it('cannot revoke the link or close its connection by its id', async () => {
@@ -26,14 +26,14 @@ describe('another account', () => {
     await readState(link.relayToken);
     await revokeLink(otherToken, link.linkId);
     expect(simulator.network.openSocketCount).toBe(1);
-    expect(summarize(await readState(link.relayToken))).toBe('200');
+    expect(summarizeReply(await readState(link.relayToken))).toBe('200');
   });
 
   it('cannot use the open connection instead of the password', async () => {
     const { postLink, readState, getCredentials, link, otherToken } = await startWithTwoAccounts();
     await readState(link.relayToken);
     const reply = await postLink(otherToken, { credentials: { ...getCredentials(), password: '' } });
-    expect(summarize(reply)).toBe('502 passwordRejected');
+    expect(summarizeReply(reply)).toBe('502 passwordRejected');
   });
 
   it('gets its own connection to the same controller', async () => {
@@ -70,7 +70,7 @@ describe('another account', () => {
     await query(`update watch_links set encrypted_credentials =
       (select encrypted_credentials from watch_links where id = '${link.linkId}')`);
 
-    expect(summarize(await readState(body.relayToken))).toBe('500 internalError');
+    expect(summarizeReply(await readState(body.relayToken))).toBe('500 internalError');
     expect(simulator.log.logins).toEqual([]);
   });
 });
@@ -87,7 +87,7 @@ describe('tokens', () => {
       server.revokeLink(relayToken),
       server.deleteAccount(relayToken),
     ]);
-    expect(replies.map(summarize)).toEqual(Array(6).fill('401 unauthorized'));
+    expect(replies.map(summarizeReply)).toEqual(Array(6).fill('401 unauthorized'));
   });
 });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DEV_ENVIRONMENT } from '../dev/devEnvironment';
-import { summarize } from './support/createApiClient';
+import { summarizeReply } from './support/createApiClient';
 import { startTestServer, type TestServer } from './support/startTestServer';
 
 const NEW_KEY = `new:${Buffer.alloc(32, 'new').toString('base64')}`;
@@ -45,7 +45,7 @@ describe('key rotation', () => {
     const { relayToken } = await server.createLink();
     await runMaintenance(server, { ENCRYPTION_KEYS: `${NEW_KEY},${DEV_ENVIRONMENT.ENCRYPTION_KEYS}` });
     const { readState } = await server.startInstance({ ENCRYPTION_KEYS: NEW_KEY });
-    expect(summarize(await readState(relayToken))).toBe('200');
+    expect(summarizeReply(await readState(relayToken))).toBe('200');
   });
 
   it('reports and preserves a link whose key is missing', async () => {
@@ -53,13 +53,13 @@ describe('key rotation', () => {
     const { relayToken } = await server.createLink();
     await runMaintenance(server, { ENCRYPTION_KEYS: NEW_KEY });
     expect(server.logLines.join('')).toContain('keyId dev is not in ENCRYPTION_KEYS');
-    expect(summarize(await server.readState(relayToken))).toBe('200');
+    expect(summarizeReply(await server.readState(relayToken))).toBe('200');
   });
 
   it('keeps tokens valid after HASH_KEY changes', async () => {
     const server = await startTestServer();
     const accountToken = await server.signIn();
     const { getLink } = await server.startInstance({ HASH_KEY: Buffer.alloc(32, 'new').toString('base64') });
-    expect(summarize(await getLink(accountToken))).toBe('200');
+    expect(summarizeReply(await getLink(accountToken))).toBe('200');
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { runAdminStatement } from '../dev/devDatabase';
-import { EMAIL, repeatRequest, summarize } from './support/createApiClient';
+import { EMAIL, repeatRequest, summarizeReply } from './support/createApiClient';
 import { startTestServer, type TestServer } from './support/startTestServer';
 
 async function setDatabaseAvailable({ databaseName }: TestServer, isAvailable: boolean) {
@@ -24,14 +24,14 @@ describe('a database outage', () => {
       server.readState(relayToken),
     ]);
 
-    expect(replies.map(summarize)).toEqual(Array(5).fill('503 databaseUnavailable'));
+    expect(replies.map(summarizeReply)).toEqual(Array(5).fill('503 databaseUnavailable'));
   });
 
   it('prevents a write whose link cannot be checked', async () => {
     const server = await startTestServer();
     const { relayToken } = await server.createLink();
     server.simulator.setFault('latency');
-    const reply = server.sendCommand(relayToken).then(summarize);
+    const reply = server.sendCommand(relayToken).then(summarizeReply);
     await expect.poll(() => server.simulator.network.openSocketCount).toBe(1);
 
     await setDatabaseAvailable(server, false);
@@ -56,7 +56,7 @@ describe('an SMTP outage', () => {
     smtp.isRefusing = true;
     expect(await repeatRequest(6, requestCode)).toEqual(Array(6).fill('503 mailUnavailable'));
     smtp.isRefusing = false;
-    expect(summarize(await requestCode())).toBe('204');
+    expect(summarizeReply(await requestCode())).toBe('204');
   });
 
   it('leaves the previous code valid', async () => {
@@ -64,7 +64,7 @@ describe('an SMTP outage', () => {
     const code = await server.requestCode();
     server.smtp.isRefusing = true;
     await server.http.post('/auth/code').send({ email: EMAIL }).expect(503);
-    expect(summarize(await server.verifyCode(code))).toBe('200');
+    expect(summarizeReply(await server.verifyCode(code))).toBe('200');
   });
 });
 
@@ -80,14 +80,14 @@ describe('an adapter outage', () => {
 
   it('gives 502 rather than the last state', async () => {
     const { readState, relayToken } = await startWithAdapterDown();
-    expect(summarize(await readState(relayToken))).toBe('502 adapterUnreachable');
+    expect(summarizeReply(await readState(relayToken))).toBe('502 adapterUnreachable');
   });
 
   it('ends by itself, without replaying a refused command', async () => {
     const { readState, sendCommand, relayToken, simulator } = await startWithAdapterDown();
-    expect(summarize(await sendCommand(relayToken))).toBe('502 adapterUnreachable');
+    expect(summarizeReply(await sendCommand(relayToken))).toBe('502 adapterUnreachable');
     simulator.clearFault('resetAfterLookup');
-    await expect.poll(() => readState(relayToken).then(summarize), { interval: 250 }).toBe('200');
+    await expect.poll(() => readState(relayToken).then(summarizeReply), { interval: 250 }).toBe('200');
     expect(simulator.log.writes).toEqual([]);
   });
 });

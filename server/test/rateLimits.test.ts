@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { EMAIL, OTHER_EMAIL, repeatRequest, summarize } from './support/createApiClient';
+import { EMAIL, OTHER_EMAIL, repeatRequest, summarizeReply } from './support/createApiClient';
 import { startTestServer, type TestServer } from './support/startTestServer';
 
 const RATE_LIMITED = '429 rateLimited';
@@ -9,7 +9,7 @@ describe('sign-in limits', () => {
     const { http, smtp } = await startTestServer();
     await repeatRequest(5, () => http.post('/auth/code').send({ email: EMAIL }));
     const reply = await http.post('/auth/code').send({ email: EMAIL.toUpperCase() });
-    expect(summarize(reply)).toBe(RATE_LIMITED);
+    expect(summarizeReply(reply)).toBe(RATE_LIMITED);
     expect(Number(reply.get('Retry-After'))).toBeGreaterThan(3_500);
     expect(smtp.mails).toHaveLength(5);
   });
@@ -18,7 +18,7 @@ describe('sign-in limits', () => {
     const server = await startTestServer();
     await repeatRequest(5, () => server.http.post('/auth/code').send({ email: EMAIL }));
     const { http } = await server.startInstance();
-    expect(summarize(await http.post('/auth/code').send({ email: EMAIL }))).toBe(RATE_LIMITED);
+    expect(summarizeReply(await http.post('/auth/code').send({ email: EMAIL }))).toBe(RATE_LIMITED);
   });
 
   it('refuses even the right code after 15 wrong ones in a day', async () => {
@@ -27,7 +27,7 @@ describe('sign-in limits', () => {
       const code = await server.requestCode();
       await repeatRequest(5, () => server.verifyCode(code === '000000' ? '000001' : '000000'));
     }
-    expect(summarize(await server.verifyCode(await server.requestCode()))).toBe(RATE_LIMITED);
+    expect(summarizeReply(await server.verifyCode(await server.requestCode()))).toBe(RATE_LIMITED);
   });
 
   it('refuses the 31st code for one client within an hour', async () => {
@@ -37,7 +37,7 @@ describe('sign-in limits', () => {
         http.post('/auth/code').send({ email: `${index}@example.com` }),
       ),
     );
-    expect(replies.map(summarize).filter((summary) => summary !== '204')).toEqual([RATE_LIMITED]);
+    expect(replies.map(summarizeReply).filter((summary) => summary !== '204')).toEqual([RATE_LIMITED]);
   });
 });
 
@@ -55,7 +55,7 @@ describe('the client address', () => {
   ])('%s', async (_name, TRUSTED_PROXY_COUNT, firstAddress, secondAddress, expected) => {
     const server = await startTestServer({ environment: { TRUSTED_PROXY_COUNT } });
     await repeatRequest(60, () => attemptFrom(server, firstAddress));
-    expect(summarize(await attemptFrom(server, secondAddress))).toBe(expected);
+    expect(summarizeReply(await attemptFrom(server, secondAddress))).toBe(expected);
   });
 });
 
@@ -66,7 +66,7 @@ describe('remote login limits', () => {
     const credentials = { systemName: '012345', password: 'wrong' };
     await repeatRequest(5, () => server.postLink(firstToken, { credentials }));
 
-    expect(summarize(await server.postLink(secondToken))).toBe(RATE_LIMITED);
+    expect(summarizeReply(await server.postLink(secondToken))).toBe(RATE_LIMITED);
     expect(server.simulator.log.logins).toHaveLength(5);
   });
 
@@ -75,7 +75,7 @@ describe('remote login limits', () => {
     const { accountToken, linkId } = await server.createLink();
     const credentials = { ...server.getCredentials(), password: 'wrong' };
     await repeatRequest(5, () => server.putLink(accountToken, { linkId, credentials }));
-    expect(summarize(await server.postLink(accountToken))).toBe(RATE_LIMITED);
+    expect(summarizeReply(await server.postLink(accountToken))).toBe(RATE_LIMITED);
   });
 
   it('allows one account 15 logins in an hour', async () => {

@@ -2,7 +2,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { CIRCUIT } from '../../dev/simulator/createSimulator';
 import { watchCommandReplySchema } from '../../shared/domain/watch/watchCommand';
 import { watchStateSchema } from '../../shared/domain/watch/watchState';
-import { findControl, LIGHTS_ON, repeatRequest, summarize } from './support/createApiClient';
+import { findControl, LIGHTS_ON, repeatRequest, summarizeReply } from './support/createApiClient';
 import { startTestServer } from './support/startTestServer';
 
 async function startLinkedServer(options?: Parameters<typeof startTestServer>[0]) {
@@ -55,7 +55,7 @@ describe('GET /relay/state', () => {
     simulator.silenceConnections();
     simulator.setFault('resetAfterLookup');
     advanceMonotonicClock(7_000);
-    expect(summarize(await readState(relayToken))).toBe('502 adapterUnreachable');
+    expect(summarizeReply(await readState(relayToken))).toBe('502 adapterUnreachable');
   });
 
   it('closes an idle connection', async () => {
@@ -67,7 +67,7 @@ describe('GET /relay/state', () => {
   it('sends no password to an adapter that has replaced the linked one', async () => {
     const { readState, relayToken, simulator } = await startLinkedServer();
     simulator.settings.macAddress = '02-00-00-01-23-45';
-    expect(summarize(await readState(relayToken))).toBe('502 adapterMismatch');
+    expect(summarizeReply(await readState(relayToken))).toBe('502 adapterMismatch');
     expect(simulator.log.logins).toEqual([]);
   });
 });
@@ -133,7 +133,7 @@ describe('a rejected password', () => {
     const { readState, relayToken, simulator, close, startInstance } = await startRejectedServer();
     const replies = await repeatRequest(2, () => readState(relayToken));
     await close();
-    replies.push(summarize(await (await startInstance()).readState(relayToken)));
+    replies.push(summarizeReply(await (await startInstance()).readState(relayToken)));
 
     expect(replies).toEqual(Array(3).fill('502 passwordRejected'));
     expect(simulator.log.logins).toHaveLength(1);
@@ -148,6 +148,6 @@ describe('a rejected password', () => {
     const { putLink, readState, getCredentials, accountToken, linkId, relayToken } =
       await startRejectedServer();
     await putLink(accountToken, { linkId, credentials: getCredentials() }).expect(204);
-    expect(summarize(await readState(relayToken))).toBe('200');
+    expect(summarizeReply(await readState(relayToken))).toBe('200');
   });
 });

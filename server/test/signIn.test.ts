@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { EMAIL, OTHER_EMAIL, repeatRequest, summarize } from './support/createApiClient';
+import { EMAIL, OTHER_EMAIL, repeatRequest, summarizeReply } from './support/createApiClient';
 import { startTestServer } from './support/startTestServer';
 
 const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
@@ -42,7 +42,7 @@ describe('a sign-in code', () => {
     const server = await startTestServer();
     const code = await server.requestCode();
     await server.query(`update sign_in_codes set expires_at = expires_at - interval '${age}'`);
-    expect(summarize(await server.verifyCode(code))).toBe(expected);
+    expect(summarizeReply(await server.verifyCode(code))).toBe(expected);
   });
 
   it.each([
@@ -52,14 +52,14 @@ describe('a sign-in code', () => {
     const server = await startTestServer();
     const code = await server.requestCode();
     await repeatRequest(attemptCount, () => server.verifyCode(getWrongCode(code)));
-    expect(summarize(await server.verifyCode(code))).toBe(expected);
+    expect(summarizeReply(await server.verifyCode(code))).toBe(expected);
   });
 
   it('is compared five times at most under concurrent requests', async () => {
     const server = await startTestServer();
     const wrongCode = getWrongCode(await server.requestCode());
     const replies = await Promise.all(Array.from({ length: 12 }, () => server.verifyCode(wrongCode)));
-    expect(replies.map(summarize).filter((summary) => summary === '400 wrongCode')).toHaveLength(5);
+    expect(replies.map(summarizeReply).filter((summary) => summary === '400 wrongCode')).toHaveLength(5);
   });
 
   it('is replaced by the next one', async () => {
@@ -67,13 +67,13 @@ describe('a sign-in code', () => {
     await server.requestCode();
     const code = await server.requestCode();
     expect(await server.query('select * from sign_in_codes')).toHaveLength(1);
-    expect(summarize(await server.verifyCode(code))).toBe('200');
+    expect(summarizeReply(await server.verifyCode(code))).toBe('200');
   });
 
   it('does not sign in another address', async () => {
     const server = await startTestServer();
     const code = await server.requestCode();
-    expect(summarize(await server.verifyCode(code, OTHER_EMAIL))).toBe('400 codeExpired');
+    expect(summarizeReply(await server.verifyCode(code, OTHER_EMAIL))).toBe('400 codeExpired');
   });
 
   it('gets the same replies whether or not the account exists', async () => {
@@ -90,14 +90,14 @@ describe('a session', () => {
     const server = await startTestServer();
     const [firstToken, secondToken] = [await server.signIn(), await server.signIn()];
     await server.signOut(firstToken).expect(204);
-    expect(summarize(await server.getLink(firstToken))).toBe('401 unauthorized');
-    expect(summarize(await server.getLink(secondToken))).toBe('200');
+    expect(summarizeReply(await server.getLink(firstToken))).toBe('401 unauthorized');
+    expect(summarizeReply(await server.getLink(secondToken))).toBe('200');
   });
 
   it('expires after a year without use', async () => {
     const server = await startTestServer();
     const accountToken = await server.signIn();
     await server.query("update sessions set last_used_at = now() - interval '367 days'");
-    expect(summarize(await server.getLink(accountToken))).toBe('401 unauthorized');
+    expect(summarizeReply(await server.getLink(accountToken))).toBe('401 unauthorized');
   });
 });

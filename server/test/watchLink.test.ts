@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { CIRCUIT } from '../../dev/simulator/createSimulator';
 import { DEFAULT_WATCH_SETTINGS } from '../dev/spawnDevServer';
-import { findControl, summarize } from './support/createApiClient';
+import { findControl, summarizeReply } from './support/createApiClient';
 import { startTestServer } from './support/startTestServer';
 
 const OTHER_ADAPTER_ID = '00-C0-33-AA-BB-CC';
@@ -31,14 +31,14 @@ describe('POST /watch/link', () => {
     const server = await startTestServer();
     const accountToken = await server.signIn();
     server.simulator.setFault(fault);
-    expect(summarize(await server.postLink(accountToken))).toBe(expected);
+    expect(summarizeReply(await server.postLink(accountToken))).toBe(expected);
     expect((await server.getLink(accountToken)).body.link).toBeNull();
   });
 
   it('sends no password to another adapter than the phone expects', async () => {
     const server = await startTestServer();
     const reply = await server.postLink(await server.signIn(), { adapterId: OTHER_ADAPTER_ID });
-    expect(summarize(reply)).toBe('502 adapterMismatch');
+    expect(summarizeReply(reply)).toBe('502 adapterMismatch');
     expect(server.simulator.log.logins).toEqual([]);
   });
 
@@ -47,7 +47,7 @@ describe('POST /watch/link', () => {
     const { accountToken, relayToken } = await server.createLink();
     await server.readState(relayToken).expect(200);
     await server.postLink(accountToken).expect(201);
-    expect(summarize(await server.readState(relayToken))).toBe('401 unauthorized');
+    expect(summarizeReply(await server.readState(relayToken))).toBe('401 unauthorized');
     expect(server.simulator.network.openSocketCount).toBe(0);
   });
 
@@ -55,7 +55,7 @@ describe('POST /watch/link', () => {
     const server = await startTestServer();
     const { accountToken, relayToken } = await server.createLink();
     await server.postLink(accountToken, { credentials: { ...server.getCredentials(), password: 'wrong' } });
-    expect(summarize(await server.readState(relayToken))).toBe('200');
+    expect(summarizeReply(await server.readState(relayToken))).toBe('200');
   });
 
   it('leaves one link after concurrent requests', async () => {
@@ -112,7 +112,7 @@ describe('PUT /watch/link', () => {
     const { accountToken, linkId } = await server.createLink();
     await server.revokeLink(accountToken);
     const update = { linkId, settings: DEFAULT_WATCH_SETTINGS, credentials: server.getCredentials() };
-    expect(summarize(await server.putLink(accountToken, update))).toBe('404 linkNotFound');
+    expect(summarizeReply(await server.putLink(accountToken, update))).toBe('404 linkNotFound');
     expect(await server.query('select * from watch_links')).toEqual([]);
   });
 
@@ -120,10 +120,10 @@ describe('PUT /watch/link', () => {
     const server = await startTestServer();
     const { accountToken, linkId, relayToken } = await server.createLink();
     const credentials = { ...server.getCredentials(), password: 'wrong' };
-    expect(summarize(await server.putLink(accountToken, { linkId, credentials }))).toBe(
+    expect(summarizeReply(await server.putLink(accountToken, { linkId, credentials }))).toBe(
       '502 passwordRejected',
     );
-    expect(summarize(await server.readState(relayToken))).toBe('200');
+    expect(summarizeReply(await server.readState(relayToken))).toBe('200');
   });
 
   it('refuses credentials of another adapter than the linked one', async () => {
@@ -131,7 +131,7 @@ describe('PUT /watch/link', () => {
     const { accountToken, linkId } = await server.createLink();
     server.simulator.settings.macAddress = OTHER_ADAPTER_ID;
     const reply = await server.putLink(accountToken, { linkId, credentials: server.getCredentials() });
-    expect(summarize(reply)).toBe('502 adapterMismatch');
+    expect(summarizeReply(reply)).toBe('502 adapterMismatch');
   });
 });
 
@@ -143,7 +143,7 @@ describe('DELETE /watch/link', () => {
 
     await server.revokeLink(accountToken).expect(204);
 
-    expect(summarize(await server.sendCommand(relayToken))).toBe('401 unauthorized');
+    expect(summarizeReply(await server.sendCommand(relayToken))).toBe('401 unauthorized');
     expect(await server.query('select * from watch_links')).toEqual([]);
     expect(server.simulator.network.openSocketCount).toBe(0);
   });
@@ -154,7 +154,7 @@ describe('DELETE /watch/link', () => {
     const { accountToken, relayToken } = await server.createLink();
     await otherInstance.readState(relayToken).expect(200);
     await server.revokeLink(accountToken);
-    expect(summarize(await otherInstance.readState(relayToken))).toBe('401 unauthorized');
+    expect(summarizeReply(await otherInstance.readState(relayToken))).toBe('401 unauthorized');
   });
 
   it.each(['the same', 'another'])(
@@ -164,7 +164,7 @@ describe('DELETE /watch/link', () => {
       const relay = instance === 'another' ? await server.startInstance() : server;
       const { accountToken, relayToken } = await server.createLink();
       server.simulator.setFault('latency');
-      const reply = relay.sendCommand(relayToken).then(summarize);
+      const reply = relay.sendCommand(relayToken).then(summarizeReply);
       await expect.poll(() => server.simulator.network.openSocketCount).toBe(1);
 
       await server.revokeLink(accountToken);
@@ -178,7 +178,7 @@ describe('DELETE /watch/link', () => {
     const server = await startTestServer();
     const { accountToken, relayToken } = await server.createLink();
     await server.revokeLink(accountToken, randomUUID()).expect(204);
-    expect(summarize(await server.readState(relayToken))).toBe('200');
+    expect(summarizeReply(await server.readState(relayToken))).toBe('200');
   });
 });
 

@@ -11,7 +11,7 @@ import { listWatchControls } from '../domain/watch/watchState';
 import type { CommandOptions, CommandResult } from './CommandQueue';
 import type { ControllerConnection } from './ControllerConnection';
 import { ControllerError, toControllerError, type ControllerErrorCode } from './ControllerError';
-import { runWithTimeout } from './timeout';
+import { waitWithDeadline } from './timeout';
 
 /** The watch expects its reply within 8 s. The remaining 500 ms are for building and sending it. */
 const RESULT_TIMEOUT_MS = 7_500;
@@ -41,7 +41,7 @@ export async function executeWatchCommand(
   const { connection, circuitSettings, receivedAt } = options;
   let commands: Command[];
   try {
-    const status = await waitUntil(receivedAt + WATCH_COMMAND_EXPIRY_MS, connection.waitForAttempt());
+    const status = await waitWithDeadline(receivedAt + WATCH_COMMAND_EXPIRY_MS, connection.waitForAttempt());
     if (status === null) {
       return { outcome: 'notWritten', errorCode: 'expired' };
     }
@@ -53,12 +53,6 @@ export async function executeWatchCommand(
     return { outcome: 'notWritten', errorCode: toControllerError(error, 'offline').code };
   }
   return combineResults(await Promise.all(commands.map((command) => sendBeforeExpiry(command, options))));
-}
-
-/** Resolves with the value of `promise`, which must not reject, or with null at `deadline` (`performance.now()`). */
-export function waitUntil<T>(deadline: number, promise: Promise<T>): Promise<T | null> {
-  const timeoutMs = Math.max(0, deadline - performance.now());
-  return runWithTimeout(timeoutMs, new AbortController().signal, () => promise).catch(() => null);
 }
 
 function buildCommands(
@@ -90,7 +84,10 @@ async function sendBeforeExpiry(command: Command, options: WatchCommandOptions):
     }
     hasWriteStarted = true;
   };
-  const result = await waitUntil(receivedAt + RESULT_TIMEOUT_MS, sendCommand(command, { beforeWrite }));
+  const result = await waitWithDeadline(
+    receivedAt + RESULT_TIMEOUT_MS,
+    sendCommand(command, { beforeWrite }),
+  );
   if (result) {
     return { outcome: result.outcome, errorCode: result.outcome === 'confirmed' ? null : result.error.code };
   }

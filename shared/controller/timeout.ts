@@ -60,3 +60,9 @@ export function runWithTimeout<T>(
       });
   });
 }
+
+/** Resolves with the value of `promise`, which must not reject, or with null at `deadline` (`performance.now()`). */
+export function waitWithDeadline<T>(deadline: number, promise: Promise<T>): Promise<T | null> {
+  const timeoutMs = Math.max(0, deadline - performance.now());
+  return runWithTimeout(timeoutMs, new AbortController().signal, () => promise).catch(() => null);
+}

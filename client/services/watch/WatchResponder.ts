@@ -1,11 +1,11 @@
-import { getElapsedMs } from '@shared/controller/timeout';
+import { getElapsedMs, waitWithDeadline } from '@shared/controller/timeout';
 import type { CommandService } from '@/services/CommandService';
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { Stores } from '@/services/ServiceContext';
 import type { WatchAccessService } from '@/services/watchAccess/WatchAccessService';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { ControllerError } from '@shared/controller/ControllerError';
-import { executeWatchCommand, waitUntil } from '@shared/controller/executeWatchCommand';
+import { executeWatchCommand } from '@shared/controller/executeWatchCommand';
 import {
   WATCH_COMMAND_EXPIRY_MS,
   type WatchCommand,
@@ -77,7 +77,7 @@ export class WatchResponder {
     const { controller } = this.dependencies;
     return controller.keepOpenDuring(async () => {
       // A connection that takes longer could not carry a command either.
-      await waitUntil(receivedAt + WATCH_COMMAND_EXPIRY_MS, controller.waitForAttempt());
+      await waitWithDeadline(receivedAt + WATCH_COMMAND_EXPIRY_MS, controller.waitForAttempt());
       return this.buildContext(this.getStatus());
     });
   }

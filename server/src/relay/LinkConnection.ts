@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
 import { ControllerConnection, POLL_INTERVAL_MS } from '../../../shared/controller/ControllerConnection';
 import { ControllerError } from '../../../shared/controller/ControllerError';
-import { waitUntil } from '../../../shared/controller/executeWatchCommand';
 import type { OpenedPath } from '../../../shared/controller/ReconnectingClient';
+import { waitWithDeadline } from '../../../shared/controller/timeout';
 import type { ControllerSnapshot } from '../../../shared/domain/controllerState';
 import {
   buildWatchState,
@@ -52,7 +52,7 @@ export class LinkConnection {
   /** Resolves when the snapshot is current, the connection has failed or `performance.now()` reaches `deadline`. */
   async waitForCurrentSnapshot(deadline: number): Promise<void> {
     if (!this.getCurrentSnapshot()) {
-      await waitUntil(deadline, this.refreshSnapshot());
+      await waitWithDeadline(deadline, this.refreshSnapshot());
     }
   }
 

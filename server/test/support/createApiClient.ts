@@ -50,7 +50,7 @@ export function createApiClient(http: supertest.Agent, mails: ReceivedMail[], si
 }
 
 /** Returns "200", or the status and the error code, such as "401 unauthorized". */
-export function summarize({ status, body }: supertest.Response) {
+export function summarizeReply({ status, body }: supertest.Response) {
   return body.error ? `${status} ${body.error.code}` : String(status);
 }
 
@@ -61,7 +61,7 @@ export async function repeatRequest(
 ) {
   const summaries: string[] = [];
   for (let index = 0; index < count; index += 1) {
-    summaries.push(summarize(await request(index)));
+    summaries.push(summarizeReply(await request(index)));
   }
   return summaries;
 }
