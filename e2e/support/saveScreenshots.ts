@@ -7,6 +7,8 @@ import { PHONE, SMALL_PHONE, TABLET, TABLET_PORTRAIT, TABLET_SPLIT_VIEW, type De
 declare const warmside: Services;
 
 const OUTPUT_DIRECTORY = 'screenshots';
+
+/** Views that measure themselves need several frames to follow a new size. */
 const LAYOUT_FRAME_COUNT = 12;
 
 const VARIANTS = {
@@ -36,13 +38,12 @@ function setLanguage(page: Page, language: Preferences['language']) {
   return page.evaluate((language) => warmside.stores.preferences.setState({ language }), language);
 }
 
-/** Views that measure themselves need several frames to follow a new size. */
-function waitForLayout(page: Page) {
+function waitForFrames(page: Page, count: number) {
   return page.evaluate(async (frameCount) => {
     for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
       await new Promise(requestAnimationFrame);
     }
-  }, LAYOUT_FRAME_COUNT);
+  }, count);
 }
 
 function measureOverflow(page: Page) {
@@ -63,10 +64,12 @@ export async function saveScreenshots(
 ) {
   const applyVariant = async (variantName: VariantName) => {
     const { screen, colorScheme, language } = VARIANTS[variantName];
-    await emulateScreen(screen);
     await page.emulateMedia({ colorScheme });
+    // Chromium drops the media query's change event if a render reads the query before the next frame.
+    await waitForFrames(page, 2);
+    await emulateScreen(screen);
     await setLanguage(page, language);
-    await waitForLayout(page);
+    await waitForFrames(page, LAYOUT_FRAME_COUNT);
   };
   await page.mouse.move(0, 0);
   for (const variantName of variants) {
@@ -77,7 +80,7 @@ export async function saveScreenshots(
         insets,
         viewport: { ...viewport, height: viewport.height + (await measureOverflow(page)) },
       });
-      await waitForLayout(page);
+      await waitForFrames(page, LAYOUT_FRAME_COUNT);
     }
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png` });
   }

@@ -1,11 +1,13 @@
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { LocalLink } from '@/stores/watchAccessStore';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ServerLinkQuery } from './useServerLink';
 
@@ -54,7 +56,12 @@ export function WatchRow({ link, query }: { link: LocalLink; query: ServerLinkQu
       tone="water"
       title={t('watchAccess:watch.name')}
       subtitle={hasToken ? describeContact() : (setupHint ?? t('watchAccess:watch.awaitingHandover'))}
-      detail={renderBadge()}
+      detail={<View style={styles.badge}>{renderBadge()}</View>}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Separates the badge from the subtitle when it wraps below it.
+  badge: { marginVertical: SPACING.xs },
+});
