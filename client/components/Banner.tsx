@@ -13,7 +13,7 @@ import { TextButton } from './TextButton';
 /** A longer action title would squeeze the text, so it goes below it. */
 const MAX_INLINE_TITLE_LENGTH = 8;
 
-export interface BannerProps {
+interface BannerProps {
   icon: IconName;
   tone?: Tone;
   title?: string;

@@ -1,3 +1,4 @@
+import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useFormatTimestamp } from '@/hooks/useFormatTimestamp';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -20,10 +21,7 @@ export function ConnectionErrorBanner({ errorCode }: { errorCode: ControllerErro
   const { connection, stores } = useServices();
   const formatTimestamp = useFormatTimestamp();
   const fetchedAt = useStore(stores.stateCache, (cache) => cache.fetchedAt);
-  const hasPermanentId = useStore(
-    stores.config,
-    ({ config }) => config?.adapter?.capabilities.hasPermanentId ?? true,
-  );
+  const hasPermanentId = useAdapterCapability('hasPermanentId');
 
   const retry = { title: t('actions.retry'), onPress: () => void connection.refresh() };
   const openSetup = {

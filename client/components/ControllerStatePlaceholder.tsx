@@ -1,4 +1,4 @@
-import { useConnection } from '@/hooks/useConnection';
+import { useIsConnecting } from '@/hooks/useConnection';
 import type { ReactElement } from 'react';
 import { EmptyState } from './EmptyState';
 import { ListSkeleton } from './ListSkeleton';
@@ -15,9 +15,7 @@ export function ControllerStatePlaceholder({
   title,
   message,
 }: ControllerStatePlaceholderProps): ReactElement {
-  const isConnecting = useConnection(
-    ({ status }) => status.phase === 'connecting' || status.phase === 'closed',
-  );
+  const isConnecting = useIsConnecting();
   return isConnecting ? (
     <ListSkeleton rowCount={rowCount} />
   ) : (

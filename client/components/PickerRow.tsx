@@ -69,18 +69,23 @@ function WheelPicker({ labels, selectedIndex, onSelect, rowProps }: LabelPickerP
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const [draftIndex, setDraftIndex] = useState(selectedIndex);
-  const open = (): void => {
+  const openSheet = (): void => {
     setDraftIndex(selectedIndex);
     setIsOpen(true);
   };
-  const close = (): void => {
+  const closeSheet = (): void => {
     setIsOpen(false);
     onSelect(draftIndex);
   };
   return (
     <>
-      <ListRow {...rowProps} onPress={open} />
-      <BottomSheet isVisible={isOpen} title={rowProps.title} closeLabel={t('actions.done')} onClose={close}>
+      <ListRow {...rowProps} onPress={openSheet} />
+      <BottomSheet
+        isVisible={isOpen}
+        title={rowProps.title}
+        closeLabel={t('actions.done')}
+        onClose={closeSheet}
+      >
         <Picker
           accessibilityLabel={rowProps.title}
           selectedValue={draftIndex}

@@ -1,14 +1,13 @@
 import { WARM_UP_GRADIENT, type Tone } from '@/constants/theme';
+import { useDisplayUnit } from '@/hooks/useDisplayUnit';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useServices } from '@/hooks/useServices';
 import { useSpaReadiness } from '@/hooks/useSpaReadiness';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Body } from '@shared/domain/controllerState';
 import type { SpaReadiness } from '@shared/domain/spa/spaReadiness';
-import { convertForDisplay, resolveDisplayUnit, type TemperatureUnit } from '@shared/domain/temperature';
+import { convertForDisplay, type TemperatureUnit } from '@shared/domain/temperature';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import type { IconName } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
@@ -66,9 +65,7 @@ function useReadinessTexts(
 ): { title: string; subtitle: string } {
   const t = useTranslate();
   const formatters = useFormatters();
-  const displayUnit = useStore(useServices().stores.preferences, ({ units }) =>
-    resolveDisplayUnit(units, controllerUnit),
-  );
+  const displayUnit = useDisplayUnit(controllerUnit);
   const targetTemp = convertForDisplay(spa.targetTemp, controllerUnit, displayUnit);
   const waterTemp = convertForDisplay(spa.currentTemp ?? spa.targetTemp, controllerUnit, displayUnit);
   switch (readiness?.phase) {

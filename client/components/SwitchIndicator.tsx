@@ -19,7 +19,7 @@ interface SwitchIndicatorProps {
   isMuted?: boolean;
 }
 
-/** The picture of a switch. The tile or row around it takes the touch and has the role. */
+/** Draws a switch. The enclosing tile or row handles the press and has the role. */
 export function SwitchIndicator({ isOn, isPending, isMuted }: SwitchIndicatorProps): ReactElement {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(

@@ -12,6 +12,11 @@ export function useCanControl(): boolean {
   return useConnection(selectCanControl);
 }
 
+/** True until a connection attempt has succeeded or failed. */
+export function useIsConnecting(): boolean {
+  return useConnection(({ status }) => status.phase === 'connecting' || status.phase === 'closed');
+}
+
 export function useIsCommandPending(type: 'setTarget' | 'setHeatMode', body: BodyKind): boolean {
   return useConnection(({ pendingCommands }) =>
     pendingCommands.some(({ command }) => command.type === type && command.body === body),

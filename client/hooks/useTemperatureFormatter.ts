@@ -1,5 +1,6 @@
-import { convertForDisplay, resolveDisplayUnit } from '@shared/domain/temperature';
+import { convertForDisplay } from '@shared/domain/temperature';
 import { useStore } from 'zustand';
+import { useDisplayUnit } from './useDisplayUnit';
 import { useFormatters } from './useFormatters';
 import { useServices } from './useServices';
 
@@ -7,9 +8,8 @@ import { useServices } from './useServices';
 export function useTemperatureFormatter(): (controllerTemp: number) => string {
   const { stores } = useServices();
   const formatters = useFormatters();
-  const preference = useStore(stores.preferences, ({ units }) => units);
   const controllerUnit = useStore(stores.stateCache, ({ state }) => state?.controllerUnits ?? 'F');
-  const displayUnit = resolveDisplayUnit(preference, controllerUnit);
+  const displayUnit = useDisplayUnit(controllerUnit);
   return (controllerTemp) =>
     formatters.formatTemperature(convertForDisplay(controllerTemp, controllerUnit, displayUnit));
 }

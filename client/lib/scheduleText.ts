@@ -9,15 +9,15 @@ import type { Translate } from './i18n';
 /** From this many consecutive days on, a range is shorter than a list. */
 const MIN_RANGE_DAY_COUNT = 4;
 
-/** Adds the circuit's position among its namesakes when several circuits have the same name. */
+/** Appends a one-based index when several circuits have the same name. */
 export function getScheduledCircuitName(circuitId: number, controls: NamedControl[], t: Translate): string {
   const control = findCircuitControl(controls, circuitId);
   if (!control) {
     return t('schedules:unknownCircuit', { circuitId });
   }
   const { name } = control;
-  const namesakes = controls.filter((other) => other.circuitIds.length === 1 && other.name === name);
-  return namesakes.length > 1 ? `${name} (${namesakes.indexOf(control) + 1})` : name;
+  const sameNameControls = controls.filter((other) => other.circuitIds.length === 1 && other.name === name);
+  return sameNameControls.length > 1 ? `${name} (${sameNameControls.indexOf(control) + 1})` : name;
 }
 
 /** "Every day", "Weekdays", "Mon – Sat" or "Fri, Sat". */

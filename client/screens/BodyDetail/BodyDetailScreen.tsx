@@ -1,7 +1,7 @@
 import { applyPendingCommands } from '@shared/domain/command';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState';
-import { ReminderChip } from '@/components/ReminderChip';
+import { ReminderChip } from './ReminderChip';
 import { Screen } from '@/components/Screen';
 import { SpaReadinessCard } from '@/components/SpaReadinessCard';
 import { useConnection } from '@/hooks/useConnection';

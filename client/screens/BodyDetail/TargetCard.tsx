@@ -8,6 +8,7 @@ import { OVERLAYS, RADII, SPACING } from '@/constants/theme';
 import { useValueAnnouncement } from '@/hooks/useAnnouncement';
 import { useBodyStatus } from '@/hooks/useBodyStatus';
 import { useCanControl, useIsCommandPending } from '@/hooks/useConnection';
+import { useDisplayUnit } from '@/hooks/useDisplayUnit';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useSpaReadiness } from '@/hooks/useSpaReadiness';
@@ -17,10 +18,9 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { playSelectionHaptic } from '@/lib/haptics';
 import type { Body } from '@shared/domain/controllerState';
 import { getTargetLimits, stepTarget } from '@shared/domain/target';
-import { resolveDisplayUnit, type TemperatureUnit } from '@shared/domain/temperature';
+import { type TemperatureUnit } from '@shared/domain/temperature';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { TargetDial } from './TargetDial';
 
 /** Larger text would run into the dial's arc. */
@@ -34,7 +34,7 @@ interface TargetCardProps {
 
 export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElement {
   const t = useTranslate();
-  const { commands, stores } = useServices();
+  const { commands } = useServices();
   const { colors } = useTheme();
   const formatTemperature = useTemperatureFormatter();
   const formatters = useFormatters();
@@ -42,7 +42,7 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
   const readiness = useSpaReadiness();
   const canControl = useCanControl();
   const isPending = useIsCommandPending('setTarget', body.kind);
-  const displayUnit = useStore(stores.preferences, ({ units }) => resolveDisplayUnit(units, controllerUnit));
+  const displayUnit = useDisplayUnit(controllerUnit);
 
   const target = formatTemperature(body.targetTemp);
   const targetLabel = t('dashboard:body.target', { temperature: target });

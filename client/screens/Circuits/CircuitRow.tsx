@@ -2,7 +2,7 @@ import { ControlIcon } from '@/components/ControlIcon';
 import { Icon } from '@/components/Icon';
 import { ListGroupItem } from '@/components/ListGroupItem';
 import { ListRow } from '@/components/ListRow';
-import { SwitchButton } from '@/components/SwitchButton';
+import { SwitchButton } from './SwitchButton';
 import { SPACING } from '@/constants/theme';
 import type { NamedControl } from '@/hooks/useControls';
 import { useControlSwitch } from '@/hooks/useControlSwitch';

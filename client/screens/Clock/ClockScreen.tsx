@@ -3,7 +3,7 @@ import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Footnote } from '@/components/Footnote';
 import { Screen } from '@/components/Screen';
 import { useAdapterCapability } from '@/hooks/useAdapterCapability';
-import { useDriftDescription } from '@/hooks/useClockSummary';
+import { useDriftDescription } from '@/hooks/useDriftDescription';
 import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useServices } from '@/hooks/useServices';

@@ -16,7 +16,7 @@ import { useConnectionTest, type ConnectionTest } from './useConnectionTest';
 import { useDiscovery, type Discovery } from './useDiscovery';
 import { useSaveConnection, type SaveStatus } from './useSaveConnection';
 
-interface ConnectionForm {
+interface ConnectionFormState {
   form: UseFormReturn<ConnectionFormValues, unknown, ConnectionSettings>;
   test: ConnectionTest;
   discovery: Discovery;
@@ -28,7 +28,7 @@ interface ConnectionForm {
   fillFromAdapter(adapter: DiscoveredAdapter): void;
 }
 
-export function useConnectionForm(savedSettings: ConnectionSettings): ConnectionForm {
+export function useConnectionForm(savedSettings: ConnectionSettings): ConnectionFormState {
   const { setup, stores } = useServices();
   const form = useForm({
     resolver: zodResolver(connectionFormSchema),

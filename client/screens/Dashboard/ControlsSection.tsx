@@ -1,7 +1,7 @@
 import { EmptyState } from '@/components/EmptyState';
 import { Grid } from '@/components/Grid';
 import { SectionLabel } from '@/components/SectionLabel';
-import type { Forecasts } from '@/hooks/useForecasts';
+import type { Forecasts } from './useForecasts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';

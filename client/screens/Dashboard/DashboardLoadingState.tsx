@@ -3,7 +3,7 @@ import { Grid } from '@/components/Grid';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Skeleton } from '@/components/Skeleton';
 import { RADII } from '@/constants/theme';
-import { useConnection } from '@/hooks/useConnection';
+import { useConnection, useIsConnecting } from '@/hooks/useConnection';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,9 +15,7 @@ const TILE_HEIGHT = 114;
 /** Stands in for the readings before the first state: a skeleton while connecting, an explanation afterwards. */
 export function DashboardLoadingState(): ReactElement {
   const t = useTranslate();
-  const isConnecting = useConnection(
-    ({ status }) => status.phase === 'connecting' || status.phase === 'closed',
-  );
+  const isConnecting = useIsConnecting();
   const isUnsupported = useConnection(
     ({ status }) => status.phase === 'offline' && status.error.code === 'unsupportedSystem',
   );

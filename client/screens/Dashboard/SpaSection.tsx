@@ -25,7 +25,7 @@ interface SpaSectionProps {
   spaMode: NamedControl;
 }
 
-/** The one-tap start and end of a spa evening, and the warm-up between them. */
+/** The buttons that run the 'warmUp' and 'finish' sequences, and the spa's readiness while `spaMode` is on. */
 export function SpaSection({ state, spa, spaMode }: SpaSectionProps): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();

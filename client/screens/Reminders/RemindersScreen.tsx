@@ -1,7 +1,7 @@
 import { Banner } from '@/components/Banner';
 import { ControllerStatePlaceholder } from '@/components/ControllerStatePlaceholder';
 import { EmptyState } from '@/components/EmptyState';
-import { ExactAlarmRow } from '@/components/ExactAlarmRow';
+import { ExactAlarmRow } from './ExactAlarmRow';
 import { Footnote } from '@/components/Footnote';
 import { NotificationBanners } from '@/components/NotificationBanners';
 import { Screen } from '@/components/Screen';

@@ -4,19 +4,18 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { PickerRow } from '@/components/PickerRow';
 import { SectionLabel } from '@/components/SectionLabel';
-import { Stepper } from '@/components/Stepper';
+import { useDisplayUnit } from '@/hooks/useDisplayUnit';
+import { Stepper } from './Stepper';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAdapterCapability } from '@/hooks/useAdapterCapability';
-import { useServices } from '@/hooks/useServices';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getHeatModeName } from '@/lib/displayNames';
 import type { Body, ControllerState, HeatMode } from '@shared/domain/controllerState';
 import { getTargetLimits, stepTarget } from '@shared/domain/target';
-import { convertForDisplay, resolveDisplayUnit } from '@shared/domain/temperature';
+import { convertForDisplay } from '@shared/domain/temperature';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useStore } from 'zustand';
 import { FieldError } from './FieldError';
 import type { ScheduleFormValues } from './scheduleForm';
 
@@ -30,7 +29,7 @@ export function HeatFields({ body, state, isDisabled }: HeatFieldsProps): ReactE
   const t = useTranslate();
   const formatTemperature = useTemperatureFormatter();
   const runsHeatOnController = useAdapterCapability('runsScheduleHeatOnController');
-  const unitPreference = useStore(useServices().stores.preferences, ({ units }) => units);
+  const displayUnit = useDisplayUnit(state.controllerUnits);
   const { field: modeField } = useController<ScheduleFormValues, 'heatMode'>({ name: 'heatMode' });
   const { field: setpointField } = useController<ScheduleFormValues, 'heatSetpoint'>({
     name: 'heatSetpoint',
@@ -44,9 +43,7 @@ export function HeatFields({ body, state, isDisabled }: HeatFieldsProps): ReactE
   const heatModes = [...new Set([...body.supportedHeatModes, ...(modeField.value ? [modeField.value] : [])])];
 
   const getSteppedTarget = (direction: 1 | -1): number | null =>
-    targetTemp === null
-      ? null
-      : stepTarget({ ...body, targetTemp }, direction, unit, resolveDisplayUnit(unitPreference, unit));
+    targetTemp === null ? null : stepTarget({ ...body, targetTemp }, direction, unit, displayUnit);
   const setTarget = (value: number | null): void =>
     setpointField.onChange(value === null ? null : { targetTemp: value, unit });
 

@@ -53,7 +53,10 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
   const body = typeof values.circuitId === 'number' ? findCircuitBody(state, values.circuitId) : undefined;
   const runningAction = status.phase === 'writing' ? status.action : null;
   const isBusy = runningAction !== null || status.phase === 'done';
-  const submit = form.handleSubmit((validValues) => saveSchedule(validValues, form.reset), playErrorHaptic);
+  const submitForm = form.handleSubmit(
+    (validValues) => saveSchedule(validValues, form.reset),
+    playErrorHaptic,
+  );
   useLeaveConfirmation(!isEqual(values, baseValues), status.phase);
 
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
@@ -82,7 +85,7 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
           <TextButton
             title={t('schedules:editor.save')}
             maxFontScale={HEADER_FONT_SCALE}
-            onPress={() => void submit()}
+            onPress={() => void submitForm()}
             isLoading={runningAction === 'save'}
             isDisabled={isBusy || !canControl}
           />

@@ -4,7 +4,7 @@ import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import type { ReactElement } from 'react';
 import type { WriteStatus } from './useScheduleWrites';
 
-/** Repeating the same write cannot cure these errors. */
+/** A retry of the same write fails again with these codes. */
 const PERMANENT_ERROR_CODES: ControllerErrorCode[] = [
   'scheduleSlotsFull',
   'scheduleNotFound',

@@ -27,7 +27,7 @@ export type WriteStatus =
   | { phase: 'failed'; action: WriteAction; errorCode: ControllerErrorCode };
 
 /** The record that the form edits (null for a new schedule), and the form's values before any edit. */
-interface Base {
+interface EditBase {
   record: Schedule | null;
   values: ScheduleFormValues;
 }
@@ -49,14 +49,14 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
   const { schedules, platform, stores } = useServices();
   const [draftId] = useState(() => platform.createUuid());
   const [status, setStatus] = useState<WriteStatus>({ phase: 'idle' });
-  const [base, setBase] = useState<Base>(() => ({
+  const [base, setBase] = useState<EditBase>(() => ({
     record: initialRecord,
     values: initialRecord ? toFormValues(initialRecord, unit) : NEW_SCHEDULE_VALUES,
   }));
   // `status` changes only at the next render, which a second tap can precede.
   const isWritingRef = useRef(false);
 
-  const summarize = (record: Schedule): string =>
+  const summarizeRecord = (record: Schedule): string =>
     `${getScheduledCircuitName(record.circuitId, controls, t)}, ${describeSchedule(record, t, formatters)}`;
 
   /** Resolves with the controller's record when it has changed and the user chooses to go on with it. */
@@ -97,15 +97,15 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
     setStatus({ phase: 'idle' });
     const isConfirmed = await confirm({
       title: t('errors:scheduleChanged'),
-      message: t('schedules:changedConfirmation.message', { summary: summarize(currentRecord) }),
+      message: t('schedules:changedConfirmation.message', { summary: summarizeRecord(currentRecord) }),
       confirmLabel: t(`schedules:changedConfirmation.${action}`),
       isDestructive: action === 'delete',
     });
     return isConfirmed ? currentRecord : null;
   };
 
-  const saveOver = async (
-    { record, values: baseValues }: Base,
+  const saveWithRebase = async (
+    { record, values: baseValues }: EditBase,
     values: ScheduleFormValues,
     onRebase: (values: ScheduleFormValues) => void,
   ): Promise<void> => {
@@ -120,7 +120,7 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
       const rebasedValues = rebaseEdits(values, baseValues, newBase.values);
       setBase(newBase);
       onRebase(rebasedValues);
-      await saveOver(newBase, rebasedValues, onRebase);
+      await saveWithRebase(newBase, rebasedValues, onRebase);
     }
   };
 
@@ -138,7 +138,7 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
       confirmLabel: t('actions.delete'),
       isDestructive: true,
     };
-    if (record && (await confirm({ ...options, message: summarize(record) }))) {
+    if (record && (await confirm({ ...options, message: summarizeRecord(record) }))) {
       await deleteRecord(record);
     }
   };
@@ -146,7 +146,7 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
   return {
     status,
     baseValues: base.values,
-    saveSchedule: (values, onRebase) => saveOver(base, values, onRebase),
+    saveSchedule: (values, onRebase) => saveWithRebase(base, values, onRebase),
     deleteSchedule,
   };
 }

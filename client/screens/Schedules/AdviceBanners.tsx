@@ -1,5 +1,5 @@
 import { Banner } from '@/components/Banner';
-import { useDriftDescription } from '@/hooks/useClockSummary';
+import { useDriftDescription } from '@/hooks/useDriftDescription';
 import { useControllerState } from '@/hooks/useControllerState';
 import { useControls } from '@/hooks/useControls';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -1,6 +1,6 @@
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { useClockSummary } from '@/hooks/useClockSummary';
+import { useDriftDescription } from '@/hooks/useDriftDescription';
 import { useConnection } from '@/hooks/useConnection';
 import { useControllerState } from '@/hooks/useControllerState';
 import { useReminderTargets } from '@/hooks/useReminderTargets';
@@ -19,7 +19,7 @@ export function ControllerGroup(): ReactElement {
   const mode = useStore(stores.config, ({ config }) => config?.mode);
   const isOffline = useConnection(({ status }) => status.phase === 'offline');
   const isWatchLinked = useStore(watchAccess.store, ({ link }) => link !== null);
-  const clockSummary = useClockSummary();
+  const clockSummary = useDriftDescription()?.summary ?? t('clock:unread');
   const reminderSummary = useReminderSummary();
   const connectionDetails = [model, mode && t(`setup:modes.${mode}`), isOffline && t('connection.offline')];
   return (

@@ -14,7 +14,7 @@ import { useConfirmedMutation } from './useConfirmedMutation';
 import { useServerLink } from './useServerLink';
 import { WatchRow } from './WatchRow';
 
-/** The screen while signed in. */
+/** The content of Watch access while the account `email` has a valid session. */
 export function AccountPanel({ email }: { email: string }): ReactElement {
   const t = useTranslate();
   const { watchAccess } = useServices();

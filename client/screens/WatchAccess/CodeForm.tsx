@@ -35,7 +35,7 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactElement {
     onMutate: () => signIn.reset(),
     onSuccess: () => reset(),
   });
-  const submit = handleSubmit(({ code }) => {
+  const submitForm = handleSubmit(({ code }) => {
     if (!signIn.isPending) {
       resend.reset();
       signIn.mutate(code);
@@ -48,7 +48,7 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactElement {
     }
     // The numeric keypad has no return key, so a complete code is submitted by itself.
     if (signInCodeSchema.safeParse(text).success) {
-      void submit();
+      void submitForm();
     }
   };
 
@@ -70,7 +70,7 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactElement {
           label={t('watchAccess:signIn.code')}
           value={value}
           onChangeText={changeCode}
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
           error={fieldState.error ? t('watchAccess:signIn.invalidCode') : refusalText}
           inputMode="numeric"
           autoComplete="one-time-code"
@@ -84,7 +84,7 @@ export function CodeForm({ email, onBack }: CodeFormProps): ReactElement {
       <Button
         title={t('watchAccess:signIn.submit')}
         isLoading={signIn.isPending}
-        onPress={() => void submit()}
+        onPress={() => void submitForm()}
       />
       <Button
         variant="tinted"

@@ -32,7 +32,7 @@ export function EmailForm({ initialEmail, isEditable, onCodeSent }: EmailFormPro
     mutationFn: (email: string) => watchAccess.requestCode(email),
     onSuccess: (_result, email) => onCodeSent(email),
   });
-  const submit = handleSubmit(({ email }) => {
+  const submitForm = handleSubmit(({ email }) => {
     if (!request.isPending) {
       request.mutate(email);
     }
@@ -48,7 +48,7 @@ export function EmailForm({ initialEmail, isEditable, onCodeSent }: EmailFormPro
             placeholder={t('watchAccess:signIn.emailPlaceholder')}
             value={value}
             onChangeText={onChange}
-            onSubmitEditing={() => void submit()}
+            onSubmitEditing={() => void submitForm()}
             error={fieldState.error && t('watchAccess:signIn.invalidEmail')}
             inputMode="email"
             autoComplete="email"
@@ -62,7 +62,7 @@ export function EmailForm({ initialEmail, isEditable, onCodeSent }: EmailFormPro
       <Button
         title={t('watchAccess:signIn.sendCode')}
         isLoading={request.isPending}
-        onPress={() => void submit()}
+        onPress={() => void submitForm()}
       />
       <Footnote isCentered>{t('watchAccess:signIn.note')}</Footnote>
     </>

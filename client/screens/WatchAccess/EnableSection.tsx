@@ -12,10 +12,11 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { FailureBanner } from './FailureBanner';
-import { RemoteAccessBanner, useRemoteAccess } from './RemoteAccessBanner';
+import { RemoteAccessBanner } from './RemoteAccessBanner';
 import { RevokeButton } from './RevokeButton';
+import { useRemoteAccess } from './useRemoteAccess';
 import type { ServerLinkQuery } from './useServerLink';
-import { useWatchSetupHint } from './WatchRow';
+import { useWatchSetupHint } from './useWatchSetupHint';
 
 /** Shown while this phone has no link. The account may have one from another phone. */
 export function EnableSection({ query }: { query: ServerLinkQuery }): ReactElement {

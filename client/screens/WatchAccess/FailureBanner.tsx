@@ -4,7 +4,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslate } from '@/hooks/useTranslate';
 import { hasErrorCode, ServerError } from '@/services/watchAccess/ServerError';
 import type { ReactElement } from 'react';
-import { useOpenSetupAction } from './RemoteAccessBanner';
+import { useOpenSetupAction } from './useOpenSetupAction';
 
 interface FailureBannerProps {
   /** Null renders nothing. */

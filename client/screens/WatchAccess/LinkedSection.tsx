@@ -7,9 +7,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { FailureBanner } from './FailureBanner';
-import { useOpenSetupAction } from './RemoteAccessBanner';
 import { RevokeButton } from './RevokeButton';
 import { useConfirmedMutation } from './useConfirmedMutation';
+import { useOpenSetupAction } from './useOpenSetupAction';
 import type { ServerLinkQuery } from './useServerLink';
 
 export function LinkedSection({ link, query }: { link: LocalLink; query: ServerLinkQuery }): ReactElement {

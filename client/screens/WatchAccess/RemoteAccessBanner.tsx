@@ -1,28 +1,8 @@
 import { Banner } from '@/components/Banner';
-import type { ButtonAction } from '@/components/Button';
-import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-
-export function useRemoteAccess(): 'unsupported' | 'notSetUp' | 'setUp' {
-  return useStore(useServices().stores.config, ({ config }) => {
-    if (config?.adapter?.capabilities.hasRemoteAccess === false) {
-      return 'unsupported';
-    }
-    return config?.systemName ? 'setUp' : 'notSetUp';
-  });
-}
-
-export function useOpenSetupAction(): ButtonAction {
-  const t = useTranslate();
-  const navigation = useNavigation();
-  return {
-    title: t('watchAccess:remoteNeeded.action'),
-    onPress: () => navigation.navigate('ConnectionSetup'),
-  };
-}
+import { useOpenSetupAction } from './useOpenSetupAction';
+import { useRemoteAccess } from './useRemoteAccess';
 
 /** Renders nothing when remote access is set up. */
 export function RemoteAccessBanner(): ReactElement | null {

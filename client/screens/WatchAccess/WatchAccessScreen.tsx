@@ -10,8 +10,9 @@ import { AccountPanel } from './AccountPanel';
 import { AccountRow } from './AccountRow';
 import { Hero } from './Hero';
 import { PendingRevocationBanner } from './PendingRevocationBanner';
-import { RemoteAccessBanner, useRemoteAccess } from './RemoteAccessBanner';
+import { RemoteAccessBanner } from './RemoteAccessBanner';
 import { SignInFlow } from './SignInFlow';
+import { useRemoteAccess } from './useRemoteAccess';
 
 /** The cache ends with the screen, so it never outlives an account or holds a sign-in code. */
 function createQueryClient(): QueryClient {
@@ -23,7 +24,7 @@ export function WatchAccessScreen(): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
-      <Screen width="form">
+      <Screen>
         <WatchAccessContent />
       </Screen>
     </QueryClientProvider>

@@ -3,28 +3,17 @@ import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { LocalLink } from '@/stores/watchAccessStore';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import type { ServerLinkQuery } from './useServerLink';
-
-/** Returns what the owner must do before a watch can use a link, or null. */
-export function useWatchSetupHint(): string | null {
-  const t = useTranslate();
-  const { isPaired, isAppInstalled } = useStore(useServices().watchBridge.store);
-  if (!isPaired) {
-    return t('watchAccess:watch.notPaired');
-  }
-  return isAppInstalled ? null : t('watchAccess:watch.notInstalled');
-}
+import { useWatchSetupHint } from './useWatchSetupHint';
 
 export function WatchRow({ link, query }: { link: LocalLink; query: ServerLinkQuery }): ReactElement {
   const t = useTranslate();
   const formatters = useFormatters();
-  const now = useNow();
+  const nowMs = useNow();
   const setupHint = useWatchSetupHint();
 
   const describeContact = (): string => {
@@ -34,7 +23,7 @@ export function WatchRow({ link, query }: { link: LocalLink; query: ServerLinkQu
     const { lastContactAt } = query.data;
     return lastContactAt === null
       ? t('watchAccess:watch.noContact')
-      : t('watchAccess:watch.lastContact', { age: formatters.formatAge(now - Date.parse(lastContactAt)) });
+      : t('watchAccess:watch.lastContact', { age: formatters.formatAge(nowMs - Date.parse(lastContactAt)) });
   };
   // A relay request proves that the watch has the token, even if its acknowledgement was lost.
   const hasToken = link.isHandedOver || Boolean(query.data?.lastContactAt);

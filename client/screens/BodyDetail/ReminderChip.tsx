@@ -6,7 +6,7 @@ import { formatDelay } from '@/services/reminders/reminderText';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Chip } from './Chip';
+import { Chip } from '@/components/Chip';
 
 /** Opens the Reminders screen. Shows the delay of the Spa heat reminder, or else of the Spa Mode reminder. */
 export function ReminderChip(): ReactElement {

@@ -1,8 +1,8 @@
 import { SIZES } from '@/constants/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SpringPressable } from './SpringPressable';
-import { SwitchIndicator } from './SwitchIndicator';
+import { SpringPressable } from '@/components/SpringPressable';
+import { SwitchIndicator } from '@/components/SwitchIndicator';
 
 interface SwitchButtonProps {
   label: string;

@@ -4,8 +4,8 @@ import { useValueAnnouncement } from '@/hooks/useAnnouncement';
 import { playSelectionHaptic } from '@/lib/haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
 
 interface StepperProps {
   label: string;
@@ -18,7 +18,7 @@ interface StepperProps {
 export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: StepperProps): ReactElement {
   const t = useTranslate();
   useValueAnnouncement(valueText);
-  const step = (direction: 1 | -1): void => {
+  const handleStep = (direction: 1 | -1): void => {
     playSelectionHaptic();
     onStep(direction);
   };
@@ -30,7 +30,7 @@ export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: 
         icon="minus"
         label={t('stepper.decrease', { label })}
         isDisabled={!canDecrease}
-        onPress={() => step(-1)}
+        onPress={() => handleStep(-1)}
       />
       <AppText variant="headline" isCentered style={styles.value}>
         {valueText}
@@ -41,7 +41,7 @@ export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: 
         icon="plus"
         label={t('stepper.increase', { label })}
         isDisabled={!canIncrease}
-        onPress={() => step(1)}
+        onPress={() => handleStep(1)}
       />
     </View>
   );

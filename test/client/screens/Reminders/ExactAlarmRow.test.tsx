@@ -1,4 +1,4 @@
-import { ExactAlarmRow } from '@/components/ExactAlarmRow';
+import { ExactAlarmRow } from '@/screens/Reminders/ExactAlarmRow';
 import { createI18n } from '@/lib/i18n';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';

@@ -32,8 +32,3 @@ export function useDriftDescription(): DriftDescription | null {
     message: t(`clock:drift.${direction}`, { duration }),
   };
 }
-
-export function useClockSummary(): string {
-  const t = useTranslate();
-  return useDriftDescription()?.summary ?? t('clock:unread');
-}

@@ -1,8 +1,8 @@
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import { ListGroup } from './ListGroup';
-import { ListRow } from './ListRow';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 
 /** Android 14, the first version that withholds SCHEDULE_EXACT_ALARM from a new install. */
 const MIN_API_LEVEL = 34;
