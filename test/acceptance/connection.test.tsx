@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, renderConnectionSetup } from '../support/connectionForm';
+import { renderConnectionSetup } from '../support/renderConnectionSetup';
 import { advanceTimers, renderApp } from '../support/renderApp';
+import { fillField } from '../support/userActions';
 
 it('acceptance check 1: a first connection shows "Connected (Local)" and then real temperatures', async () => {
   const { simulator, pressTest, pressSave } = await renderConnectionSetup();

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButton } from './connectionForm';
 import type { EnvironmentOptions } from './createTestEnvironment';
 import { EMAIL, FakeServer, SIGN_IN_CODE } from './FakeServer';
 import { advanceTimers, renderConnectedApp } from './renderApp';
+import { pressButton } from './userActions';
 
 /** TanStack Query delivers each result on a timer. */
 export const QUERY_DELAY_MS = 10;

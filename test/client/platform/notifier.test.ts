@@ -4,11 +4,14 @@ const mockNotifications = {
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
 };
 
 jest.mock('expo-notifications', () => ({
   PermissionStatus: { GRANTED: 'granted' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: (id: string) => mockNotifications.setNotificationChannelAsync(id),
   setNotificationHandler: () => undefined,
   addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
   getPermissionsAsync: () => mockNotifications.getPermissionsAsync(),
@@ -42,6 +45,16 @@ it('gives an overdue notification a trigger in the future', async () => {
 
   const [{ trigger }] = mockNotifications.scheduleNotificationAsync.mock.lastCall;
   expect(trigger.date).toBeGreaterThan(Date.now());
+});
+
+it('schedules on the Android channel that it creates', async () => {
+  const notifier = createNotifier();
+
+  await notifier.setChannelName('Reminders');
+  await notifier.schedule(OVERDUE_REMINDER);
+
+  const [{ trigger }] = mockNotifications.scheduleNotificationAsync.mock.lastCall;
+  expect(mockNotifications.setNotificationChannelAsync).toHaveBeenCalledWith(trigger.channelId);
 });
 
 it('lists a notification with the values that it was scheduled with', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTimers, renderConnectedApp } from '../../../support/renderApp';
 import { NJSPC_CONFIG } from '../../../support/seedStorage';
-import { pickDateTime, pressButton } from '../Schedules/scheduleActions';
+import { pickDateTime, pressButton } from '../../../support/userActions';
 
 /** The phone shows 18:42. `clockChanges` replaces fields of the controller's time. */
 async function renderClock(clockChanges = {}, { fault, ...options } = {}) {
@@ -15,7 +15,7 @@ async function renderClock(clockChanges = {}, { fault, ...options } = {}) {
     },
   });
   await app.user.press(screen.getByLabelText('Settings'));
-  await pressButton(app, /^Controller clock/);
+  await pressButton(app.user, /^Controller clock/);
   return app;
 }
 
@@ -56,7 +56,7 @@ it('applies a date and time that were picked by hand', async () => {
 
   await pickDateTime(app, 'Date', '2026-12-24');
   await pickDateTime(app, 'Time', '07:15');
-  await pressButton(app, 'Apply');
+  await pressButton(app.user, 'Apply');
   await advanceTimers(1_000);
 
   expect(screen.getByLabelText(/^Controller, 7:15\sAM, Thu, Dec 24/)).toBeOnTheScreen();
@@ -73,7 +73,7 @@ it("names the pool's zone while the phone is in another, until the phone's is ad
   const app = await renderClock({}, { device: { timeZone: 'Europe/Paris' } });
   expect(screen.getByText("The pool's time zone is Phoenix")).toBeOnTheScreen();
 
-  await pressButton(app, "Use this device's time zone");
+  await pressButton(app.user, "Use this device's time zone");
 
   expect(screen.getByText(/^The controller is 9 hours behind/)).toBeOnTheScreen();
 });

@@ -105,7 +105,7 @@ it('offers no control for an unsupported system', async () => {
   expect(screen.queryByRole('switch')).toBeNull();
 });
 
-it('promises no readings for an unsupported system', async () => {
+it('omits "No readings yet" for an unsupported system', async () => {
   await renderApp({ config: {}, simulator: { scenario: 'unsupported' } });
 
   expect(screen.queryByText('No readings yet')).toBeNull();

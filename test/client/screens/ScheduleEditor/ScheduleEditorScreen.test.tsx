@@ -3,13 +3,12 @@ import { CIRCUIT, DAY, HEAT_MODE, SCHEDULE_FLAG } from '../../../../dev/simulato
 import { advanceTimers } from '../../../support/renderApp';
 import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { selectOption } from '../../../support/selectOption';
+import { pickDateTime, pressButton } from '../../../support/userActions';
 import { LIGHT_RECORD } from '../../services/schedules/scheduleScenario';
 import {
   enterLightSchedule,
   isEditorOpen,
   LIGHT_ROW,
-  pickDateTime,
-  pressButton,
   renderSchedules,
   saveSchedule,
 } from '../Schedules/scheduleActions';
@@ -24,14 +23,14 @@ const SPA_RECORD = {
 
 async function openEditor(record = LIGHT_RECORD, options = {}) {
   const app = await renderSchedules([record], options);
-  await pressButton(app, / · Fri, Sat/);
+  await pressButton(app.user, / · Fri, Sat/);
   return app;
 }
 
 describe('bad input', () => {
   it('names a missing circuit and missing days, and writes nothing', async () => {
     const app = await renderSchedules();
-    await pressButton(app, 'Add schedule');
+    await pressButton(app.user, 'Add schedule');
 
     await saveSchedule(app);
 
@@ -73,7 +72,7 @@ describe('heat', () => {
   it("steps in the display unit and writes in the controller's", async () => {
     const app = await openEditor(SPA_RECORD, { preferences: { units: 'C' } });
 
-    await pressButton(app, 'Increase Target');
+    await pressButton(app.user, 'Increase Target');
     expect(screen.getByText('39°')).toBeOnTheScreen();
     await saveSchedule(app);
 
@@ -146,7 +145,7 @@ describe('deleting', () => {
   ])('after the answer "%s" leaves %i schedules', async (answer, expectedCount) => {
     const app = await openEditor();
 
-    await pressButton(app, 'Delete schedule');
+    await pressButton(app.user, 'Delete schedule');
     await app.nativeUi.answerDialog(answer);
     await advanceTimers(1_000);
 
@@ -158,9 +157,10 @@ describe('leaving', () => {
   it('closes an unedited form without asking', async () => {
     const app = await openEditor();
 
-    await pressButton(app, 'Cancel');
+    await pressButton(app.user, 'Cancel');
 
-    expect([app.nativeUi.dialog, isEditorOpen()]).toEqual([null, false]);
+    expect(app.nativeUi.dialog).toBeNull();
+    expect(isEditorOpen()).toBe(false);
   });
 
   it.each([
@@ -170,7 +170,7 @@ describe('leaving', () => {
     const app = await openEditor();
     await app.user.press(screen.getByRole('checkbox', { name: 'Monday' }));
 
-    await pressButton(app, 'Cancel');
+    await pressButton(app.user, 'Cancel');
     await app.nativeUi.answerDialog(answer);
 
     expect(isEditorOpen()).toBe(expected);
@@ -214,7 +214,7 @@ describe('a save that is not confirmed', () => {
 
   it('is reported by a toast after the user has left', async () => {
     const app = await startSave();
-    await pressButton(app, 'Cancel');
+    await pressButton(app.user, 'Cancel');
     await app.nativeUi.answerDialog('Leave');
 
     const toast = await screen.findByRole(

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { CIRCUIT, DAY } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers } from '../../../support/renderApp';
 import { NJSPC_CONFIG } from '../../../support/seedStorage';
+import { pressButton } from '../../../support/userActions';
 import { LIGHT_RECORD } from '../../services/schedules/scheduleScenario';
-import { isEditorOpen, LIGHT_ROW, pressButton, renderSchedules } from './scheduleActions';
+import { isEditorOpen, LIGHT_ROW, renderSchedules } from './scheduleActions';
 
 // Each render of a row calls describeSchedule once.
 jest.mock('@/lib/scheduleText', () => {
@@ -41,11 +42,12 @@ it('counts five schedules and seven egg timers as a full controller', async () =
     },
   );
 
-  await pressButton(app, 'Add schedule');
+  await pressButton(app.user, 'Add schedule');
 
   expect(screen.getByText('12 of 12 slots used')).toBeOnTheScreen();
   expect(screen.getByText('No room for another schedule')).toBeOnTheScreen();
-  expect([isEditorOpen(), app.simulator.log.writes]).toEqual([false, []]);
+  expect(isEditorOpen()).toBe(false);
+  expect(app.simulator.log.writes).toEqual([]);
 });
 
 it('shows a record for a missing circuit locked, and counts it', async () => {
@@ -102,7 +104,7 @@ it('reports a refused list, stays connected, and loads it on Retry', async () =>
   expect(app.services.stores.connectionLog.getState().entries).toMatchObject([{ result: 'connected' }]);
 
   isRefused = false;
-  await pressButton(app, 'Retry');
+  await pressButton(app.user, 'Retry');
 
   expect(screen.getByRole('button', { name: LIGHT_ROW })).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { EnvironmentOptions } from '../../../support/createTestEnvironment';
-import { advanceTimers, renderConnectedApp } from '../../../support/renderApp';
+import { renderConnectedApp } from '../../../support/renderApp';
 import { selectOption } from '../../../support/selectOption';
+import { pickDateTime, pressButton } from '../../../support/userActions';
 
 /** Matches the row of LIGHT_RECORD. */
 export const LIGHT_ROW = /^Pool lights, 7:00\sPM – 11:00\sPM · Fri, Sat/;
@@ -20,19 +21,9 @@ export async function renderSchedules(records = [], options: EnvironmentOptions 
   return app;
 }
 
-export function pressButton({ user }, name) {
-  return user.press(screen.getByRole('button', { name }));
-}
-
-/** `text` is "19:00" or "2026-07-10". */
-export async function pickDateTime(app, title, text) {
-  await pressButton(app, new RegExp(`^${title},`));
-  await app.nativeUi.answerPicker(text);
-}
-
 /** Opens the editor and enters Pool lights, Friday and Saturday, 19:00 to 23:00. */
 export async function enterLightSchedule(app) {
-  await pressButton(app, 'Add schedule');
+  await pressButton(app.user, 'Add schedule');
   await selectOption(app.user, 'Circuit', 'Pool lights');
   await app.user.press(screen.getByRole('checkbox', { name: 'Friday' }));
   await app.user.press(screen.getByRole('checkbox', { name: 'Saturday' }));
@@ -40,9 +31,8 @@ export async function enterLightSchedule(app) {
   await pickDateTime(app, 'End', '23:00');
 }
 
-export async function saveSchedule(app, waitMs = 1_000) {
-  await pressButton(app, 'Save');
-  await advanceTimers(waitMs);
+export async function saveSchedule(app, durationMs = 1_000) {
+  await pressButton(app.user, 'Save', durationMs);
 }
 
 export function isEditorOpen() {

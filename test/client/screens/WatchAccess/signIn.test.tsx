@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { fillField } from '../../../support/connectionForm';
 import { createErrorReply, EMAIL, SIGN_IN_CODE } from '../../../support/FakeServer';
 import { advanceTimers } from '../../../support/renderApp';
 import { QUERY_DELAY_MS, renderWatchAccess } from '../../../support/renderWatchAccess';
 import { NJSPC_CONFIG } from '../../../support/seedStorage';
+import { fillField } from '../../../support/userActions';
 
 async function renderCodeForm() {
   const app = await renderWatchAccess('signedOut');

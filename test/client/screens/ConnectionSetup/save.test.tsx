@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createSimulator, type Simulator } from '../../../dev/simulator/createSimulator';
-import { fillField, renderConnectionSetup } from '../../support/connectionForm';
-import { advanceTimers } from '../../support/renderApp';
+import { createSimulator, type Simulator } from '../../../../dev/simulator/createSimulator';
+import { renderConnectionSetup } from '../../../support/renderConnectionSetup';
+import { advanceTimers } from '../../../support/renderApp';
+import { fillField } from '../../../support/userActions';
 
 const ADDRESS = 'Adapter IP address';
 const OTHER_ADAPTER = { macAddress: '00-C0-33-AA-BB-CC', localEndpoint: { host: '192.168.1.77', port: 80 } };

@@ -1,10 +1,11 @@
 import { sleep } from '@shared/controller/timeout';
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import type { Fault } from '../../../dev/simulator/createSimulator';
-import { TEST_LOGIN } from '../../../dev/simulator/testLogin';
-import { fillField, pressButton, renderConnectionSetup } from '../../support/connectionForm';
-import { advanceTimers } from '../../support/renderApp';
+import type { Fault } from '../../../../dev/simulator/createSimulator';
+import { TEST_LOGIN } from '../../../../dev/simulator/testLogin';
+import { renderConnectionSetup } from '../../../support/renderConnectionSetup';
+import { advanceTimers } from '../../../support/renderApp';
+import { fillField, pressButton } from '../../../support/userActions';
 
 const ADDRESS = 'Adapter IP address';
 const SEARCH_DURATION_MS = 10_000;
@@ -151,11 +152,19 @@ describe('Find on network', () => {
     expect(screen.getByLabelText('System name')).toHaveDisplayValue(TEST_LOGIN.systemName);
   });
 
-  it('gives help when nothing replies, and manual entry still works', async () => {
+  it('gives help when nothing replies', async () => {
+    const { simulator, user } = await renderConnectionSetup();
+    simulator.setFault('localUnreachable');
+
+    await pressButton(user, 'Find on network', SEARCH_DURATION_MS);
+
+    expect(screen.getByText(/guest network.*Local Network.*router's device list/)).toBeOnTheScreen();
+  });
+
+  it('accepts a typed address after a search without replies', async () => {
     const { simulator, user, pressTest } = await renderConnectionSetup();
     simulator.setFault('localUnreachable');
     await pressButton(user, 'Find on network', SEARCH_DURATION_MS);
-    expect(screen.getByText(/guest network.*Local Network.*router's device list/)).toBeOnTheScreen();
 
     simulator.clearFault('localUnreachable');
     await fillField(ADDRESS, '192.168.1.50');

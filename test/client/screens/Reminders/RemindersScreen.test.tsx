@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { CIRCUIT } from '../../../dev/simulator/createSimulator';
-import { advanceTimers, renderConnectedApp } from '../../support/renderApp';
+import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
+import { advanceTimers, renderConnectedApp } from '../../../support/renderApp';
 
 async function openReminders(options = {}) {
   const app = await renderConnectedApp(options);
@@ -10,11 +10,21 @@ async function openReminders(options = {}) {
   return app;
 }
 
-it('starts with three reminders that are off, the disclaimer and no prompt', async () => {
-  const { platform } = await openReminders();
+it('starts with three reminders that are off', async () => {
+  await openReminders();
 
   expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(3);
+});
+
+it('says that a reminder never switches equipment off', async () => {
+  await openReminders();
+
   expect(screen.getByText(/never turn it off/)).toBeOnTheScreen();
+});
+
+it('does not prompt for the permission when it opens', async () => {
+  const { platform } = await openReminders();
+
   expect(platform.notifier.promptCount).toBe(0);
 });
 

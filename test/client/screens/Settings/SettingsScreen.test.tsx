@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { renderConnectedApp } from '../../support/renderApp';
-import { selectOption } from '../../support/selectOption';
+import { renderConnectedApp } from '../../../support/renderApp';
+import { selectOption } from '../../../support/selectOption';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 

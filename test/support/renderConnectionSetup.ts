@@ -1,24 +1,10 @@
-import { fireEvent, screen, type userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { EnvironmentOptions } from './createTestEnvironment';
-import { advanceTimers, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
+import { pressButton } from './userActions';
 
 /** Longer than a test of both ports and the remote path. */
 const TEST_DURATION_MS = 20_000;
-
-export async function pressButton(
-  user: ReturnType<typeof userEvent.setup>,
-  name: string | RegExp,
-  durationMs = 0,
-) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTimers(durationMs);
-}
-
-/** Replaces the text of the field `label`. */
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTimers(0);
-}
 
 /** Renders the app, and opens Connection setup from Welcome, or from Settings when `options.config` is given. */
 export async function renderConnectionSetup(options: EnvironmentOptions = {}) {

@@ -1,7 +1,7 @@
 import * as controlSwitchModule from '@/hooks/useControlSwitch';
 import { act, screen } from '@testing-library/react-native';
-import { CIRCUIT } from '../../../dev/simulator/createSimulator';
-import { advanceTimers, renderApp, renderConnectedApp } from '../../support/renderApp';
+import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
+import { advanceTimers, renderApp, renderConnectedApp } from '../../../support/renderApp';
 
 const getRow = (name) => screen.getByRole('button', { name: new RegExp(`^${name}, `) });
 
