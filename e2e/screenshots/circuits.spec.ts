@@ -1,13 +1,12 @@
 import { CIRCUIT } from '../../dev/simulator/createSimulator';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/pageActions';
 import { ALL_VARIANTS, TRANSIENT_STATE } from '../support/saveScreenshots';
-
-const openTab = (page) => page.getByRole('tab', { name: 'Circuits' }).click();
 
 test('list, alias and assignment', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
   simulator.panel.setCircuit(CIRCUIT.aux3, true);
   await openConnectedApp();
-  await openTab(page);
+  await openTab(page, 'Circuits');
   await saveScreenshots('circuits');
 
   await page.getByRole('button', { name: /^AUX 3/ }).click();
@@ -32,7 +31,7 @@ test('offline, with no jets and a long alias', async ({
   simulator.panel.updateCircuit(CIRCUIT.jets, { name: 'Air Blower' });
   const controls = { [CIRCUIT.poolLight]: { alias: 'Underwater colour lights' } };
   await openConnectedApp({ config: { mode: 'local' }, circuitSettings: { controls } });
-  await openTab(page);
+  await openTab(page, 'Circuits');
   await page.getByRole('button', { name: /^Underwater/ }).click();
   simulator.setFault('unplugged');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
@@ -42,7 +41,7 @@ test('offline, with no jets and a long alias', async ({
 test('before the first state', async ({ page, simulator, openApp, saveScreenshots }) => {
   simulator.setFault('timeout');
   await openApp({ config: {} });
-  await openTab(page);
+  await openTab(page, 'Circuits');
   await saveScreenshots('circuits-loading', TRANSIENT_STATE);
 
   await expect(page.getByText("Circuits aren't loaded yet")).toBeVisible();
@@ -54,6 +53,6 @@ test('no circuits', async ({ page, simulator, openConnectedApp, saveScreenshots 
     simulator.panel.updateCircuit(circuitId, { name: 'Not Used' }),
   );
   await openConnectedApp();
-  await openTab(page);
+  await openTab(page, 'Circuits');
   await saveScreenshots('circuits-empty');
 });

@@ -1,15 +1,11 @@
 import { expect, test } from '../support/fixtures';
+import { openSettingsRow } from '../support/pageActions';
 import { ALL_VARIANTS } from '../support/saveScreenshots';
-
-async function openClock(page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /^Controller clock/ }).click();
-}
 
 test('slow, then synced', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
   simulator.panel.setClock({ ...simulator.panel.getClock(), minute: 35 });
   await openConnectedApp();
-  await openClock(page);
+  await openSettingsRow(page, /^Controller clock/);
   await saveScreenshots('clock', { variants: ALL_VARIANTS, isFullHeight: true });
 
   await page.getByRole('switch', { name: 'Auto sync' }).click();
@@ -20,7 +16,7 @@ test('slow, then synced', async ({ page, simulator, openConnectedApp, saveScreen
 test('in another time zone, then offline', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
   simulator.panel.setClock({ ...simulator.panel.getClock(), hour: 21 });
   await openConnectedApp({ config: { mode: 'local', timeZone: 'America/New_York' } });
-  await openClock(page);
+  await openSettingsRow(page, /^Controller clock/);
   await saveScreenshots('clock-time-zone');
 
   simulator.setFault('unplugged');

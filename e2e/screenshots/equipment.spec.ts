@@ -11,7 +11,7 @@ test('Equipment', async ({ page, simulator, openConnectedApp, saveScreenshots })
   await page.reload();
   simulator.setFault('coolDownDelay');
   simulator.setFault('invalidPumpReading');
-  simulator.panel.updateEquipment({ chemistry: { ph: 8.1, orpMv: 590 } });
+  simulator.panel.updateEquipment({ chemistry: { ph: 8.1, orpMillivolts: 590 } });
   await page.getByRole('switch', { name: 'Pool circulation' }).click();
   await page.getByRole('button', { name: 'Equipment, A delay is active' }).click();
   await expect(page.getByText('Pool delay')).toBeVisible();

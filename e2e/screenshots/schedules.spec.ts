@@ -1,5 +1,6 @@
 import { CIRCUIT, DAY, HEAT_MODE, SCHEDULE_FLAG } from '../../dev/simulator/createSimulator';
 import { expect, test } from '../support/fixtures';
+import { openTab, pressButton } from '../support/pageActions';
 import { ALL_VARIANTS, TRANSIENT_STATE } from '../support/saveScreenshots';
 
 const SPA_RECORD = {
@@ -12,15 +13,12 @@ const SPA_RECORD = {
   heatSetpoint: 102,
 };
 
-const openTab = (page) => page.getByRole('tab', { name: 'Schedules' }).click();
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
 test('list and editor', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
   simulator.panel.putSchedule(SPA_RECORD);
   simulator.panel.putSchedule({ circuitId: CIRCUIT.fountain, startMinute: 18 * 60, endMinute: 20 * 60 });
   simulator.panel.setCircuit(CIRCUIT.fountain, true);
   await openConnectedApp();
-  await openTab(page);
+  await openTab(page, 'Schedules');
   await expect(page.getByText('6 of 12 slots used')).toBeVisible();
   await saveScreenshots('schedules', { variants: ALL_VARIANTS, isFullHeight: true });
 
@@ -41,7 +39,7 @@ test('advice, then offline', async ({ page, simulator, openConnectedApp, saveScr
   simulator.panel.putSchedule({ circuitId: CIRCUIT.spa, days: DAY.sat, flags: SCHEDULE_FLAG.runOnce });
   simulator.panel.putSchedule({ circuitId: 540 });
   await openConnectedApp({ config: { mode: 'local' } });
-  await openTab(page);
+  await openTab(page, 'Schedules');
   await expect(page.getByText(/^No circulation/)).toBeVisible();
   await saveScreenshots('schedules-advice', { isFullHeight: true });
 
@@ -57,7 +55,7 @@ test('advice, then offline', async ({ page, simulator, openConnectedApp, saveScr
 test('before the first list', async ({ page, simulator, openApp, saveScreenshots }) => {
   simulator.setFault('timeout');
   await openApp({ config: {} });
-  await openTab(page);
+  await openTab(page, 'Schedules');
   await saveScreenshots('schedules-loading', TRANSIENT_STATE);
 
   await expect(page.getByText('Schedules not loaded yet')).toBeVisible();
@@ -66,7 +64,7 @@ test('before the first list', async ({ page, simulator, openApp, saveScreenshots
 
 test('failed load and interrupted save', async ({ page, openConnectedApp, saveScreenshots }) => {
   await openConnectedApp();
-  await openTab(page);
+  await openTab(page, 'Schedules');
   await expect(page.getByText('4 of 12 slots used')).toBeVisible();
   await page.evaluate("warmside.schedules.recoveryStore.setState({ notice: 'needsReview' })");
   await page.evaluate("warmside.schedules.loadStore.setState({ errorCode: 'requestRefused' })");
@@ -78,7 +76,7 @@ test.describe('without schedules', () => {
 
   test('empty list and invalid form', async ({ page, openConnectedApp, saveScreenshots }) => {
     await openConnectedApp();
-    await openTab(page);
+    await openTab(page, 'Schedules');
     await expect(page.getByText('No schedules yet')).toBeVisible();
     await saveScreenshots('schedules-empty');
 
@@ -93,7 +91,7 @@ test.describe('with 99 schedules', () => {
 
   test('full controller', async ({ page, openConnectedApp, saveScreenshots }) => {
     await openConnectedApp();
-    await openTab(page);
+    await openTab(page, 'Schedules');
     await expect(page.getByText('99 of 99 slots used')).toBeVisible();
     await pressButton(page, 'Add schedule');
     await saveScreenshots('schedules-full', TRANSIENT_STATE);

@@ -1,10 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { openSettingsRow } from '../support/pageActions';
 import { ALL_VARIANTS } from '../support/saveScreenshots';
-
-async function openSettingsRow(page, name) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name }).click();
-}
 
 test('settings', async ({ page, openConnectedApp, saveScreenshots }) => {
   await openConnectedApp();

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/pageActions';
 import { ALL_VARIANTS, TRANSIENT_STATE } from '../support/saveScreenshots';
 
 function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name });
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
 }
 
 test('first setup', async ({ page, simulator, openApp, saveScreenshots }) => {

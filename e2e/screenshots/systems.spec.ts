@@ -1,7 +1,6 @@
 import { NJSPC_CONFIG } from '../../test/support/seedStorage';
 import { expect, test } from '../support/fixtures';
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
+import { openTab } from '../support/pageActions';
 
 test.describe('with 40 circuits', () => {
   test.use({ simulatorOptions: { scenario: 'intelliTouch' } });

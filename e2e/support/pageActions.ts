@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name }).click();
+}
+
+export async function openSettingsRow(page: Page, name: string | RegExp) {
+  await openTab(page, 'Settings');
+  await pressButton(page, name);
+}
