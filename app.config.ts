@@ -111,6 +111,7 @@ export default function createAppConfig(): ExpoConfig {
     },
     android: {
       package: BUNDLE_ID,
+      versionCode: 1,
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFFFFF' },
       // A restored config would lack its password, which never leaves the device.
       allowBackup: false,
