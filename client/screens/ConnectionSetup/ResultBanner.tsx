@@ -37,7 +37,7 @@ export function ResultBanner({ result, hasOtherConnection }: ResultBannerProps):
     case 'localNetworkDenied':
       return <LocalNetworkBanner />;
     case 'adapterMismatch': {
-      // Without a permanent id, renaming a circuit at the panel also changes the identity.
+      // Without a permanent id, adding or removing a circuit also changes the identity.
       const mayBeSameAdapter = !hasPermanentId && result.path === 'local' && !hasOtherConnection;
       const advice = hasOtherConnection ? 'conflictAdvice' : 'saveAdvice';
       return (
