@@ -15,6 +15,15 @@ export function getTargetLimits(body: TargetLimits, controllerUnit: TemperatureU
   return { minTarget: body.minTarget, maxTarget: Math.min(body.maxTarget, MAX_SAFE_TARGET[controllerUnit]) };
 }
 
+/** Returns the body's target, moved into the limits that the app may send. */
+export function clampTarget(
+  body: TargetLimits & Pick<Body, 'targetTemp'>,
+  controllerUnit: TemperatureUnit,
+): number {
+  const { minTarget, maxTarget } = getTargetLimits(body, controllerUnit);
+  return Math.min(Math.max(body.targetTemp, minTarget), maxTarget);
+}
+
 export function validateTarget(
   { targetTemp, unit }: { targetTemp: number; unit: TemperatureUnit },
   body: TargetLimits,

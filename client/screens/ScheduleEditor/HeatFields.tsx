@@ -5,19 +5,19 @@ import { ListRow } from '@/components/ListRow';
 import { PickerRow } from '@/components/PickerRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useDisplayUnit } from '@/hooks/useDisplayUnit';
-import { Stepper } from './Stepper';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getHeatModeName } from '@/lib/displayNames';
 import type { Body, ControllerState, HeatMode } from '@shared/domain/controllerState';
-import { getTargetLimits, stepTarget } from '@shared/domain/target';
+import { clampTarget, getTargetLimits, stepTarget } from '@shared/domain/target';
 import { convertForDisplay } from '@shared/domain/temperature';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldError } from './FieldError';
 import type { ScheduleFormValues } from './scheduleForm';
+import { Stepper } from './Stepper';
 
 interface HeatFieldsProps {
   body: Body;
@@ -64,9 +64,7 @@ export function HeatFields({ body, state, isDisabled }: HeatFieldsProps): ReactE
         <SwitchRow
           title={t('schedules:editor.setTarget')}
           isOn={targetTemp !== null}
-          onChange={(isOn) =>
-            setTarget(isOn ? Math.min(Math.max(body.targetTemp, minTarget), maxTarget) : null)
-          }
+          onChange={(isOn) => setTarget(isOn ? clampTarget(body, unit) : null)}
           isDisabled={isDisabled}
         />
         {targetTemp !== null && (

@@ -1,4 +1,4 @@
-import { listTargetOptions, stepTarget, validateTarget } from '@shared/domain/target';
+import { clampTarget, listTargetOptions, stepTarget, validateTarget } from '@shared/domain/target';
 import { convertForDisplay } from '@shared/domain/temperature';
 
 const fahrenheitLimits = { minTarget: 40, maxTarget: 104 };
@@ -35,6 +35,10 @@ describe('validateTarget', () => {
   it('refuses a target in another unit than the controller uses', () => {
     expect(validateTarget({ targetTemp: 40, unit: 'F' }, celsiusLimits, 'C')?.code).toBe('unitMismatch');
   });
+});
+
+it('clamps a target that the controller allows above 104 °F', () => {
+  expect(clampTarget({ minTarget: 40, maxTarget: 110, targetTemp: 108 }, 'F')).toBe(104);
 });
 
 describe('stepTarget', () => {
