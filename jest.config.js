@@ -32,4 +32,6 @@ const nodeProject = {
 module.exports = {
   projects: [nodeProject, createRenderProject('ios'), createRenderProject('android')],
   testTimeout: TEST_TIMEOUT_MS,
+  // Each rendered test file leaves a copy of React Native in its worker's heap.
+  workerIdleMemoryLimit: '1GB',
 };
