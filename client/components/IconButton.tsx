@@ -11,7 +11,7 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   /** 'overlay' is the large button for a gradient. */
-  variant?: 'filled' | 'muted' | 'plain' | 'overlay';
+  variant?: 'filled' | 'accent' | 'plain' | 'overlay';
   isDisabled?: boolean;
   /** Calls `onPress` repeatedly during a long press. */
   repeatsWhileHeld?: boolean;
@@ -26,10 +26,10 @@ export function IconButton({
   repeatsWhileHeld,
 }: IconButtonProps): ReactElement {
   const holdHandlers = useHoldRepeat(onPress, isDisabled);
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const { foreground, background } = {
     filled: { foreground: colors.onFill, background: colors.primaryFill },
-    muted: tones.neutral,
+    accent: { foreground: colors.primary, background: 'transparent' },
     plain: { foreground: colors.secondaryText, background: 'transparent' },
     overlay: { foreground: colors.onFill, background: OVERLAYS.button },
   }[variant];
@@ -40,12 +40,7 @@ export function IconButton({
       isDimmed={isDisabled}
       onPress={onPress}
       {...(repeatsWhileHeld ? holdHandlers : undefined)}
-      style={[
-        styles.button,
-        variant === 'muted' && styles.square,
-        variant === 'overlay' && styles.large,
-        { backgroundColor: background },
-      ]}
+      style={[styles.button, variant === 'overlay' && styles.large, { backgroundColor: background }]}
     >
       <Icon name={icon} size={variant === 'overlay' ? 28 : 22} color={foreground} />
     </SpringPressable>
@@ -60,6 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.full,
   },
-  square: { borderRadius: RADII.icon },
   large: { width: 60, height: 60 },
 });

@@ -4,6 +4,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { PickerRow } from '@/components/PickerRow';
 import { SectionLabel } from '@/components/SectionLabel';
+import { Stepper } from '@/components/Stepper';
 import { useDisplayUnit } from '@/hooks/useDisplayUnit';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAdapterCapability } from '@/hooks/useAdapterCapability';
@@ -17,7 +18,6 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldError } from './FieldError';
 import type { ScheduleFormValues } from './scheduleForm';
-import { Stepper } from './Stepper';
 
 interface HeatFieldsProps {
   body: Body;

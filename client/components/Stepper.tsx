@@ -1,11 +1,12 @@
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useValueAnnouncement } from '@/hooks/useAnnouncement';
 import { playSelectionHaptic } from '@/lib/haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 interface StepperProps {
   label: string;
@@ -17,16 +18,17 @@ interface StepperProps {
 
 export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: StepperProps): ReactElement {
   const t = useTranslate();
+  const { colors } = useTheme();
   useValueAnnouncement(valueText);
   const handleStep = (direction: 1 | -1): void => {
     playSelectionHaptic();
     onStep(direction);
   };
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, { backgroundColor: colors.mutedSurface }]}>
       <IconButton
         repeatsWhileHeld
-        variant="muted"
+        variant="accent"
         icon="minus"
         label={t('stepper.decrease', { label })}
         isDisabled={!canDecrease}
@@ -37,7 +39,7 @@ export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: 
       </AppText>
       <IconButton
         repeatsWhileHeld
-        variant="muted"
+        variant="accent"
         icon="plus"
         label={t('stepper.increase', { label })}
         isDisabled={!canIncrease}
@@ -48,6 +50,11 @@ export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: 
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: -SPACING.xs },
-  value: { minWidth: 48, fontVariant: ['tabular-nums'] },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.icon,
+    marginVertical: -SPACING.xs,
+  },
+  value: { minWidth: 52, fontVariant: ['tabular-nums'] },
 });
