@@ -1,6 +1,6 @@
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { NotificationReconciler } from '@/services/reminders/NotificationReconciler';
+import type { NotificationReconciler } from '@/services/notifications/NotificationReconciler';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useStore } from 'zustand';

@@ -1,4 +1,4 @@
-import type { NotificationPermission, Notifier } from '@/services/reminders/Notifier';
+import type { NotificationPermission, Notifier } from '@/services/notifications/Notifier';
 import * as Notifications from 'expo-notifications';
 
 const CHANNEL_ID = 'reminders';

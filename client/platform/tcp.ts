@@ -1,4 +1,4 @@
-import { addAbortListener } from '@shared/controller/timeout';
+import { addAbortListener } from '@shared/async/timeout';
 import type { ConnectTcp } from '@shared/controller/transport';
 import TcpSockets from 'react-native-tcp-socket';
 

@@ -1,5 +1,5 @@
 import type { LocalNetworkPermission } from '@/services/Platform';
-import { addAbortListener } from '@shared/controller/timeout';
+import { addAbortListener } from '@shared/async/timeout';
 import type { DiscoveredAdapter } from '@shared/domain/adapter';
 import { AppState } from 'react-native';
 import Zeroconf from 'react-native-zeroconf';

@@ -1,6 +1,6 @@
 import type { CommandOptions, CommandResult } from '@shared/controller/CommandQueue';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
-import { waitWithTimeout } from '@shared/controller/timeout';
+import { waitWithTimeout } from '@shared/async/timeout';
 import { buildSwitchCommands, type Control } from '@shared/domain/circuits/control';
 import { applyPendingCommands, type Command } from '@shared/domain/command';
 import { findBody, type BodyKind, type HeatMode } from '@shared/domain/controllerState';

@@ -1,7 +1,7 @@
 import type { ConnectTcp, Endpoint, OpenUdpSocket } from '@shared/controller/transport';
 import type { DiscoveredAdapter } from '@shared/domain/adapter';
 import type { AxiosInstance } from 'axios';
-import type { Notifier } from './reminders/Notifier';
+import type { Notifier } from './notifications/Notifier';
 import type { WatchSession } from './watch/WatchSession';
 
 export type Unsubscribe = () => void;

@@ -1,4 +1,4 @@
-import { SerialQueue } from '@shared/controller/SerialQueue';
+import { SerialQueue } from '@shared/async/SerialQueue';
 import type { KeyValueStorage } from '@/services/Platform';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';

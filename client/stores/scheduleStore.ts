@@ -1,5 +1,5 @@
 import type { ControllerErrorCode } from '@shared/controller/ControllerError';
-import { pendingCreateSchema } from '@shared/controller/schedules/pendingCreate';
+import { pendingCreateSchema } from '@shared/controller/operations/pendingCreate';
 import { scheduleListSchema, type ScheduleList } from '@shared/domain/schedules/schedule';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';

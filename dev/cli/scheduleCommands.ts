@@ -1,7 +1,7 @@
 import type { ControllerConnection } from '../../shared/controller/ControllerConnection';
 import { ControllerError, toControllerError } from '../../shared/controller/ControllerError';
-import type { PendingCreate } from '../../shared/controller/schedules/pendingCreate';
-import { ScheduleWriter } from '../../shared/controller/schedules/ScheduleWriter';
+import type { PendingCreate } from '../../shared/controller/operations/pendingCreate';
+import { ScheduleWriter } from '../../shared/controller/operations/ScheduleWriter';
 import type { Schedule, ScheduleDefinition } from '../../shared/domain/schedules/schedule';
 import type { CliCommand } from './CliCommand';
 import { parseInteger } from './parseArgument';

@@ -1,4 +1,8 @@
-import type { NotificationPermission, Notifier, ScheduledNotification } from '@/services/reminders/Notifier';
+import type {
+  NotificationPermission,
+  Notifier,
+  ScheduledNotification,
+} from '@/services/notifications/Notifier';
 import { EventEmitter } from 'eventemitter3';
 
 /** A Notifier that delivers with JavaScript timers, so only while its process runs. */

@@ -1,7 +1,7 @@
 import { AppText } from '@/components/AppText';
 import { RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import type { ScheduledNotification } from '@/services/reminders/Notifier';
+import type { ScheduledNotification } from '@/services/notifications/Notifier';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 import type { MemoryNotifier } from './MemoryNotifier';

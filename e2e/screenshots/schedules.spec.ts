@@ -34,14 +34,14 @@ test('list and editor', async ({ page, simulator, openConnectedApp, saveScreensh
   await saveScreenshots('schedule-editor-failed');
 });
 
-test('advice, then offline', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
+test('warning, then offline', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
   simulator.panel.putSchedule({ id: 700, days: DAY.all - DAY.sun, startMinute: 10 * 60 });
   simulator.panel.putSchedule({ circuitId: CIRCUIT.spa, days: DAY.sat, flags: SCHEDULE_FLAG.runOnce });
   simulator.panel.putSchedule({ circuitId: 540 });
   await openConnectedApp({ config: { mode: 'local' } });
   await openTab(page, 'Schedules');
   await expect(page.getByText(/^No circulation/)).toBeVisible();
-  await saveScreenshots('schedules-advice', { isFullHeight: true });
+  await saveScreenshots('schedules-warning', { isFullHeight: true });
 
   await pressButton(page, /^Pool lights, /);
   simulator.setFault('unplugged');

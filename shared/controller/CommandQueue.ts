@@ -8,7 +8,7 @@ import {
 } from '../domain/command';
 import type { ControllerState } from '../domain/controllerState';
 import { ControllerError, isAmbiguousWriteError, toControllerError } from './ControllerError';
-import { getElapsedMs, waitWithTimeout } from './timeout';
+import { getElapsedMs, waitWithTimeout } from '../async/timeout';
 import type { WriteQueue } from './WriteQueue';
 
 export const CONFIRMATION_TIMEOUT_MS = 8_000;
@@ -36,7 +36,7 @@ export interface CommandOptions {
   beforeWrite?: () => Promise<void>;
 }
 
-export interface CommandTarget {
+export interface CommandWriter {
   /** Throws 'offline' or 'notReady' unless the controller accepts commands. */
   getReadyState(): ControllerState;
   /** Reads the configuration and the status again. */
@@ -62,7 +62,7 @@ export class CommandQueue {
   private readonly entries = new Map<string, Entry>();
 
   constructor(
-    private readonly target: CommandTarget,
+    private readonly writer: CommandWriter,
     private readonly writeQueue: WriteQueue,
     private readonly onChange: (pendingCommands: PendingCommand[]) => void,
   ) {}
@@ -136,7 +136,7 @@ export class CommandQueue {
       this.assertWritable(entry);
       if (entry.command.type === 'setTarget') {
         // A status omits the controller's unit, so a °F value could reach a controller now set to °C.
-        await this.target.reloadSnapshot();
+        await this.writer.reloadSnapshot();
         this.assertWritable(entry);
       }
       if (options.beforeWrite) {
@@ -147,7 +147,7 @@ export class CommandQueue {
     const write = (): Promise<void> => {
       this.assertWritable(entry);
       this.markWritten(entry);
-      return this.target.writeCommand(entry.command);
+      return this.writer.writeCommand(entry.command);
     };
     try {
       await this.writeQueue.enqueue(prepare, write);
@@ -168,7 +168,7 @@ export class CommandQueue {
   }
 
   private assertValid(command: Command): void {
-    const violation = validateCommand(command, this.target.getReadyState());
+    const violation = validateCommand(command, this.writer.getReadyState());
     if (violation) {
       throw new ControllerError(violation.code, violation.message);
     }

@@ -1,5 +1,5 @@
 import type { AdapterInfo, ConnectionPath } from '../domain/adapter';
-import { getBackoffDelayMs } from './backoff';
+import { getBackoffDelayMs } from '../async/backoff';
 import type { ControllerClient, ControllerEvent, OpenedClient } from './ControllerClient';
 import { toControllerError, type ControllerError } from './ControllerError';
 
@@ -90,11 +90,11 @@ export class ReconnectingClient {
     if (attempt.signal.aborted) {
       opened.client.close();
     } else {
-      this.adopt(opened);
+      this.attachClient(opened);
     }
   }
 
-  private adopt(opened: OpenedPath): void {
+  private attachClient(opened: OpenedPath): void {
     const { client, path } = opened;
     this.attempt = null;
     this.client = client;

@@ -1,4 +1,4 @@
-import { sleep } from './timeout';
+import { sleep } from '../async/timeout';
 
 /** Adapters lose commands that arrive in a burst. */
 const WRITE_INTERVAL_MS = 250;

@@ -4,7 +4,7 @@ import { openNjspc, type NjspcOptions } from './njspc/openNjspc';
 import { closeWhenOpened, openWithTimeout } from './openWithTimeout';
 import type { HandshakeOptions } from './screenlogic/handshake';
 import { openLocalScreenLogic } from './screenlogic/openScreenLogic';
-import { addAbortListener } from './timeout';
+import { addAbortListener } from '../async/timeout';
 
 export type DetectionOptions = Omit<HandshakeOptions, 'onChallengeFailure'> & NjspcOptions;
 

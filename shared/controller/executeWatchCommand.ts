@@ -11,7 +11,7 @@ import { listWatchControls } from '../domain/watch/watchState';
 import type { CommandOptions, CommandResult } from './CommandQueue';
 import type { ControllerConnection } from './ControllerConnection';
 import { ControllerError, toControllerError, type ControllerErrorCode } from './ControllerError';
-import { waitWithDeadline } from './timeout';
+import { waitWithDeadline } from '../async/timeout';
 
 /** The watch expects its reply within 8 s. The remaining 500 ms are for building and sending it. */
 const RESULT_TIMEOUT_MS = 7_500;

@@ -1,6 +1,6 @@
 import type { OpenedClient } from './ControllerClient';
 import { ControllerError, toControllerError, type ControllerErrorCode } from './ControllerError';
-import { runWithTimeout } from './timeout';
+import { runWithTimeout } from '../async/timeout';
 
 /** Failures that say only that the peer did not complete a handshake. */
 const TRANSPORT_ERROR_CODES: ControllerErrorCode[] = [

@@ -1,4 +1,4 @@
-import { sleep } from '@shared/controller/timeout';
+import { sleep } from '@shared/async/timeout';
 import type { ApiSchemas } from '@/services/watchAccess/ServerApi';
 import axios, { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 

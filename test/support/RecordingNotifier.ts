@@ -1,4 +1,4 @@
-import type { ScheduledNotification } from '@/services/reminders/Notifier';
+import type { ScheduledNotification } from '@/services/notifications/Notifier';
 import { MemoryNotifier } from '../../dev/preview/MemoryNotifier';
 
 /** Records schedule and cancel calls, and delivers under fake timers, also after the app has quit. */

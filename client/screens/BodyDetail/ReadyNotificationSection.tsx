@@ -4,7 +4,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useServices } from '@/hooks/useServices';
 import { useSpaReadiness } from '@/hooks/useSpaReadiness';
 import { useTranslate } from '@/hooks/useTranslate';
-import { selectIsPermissionMissing } from '@/services/reminders/NotificationPermissionMonitor';
+import { selectIsPermissionMissing } from '@/services/notifications/NotificationPermissionMonitor';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,7 +1,7 @@
-import { useReminderTargets } from '@/hooks/useReminderTargets';
+import { useReminderStatuses } from '@/hooks/useReminderStatuses';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { selectIsPermissionMissing } from '@/services/reminders/NotificationPermissionMonitor';
+import { selectIsPermissionMissing } from '@/services/notifications/NotificationPermissionMonitor';
 import { formatDelay } from '@/services/reminders/reminderText';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -15,9 +15,9 @@ export function ReminderChip(): ReactElement {
   const { store, permission } = useServices().reminders;
   const reminders = useStore(store);
   const isPermissionMissing = useStore(permission.store, selectIsPermissionMissing);
-  const spaReminder = useReminderTargets()
-    .filter(({ target }) => target !== 'spaJets')
-    .map(({ target }) => reminders[target])
+  const spaReminder = useReminderStatuses()
+    .filter(({ kind }) => kind !== 'spaJets')
+    .map(({ kind }) => reminders[kind])
     .find(({ enabled }) => enabled);
   const openReminders = (): void => navigation.navigate('Reminders');
 

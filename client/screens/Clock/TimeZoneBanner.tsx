@@ -21,9 +21,9 @@ export function TimeZoneBanner(): ReactElement | null {
   if (!poolTimeZone || poolTimeZone === deviceTimeZone) {
     return null;
   }
-  const adoptTimeZone = async (): Promise<void> => {
+  const applyTimeZone = async (): Promise<void> => {
     if (!clock.store.getState().autoSync || (await confirmCorrection(deviceTimeZone))) {
-      await clock.adoptDeviceTimeZone();
+      await clock.applyDeviceTimeZone();
     }
   };
   return (
@@ -34,7 +34,7 @@ export function TimeZoneBanner(): ReactElement | null {
       message={t('clock:zone.message', {
         time: formatters.formatWallClockTime(getSyncTime(nowMs, poolTimeZone)),
       })}
-      action={{ title: t('clock:zone.adopt'), onPress: () => void adoptTimeZone() }}
+      action={{ title: t('clock:zone.adopt'), onPress: () => void applyTimeZone() }}
     />
   );
 }

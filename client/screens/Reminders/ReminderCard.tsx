@@ -5,36 +5,36 @@ import { PickerRow } from '@/components/PickerRow';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { formatDelay, getTargetName } from '@/services/reminders/reminderText';
+import { formatDelay, getReminderName } from '@/services/reminders/reminderText';
 import { REMINDER_DELAYS } from '@shared/domain/reminders/reminder';
-import type { TargetStatus } from '@shared/domain/reminders/reminderTarget';
+import type { ReminderStatus } from '@shared/domain/reminders/reminderStatus';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 interface ReminderCardProps {
-  status: TargetStatus;
+  status: ReminderStatus;
   needsPermission: boolean;
 }
 
 export function ReminderCard({ status, needsPermission }: ReminderCardProps): ReactElement {
   const t = useTranslate();
   const { reminders } = useServices();
-  const { target, control } = status;
-  const { enabled, delayMinutes } = useStore(reminders.store, (state) => state[target]);
+  const { kind, control } = status;
+  const { enabled, delayMinutes } = useStore(reminders.store, (state) => state[kind]);
   return (
     <ListGroup>
       <SwitchRow
-        title={getTargetName(status, t)}
+        title={getReminderName(status, t)}
         subtitle={needsPermission ? t('reminders:allowNotifications') : undefined}
         leading={
-          target === 'spaHeat' ? (
+          kind === 'spaHeat' ? (
             <IconContainer icon="material:fire" tone="heat" />
           ) : (
             <ControlIcon category={control.category} />
           )
         }
         isOn={enabled}
-        onChange={(isOn) => void reminders.setEnabled(target, isOn)}
+        onChange={(isOn) => void reminders.setEnabled(kind, isOn)}
       />
       {enabled && (
         <PickerRow
@@ -43,7 +43,7 @@ export function ReminderCard({ status, needsPermission }: ReminderCardProps): Re
           appearance="pill"
           options={REMINDER_DELAYS.map((delay) => ({ value: delay, label: formatDelay(delay, t) }))}
           value={delayMinutes}
-          onChange={(delay) => reminders.setDelay(target, delay)}
+          onChange={(delay) => reminders.setDelay(kind, delay)}
         />
       )}
     </ListGroup>

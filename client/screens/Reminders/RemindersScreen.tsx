@@ -6,7 +6,7 @@ import { Footnote } from '@/components/Footnote';
 import { NotificationBanners } from '@/components/NotificationBanners';
 import { Screen } from '@/components/Screen';
 import { useControllerState } from '@/hooks/useControllerState';
-import { useReminderTargets } from '@/hooks/useReminderTargets';
+import { useReminderStatuses } from '@/hooks/useReminderStatuses';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
@@ -17,9 +17,9 @@ export function RemindersScreen(): ReactElement {
   const t = useTranslate();
   const { reminders } = useServices();
   const state = useControllerState();
-  const statuses = useReminderTargets();
+  const statuses = useReminderStatuses();
   const { permission } = useStore(reminders.permission.store);
-  const isAnyEnabled = useStore(reminders.store, (all) => statuses.some(({ target }) => all[target].enabled));
+  const isAnyEnabled = useStore(reminders.store, (all) => statuses.some(({ kind }) => all[kind].enabled));
   const needsPermission = permission === 'denied' || (permission === 'undetermined' && isAnyEnabled);
 
   if (!state) {
@@ -54,7 +54,7 @@ export function RemindersScreen(): ReactElement {
         failureMessage={t('reminders:schedulingFailed')}
       />
       {statuses.map((status) => (
-        <ReminderCard key={status.target} status={status} needsPermission={needsPermission} />
+        <ReminderCard key={status.kind} status={status} needsPermission={needsPermission} />
       ))}
       <ExactAlarmRow />
       <Banner tone="neutral" icon="info" message={t('reminders:disclaimer')} />

@@ -17,7 +17,7 @@ import { hasFreeSlot } from '@shared/domain/schedules/scheduleValidation';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AdviceBanners } from './AdviceBanners';
+import { WarningBanners } from './WarningBanners';
 import { StatusBanners } from './StatusBanners';
 import { TimelineCard } from './TimelineCard';
 
@@ -65,7 +65,7 @@ export function SchedulesHeader({ list, controllerMs }: SchedulesHeaderProps): R
         <>
           {isUnreachable && <Footnote>{t('schedules:offlineFootnote')}</Footnote>}
           <TimelineCard schedules={list.schedules} controllerMs={controllerMs} />
-          <AdviceBanners schedules={list.schedules} />
+          <WarningBanners schedules={list.schedules} />
         </>
       )}
       {list && !hasRecurringSchedule && (

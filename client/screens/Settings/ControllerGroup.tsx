@@ -3,10 +3,10 @@ import { ListRow } from '@/components/ListRow';
 import { useDriftDescription } from '@/hooks/useDriftDescription';
 import { useConnection } from '@/hooks/useConnection';
 import { useControllerState } from '@/hooks/useControllerState';
-import { useReminderTargets } from '@/hooks/useReminderTargets';
+import { useReminderStatuses } from '@/hooks/useReminderStatuses';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { selectIsPermissionMissing } from '@/services/reminders/NotificationPermissionMonitor';
+import { selectIsPermissionMissing } from '@/services/notifications/NotificationPermissionMonitor';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -61,11 +61,8 @@ export function ControllerGroup(): ReactElement {
 function useReminderSummary(): string {
   const t = useTranslate();
   const { store, permission } = useServices().reminders;
-  const statuses = useReminderTargets();
-  const count = useStore(
-    store,
-    (reminders) => statuses.filter(({ target }) => reminders[target].enabled).length,
-  );
+  const statuses = useReminderStatuses();
+  const count = useStore(store, (reminders) => statuses.filter(({ kind }) => reminders[kind].enabled).length);
   const isPermissionMissing = useStore(permission.store, selectIsPermissionMissing);
   if (count === 0) {
     return t('settings:reminders.off');

@@ -9,8 +9,8 @@ import {
 import { updateConfig } from '@/stores/configStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { toControllerError } from '@shared/controller/ControllerError';
-import { setClock } from '@shared/controller/schedules/setClock';
-import { VerifiedOperation } from '@shared/controller/schedules/VerifiedOperation';
+import { setClock } from '@shared/controller/operations/setClock';
+import { VerifiedOperation } from '@shared/controller/operations/VerifiedOperation';
 import {
   changeOffsetZone,
   createExactOffset,
@@ -79,7 +79,7 @@ export class ClockService {
   }
 
   /** Makes the phone's time zone the pool's. With auto sync on, this moves the controller's clock. */
-  async adoptDeviceTimeZone(): Promise<void> {
+  async applyDeviceTimeZone(): Promise<void> {
     const { timeZone } = this.context.platform.getDeviceLocale();
     const { offset } = this.store.getState();
     updateConfig(this.context.stores.config, { timeZone });

@@ -2,10 +2,10 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { updateConfig, type ControllerConfig } from '@/stores/configStore';
 import { ControllerError, toControllerError } from '@shared/controller/ControllerError';
 import type { OpenedPath } from '@shared/controller/ReconnectingClient';
-import { getElapsedMs } from '@shared/controller/timeout';
+import { getElapsedMs } from '@shared/async/timeout';
 import type { ConnectionPath } from '@shared/domain/adapter';
 import { findMovedAdapter } from './findMovedAdapter';
-import { openPath, type ConnectionTarget } from './openPath';
+import { openPath, type PathSettings } from './openPath';
 import { readSavedPassword } from './readSavedPassword';
 import { listPaths, openConcurrently, openInOrder } from './selectPath';
 
@@ -32,7 +32,7 @@ export class ConfiguredClientOpener {
       // On its own subnet an adapter needs no password, and the next attempt reads the keychain again.
       readSavedPassword(this.context).catch(() => null),
     ]);
-    const target: ConnectionTarget = { ...config, password: password ?? '' };
+    const pathSettings: PathSettings = { ...config, password: password ?? '' };
     const openConfiguredPath = async (path: ConnectionPath, pathSignal: AbortSignal): Promise<OpenedPath> => {
       if (config.rejectedPaths.includes(path)) {
         throw new ControllerError('passwordRejected', `The ${path} path has rejected the saved password`);
@@ -44,7 +44,7 @@ export class ConfiguredClientOpener {
         );
       }
       try {
-        return await openPath(this.context, path, target, pathSignal);
+        return await openPath(this.context, path, pathSettings, pathSignal);
       } catch (thrown) {
         const error = toControllerError(thrown, 'offline');
         if (password === null && error.code === 'passwordRejected') {
@@ -54,7 +54,7 @@ export class ConfiguredClientOpener {
           );
         }
         if (!pathSignal.aborted) {
-          this.handlePathFailure(path, error, target, networkType === 'lan');
+          this.handlePathFailure(path, error, pathSettings, networkType === 'lan');
         }
         throw error;
       }
@@ -86,7 +86,7 @@ export class ConfiguredClientOpener {
   private handlePathFailure(
     path: ConnectionPath,
     error: ControllerError,
-    target: ConnectionTarget,
+    pathSettings: PathSettings,
     isOnLan: boolean,
   ): void {
     const configStore = this.context.stores.config;
@@ -99,11 +99,11 @@ export class ConfiguredClientOpener {
     // Without a permanent id, an identical installation on someone else's network would match.
     const isIdentifiable = configStore.getState().config?.adapter?.capabilities.hasPermanentId;
     if (path === 'local' && isAddressWrong && isOnLan && isIdentifiable) {
-      void this.rediscoverAdapter(target);
+      void this.rediscoverAdapter(pathSettings);
     }
   }
 
-  private async rediscoverAdapter(target: ConnectionTarget): Promise<void> {
+  private async rediscoverAdapter(pathSettings: PathSettings): Promise<void> {
     if (getElapsedMs(this.lastRediscoveryAt) < REDISCOVERY_INTERVAL_MS) {
       return;
     }
@@ -111,7 +111,7 @@ export class ConfiguredClientOpener {
     this.rediscovery = new AbortController();
     const { signal } = this.rediscovery;
     // A search that cannot open its socket has the same consequence as one that finds nothing.
-    const endpoint = await findMovedAdapter(this.context, target, signal).catch(() => null);
+    const endpoint = await findMovedAdapter(this.context, pathSettings, signal).catch(() => null);
     if (endpoint && !signal.aborted) {
       updateConfig(this.context.stores.config, { localHost: endpoint.host, localPort: endpoint.port });
       this.onAdapterMoved();

@@ -1,4 +1,4 @@
-import { SerialQueue } from '@shared/controller/SerialQueue';
+import { SerialQueue } from '@shared/async/SerialQueue';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { updateConfig } from '@/stores/configStore';
 import { cacheState } from '@/stores/stateCacheStore';

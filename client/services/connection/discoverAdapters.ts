@@ -1,6 +1,6 @@
 import type { Platform } from '@/services/Platform';
 import { discoverScreenLogicAdapters } from '@shared/controller/screenlogic/discovery';
-import { addAbortListener } from '@shared/controller/timeout';
+import { addAbortListener } from '@shared/async/timeout';
 import type { DiscoveredAdapter } from '@shared/domain/adapter';
 
 /** Searches by UDP and DNS-SD for the duration of the UDP discovery. Calls `onFound` once for each address. */

@@ -8,7 +8,7 @@ import type { OpenedPath } from '@shared/controller/ReconnectingClient';
 import { openRemoteScreenLogic } from '@shared/controller/screenlogic/openScreenLogic';
 import type { AdapterType, ConnectionPath } from '@shared/domain/adapter';
 
-export interface ConnectionTarget extends Pick<ControllerConfig, 'localHost' | 'localPort' | 'systemName'> {
+export interface PathSettings extends Pick<ControllerConfig, 'localHost' | 'localPort' | 'systemName'> {
   password: string;
   /** Null accepts any adapter. A null `adapterType` is detected. */
   adapter: { adapterType: AdapterType | null; adapterId: string } | null;
@@ -18,7 +18,7 @@ export interface ConnectionTarget extends Pick<ControllerConfig, 'localHost' | '
 export async function openPath(
   context: ServiceContext,
   path: ConnectionPath,
-  target: ConnectionTarget,
+  pathSettings: PathSettings,
   signal: AbortSignal,
 ): Promise<OpenedPath> {
   const startedAt = Date.now();
@@ -33,7 +33,7 @@ export async function openPath(
     }
   };
   try {
-    const opened = await openClient(context, path, target, signal);
+    const opened = await openClient(context, path, pathSettings, signal);
     logResult('connected');
     return { ...opened, path };
   } catch (thrown) {
@@ -46,7 +46,7 @@ export async function openPath(
 function openClient(
   { platform: { connectTcp, dispatcher, http } }: ServiceContext,
   path: ConnectionPath,
-  { localHost, localPort, systemName, password, adapter }: ConnectionTarget,
+  { localHost, localPort, systemName, password, adapter }: PathSettings,
   signal: AbortSignal,
 ): Promise<OpenedClient> {
   const options = { connectTcp, password, expectedAdapterId: adapter?.adapterId ?? null, signal };

@@ -5,7 +5,7 @@ import {
   type ControllerErrorCode,
 } from '@shared/controller/ControllerError';
 import type { OpenedPath } from '@shared/controller/ReconnectingClient';
-import { addAbortListener } from '@shared/controller/timeout';
+import { addAbortListener } from '@shared/async/timeout';
 import type { ConnectionPath } from '@shared/domain/adapter';
 
 type OpenPath = (path: ConnectionPath, signal: AbortSignal) => Promise<OpenedPath>;

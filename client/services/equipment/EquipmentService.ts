@@ -10,7 +10,7 @@ import {
   type ControllerErrorCode,
 } from '@shared/controller/ControllerError';
 import { StatusPoller } from '@shared/controller/StatusPoller';
-import { sleep } from '@shared/controller/timeout';
+import { sleep } from '@shared/async/timeout';
 import type { EquipmentReadings } from '@shared/domain/equipment';
 import { omitUnreadDevices } from '@shared/domain/equipmentRules';
 import { createStore } from 'zustand/vanilla';

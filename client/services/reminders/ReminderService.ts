@@ -4,31 +4,34 @@ import type { ScheduleService } from '@/services/schedules/ScheduleService';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createRemindersStore, type RemindersStore } from '@/stores/remindersStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
-import { getElapsedMs } from '@shared/controller/timeout';
+import { getElapsedMs } from '@shared/async/timeout';
 import type { Command } from '@shared/domain/command';
 import {
-  REMINDER_TARGETS,
+  REMINDER_KINDS,
   resetReminder,
   setReminderDelay,
   setReminderEnabled,
   type Reminder,
   type ReminderDelay,
-  type ReminderTarget,
+  type ReminderKind,
 } from '@shared/domain/reminders/reminder';
 import {
   applyCommand,
   applyObservation,
   armForScheduledRun,
-  type TargetObservation,
+  type ReminderObservation,
 } from '@shared/domain/reminders/reminderArming';
 import { listExpectedNotifications } from '@shared/domain/reminders/reminderNotifications';
 import type { CircuitRun } from '@shared/domain/reminders/reminderRuns';
-import { listTargetStatuses, type TargetStatus } from '@shared/domain/reminders/reminderTarget';
+import { listReminderStatuses, type ReminderStatus } from '@shared/domain/reminders/reminderStatus';
 import isEqual from 'fast-deep-equal';
 import { CircuitRunCache } from './CircuitRunCache';
-import { NotificationPermissionMonitor, selectIsPermissionMissing } from './NotificationPermissionMonitor';
-import { NotificationReconciler } from './NotificationReconciler';
-import type { ScheduledNotification } from './Notifier';
+import {
+  NotificationPermissionMonitor,
+  selectIsPermissionMissing,
+} from '../notifications/NotificationPermissionMonitor';
+import { NotificationReconciler } from '../notifications/NotificationReconciler';
+import type { ScheduledNotification } from '../notifications/Notifier';
 import { buildNotifications, REMINDER_ID_PREFIX } from './reminderText';
 
 /** Statuses arrive every second while a command is pending, so an older one means a silent connection. */
@@ -65,25 +68,25 @@ export class ReminderService {
     hooks.beforeCommandWrite.add((command) => this.armBeforeWrite(command));
     hooks.forget.add(() => this.reconciler.cancelAll());
     hooks.adapterChange.add(() => {
-      REMINDER_TARGETS.forEach((target) => this.updateReminder(target, resetReminder));
+      REMINDER_KINDS.forEach((kind) => this.updateReminder(kind, resetReminder));
       return this.reconciler.cancelAll();
     });
   }
 
   /** Enabling asks for the notification permission. The reminder stays enabled when it is denied. */
-  async setEnabled(target: ReminderTarget, enabled: boolean): Promise<void> {
-    this.updateReminder(target, (reminder) => setReminderEnabled(reminder, enabled, Date.now()));
-    this.observeTargets();
+  async setEnabled(kind: ReminderKind, enabled: boolean): Promise<void> {
+    this.updateReminder(kind, (reminder) => setReminderEnabled(reminder, enabled, Date.now()));
+    this.applyObservation();
     if (enabled) {
       await this.permission.requestPermission();
     }
   }
 
-  setDelay(target: ReminderTarget, delayMinutes: ReminderDelay): void {
+  setDelay(kind: ReminderKind, delayMinutes: ReminderDelay): void {
     const now = Date.now();
     const statuses = this.listCachedStatuses();
-    const status = statuses.find((candidate) => candidate.target === target);
-    this.updateReminder(target, (reminder) => {
+    const status = statuses.find((candidate) => candidate.kind === kind);
+    this.updateReminder(kind, (reminder) => {
       const runs = this.listRuns(statuses, now);
       const currentReminder = status ? armForScheduledRun(reminder, status, runs, now) : reminder;
       return setReminderDelay(currentReminder, delayMinutes, now);
@@ -93,12 +96,12 @@ export class ReminderService {
   private followController(): void {
     this.dependencies.controller.events.on('snapshot', () => {
       this.lastStatusAt = Date.now();
-      this.observeTargets();
+      this.applyObservation();
     });
     this.context.events.on('commandSettled', (_command, { outcome }) => {
       // An unconfirmed command may have taken effect, which an old status cannot show.
       if (outcome !== 'unconfirmed' || getElapsedMs(this.lastStatusAt) <= MAX_STATUS_AGE_MS) {
-        this.observeTargets();
+        this.applyObservation();
       }
     });
   }
@@ -115,7 +118,7 @@ export class ReminderService {
     for (const input of [...inputs, schedules.store, clock.store, locale, platform.appState]) {
       hooks.dispose.add(input.subscribe(reconcile));
     }
-    hooks.dispose.add(schedules.store.subscribe(() => this.observeTargets()));
+    hooks.dispose.add(schedules.store.subscribe(() => this.applyObservation()));
     hooks.dispose.add(locale.subscribe(nameChannel));
     nameChannel();
     reconcile();
@@ -131,35 +134,35 @@ export class ReminderService {
     }
   }
 
-  private observeTargets(): void {
+  private applyObservation(): void {
     this.updateFromStatus(applyObservation);
   }
 
   /** Has no effect without a live status that is 'ready': cached values neither arm nor cancel. */
-  private updateFromStatus(update: (reminder: Reminder, observation: TargetObservation) => Reminder): void {
+  private updateFromStatus(update: (reminder: Reminder, observation: ReminderObservation) => Reminder): void {
     const { stores } = this.context;
     const snapshot = this.dependencies.controller.getSnapshot();
-    const enabledTargets = REMINDER_TARGETS.filter((target) => this.store.getState()[target].enabled);
-    if (snapshot?.status !== 'ready' || enabledTargets.length === 0) {
+    const enabledKinds = REMINDER_KINDS.filter((kind) => this.store.getState()[kind].enabled);
+    if (snapshot?.status !== 'ready' || enabledKinds.length === 0) {
       return;
     }
     const now = Date.now();
-    const statuses = listTargetStatuses(snapshot, stores.circuitSettings.getState());
+    const statuses = listReminderStatuses(snapshot, stores.circuitSettings.getState());
     const runs = this.listRuns(statuses, now);
     const { pendingCommands } = stores.connection.getState();
     const { isFreezeProtectionOn } = snapshot;
-    for (const target of enabledTargets) {
-      const status = statuses.find((candidate) => candidate.target === target);
+    for (const kind of enabledKinds) {
+      const status = statuses.find((candidate) => candidate.kind === kind);
       const observation = { status, pendingCommands, isFreezeProtectionOn, runs, now };
-      this.updateReminder(target, (reminder) => update(reminder, observation));
+      this.updateReminder(kind, (reminder) => update(reminder, observation));
     }
   }
 
-  private updateReminder(target: ReminderTarget, update: (reminder: Reminder) => Reminder): void {
-    const previousReminder = this.store.getState()[target];
+  private updateReminder(kind: ReminderKind, update: (reminder: Reminder) => Reminder): void {
+    const previousReminder = this.store.getState()[kind];
     const reminder = update(previousReminder);
     if (!isEqual(reminder, previousReminder)) {
-      this.store.setState({ [target]: reminder });
+      this.store.setState({ [kind]: reminder });
     }
   }
 
@@ -174,20 +177,20 @@ export class ReminderService {
     return buildNotifications(notifications, this.dependencies.locale.t);
   }
 
-  private listCachedStatuses(): TargetStatus[] {
+  private listCachedStatuses(): ReminderStatus[] {
     const { stateCache, circuitSettings } = this.context.stores;
     const { state } = stateCache.getState();
-    return state ? listTargetStatuses(state, circuitSettings.getState()) : [];
+    return state ? listReminderStatuses(state, circuitSettings.getState()) : [];
   }
 
-  private listRuns(statuses: TargetStatus[], now: number): CircuitRun[] {
+  private listRuns(statuses: ReminderStatus[], now: number): CircuitRun[] {
     const { schedules, clock } = this.dependencies;
     const circuitIds = statuses
-      .filter(({ target }) => this.store.getState()[target].enabled)
+      .filter(({ kind }) => this.store.getState()[kind].enabled)
       .flatMap(({ control }) => control.circuitIds);
-    const targetSchedules = (schedules.store.getState().list?.schedules ?? []).filter(({ circuitId }) =>
+    const controlSchedules = (schedules.store.getState().list?.schedules ?? []).filter(({ circuitId }) =>
       circuitIds.includes(circuitId),
     );
-    return this.runCache.listRuns(targetSchedules, clock.getOffset(), now);
+    return this.runCache.listRuns(controlSchedules, clock.getOffset(), now);
   }
 }

@@ -2,15 +2,15 @@ import { getControlName } from '@/lib/displayNames';
 import type { Translate } from '@/lib/i18n';
 import type { ReminderDelay } from '@shared/domain/reminders/reminder';
 import type { ReminderNotification } from '@shared/domain/reminders/reminderNotifications';
-import type { TargetStatus } from '@shared/domain/reminders/reminderTarget';
-import type { ScheduledNotification } from './Notifier';
+import type { ReminderStatus } from '@shared/domain/reminders/reminderStatus';
+import type { ScheduledNotification } from '../notifications/Notifier';
 
 export const REMINDER_ID_PREFIX = 'reminder.';
 
 type NotificationText = Pick<ScheduledNotification, 'title' | 'body'>;
 
-export function getTargetName({ target, control }: TargetStatus, t: Translate): string {
-  return target === 'spaHeat' ? t('reminders:spaHeat') : getControlName(control, t);
+export function getReminderName({ kind, control }: ReminderStatus, t: Translate): string {
+  return kind === 'spaHeat' ? t('reminders:spaHeat') : getControlName(control, t);
 }
 
 export function formatDelay(delayMinutes: ReminderDelay, t: Translate): string {
@@ -25,10 +25,10 @@ export function buildNotifications(
   const texts = new Map<string, NotificationText>();
   return notifications.map((notification) => {
     const { status, delayMinutes, fireAt, isLast } = notification;
-    const textKey = [status.target, delayMinutes, isLast].join();
+    const textKey = [status.kind, delayMinutes, isLast].join();
     const text = texts.get(textKey) ?? translateNotification(notification, t);
     texts.set(textKey, text);
-    return { id: `${REMINDER_ID_PREFIX}${status.target}.${fireAt}`, ...text, fireAt };
+    return { id: `${REMINDER_ID_PREFIX}${status.kind}.${fireAt}`, ...text, fireAt };
   });
 }
 
@@ -37,7 +37,7 @@ function translateNotification(
   t: Translate,
 ): NotificationText {
   return {
-    title: t('reminders:notification.title', { name: getTargetName(status, t) }),
+    title: t('reminders:notification.title', { name: getReminderName(status, t) }),
     body: t(`reminders:notification.${isLast ? 'lastBody' : 'body'}`, {
       delay: formatDelay(delayMinutes, t),
     }),

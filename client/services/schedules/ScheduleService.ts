@@ -9,9 +9,9 @@ import {
 } from '@/stores/scheduleStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { toControllerError } from '@shared/controller/ControllerError';
-import type { PendingCreateStorage } from '@shared/controller/schedules/pendingCreate';
-import { ScheduleWriter } from '@shared/controller/schedules/ScheduleWriter';
-import { VerifiedOperation } from '@shared/controller/schedules/VerifiedOperation';
+import type { PendingCreateStorage } from '@shared/controller/operations/pendingCreate';
+import { ScheduleWriter } from '@shared/controller/operations/ScheduleWriter';
+import { VerifiedOperation } from '@shared/controller/operations/VerifiedOperation';
 import type { Schedule, ScheduleList } from '@shared/domain/schedules/schedule';
 import type { ScheduleRequest } from '@shared/domain/schedules/scheduleValidation';
 import { subscribeToReady } from '../subscribeToReady';

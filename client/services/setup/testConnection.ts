@@ -1,4 +1,4 @@
-import { openPath, type ConnectionTarget } from '@/services/connection/openPath';
+import { openPath, type PathSettings } from '@/services/connection/openPath';
 import { listPaths } from '@/services/connection/selectPath';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { ControllerConfig } from '@/stores/configStore';
@@ -59,10 +59,13 @@ export async function testConnection(
     }
     // Both paths must lead to the same adapter.
     const adapterId = localAdapter?.adapterId ?? expectedAdapterId;
-    const target = { ...settings, adapter: adapterId === null ? null : { adapterId, adapterType: null } };
+    const pathSettings = {
+      ...settings,
+      adapter: adapterId === null ? null : { adapterId, adapterType: null },
+    };
     const result = await (path === 'local'
-      ? testLocalPath(context, target, signal)
-      : toPathResult(path, openPath(context, path, target, signal)));
+      ? testLocalPath(context, pathSettings, signal)
+      : toPathResult(path, openPath(context, path, pathSettings, signal)));
     results = [...results, result];
     onProgress(results);
   }
@@ -71,14 +74,14 @@ export async function testConnection(
 
 async function testLocalPath(
   context: ServiceContext,
-  target: ConnectionTarget,
+  pathSettings: PathSettings,
   signal: AbortSignal,
 ): Promise<PathResult> {
   // The first check shows the iOS prompt, which blocks local packets until the user answers.
   const permission = await context.platform.checkLocalNetworkPermission();
   const openPort = (localPort: number): Promise<OpenedPath> =>
-    openPath(context, 'local', { ...target, localPort }, signal);
-  const result = await toPathResult('local', openWithPortFallback(target.localPort, openPort));
+    openPath(context, 'local', { ...pathSettings, localPort }, signal);
+  const result = await toPathResult('local', openWithPortFallback(pathSettings.localPort, openPort));
   const isDenied = result.outcome === 'adapterNotFound' && permission === 'denied';
   return isDenied ? { path: 'local', outcome: 'localNetworkDenied' } : result;
 }

@@ -2,9 +2,9 @@ import type { LocaleService } from '@/services/locale/LocaleService';
 import {
   selectIsPermissionMissing,
   type NotificationPermissionMonitor,
-} from '@/services/reminders/NotificationPermissionMonitor';
-import { NotificationReconciler } from '@/services/reminders/NotificationReconciler';
-import type { ScheduledNotification } from '@/services/reminders/Notifier';
+} from '@/services/notifications/NotificationPermissionMonitor';
+import { NotificationReconciler } from '@/services/notifications/NotificationReconciler';
+import type { ScheduledNotification } from '@/services/notifications/Notifier';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createReadyNotificationStore, type ReadyNotificationStore } from '@/stores/spaStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';

@@ -1,4 +1,4 @@
-import { getElapsedMs, waitWithDeadline } from '@shared/controller/timeout';
+import { getElapsedMs, waitWithDeadline } from '@shared/async/timeout';
 import type { CommandService } from '@/services/CommandService';
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { Stores } from '@/services/ServiceContext';

@@ -1,6 +1,6 @@
-import { getBackoffDelayMs } from '@shared/controller/backoff';
+import { getBackoffDelayMs } from '@shared/async/backoff';
 import { createStore } from 'zustand/vanilla';
-import { SerialQueue } from '@shared/controller/SerialQueue';
+import { SerialQueue } from '@shared/async/SerialQueue';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { hasErrorCode, ServerError } from './ServerError';
 

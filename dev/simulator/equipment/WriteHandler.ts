@@ -136,8 +136,8 @@ export class WriteHandler {
 }
 
 /** A write for a missing body or circuit has no effect. */
-function assignIfPresent<Target extends object>(target: Target | undefined, values: Partial<Target>): void {
-  if (target) {
-    Object.assign(target, values);
+function assignIfPresent<Entry extends object>(entry: Entry | undefined, values: Partial<Entry>): void {
+  if (entry) {
+    Object.assign(entry, values);
   }
 }

@@ -79,16 +79,17 @@ export function convertEquipmentUnit(equipment: Equipment, unit: TemperatureUnit
   if (equipment.unit === unit) {
     return;
   }
-  const convert = (value: number): number => (unit === 'C' ? ((value - 32) * 5) / 9 : (value * 9) / 5 + 32);
+  const convertValue = (value: number): number =>
+    unit === 'C' ? ((value - 32) * 5) / 9 : (value * 9) / 5 + 32;
   equipment.unit = unit;
-  equipment.airTemp = Math.round(convert(equipment.airTemp));
-  equipment.pipeTemp = convert(equipment.pipeTemp);
+  equipment.airTemp = Math.round(convertValue(equipment.airTemp));
+  equipment.pipeTemp = convertValue(equipment.pipeTemp);
   for (const body of equipment.bodies) {
-    body.waterTemp = convert(body.waterTemp);
-    body.reading = Math.round(convert(body.reading));
-    body.targetTemp = Math.round(convert(body.targetTemp));
+    body.waterTemp = convertValue(body.waterTemp);
+    body.reading = Math.round(convertValue(body.reading));
+    body.targetTemp = Math.round(convertValue(body.targetTemp));
   }
   for (const record of equipment.schedules) {
-    record.heatSetpoint = Math.round(convert(record.heatSetpoint));
+    record.heatSetpoint = Math.round(convertValue(record.heatSetpoint));
   }
 }

@@ -3,10 +3,10 @@ import { getRoundTripMs, type SimulatorContext } from '../SimulatorContext';
 import type { HttpRequest, HttpResponse, SendHttpRequest } from './createAxiosAdapter';
 import { openConnection, type AcceptConnection } from './openConnection';
 
-export type ConnectionTarget = 'local' | 'remote' | 'dispatcher' | 'njspc';
+export type ServiceName = 'local' | 'remote' | 'dispatcher' | 'njspc';
 
 export interface TcpRoute {
-  target: ConnectionTarget;
+  serviceName: ServiceName;
   /** 'unreachable' never answers, and 'refused' rejects after one round trip. */
   accept: AcceptConnection | 'unreachable' | 'refused';
 }
@@ -24,7 +24,7 @@ export interface NetworkDevice {
 export interface ConnectionAttempt extends Endpoint {
   timeMs: number;
   /** Null for an address that no device has. */
-  target: ConnectionTarget | null;
+  serviceName: ServiceName | null;
 }
 
 export function isSameEndpoint(first: Endpoint, second: Endpoint): boolean {
@@ -59,7 +59,7 @@ export class Network {
   readonly connectTcp: ConnectTcp = async (endpoint, handlers, signal) => {
     const { device, route } = this.findRoute(endpoint) ?? {};
     const { host, port } = endpoint;
-    this.connectionAttempts.push({ timeMs: Date.now(), host, port, target: route?.target ?? null });
+    this.connectionAttempts.push({ timeMs: Date.now(), host, port, serviceName: route?.serviceName ?? null });
     if (!device || !route || route.accept === 'unreachable') {
       return waitForAbort(signal);
     }
@@ -78,7 +78,7 @@ export class Network {
     }
     const waitOneWay = (): Promise<void> => device.context.timers.wait(getRoundTripMs(device.context) / 2);
     await raceAbort(waitOneWay(), signal);
-    if (route.accept === 'refused' || route.target !== 'njspc') {
+    if (route.accept === 'refused' || route.serviceName !== 'njspc') {
       throw new Error(`no HTTP server at ${endpoint.host}:${endpoint.port}`);
     }
     const response = await raceAbort(device.answerHttpRequest(request), signal);

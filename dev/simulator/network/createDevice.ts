@@ -50,20 +50,20 @@ export function createDevice(
     routeTcp(endpoint) {
       if (isSameEndpoint(endpoint, settings.dispatcher)) {
         return {
-          target: 'dispatcher',
+          serviceName: 'dispatcher',
           accept: (socket) => acceptDispatcherConnection(context, network, socket),
         };
       }
       if (isSameEndpoint(endpoint, settings.remoteEndpoint)) {
-        return { target: 'remote', accept: routeRemoteEndpoint() };
+        return { serviceName: 'remote', accept: routeRemoteEndpoint() };
       }
       if (endpoint.host === settings.localEndpoint.host) {
         const accept: AcceptConnection = (socket) => adapter.acceptConnection(socket, 'local');
-        return { target: 'local', accept: routeLocalHost(endpoint, settings.localEndpoint, accept) };
+        return { serviceName: 'local', accept: routeLocalHost(endpoint, settings.localEndpoint, accept) };
       }
       if (endpoint.host === settings.njspcEndpoint.host) {
         return {
-          target: 'njspc',
+          serviceName: 'njspc',
           accept: routeLocalHost(endpoint, settings.njspcEndpoint, rejectNonHttpBytes),
         };
       }

@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import { ControllerConnection, POLL_INTERVAL_MS } from '../../../shared/controller/ControllerConnection';
 import { ControllerError } from '../../../shared/controller/ControllerError';
 import type { OpenedPath } from '../../../shared/controller/ReconnectingClient';
-import { waitWithDeadline } from '../../../shared/controller/timeout';
+import { waitWithDeadline } from '../../../shared/async/timeout';
 import type { ControllerSnapshot } from '../../../shared/domain/controllerState';
 import {
   buildWatchState,

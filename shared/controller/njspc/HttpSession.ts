@@ -2,7 +2,7 @@ import type { AxiosInstance, AxiosResponse } from 'axios';
 import { z } from 'zod';
 import { LOCAL_TIMEOUT_MS } from '../ControllerClient';
 import { ControllerError, toControllerError, type ControllerErrorCode } from '../ControllerError';
-import { addAbortListener, runWithTimeout } from '../timeout';
+import { addAbortListener, runWithTimeout } from '../../async/timeout';
 import type { Endpoint } from '../transport';
 
 const MAX_RESPONSE_LENGTH = 2 * 1024 * 1024;

@@ -1,5 +1,5 @@
 import { getCommandKey, type Command } from '../../domain/command';
-import { getElapsedMs } from '../timeout';
+import { getElapsedMs } from '../../async/timeout';
 import type { NjspcState } from './responses';
 
 /** The controller broadcasts its circuit states and heat modes within this time. */
@@ -42,17 +42,17 @@ function isUnverified({ completedAtMs }: RecentWrite): boolean {
 function restorePreviousValue(state: NjspcState, { command, previousState }: RecentWrite): NjspcState {
   switch (command.type) {
     case 'setCircuit': {
-      const isTarget = ({ id }: { id: number }): boolean => id === command.circuitId;
+      const isWrittenRecord = ({ id }: { id: number }): boolean => id === command.circuitId;
       return {
         ...state,
-        circuits: restoreField(state.circuits, previousState.circuits, isTarget, 'isOn'),
-        features: restoreField(state.features, previousState.features, isTarget, 'isOn'),
+        circuits: restoreField(state.circuits, previousState.circuits, isWrittenRecord, 'isOn'),
+        features: restoreField(state.features, previousState.features, isWrittenRecord, 'isOn'),
       };
     }
     case 'setHeatMode': {
       const { temps } = state;
-      const isTarget = ({ type }: { type?: string }): boolean => type === command.body;
-      const bodies = restoreField(temps.bodies, previousState.temps.bodies, isTarget, 'heatMode');
+      const isWrittenRecord = ({ type }: { type?: string }): boolean => type === command.body;
+      const bodies = restoreField(temps.bodies, previousState.temps.bodies, isWrittenRecord, 'heatMode');
       return { ...state, temps: { ...temps, bodies } };
     }
     case 'setTarget':
@@ -64,11 +64,11 @@ function restorePreviousValue(state: NjspcState, { command, previousState }: Rec
 function restoreField<T>(
   records: T[],
   previousRecords: T[],
-  isTarget: (record: T) => boolean,
+  isWrittenRecord: (record: T) => boolean,
   field: keyof T,
 ): T[] {
-  const previous = previousRecords.find(isTarget);
+  const previous = previousRecords.find(isWrittenRecord);
   return records.map((record) =>
-    previous && isTarget(record) ? { ...record, [field]: previous[field] } : record,
+    previous && isWrittenRecord(record) ? { ...record, [field]: previous[field] } : record,
   );
 }

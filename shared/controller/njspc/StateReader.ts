@@ -1,6 +1,6 @@
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import { ControllerError, toControllerError } from '../ControllerError';
-import { getElapsedMs } from '../timeout';
+import { getElapsedMs } from '../../async/timeout';
 import type { HttpSession } from './HttpSession';
 import { assertSupported, identifyAdapter, isLoaded } from './identity';
 import type { LivenessMonitor } from './LivenessMonitor';

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import { LOCAL_TIMEOUT_MS, type OpenedClient } from '../ControllerClient';
 import { ControllerError, toControllerError } from '../ControllerError';
 import { openWithTimeout } from '../openWithTimeout';
-import { addAbortListener } from '../timeout';
+import { addAbortListener } from '../../async/timeout';
 import type { Endpoint } from '../transport';
 import { HttpSession } from './HttpSession';
 import { getLivenessMonitor } from './LivenessMonitor';

@@ -1,5 +1,5 @@
 import type { DiscoveredAdapter } from '../../domain/adapter';
-import { addAbortListener } from '../timeout';
+import { addAbortListener } from '../../async/timeout';
 import type { OpenUdpSocket } from '../transport';
 import { encodeUint32s } from './payloadEncoding';
 import { PayloadReader } from './PayloadReader';

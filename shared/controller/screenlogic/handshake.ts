@@ -1,6 +1,6 @@
 import type { OpenedClient } from '../ControllerClient';
 import { ControllerError, toControllerError } from '../ControllerError';
-import { addAbortListener, runWithTimeout, sleep } from '../timeout';
+import { addAbortListener, runWithTimeout, sleep } from '../../async/timeout';
 import type { ConnectTcp, Endpoint } from '../transport';
 import { CHALLENGE_REQUEST, createLoginRequest, PREAMBLE } from './messages/login';
 import { createSubscribeRequest } from './messages/subscription';

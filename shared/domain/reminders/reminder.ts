@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../time/timeUnits';
 
-export const reminderTargetSchema = z.enum(['spaHeat', 'spaMode', 'spaJets']);
-export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
-export const REMINDER_TARGETS = reminderTargetSchema.options;
+export const reminderKindSchema = z.enum(['spaHeat', 'spaMode', 'spaJets']);
+export type ReminderKind = z.infer<typeof reminderKindSchema>;
+export const REMINDER_KINDS = reminderKindSchema.options;
 
 export const REMINDER_DELAYS = [15, 30, 45, 60, 90, 120, 180] as const;
 export type ReminderDelay = (typeof REMINDER_DELAYS)[number];
 
 /** Times are epoch milliseconds. */
 const reminderTimerSchema = z.object({
-  /** The control that was on. The timer is void once the target is assigned to other circuits. */
+  /** The control that was on. The timer is void once the equipment is assigned to other circuits. */
   controlId: z.string(),
   armedAt: z.number(),
   fireAt: z.number(),
@@ -29,7 +29,7 @@ const reminderSchema = z.object({
 });
 export type Reminder = z.infer<typeof reminderSchema>;
 
-export const remindersSchema = z.record(reminderTargetSchema, reminderSchema);
+export const remindersSchema = z.record(reminderKindSchema, reminderSchema);
 export type Reminders = z.infer<typeof remindersSchema>;
 
 const DEFAULT_REMINDER: Reminder = {

@@ -5,45 +5,49 @@ import { armReminder, getDelayMs, type Reminder, type ReminderTimer } from './re
 import {
   findIntervalAt,
   listCircuitRuns,
-  listTargetIntervals,
+  listOnIntervals,
   RUN_TOLERANCE_MS,
   type CircuitRun,
 } from './reminderRuns';
-import { isCommandForTarget, isCommandStartingTarget, type TargetStatus } from './reminderTarget';
+import { isCommandForReminder, isCommandStartingRun, type ReminderStatus } from './reminderStatus';
 
 /** What the app knows at the time `now`, from a live status that is 'ready'. */
-export interface TargetObservation {
-  /** Undefined when the controller lacks the target's equipment. */
-  status: TargetStatus | undefined;
+export interface ReminderObservation {
+  /** Undefined when the controller lacks the reminder's equipment. */
+  status: ReminderStatus | undefined;
   pendingCommands: PendingCommand[];
   isFreezeProtectionOn: boolean;
   runs: CircuitRun[];
   now: number;
 }
 
-/** Arms `reminder` when `command`, which is about to be written, turns its target on. */
-export function applyCommand(reminder: Reminder, command: Command, observation: TargetObservation): Reminder {
+/** Arms `reminder` when `command`, which is about to be written, turns its equipment on. */
+export function applyCommand(
+  reminder: Reminder,
+  command: Command,
+  observation: ReminderObservation,
+): Reminder {
   const { status, pendingCommands, now } = observation;
-  if (!reminder.enabled || !status || !isCommandStartingTarget(command, status, pendingCommands)) {
+  if (!reminder.enabled || !status || !isCommandStartingRun(command, status, pendingCommands)) {
     return reminder;
   }
   const isSameRun = status.isOn && reminder.timer !== null;
   return isSameRun ? reminder : armReminder(reminder, status.control.controlId, now);
 }
 
-/** Arms `reminder` when its target is on, and cancels it when the target is off with no command pending. */
-export function applyObservation(reminder: Reminder, observation: TargetObservation): Reminder {
+/** Arms `reminder` when its equipment is on, and cancels it when the equipment is off with no command pending. */
+export function applyObservation(reminder: Reminder, observation: ReminderObservation): Reminder {
   const { status, pendingCommands } = observation;
   if (!reminder.enabled || !status) {
     return { ...reminder, timer: null };
   }
   const validReminder = discardInvalidValues(reminder, status, observation.now);
   if (status.isOn) {
-    return observeTargetOn(validReminder, status, observation);
+    return applyOnStatus(validReminder, status, observation);
   }
   const isChangePending =
-    status.control.isDelayed || pendingCommands.some(({ command }) => isCommandForTarget(command, status));
-  return isChangePending ? validReminder : observeTargetOff(validReminder, status, observation);
+    status.control.isDelayed || pendingCommands.some(({ command }) => isCommandForReminder(command, status));
+  return isChangePending ? validReminder : applyOffStatus(validReminder, status, observation);
 }
 
 /**
@@ -52,7 +56,7 @@ export function applyObservation(reminder: Reminder, observation: TargetObservat
  */
 export function armForScheduledRun(
   reminder: Reminder,
-  status: TargetStatus,
+  status: ReminderStatus,
   runs: CircuitRun[],
   now: number,
 ): Reminder {
@@ -66,7 +70,7 @@ export function armForScheduledRun(
 }
 
 /** Discards a timer for other circuits, and the times in the future that a wrong date on the phone has left. */
-function discardInvalidValues(reminder: Reminder, status: TargetStatus, now: number): Reminder {
+function discardInvalidValues(reminder: Reminder, status: ReminderStatus, now: number): Reminder {
   const { timer, ignoreRunsUntil, toggledAt } = reminder;
   const latestValidTime = now + RUN_TOLERANCE_MS;
   const isTimerValid = timer?.controlId === status.control.controlId && timer.armedAt <= latestValidTime;
@@ -81,19 +85,23 @@ function discardInvalidValues(reminder: Reminder, status: TargetStatus, now: num
 /** Omits the intervals whose delay elapsed while `reminder` was disabled: they have had no notification. */
 function listNotifyingIntervals(
   reminder: Reminder,
-  status: TargetStatus,
+  status: ReminderStatus,
   runs: CircuitRun[],
   now: number,
 ): TimeInterval[] {
-  return listTargetIntervals(reminder, status, runs, now).filter(
+  return listOnIntervals(reminder, status, runs, now).filter(
     ({ startMs }) => startMs + getDelayMs(reminder) > reminder.toggledAt,
   );
 }
 
-function observeTargetOn(reminder: Reminder, status: TargetStatus, observation: TargetObservation): Reminder {
+function applyOnStatus(
+  reminder: Reminder,
+  status: ReminderStatus,
+  observation: ReminderObservation,
+): Reminder {
   const { runs, now, isFreezeProtectionOn } = observation;
   const { timer } = reminder;
-  const intervals = listTargetIntervals(reminder, status, runs, now);
+  const intervals = listOnIntervals(reminder, status, runs, now);
   const timerInterval = timer ? findIntervalAt(intervals, timer.armedAt) : undefined;
   if (timer && now < getLatestEndAt(timer, status, timerInterval?.endMs)) {
     // The schedule list arrives after the first status, so the schedule behind a timer can become known later.
@@ -111,10 +119,10 @@ function observeTargetOn(reminder: Reminder, status: TargetStatus, observation: 
   return armReminder(reminder, status.control.controlId, currentInterval?.startMs ?? now);
 }
 
-/** Returns the time after which a target that is on must have been started again since `timer` was armed. */
+/** Returns the time after which equipment that is on must have been started again since `timer` was armed. */
 function getLatestEndAt(
   timer: ReminderTimer,
-  status: TargetStatus,
+  status: ReminderStatus,
   scheduledEndAt: number | undefined,
 ): number {
   const eggTimerEndAt = timer.armedAt + status.eggTimerMinutes * MINUTE_MS;
@@ -122,12 +130,12 @@ function getLatestEndAt(
   return endMs + RUN_TOLERANCE_MS;
 }
 
-function observeTargetOff(
+function applyOffStatus(
   reminder: Reminder,
-  status: TargetStatus,
-  { runs, now }: TargetObservation,
+  status: ReminderStatus,
+  { runs, now }: ReminderObservation,
 ): Reminder {
-  // Within RUN_TOLERANCE_MS of its start, a run whose target was never on may be about to begin.
+  // Within RUN_TOLERANCE_MS of its start, a run whose equipment was never on may be about to begin.
   const startedBefore = reminder.timer ? now : now - RUN_TOLERANCE_MS;
   const stoppedRun = listCircuitRuns(reminder, status, runs)
     .filter(({ startMs, endMs }) => startMs <= startedBefore && now < endMs)

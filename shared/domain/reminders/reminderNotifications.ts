@@ -1,12 +1,12 @@
 import { getDelayMs, type Reminder, type ReminderDelay, type Reminders } from './reminder';
-import { findIntervalAt, listTargetIntervals, REMINDER_HORIZON_MS, type CircuitRun } from './reminderRuns';
-import type { TargetStatus } from './reminderTarget';
+import { findIntervalAt, listOnIntervals, REMINDER_HORIZON_MS, type CircuitRun } from './reminderRuns';
+import type { ReminderStatus } from './reminderStatus';
 
 /** iOS keeps 64 scheduled notifications for an app; the rest are left to other features. */
 const MAX_REMINDER_NOTIFICATION_COUNT = 60;
 
 export interface ReminderNotification {
-  status: TargetStatus;
+  status: ReminderStatus;
   delayMinutes: ReminderDelay;
   /** Epoch milliseconds. */
   fireAt: number;
@@ -18,13 +18,13 @@ export interface ReminderNotification {
 /** Lists the notifications that must be scheduled at `now`: those of armed reminders, then the soonest others. */
 export function listExpectedNotifications(
   reminders: Reminders,
-  statuses: TargetStatus[],
+  statuses: ReminderStatus[],
   runs: CircuitRun[],
   now: number,
 ): ReminderNotification[] {
   const notifications = statuses
-    .filter(({ target }) => reminders[target].enabled)
-    .flatMap((status) => listTargetNotifications(reminders[status.target], status, runs, now))
+    .filter(({ kind }) => reminders[kind].enabled)
+    .flatMap((status) => listKindNotifications(reminders[status.kind], status, runs, now))
     .filter(({ fireAt }) => fireAt > now)
     .sort((first, second) => Number(second.isArmed) - Number(first.isArmed) || first.fireAt - second.fireAt)
     .slice(0, MAX_REMINDER_NOTIFICATION_COUNT);
@@ -34,15 +34,15 @@ export function listExpectedNotifications(
   }));
 }
 
-function listTargetNotifications(
+function listKindNotifications(
   reminder: Reminder,
-  status: TargetStatus,
+  status: ReminderStatus,
   runs: CircuitRun[],
   now: number,
 ): Omit<ReminderNotification, 'isLast'>[] {
   const { delayMinutes } = reminder;
   const delayMs = getDelayMs(reminder);
-  const intervals = listTargetIntervals(reminder, status, runs, now);
+  const intervals = listOnIntervals(reminder, status, runs, now);
   const timer = reminder.timer?.controlId === status.control.controlId ? reminder.timer : null;
   const scheduledNotifications = intervals
     .filter(({ startMs, endMs }) => endMs - startMs > delayMs && startMs <= now + REMINDER_HORIZON_MS)

@@ -5,7 +5,7 @@ import { fromControllerWallClockMs, toControllerWallClockMs, type ClockOffset } 
 import { mergeIntervals, type TimeInterval } from '../time/timeInterval';
 import { DAY_MS, MINUTE_MS, roundToMinute } from '../time/timeUnits';
 import type { Reminder } from './reminder';
-import type { TargetStatus } from './reminderTarget';
+import type { ReminderStatus } from './reminderStatus';
 
 export const REMINDER_HORIZON_MS = 14 * DAY_MS;
 
@@ -38,18 +38,22 @@ export function expandSchedules(schedules: Schedule[], offset: ClockOffset, now:
     );
 }
 
-/** Lists the runs of the target's circuits that `reminder` does not ignore, in order of their start. */
-export function listCircuitRuns(reminder: Reminder, status: TargetStatus, runs: CircuitRun[]): CircuitRun[] {
+/** Lists the runs of the equipment's circuits that `reminder` does not ignore, in order of their start. */
+export function listCircuitRuns(
+  reminder: Reminder,
+  status: ReminderStatus,
+  runs: CircuitRun[],
+): CircuitRun[] {
   return runs
     .filter((run) => status.control.circuitIds.includes(run.circuitId))
     .filter((run) => run.startMs > reminder.ignoreRunsUntil)
     .sort((first, second) => first.startMs - second.startMs);
 }
 
-/** Lists the intervals in which schedules keep the target on. Runs that overlap or touch form one interval. */
-export function listTargetIntervals(
+/** Lists the intervals in which schedules keep the equipment on. Runs that overlap or touch form one interval. */
+export function listOnIntervals(
   reminder: Reminder,
-  status: TargetStatus,
+  status: ReminderStatus,
   runs: CircuitRun[],
   now: number,
 ): TimeInterval[] {

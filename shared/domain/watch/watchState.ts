@@ -167,7 +167,8 @@ function buildBody(
   displayUnit: TemperatureUnit,
   circuitSettings: CircuitSettings,
 ): WatchBody {
-  const convert = (value: number): number => convertForDisplay(value, state.controllerUnits, displayUnit);
+  const convertToDisplayUnit = (value: number): number =>
+    convertForDisplay(value, state.controllerUnits, displayUnit);
   const getLabel = (heatMode: ReportedHeatMode): HeatModeLabel =>
     state.hasHeatPump ? (HEAT_PUMP_LABELS[heatMode] ?? heatMode) : heatMode;
   const setpointControl =
@@ -177,9 +178,9 @@ function buildBody(
   return {
     kind: body.kind,
     name: setpointControl?.customName ?? null,
-    currentTemp: body.currentTemp === null ? null : convert(body.currentTemp),
-    lastTemp: body.lastTemp === null ? null : convert(body.lastTemp),
-    target: { targetTemp: body.targetTemp, displayTemp: convert(body.targetTemp) },
+    currentTemp: body.currentTemp === null ? null : convertToDisplayUnit(body.currentTemp),
+    lastTemp: body.lastTemp === null ? null : convertToDisplayUnit(body.lastTemp),
+    target: { targetTemp: body.targetTemp, displayTemp: convertToDisplayUnit(body.targetTemp) },
     targetOptions: listTargetOptions(body, state.controllerUnits, displayUnit),
     heatMode: body.heatMode,
     heatModeLabel: getLabel(body.heatMode),

@@ -1,5 +1,5 @@
 import { executeWatchCommand } from '@shared/controller/executeWatchCommand';
-import { sleep } from '@shared/controller/timeout';
+import { sleep } from '@shared/async/timeout';
 import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
 import { CIRCUIT } from '../../../dev/simulator/createSimulator';
 import { advanceTimers, startServices } from '../../support/startServices';

@@ -1,4 +1,4 @@
-import { sleep } from '@shared/controller/timeout';
+import { sleep } from '@shared/async/timeout';
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import type { Fault } from '../../../../dev/simulator/createSimulator';

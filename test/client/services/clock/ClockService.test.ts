@@ -98,7 +98,7 @@ it("moves the clock to the phone's zone once that zone is adopted", async () => 
     device: { timeZone: 'Europe/Paris' },
   });
 
-  await waitForOutcome(services.clock.adoptDeviceTimeZone());
+  await waitForOutcome(services.clock.applyDeviceTimeZone());
 
   expect(simulator.log.writes).toMatchObject([{ time: parseTime('2026-07-11T03:43') }]);
 });

@@ -1,5 +1,5 @@
 import { ControllerError } from '@shared/controller/ControllerError';
-import { sleep } from '@shared/controller/timeout';
+import { sleep } from '@shared/async/timeout';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { createSwitchCommand, sendTracked } from './sendTracked';

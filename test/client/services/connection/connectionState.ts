@@ -4,8 +4,8 @@ export function getConnectionSummary(services) {
   return status.path ?? status.error?.code ?? status.phase;
 }
 
-export function countAttempts(simulator, target) {
-  return simulator.network.connectionAttempts.filter((attempt) => attempt.target === target).length;
+export function countAttempts(simulator, serviceName) {
+  return simulator.network.connectionAttempts.filter((attempt) => attempt.serviceName === serviceName).length;
 }
 
 export function prepareFaults(...faults) {

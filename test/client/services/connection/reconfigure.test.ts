@@ -1,4 +1,4 @@
-import { sleep } from '@shared/controller/timeout';
+import { sleep } from '@shared/async/timeout';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { resaveSettings } from '../../../support/resaveSettings';
 import { advanceTimers, startServices } from '../../../support/startServices';

@@ -1,4 +1,4 @@
-import { sleep } from '@shared/controller/timeout';
+import { sleep } from '@shared/async/timeout';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { CIRCUIT, DAY } from '../../../../dev/simulator/createSimulator';
 import { START_TIME_MS } from '../../../support/fixedTime';
@@ -16,10 +16,10 @@ const addJetsSchedule = ({ simulator }) =>
     days: DAY.fri,
   });
 
-async function startWithReminder(options = {}, target = 'spaJets') {
+async function startWithReminder(options = {}, kind = 'spaJets') {
   const app = await startServices(options);
-  app.services.reminders.setDelay(target, 15);
-  await app.services.reminders.setEnabled(target, true);
+  app.services.reminders.setDelay(kind, 15);
+  await app.services.reminders.setEnabled(kind, true);
   await advanceTimers(0);
   return { ...app, notifier: app.platform.notifier };
 }
@@ -126,7 +126,7 @@ describe('controller status', () => {
     expect(notifier.scheduleCalls).toEqual([]);
   });
 
-  it('arms when the target is turned on at the panel, and sends no command', async () => {
+  it('arms when the equipment is turned on at the panel, and sends no command', async () => {
     const { simulator, notifier } = await startWithReminder({}, 'spaHeat');
 
     simulator.panel.setCircuit(CIRCUIT.spa, true);

@@ -69,7 +69,7 @@ describe("after the phone's date was a year ahead", () => {
     expect(await observeWithWrongDate(app)).toBe(RUN_START_MS + 15 * MINUTE_MS);
   });
 
-  it('arms a running target again', async () => {
+  it('arms running equipment again', async () => {
     const app = await startWithScheduledJets(15);
     app.simulator.panel.setCircuit(CIRCUIT.jets, true);
 

@@ -3,7 +3,7 @@ import { DEFAULT_REMINDERS, setReminderDelay, setReminderEnabled } from '@shared
 import { applyCommand, applyObservation } from '@shared/domain/reminders/reminderArming';
 import { listExpectedNotifications } from '@shared/domain/reminders/reminderNotifications';
 import { expandSchedules } from '@shared/domain/reminders/reminderRuns';
-import { listTargetStatuses } from '@shared/domain/reminders/reminderTarget';
+import { listReminderStatuses } from '@shared/domain/reminders/reminderStatus';
 import { createExactOffset } from '@shared/domain/time/clockOffset';
 import { buildBody, buildState, updateCircuit } from '../stateExamples';
 
@@ -21,10 +21,10 @@ export class ReminderScenario {
   schedules = [];
   pendingCommands = [];
 
-  constructor(delaysByTarget = {}) {
-    for (const [target, delayMinutes] of Object.entries(delaysByTarget)) {
-      this.setDelay(target, delayMinutes);
-      this.setEnabled(target, true);
+  constructor(delaysByKind = {}) {
+    for (const [kind, delayMinutes] of Object.entries(delaysByKind)) {
+      this.setDelay(kind, delayMinutes);
+      this.setEnabled(kind, true);
     }
   }
 
@@ -32,12 +32,12 @@ export class ReminderScenario {
     this.now = Date.parse(`${date}T${time}Z`);
   }
 
-  setEnabled(target, enabled) {
-    this.updateReminder(target, setReminderEnabled(this.reminders[target], enabled, this.now));
+  setEnabled(kind, enabled) {
+    this.updateReminder(kind, setReminderEnabled(this.reminders[kind], enabled, this.now));
   }
 
-  setDelay(target, delayMinutes) {
-    this.updateReminder(target, setReminderDelay(this.reminders[target], delayMinutes, this.now));
+  setDelay(kind, delayMinutes) {
+    this.updateReminder(kind, setReminderDelay(this.reminders[kind], delayMinutes, this.now));
   }
 
   setSpaHeatMode(heatMode) {
@@ -73,7 +73,7 @@ export class ReminderScenario {
   }
 
   listNotifications() {
-    const statuses = listTargetStatuses(this.state, this.settings);
+    const statuses = listReminderStatuses(this.state, this.settings);
     return listExpectedNotifications(this.reminders, statuses, this.listRuns(), this.now);
   }
 
@@ -93,14 +93,14 @@ export class ReminderScenario {
   private applyRule(rule) {
     const { state, settings, pendingCommands, now } = this;
     const { isFreezeProtectionOn } = state;
-    for (const [target, reminder] of Object.entries(this.reminders)) {
-      const status = listTargetStatuses(state, settings).find((candidate) => candidate.target === target);
+    for (const [kind, reminder] of Object.entries(this.reminders)) {
+      const status = listReminderStatuses(state, settings).find((candidate) => candidate.kind === kind);
       const observation = { status, pendingCommands, isFreezeProtectionOn, runs: this.listRuns(), now };
-      this.updateReminder(target, rule(reminder, observation));
+      this.updateReminder(kind, rule(reminder, observation));
     }
   }
 
-  private updateReminder(target, reminder) {
-    this.reminders = { ...this.reminders, [target]: reminder };
+  private updateReminder(kind, reminder) {
+    this.reminders = { ...this.reminders, [kind]: reminder };
   }
 }

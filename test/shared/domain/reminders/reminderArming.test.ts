@@ -1,5 +1,5 @@
 import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
-import { listTargetStatuses } from '@shared/domain/reminders/reminderTarget';
+import { listReminderStatuses } from '@shared/domain/reminders/reminderStatus';
 import { AUX_ID, buildBody, buildState, JETS_ID, SPA_ID, updateCircuit } from '../stateExamples';
 import { ReminderScenario } from './ReminderScenario';
 
@@ -13,15 +13,15 @@ function startWithJetsOn(delayMinutes = 15) {
   return scenario;
 }
 
-describe('targets', () => {
+describe('equipment', () => {
   it.each([
     ['a pool only', [buildBody('pool')], []],
     ['a spa without a heater', [buildBody('spa', { supportedHeatModes: ['off'] })], ['spaMode', 'spaJets']],
     ['a heated spa', [buildBody('spa')], ['spaHeat', 'spaMode', 'spaJets']],
-  ])('lists the targets of %s', (_description, bodies, expectedTargets) => {
-    const statuses = listTargetStatuses(buildState({ bodies }), DEFAULT_CIRCUIT_SETTINGS);
+  ])('lists the statuses of %s', (_description, bodies, expectedKinds) => {
+    const statuses = listReminderStatuses(buildState({ bodies }), DEFAULT_CIRCUIT_SETTINGS);
 
-    expect(statuses.map(({ target }) => target)).toEqual(expectedTargets);
+    expect(statuses.map(({ kind }) => kind)).toEqual(expectedKinds);
   });
 
   it.each([
@@ -52,8 +52,8 @@ describe('commands', () => {
     ['spaHeat', 'off', [setSpaHeatMode('heater')], []],
     ['spaHeat', 'off', [switchCircuit(SPA_ID, true), setSpaHeatMode('heater')], ['12:15']],
     ['spaHeat', 'heater', [setSpaHeatMode('off'), switchCircuit(SPA_ID, true)], []],
-  ])('%s with heat mode %s after %j fires at %j', (target, heatMode, commands, expected) => {
-    const scenario = new ReminderScenario({ [target]: 15 });
+  ])('%s with heat mode %s after %j fires at %j', (kind, heatMode, commands, expected) => {
+    const scenario = new ReminderScenario({ [kind]: 15 });
     scenario.setSpaHeatMode(heatMode);
 
     commands.forEach((command) => scenario.sendCommand(command));
@@ -69,7 +69,7 @@ describe('commands', () => {
     expect(scenario.listNotifications()).toEqual([]);
   });
 
-  it('stays armed while the target is off and its command is pending', () => {
+  it('stays armed while the equipment is off and its command is pending', () => {
     const scenario = new ReminderScenario({ spaJets: 15 });
     scenario.sendCommand(switchCircuit(JETS_ID, true));
 
@@ -89,7 +89,7 @@ describe('commands', () => {
     expect(scenario.listFireTimes()).toEqual(['12:15']);
   });
 
-  it('keeps the time when a command repeats the state of a running target', () => {
+  it('keeps the time when a command repeats the state of running equipment', () => {
     const scenario = startWithJetsOn();
     scenario.setTime('12:10');
 
@@ -100,7 +100,7 @@ describe('commands', () => {
 });
 
 describe('observation', () => {
-  it('cancels when the target is off', () => {
+  it('cancels when the equipment is off', () => {
     const scenario = startWithJetsOn();
 
     scenario.observeCircuit('12:05', JETS_ID, false);
@@ -125,7 +125,7 @@ describe('observation', () => {
     expect(scenario.listFireTimes()).toEqual(['12:36']);
   });
 
-  it('treats a target that is on after its egg timer has elapsed as a new run', () => {
+  it('treats equipment that is on after its egg timer has elapsed as a new run', () => {
     const scenario = startWithJetsOn();
     scenario.state = updateCircuit(scenario.state, JETS_ID, { eggTimerMinutes: 30 });
 
@@ -177,7 +177,7 @@ describe('changed settings', () => {
     expect(scenario.listNotifications()).toEqual([]);
   });
 
-  it('counts from the moment of enabling when the target is already on', () => {
+  it('counts from the moment of enabling when the equipment is already on', () => {
     const scenario = new ReminderScenario();
     scenario.observeCircuit('12:00', JETS_ID, true);
     scenario.setTime('12:30');

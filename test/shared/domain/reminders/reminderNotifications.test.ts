@@ -218,7 +218,7 @@ describe('the limit', () => {
   it('keeps the armed notification first, then the soonest, 60 in total', () => {
     const [armed, ...scheduled] = startWithHourlyRuns().listNotifications();
 
-    expect(armed.status.target).toBe('spaMode');
+    expect(armed.status.kind).toBe('spaMode');
     expect(scheduled).toHaveLength(59);
     expect(scheduled.at(-1).fireAt).toBe(Date.parse('2027-06-16T10:25Z'));
   });

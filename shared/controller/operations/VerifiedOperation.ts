@@ -7,7 +7,7 @@ import {
   toControllerError,
   type ControllerErrorCode,
 } from '../ControllerError';
-import { getElapsedMs, sleep } from '../timeout';
+import { getElapsedMs, sleep } from '../../async/timeout';
 
 /** Adapters have taken 20 s to show a schedule write. */
 export const VERIFICATION_TIMEOUT_MS = 30_000;

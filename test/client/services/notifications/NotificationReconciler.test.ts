@@ -1,4 +1,4 @@
-import { NotificationReconciler } from '@/services/reminders/NotificationReconciler';
+import { NotificationReconciler } from '@/services/notifications/NotificationReconciler';
 import { RecordingNotifier } from '../../../support/RecordingNotifier';
 
 const buildNotification = (id, changes = {}) => ({

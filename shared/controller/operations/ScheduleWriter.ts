@@ -3,7 +3,7 @@ import { findSchedule, hasDefinition, isDefinitionApplied } from '../../domain/s
 import { hasFreeSlot, type ScheduleRequest } from '../../domain/schedules/scheduleValidation';
 import type { ControllerConnection } from '../ControllerConnection';
 import { ControllerError } from '../ControllerError';
-import { SerialQueue } from '../SerialQueue';
+import { SerialQueue } from '../../async/SerialQueue';
 import type { PendingCreate, PendingCreateStorage } from './pendingCreate';
 import { ScheduleCreation, type CreationResult } from './ScheduleCreation';
 import { assertEditable, assertUnchanged, ScheduleOperation } from './ScheduleOperation';

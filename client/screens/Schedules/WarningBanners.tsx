@@ -7,28 +7,28 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { describeDays, getScheduledCircuitName } from '@/lib/scheduleText';
 import { useNavigation } from '@react-navigation/native';
 import type { Schedule } from '@shared/domain/schedules/schedule';
-import { listScheduleAdvice, type ScheduleAdvice } from '@shared/domain/schedules/scheduleAdvice';
+import { listScheduleWarnings, type ScheduleWarning } from '@shared/domain/schedules/scheduleWarnings';
 import { useMemo, type ReactElement } from 'react';
 
 /** Points out a wrong controller clock and gaps in the week's circulation. */
-export function AdviceBanners({ schedules }: { schedules: Schedule[] }): ReactElement {
+export function WarningBanners({ schedules }: { schedules: Schedule[] }): ReactElement {
   const t = useTranslate();
   const formatters = useFormatters();
   const navigation = useNavigation();
   const state = useControllerState();
   const controls = useControls();
   const drift = useDriftDescription();
-  const adviceList = useMemo(
-    () => (state ? listScheduleAdvice(schedules, controls, state) : []),
+  const warnings = useMemo(
+    () => (state ? listScheduleWarnings(schedules, controls, state) : []),
     [schedules, controls, state],
   );
-  const describeAdvice = (advice: ScheduleAdvice): string => {
-    const days = describeDays(advice.days, t, formatters);
-    return advice.type === 'noCirculation'
-      ? t('schedules:advice.noCirculation', { days })
-      : t('schedules:advice.cleanerWithoutCirculation', {
+  const describeWarning = (warning: ScheduleWarning): string => {
+    const days = describeDays(warning.days, t, formatters);
+    return warning.type === 'noCirculation'
+      ? t('schedules:warning.noCirculation', { days })
+      : t('schedules:warning.cleanerWithoutCirculation', {
           days,
-          name: getScheduledCircuitName(advice.circuitId, controls, t),
+          name: getScheduledCircuitName(warning.circuitId, controls, t),
         });
   };
 
@@ -39,10 +39,10 @@ export function AdviceBanners({ schedules }: { schedules: Schedule[] }): ReactEl
           tone="heat"
           icon="clock"
           message={drift.message}
-          action={{ title: t('schedules:advice.checkClock'), onPress: () => navigation.navigate('Clock') }}
+          action={{ title: t('schedules:warning.checkClock'), onPress: () => navigation.navigate('Clock') }}
         />
       )}
-      {adviceList.map(describeAdvice).map((message) => (
+      {warnings.map(describeWarning).map((message) => (
         <Banner key={message} tone="light" icon="alert-circle" message={message} />
       ))}
     </>

@@ -1,5 +1,5 @@
-import { SerialQueue } from '@shared/controller/SerialQueue';
-import { sleep } from '@shared/controller/timeout';
+import { SerialQueue } from '@shared/async/SerialQueue';
+import { sleep } from '@shared/async/timeout';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

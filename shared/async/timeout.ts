@@ -1,4 +1,4 @@
-import { ControllerError } from './ControllerError';
+import { ControllerError } from '../controller/ControllerError';
 
 export function sleep(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));

@@ -1,4 +1,4 @@
-import { getBackoffDelayMs } from '@shared/controller/backoff';
+import { getBackoffDelayMs } from '@shared/async/backoff';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
-import { SerialQueue } from '@shared/controller/SerialQueue';
+import { SerialQueue } from '@shared/async/SerialQueue';
 import type { Notifier, ScheduledNotification } from './Notifier';
 
 /**

@@ -1,4 +1,4 @@
-import { getElapsedMs } from '../timeout';
+import { getElapsedMs } from '../../async/timeout';
 import { inspectSlot, type PendingCreate, type PendingCreateStorage } from './pendingCreate';
 import type { ScheduleOperation } from './ScheduleOperation';
 import { isTransientError, VERIFICATION_TIMEOUT_MS } from './VerifiedOperation';

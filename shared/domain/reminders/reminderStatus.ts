@@ -2,11 +2,11 @@ import type { CircuitSettings } from '../circuits/circuitSettings';
 import { buildControls, type Control } from '../circuits/control';
 import { applyPendingCommands, type Command, type PendingCommand } from '../command';
 import { findBody, findCircuit, type Body, type ControllerState } from '../controllerState';
-import type { ReminderTarget } from './reminder';
+import type { ReminderKind } from './reminder';
 
-/** The equipment that a reminder's target stands for on one controller. */
-export interface TargetStatus {
-  target: ReminderTarget;
+/** The equipment that a reminder kind stands for on one controller. */
+export interface ReminderStatus {
+  kind: ReminderKind;
   /** The Spa Mode control for 'spaHeat' and 'spaMode'; the Spa jets control for 'spaJets'. */
   control: Control;
   /** For 'spaHeat', the body whose heat mode also decides `isOn`; otherwise null. */
@@ -17,8 +17,8 @@ export interface TargetStatus {
   eggTimerMinutes: number;
 }
 
-/** Omits the targets whose equipment the controller lacks. */
-export function listTargetStatuses(state: ControllerState, settings: CircuitSettings): TargetStatus[] {
+/** Omits the kinds whose equipment the controller lacks. */
+export function listReminderStatuses(state: ControllerState, settings: CircuitSettings): ReminderStatus[] {
   const controls = buildControls(state, settings);
   const spaMode = controls.find((control) => control.role === 'spaMode');
   const spaJets = controls.find((control) => control.role === 'spaJets');
@@ -26,8 +26,8 @@ export function listTargetStatuses(state: ControllerState, settings: CircuitSett
   const hasSpaHeat = spa?.supportedHeatModes.some((heatMode) => heatMode !== 'off');
   const getEggTimerMinutes = (circuitId: number): number =>
     findCircuit(state, circuitId)?.eggTimerMinutes ?? Infinity;
-  const buildStatus = (target: ReminderTarget, control: Control, heatedBody: Body | null): TargetStatus => ({
-    target,
+  const buildStatus = (kind: ReminderKind, control: Control, heatedBody: Body | null): ReminderStatus => ({
+    kind,
     control,
     heatedBody,
     isOn: control.isOn && heatedBody?.heatMode !== 'off',
@@ -40,25 +40,25 @@ export function listTargetStatuses(state: ControllerState, settings: CircuitSett
   ];
 }
 
-export function isCommandForTarget(command: Command, { control, heatedBody }: TargetStatus): boolean {
+export function isCommandForReminder(command: Command, { control, heatedBody }: ReminderStatus): boolean {
   return command.type === 'setCircuit'
     ? control.circuitIds.includes(command.circuitId)
     : command.type === 'setHeatMode' && command.body === heatedBody?.kind;
 }
 
-/** True when the target will be on once `command` and the other `pendingCommands` have taken effect. */
-export function isCommandStartingTarget(
+/** True when the equipment will be on once `command` and the other `pendingCommands` have taken effect. */
+export function isCommandStartingRun(
   command: Command,
-  status: TargetStatus,
+  status: ReminderStatus,
   pendingCommands: PendingCommand[],
 ): boolean {
-  if (!isCommandForTarget(command, status) || (command.type === 'setCircuit' && !command.isOn)) {
+  if (!isCommandForReminder(command, status) || (command.type === 'setCircuit' && !command.isOn)) {
     return false;
   }
   const { control, heatedBody } = status;
   const commands: PendingCommand[] = [...pendingCommands, { command, stage: 'queued' }];
   const requestedStates = commands.flatMap((pending) =>
-    pending.command.type === 'setCircuit' && isCommandForTarget(pending.command, status)
+    pending.command.type === 'setCircuit' && isCommandForReminder(pending.command, status)
       ? [pending.command.isOn]
       : [],
   );

@@ -1,6 +1,6 @@
 import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
 import { buildControls } from '@shared/domain/circuits/control';
-import { listScheduleAdvice } from '@shared/domain/schedules/scheduleAdvice';
+import { listScheduleWarnings } from '@shared/domain/schedules/scheduleWarnings';
 import { DAY_PRESETS } from '@shared/domain/schedules/scheduleDays';
 import { BODY_CIRCUITS, buildCircuit, buildState } from '../stateExamples';
 import { buildSchedule } from './scheduleExamples';
@@ -17,11 +17,11 @@ const STATE = buildState({
   ],
 });
 
-const listAdvice = (...changesList) =>
-  listScheduleAdvice(changesList.map(buildSchedule), buildControls(STATE, DEFAULT_CIRCUIT_SETTINGS), STATE);
+const listWarnings = (...changesList) =>
+  listScheduleWarnings(changesList.map(buildSchedule), buildControls(STATE, DEFAULT_CIRCUIT_SETTINGS), STATE);
 
 it('names the days without circulation', () => {
-  expect(listAdvice({ days: DAY_PRESETS.weekdays })).toEqual([
+  expect(listWarnings({ days: DAY_PRESETS.weekdays })).toEqual([
     { type: 'noCirculation', days: ['Sat', 'Sun'] },
   ]);
 });
@@ -29,29 +29,31 @@ it('names the days without circulation', () => {
 it('counts a run that crosses midnight from Sunday for Monday', () => {
   const days = ['Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
-  expect(listAdvice({ days, startMinute: 1320, endMinute: 360 })).toEqual([]);
+  expect(listWarnings({ days, startMinute: 1320, endMinute: 360 })).toEqual([]);
 });
 
 it('counts a pump speed circuit as circulation', () => {
-  expect(listAdvice({ circuitId: POOL_HIGH_ID })).toEqual([]);
+  expect(listWarnings({ circuitId: POOL_HIGH_ID })).toEqual([]);
 });
 
 it('does not count a pool light as circulation', () => {
-  expect(listAdvice({ circuitId: POOL_LIGHT_ID })).toMatchObject([{ type: 'noCirculation' }]);
+  expect(listWarnings({ circuitId: POOL_LIGHT_ID })).toMatchObject([{ type: 'noCirculation' }]);
 });
 
 it('points out a cleaner that outlasts the circulation', () => {
-  expect(listAdvice({}, { circuitId: CLEANER_ID, days: ['Mon'], startMinute: 900, endMinute: 1020 })).toEqual(
-    [{ type: 'cleanerWithoutCirculation', circuitId: CLEANER_ID, days: ['Mon'] }],
-  );
+  expect(
+    listWarnings({}, { circuitId: CLEANER_ID, days: ['Mon'], startMinute: 900, endMinute: 1020 }),
+  ).toEqual([{ type: 'cleanerWithoutCirculation', circuitId: CLEANER_ID, days: ['Mon'] }]);
 });
 
 it('accepts a cleaner across two adjacent circulation circuits', () => {
   const poolHigh = { circuitId: POOL_HIGH_ID, startMinute: 960, endMinute: 1080 };
 
-  expect(listAdvice({}, poolHigh, { circuitId: CLEANER_ID, startMinute: 900, endMinute: 1020 })).toEqual([]);
+  expect(listWarnings({}, poolHigh, { circuitId: CLEANER_ID, startMinute: 900, endMinute: 1020 })).toEqual(
+    [],
+  );
 });
 
-it('gives no advice without a recurring schedule', () => {
-  expect(listAdvice({ kind: 'eggTimer' })).toEqual([]);
+it('gives no warning without a recurring schedule', () => {
+  expect(listWarnings({ kind: 'eggTimer' })).toEqual([]);
 });

@@ -6,23 +6,23 @@ import { DAY_MS, WEEK_MS } from '../time/timeUnits';
 import { WEEKDAYS, type Schedule, type Weekday } from './schedule';
 import { listOccurrences, listScheduleRuns } from './scheduleRuns';
 
-export type ScheduleAdvice =
+export type ScheduleWarning =
   | { type: 'noCirculation'; days: Weekday[] }
   /** `days` are the start days of the cleaner's runs that circulation does not cover in full. */
   | { type: 'cleanerWithoutCirculation'; circuitId: number; days: Weekday[] };
 
-/** Recurring schedules repeat weekly, so any week that begins on a Monday gives the same advice. */
+/** Recurring schedules repeat weekly, so any week that begins on a Monday gives the same warnings. */
 const MONDAY_MS = Date.UTC(2024, 0, 1);
 
 /** A variable-speed pump is often run by generic circuits such as "Pool High" or "Low Speed". */
 const PUMP_WORDS = ['pool', 'pump', 'filter', 'speed', 'filtration', 'pompe', 'bomba', 'filtro'];
 
-/** Returns no advice without a recurring schedule: such a pool may run from the pump's own timer. */
-export function listScheduleAdvice(
+/** Returns no warning without a recurring schedule: such a pool may run from the pump's own timer. */
+export function listScheduleWarnings(
   schedules: Schedule[],
   controls: Control[],
   state: ControllerState,
-): ScheduleAdvice[] {
+): ScheduleWarning[] {
   const recurringSchedules = schedules.filter((schedule) => schedule.kind === 'recurring');
   if (recurringSchedules.length === 0) {
     return [];
@@ -39,9 +39,9 @@ export function listScheduleAdvice(
     circulation.some((interval) => interval.startMs <= startMs && endMs <= interval.endMs);
 
   const idleDays = filterDays((day) => !circulation.some((interval) => isOverlapping(interval, day)));
-  const cleanerAdvice = controls
+  const cleanerWarnings = controls
     .filter((control) => control.category === 'cleaner')
-    .map((control): ScheduleAdvice => {
+    .map((control): ScheduleWarning => {
       const cleanerSchedules = selectSchedules(control);
       const days = filterDays((day) =>
         cleanerSchedules
@@ -50,8 +50,8 @@ export function listScheduleAdvice(
       );
       return { type: 'cleanerWithoutCirculation', circuitId: Number(control.controlId), days };
     });
-  const advice: ScheduleAdvice[] = [{ type: 'noCirculation', days: idleDays }, ...cleanerAdvice];
-  return advice.filter(({ days }) => days.length > 0);
+  const warnings: ScheduleWarning[] = [{ type: 'noCirculation', days: idleDays }, ...cleanerWarnings];
+  return warnings.filter(({ days }) => days.length > 0);
 }
 
 function isCirculationControl(control: Control, state: ControllerState): boolean {
