@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Footnote';
 import { Grid } from '@/components/Grid';
 import { Screen } from '@/components/Screen';
-import { SegmentedControl } from './SegmentedControl';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useTranslate } from '@/hooks/useTranslate';

@@ -5,10 +5,10 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import NativeSegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import type { Option } from '@/components/PickerRow';
+import { Icon } from './Icon';
+import { ListGroup } from './ListGroup';
+import { ListRow } from './ListRow';
+import type { Option } from './PickerRow';
 
 const FONT = {
   fontSize: TYPOGRAPHY.captionStrong.fontSize,
