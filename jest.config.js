@@ -2,9 +2,10 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 
 const TEST_TIMEOUT_MS = 60_000;
 
-// @noble/ciphers ships only ES modules, so Babel must transform it.
+// These packages ship only ES modules, so Babel must transform them.
+const ES_MODULE_PACKAGES = '@noble|d3-|internmap';
 const transformIgnorePatterns = iosPreset.transformIgnorePatterns.map((pattern) =>
-  pattern.replace('(?!(', '(?!(@noble|'),
+  pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
 );
 
 /** Runs the tests that render components (*.test.tsx) under the preset of `platform`. */
@@ -26,7 +27,7 @@ const nodeProject = {
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/client/$1', '^@shared/(.*)$': '<rootDir>/shared/$1' },
-  transformIgnorePatterns: ['/node_modules/(?!@noble)'],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
 };
 
 module.exports = {

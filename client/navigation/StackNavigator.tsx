@@ -8,6 +8,7 @@ import { ClockScreen } from '@/screens/Clock/ClockScreen';
 import { ConnectionLogScreen } from '@/screens/ConnectionLog/ConnectionLogScreen';
 import { ConnectionSetupScreen } from '@/screens/ConnectionSetup/ConnectionSetupScreen';
 import { EquipmentScreen } from '@/screens/Equipment/EquipmentScreen';
+import { HistoryScreen } from '@/screens/History/HistoryScreen';
 import { LegalScreen } from '@/screens/Legal/LegalScreen';
 import { RemindersScreen } from '@/screens/Reminders/RemindersScreen';
 import { ScheduleEditorScreen } from '@/screens/ScheduleEditor/ScheduleEditorScreen';
@@ -45,6 +46,7 @@ export function StackNavigator(): ReactElement {
             options={{ headerShown: false, title: t('appName') }}
           />
           <Stack.Screen name="BodyDetail" component={BodyDetailScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} options={{ title: t('history:title') }} />
           <Stack.Screen
             name="Equipment"
             component={EquipmentScreen}

@@ -14,6 +14,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ConnectionSetup: undefined;
   BodyDetail: { body: BodyKind };
+  History: undefined;
   Equipment: undefined;
   CircuitAssignment: { role: 'spaJets' | 'poolLights' };
   ScheduleEditor: { scheduleId?: number };

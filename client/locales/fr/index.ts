@@ -4,6 +4,7 @@ import common from './common.json';
 import dashboard from './dashboard.json';
 import equipment from './equipment.json';
 import errors from './errors.json';
+import history from './history.json';
 import lights from './lights.json';
 import reminders from './reminders.json';
 import schedules from './schedules.json';
@@ -20,6 +21,7 @@ export const fr = {
   dashboard,
   equipment,
   errors,
+  history,
   lights,
   reminders,
   schedules,
