@@ -1,4 +1,5 @@
 import type { NetworkMonitor, NetworkType } from '@/services/Platform';
+import { requireNativeModule } from 'expo';
 import {
   addNetworkStateListener,
   getIpAddressAsync,
@@ -6,9 +7,15 @@ import {
   NetworkStateType,
   type NetworkState,
 } from 'expo-network';
+import { Platform } from 'react-native';
 
-/** What expo-network reports for a device without a Wi-Fi or Ethernet address. */
-const UNSPECIFIED_ADDRESS = '0.0.0.0';
+/** Implemented in modules/lan-addresses. */
+interface LanAddressesModule {
+  listAddresses(): Promise<string[]>;
+}
+
+/** The unspecified address of a device without Wi-Fi, and the link-local address of a cable to a computer. */
+const UNROUTABLE_ADDRESS_PATTERN = /^(0\.0\.0\.0$|169\.254\.)/;
 
 function toNetworkType({ type }: NetworkState): NetworkType {
   switch (type) {
@@ -28,9 +35,16 @@ async function getType(): Promise<NetworkType> {
   return toNetworkType(await getNetworkStateAsync());
 }
 
+/** On iOS expo-network reports only the last interface, which need not be the Wi-Fi one. */
+async function listIpAddresses(): Promise<string[]> {
+  return Platform.OS === 'ios'
+    ? requireNativeModule<LanAddressesModule>('LanAddresses').listAddresses()
+    : [await getIpAddressAsync()];
+}
+
 async function getIpAddress(): Promise<string | null> {
-  const address = await getIpAddressAsync().catch(() => UNSPECIFIED_ADDRESS);
-  return address === UNSPECIFIED_ADDRESS ? null : address;
+  const addresses = await listIpAddresses().catch(() => []);
+  return addresses.find((address) => !UNROUTABLE_ADDRESS_PATTERN.test(address)) ?? null;
 }
 
 /** The network's name needs the location permission, so the device's address tells two Wi-Fi networks apart. */

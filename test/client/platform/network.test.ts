@@ -1,17 +1,22 @@
 import { network } from '@/platform/network';
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { Platform } from 'react-native';
 
-const mockDevice = { type: 'WIFI', ipAddress: '', emit: (_state: { type: string }) => undefined };
+const mockDevice = { type: 'WIFI', ipAddresses: [''], emit: (_state: { type: string }) => undefined };
 
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({ listAddresses: async () => mockDevice.ipAddresses }),
+}));
 jest.mock('expo-network', () => ({
   NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET', CELLULAR: 'CELLULAR', NONE: 'NONE' },
   getNetworkStateAsync: async () => ({ type: mockDevice.type }),
-  getIpAddressAsync: async () => mockDevice.ipAddress,
+  getIpAddressAsync: async () => mockDevice.ipAddresses.at(-1),
   addNetworkStateListener: (listener: typeof mockDevice.emit) => (mockDevice.emit = listener),
 }));
 
 async function reportNetwork(type: string, ipAddress: string) {
-  Object.assign(mockDevice, { type, ipAddress });
+  Object.assign(mockDevice, { type, ipAddresses: [ipAddress] });
   mockDevice.emit({ type });
   await flushPromises();
 }
@@ -33,8 +38,16 @@ it.each([
   expect(listener.mock.calls).toEqual(expectedCalls);
 });
 
-it('reports no address for 0.0.0.0', async () => {
-  mockDevice.ipAddress = '0.0.0.0';
+it.each([
+  ['ios', ['192.168.1.23', '169.254.9.200'], '192.168.1.23'],
+  ['ios', ['169.254.9.200', '10.1.120.4'], '10.1.120.4'],
+  ['ios', ['169.254.9.200'], null],
+  ['ios', [], null],
+  ['android', ['192.168.1.23'], '192.168.1.23'],
+  ['android', ['0.0.0.0'], null],
+] as const)('on %s with the addresses %j reports %s', async (os, ipAddresses, expectedAddress) => {
+  Platform.OS = os;
+  mockDevice.ipAddresses = [...ipAddresses];
 
-  expect(await network.getIpAddress()).toBeNull();
+  expect(await network.getIpAddress()).toBe(expectedAddress);
 });
