@@ -1,5 +1,6 @@
 import type { NotificationPermission, Notifier } from '@/services/notifications/Notifier';
 import * as Notifications from 'expo-notifications';
+import { showPermissionPrompt } from './appState';
 
 const CHANNEL_ID = 'reminders';
 
@@ -32,7 +33,7 @@ export function createNotifier(): Notifier {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
       const ios = { allowAlert: true, allowSound: true, allowBadge: false };
-      const { status } = await Notifications.requestPermissionsAsync({ ios });
+      const { status } = await showPermissionPrompt(() => Notifications.requestPermissionsAsync({ ios }));
       return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied';
     },
     async setChannelName(name) {

@@ -7,6 +7,7 @@ const mockNotifications = {
   setNotificationChannelAsync: jest.fn(),
 };
 
+jest.mock('react-native', () => ({}));
 jest.mock('expo-notifications', () => ({
   PermissionStatus: { GRANTED: 'granted' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
