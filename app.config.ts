@@ -12,7 +12,10 @@ const LOCAL_NETWORK_USAGE = {
   es: 'Warmside se conecta al adaptador del controlador de tu piscina en tu red doméstica.',
 };
 
-/** The required-reason APIs that React Native and the Expo modules call, with Apple's reason codes. */
+/**
+ * The required-reason APIs that React Native, the Expo modules and the watch app call, with Apple's reason codes.
+ * `pod install` adds this manifest to the watch target too, so a second one there fails the build.
+ */
 const ACCESSED_API_REASONS = {
   NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
   NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1'],
@@ -55,18 +58,22 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-/** The server receives the remote password, so only a development build may reach it without TLS. */
-function validateServerUrl({ EXPO_PUBLIC_SERVER_URL, EAS_BUILD_PROFILE, NODE_ENV }: NodeJS.ProcessEnv): void {
+/** The server receives the remote password, and the stores require a privacy policy. */
+const RELEASE_URL_SETTINGS = ['EXPO_PUBLIC_SERVER_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'];
+
+function validateReleaseUrls(environment: NodeJS.ProcessEnv): void {
+  const { EAS_BUILD_PROFILE, NODE_ENV } = environment;
   const isRelease = EAS_BUILD_PROFILE ? EAS_BUILD_PROFILE !== 'development' : NODE_ENV === 'production';
-  if (isRelease && !EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
-    throw new Error(
-      `EXPO_PUBLIC_SERVER_URL must be an https:// URL in a release build, but is "${EXPO_PUBLIC_SERVER_URL ?? ''}"`,
-    );
+  for (const name of RELEASE_URL_SETTINGS) {
+    const url = environment[name] ?? '';
+    if (isRelease && !/^https:\/\/\S+$/.test(url)) {
+      throw new Error(`${name} must be an https:// URL in a release build, but is "${url}"`);
+    }
   }
 }
 
 export default function createAppConfig(): ExpoConfig {
-  validateServerUrl(process.env);
+  validateReleaseUrls(process.env);
   // Apple grants this entitlement on request, and signing fails with it until then.
   const hasMulticastEntitlement = process.env.IOS_MULTICAST_ENTITLEMENT === 'true';
   return {
@@ -92,7 +99,7 @@ export default function createAppConfig(): ExpoConfig {
       entitlements: hasMulticastEntitlement ? { 'com.apple.developer.networking.multicast': true } : {},
       infoPlist: {
         NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE.en,
-        NSBonjourServices: ['_poolcontroller._tcp'],
+        NSBonjourServices: ['_poolcontroller._tcp', '_warmside._tcp'],
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
       privacyManifests: {
@@ -125,8 +132,16 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-notifications', { icon: './assets/notification-icon.png', color: AZURE }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: LANGUAGES }],
-      // nodejs-poolController serves plain HTTP at an address that is unknown at build time.
-      ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+      [
+        'expo-build-properties',
+        {
+          // nodejs-poolController serves plain HTTP at an address that is unknown at build time.
+          android: { usesCleartextTraffic: true },
+          // An app that is built with Xcode 27 crashes at launch without a scene manifest.
+          ios: { enableSceneSupport: true },
+        },
+      ],
+      './plugins/withReactHostAtLaunch',
       [
         'expo-splash-screen',
         {

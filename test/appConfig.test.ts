@@ -1,6 +1,10 @@
 import createAppConfig from '../app.config';
 
 const MULTICAST_ENTITLEMENT = 'com.apple.developer.networking.multicast';
+const RELEASE_URLS = {
+  EXPO_PUBLIC_SERVER_URL: 'https://warmside.example',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://warmside.example/privacy',
+};
 
 function createConfigWith(environment: Record<string, string>) {
   jest.replaceProperty(process, 'env', { NODE_ENV: 'development', ...environment });
@@ -9,12 +13,21 @@ function createConfigWith(environment: Record<string, string>) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it.each<Record<string, string>>([
-  { EAS_BUILD_PROFILE: 'production' },
-  { EAS_BUILD_PROFILE: 'preview', EXPO_PUBLIC_SERVER_URL: 'http://warmside.example' },
-  { NODE_ENV: 'production', EXPO_PUBLIC_SERVER_URL: 'http://warmside.example' },
-])('refuses a release build with %j', (environment) => {
-  expect(() => createConfigWith(environment)).toThrow('EXPO_PUBLIC_SERVER_URL must be an https:// URL');
+describe.each(Object.keys(RELEASE_URLS))('%s', (name) => {
+  it.each([
+    [{ EAS_BUILD_PROFILE: 'production' }, ''],
+    [{ EAS_BUILD_PROFILE: 'production' }, 'https://'],
+    [{ EAS_BUILD_PROFILE: 'preview' }, 'http://warmside.example'],
+    [{ NODE_ENV: 'production' }, 'http://warmside.example'],
+  ])('refuses the release build %j with "%s"', (profile, url) => {
+    expect(() => createConfigWith({ ...profile, ...RELEASE_URLS, [name]: url })).toThrow(
+      `${name} must be an https:// URL`,
+    );
+  });
+});
+
+it('accepts a release build with both URLs', () => {
+  expect(() => createConfigWith({ EAS_BUILD_PROFILE: 'production', ...RELEASE_URLS })).not.toThrow();
 });
 
 it('allows a development build to use plain HTTP', () => {

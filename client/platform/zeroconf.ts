@@ -4,8 +4,10 @@ import type { DiscoveredAdapter } from '@shared/domain/adapter';
 import { AppState } from 'react-native';
 import Zeroconf from 'react-native-zeroconf';
 
-/** app.config.ts declares the same type, as `_poolcontroller._tcp`, in NSBonjourServices. */
-const SERVICE_TYPE = 'poolcontroller';
+// app.config.ts declares both types in NSBonjourServices.
+const ADAPTER_SERVICE_TYPE = 'poolcontroller';
+/** The permission probe publishes the phone under this type, so it must differ from the one that is browsed. */
+const PROBE_SERVICE_TYPE = 'warmside';
 
 export function browseHttpAdapters(onFound: (adapter: DiscoveredAdapter) => void, signal: AbortSignal): void {
   // Each instance has its own scan, so stopping one does not end a concurrent search.
@@ -15,7 +17,7 @@ export function browseHttpAdapters(onFound: (adapter: DiscoveredAdapter) => void
       onFound({ adapterType: 'njspc', host, port, name });
     }
   });
-  zeroconf.scan({ type: SERVICE_TYPE });
+  zeroconf.scan({ type: ADAPTER_SERVICE_TYPE });
   addAbortListener(signal, () => {
     zeroconf.stop();
     zeroconf.removeDeviceListeners();
@@ -39,8 +41,12 @@ function waitForAppStateChange(): Promise<void> {
   });
 }
 
-function probeLocalNetwork(): Promise<LocalNetworkPermission> {
+async function probeLocalNetwork(): Promise<LocalNetworkPermission> {
+  // In the background iOS shows no prompt, and denies an undecided permission.
+  if (AppState.currentState === 'background') {
+    return 'unknown';
+  }
   const zeroconf = new Zeroconf();
   zeroconf.removeDeviceListeners();
-  return zeroconf.checkLocalNetworkAccess({ type: SERVICE_TYPE }).catch(() => 'unknown');
+  return zeroconf.checkLocalNetworkAccess({ type: PROBE_SERVICE_TYPE }).catch(() => 'unknown');
 }

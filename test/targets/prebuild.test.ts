@@ -1,7 +1,7 @@
 import { XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -16,6 +16,10 @@ function readGeneratedFile(file) {
   return readFileSync(path.join(directory, file), 'utf8');
 }
 
+function readInfoPlist() {
+  return plist.parse(readGeneratedFile('ios/Warmside/Info.plist'));
+}
+
 function findTarget(name) {
   return project.rootObject.props.targets.find((target) => target.props.name === name);
 }
@@ -27,7 +31,7 @@ function getReleaseSettings(targetName) {
 
 beforeAll(() => {
   directory = mkdtempSync(path.join(tmpdir(), 'warmside-prebuild-'));
-  for (const entry of ['package.json', 'app.config.ts', 'assets', 'plugins', 'targets/watch']) {
+  for (const entry of ['package.json', 'app.config.ts', 'assets', 'modules', 'plugins', 'targets/watch']) {
     cpSync(path.join(ROOT_DIRECTORY, entry), path.join(directory, entry), { recursive: true });
   }
   symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
@@ -71,7 +75,7 @@ describe('the generated Xcode project', () => {
   });
 
   it('gives both apps the same version and build number', () => {
-    const phoneInfo = plist.parse(readGeneratedFile('ios/Warmside/Info.plist'));
+    const phoneInfo = readInfoPlist();
     const { MARKETING_VERSION, CURRENT_PROJECT_VERSION } = getReleaseSettings('WarmsideWatch');
 
     expect(`${MARKETING_VERSION}`).toBe(phoneInfo.CFBundleShortVersionString);
@@ -83,6 +87,54 @@ describe('the generated Xcode project', () => {
     const [{ filename }] = JSON.parse(readGeneratedFile(`${iconDirectory}/Contents.json`)).images;
 
     expect(existsSync(path.join(directory, iconDirectory, filename))).toBe(true);
+  });
+
+  it("leaves the watch's privacy manifest to pod install, which adds the phone's", () => {
+    const watchFiles = readdirSync(path.join(directory, 'targets/watch'), { recursive: true });
+
+    expect(watchFiles.filter((file) => file.endsWith('.xcprivacy'))).toEqual([]);
+  });
+
+  it("declares the watch's use of UserDefaults in the phone's privacy manifest", () => {
+    const manifest = plist.parse(readGeneratedFile('ios/Warmside/PrivacyInfo.xcprivacy'));
+
+    expect(manifest.NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+      NSPrivacyAccessedAPITypeReasons: ['CA92.1'],
+    });
+  });
+
+  it('adopts the scene life cycle', () => {
+    const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
+  it('starts the React host in didFinishLaunching, and leaves the window to the scene', () => {
+    const appDelegate = readGeneratedFile('ios/Warmside/AppDelegate.swift');
+    const [launchBody] = /reactNativeFactory = factory.*?return super/s.exec(appDelegate);
+
+    expect(launchBody).toContain('factory.rootViewFactory.initializeReactHost(');
+    expect(launchBody).not.toContain('startReactNative');
+  });
+
+  it("declares a service type for the permission probe beside the adapters' type", () => {
+    expect(readInfoPlist().NSBonjourServices).toEqual(
+      expect.arrayContaining(['_poolcontroller._tcp', '_warmside._tcp']),
+    );
+  });
+
+  it('links the module that lists the LAN addresses', () => {
+    const output = execFileSync(
+      process.execPath,
+      [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'apple', '--json'],
+      { cwd: directory, encoding: 'utf8' },
+    );
+    const podNames = JSON.parse(output).modules.flatMap(({ pods }) => pods.map(({ podName }) => podName));
+
+    expect(podNames).toContain('LanAddresses');
   });
 
   it('lists the three languages', () => {
@@ -99,7 +151,7 @@ describe('the generated Xcode project', () => {
   });
 
   it('asks for no other permission', () => {
-    const keys = Object.keys(plist.parse(readGeneratedFile('ios/Warmside/Info.plist')));
+    const keys = Object.keys(readInfoPlist());
 
     expect(keys.filter((key) => key.endsWith('UsageDescription'))).toEqual([
       'NSLocalNetworkUsageDescription',

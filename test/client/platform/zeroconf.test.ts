@@ -66,3 +66,23 @@ it("reports a failed probe as 'unknown'", async () => {
 
   expect(await checkLocalNetworkPermission()).toBe('unknown');
 });
+
+it('probes a service type that no search lists', async () => {
+  const { scan, checkLocalNetworkAccess } = mockZeroconf();
+  checkLocalNetworkAccess.mockResolvedValue('granted');
+  AppState.currentState = 'active';
+
+  browseHttpAdapters(jest.fn(), new AbortController().signal);
+  await checkLocalNetworkPermission();
+
+  expect(scan).toHaveBeenCalledWith({ type: 'poolcontroller' });
+  expect(checkLocalNetworkAccess).toHaveBeenCalledWith({ type: 'warmside' });
+});
+
+it('does not probe in the background', async () => {
+  const { checkLocalNetworkAccess } = mockZeroconf();
+  AppState.currentState = 'background';
+
+  expect(await checkLocalNetworkPermission()).toBe('unknown');
+  expect(checkLocalNetworkAccess).not.toHaveBeenCalled();
+});
