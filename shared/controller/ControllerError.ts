@@ -30,6 +30,7 @@ export const CONTROLLER_ERROR_CODES = [
   // Schedules
   'invalidSchedule',
   'scheduleSlotsFull',
+  'circuitProgramsFull',
   'scheduleNotFound',
   'scheduleReadOnly',
   'scheduleChanged',

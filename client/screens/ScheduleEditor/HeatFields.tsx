@@ -12,6 +12,7 @@ import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getHeatModeName } from '@/lib/displayNames';
 import type { Body, ControllerState, HeatMode } from '@shared/domain/controllerState';
+import { hasTargetWithoutHeat } from '@shared/domain/schedules/scheduleHeat';
 import { clampTarget, getTargetLimits, stepTarget } from '@shared/domain/target';
 import { convertForDisplay } from '@shared/domain/temperature';
 import type { ReactElement } from 'react';
@@ -87,6 +88,14 @@ export function HeatFields({ body, state, isDisabled }: HeatFieldsProps): ReactE
         name="heatSetpoint"
         range={{ min: formatTemperature(minTarget), max: formatTemperature(maxTarget) }}
       />
+      {hasTargetWithoutHeat({ heatMode: modeField.value, heatSetpoint: targetTemp }, body) && (
+        <Banner
+          isAnnounced
+          tone="heat"
+          icon="alert-circle"
+          message={t('schedules:editor.targetWithoutHeat')}
+        />
+      )}
       {hasHeat && <Footnote>{t('schedules:editor.heatFootnote')}</Footnote>}
       {hasHeat && !runsHeatOnController && (
         <Banner tone="heat" icon="info" message={t('schedules:editor.heatOnAdapter')} />

@@ -22,6 +22,7 @@ import { HeatFields } from './HeatFields';
 import { resolveScheduleForm, type ScheduleFormValues } from './scheduleForm';
 import { TimeFields } from './TimeFields';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
+import { useLongRunConfirmation } from './useLongRunConfirmation';
 import { useScheduleWrites } from './useScheduleWrites';
 import { WriteStatusBanner } from './WriteStatusBanner';
 
@@ -53,10 +54,12 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
   const body = typeof values.circuitId === 'number' ? findCircuitBody(state, values.circuitId) : undefined;
   const runningAction = status.phase === 'writing' ? status.action : null;
   const isBusy = runningAction !== null || status.phase === 'done';
-  const submitForm = form.handleSubmit(
-    (validValues) => saveSchedule(validValues, form.reset),
-    playErrorHaptic,
-  );
+  const confirmLongRun = useLongRunConfirmation(state);
+  const submitForm = form.handleSubmit(async (validValues) => {
+    if (await confirmLongRun(validValues)) {
+      await saveSchedule(validValues, form.reset);
+    }
+  }, playErrorHaptic);
   useLeaveConfirmation(!isEqual(values, baseValues), status.phase);
 
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
@@ -114,7 +117,7 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
       <Screen ref={scrollView} footer={footer}>
         <ConnectionBanner />
         <WriteStatusBanner status={status} />
-        <CircuitField isDisabled={isBusy} />
+        <CircuitField state={state} isNewSchedule={initialRecord === null} isDisabled={isBusy} />
         <DaysField isDisabled={isBusy} />
         <TimeFields isDisabled={isBusy} />
         {body && <HeatFields body={body} state={state} isDisabled={isBusy} />}

@@ -5,10 +5,11 @@ import { ListGroup } from '@/components/ListGroup';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslate } from '@/hooks/useTranslate';
+import { getShiftedEndMinute } from '@shared/domain/schedules/scheduleTimes';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { fromWallClockMs } from '@shared/domain/time/wallClockTime';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { FieldError } from './FieldError';
 import type { ScheduleFormValues } from './scheduleForm';
 
@@ -18,21 +19,35 @@ const PICKER_DAY_MS = Date.UTC(2024, 0, 1);
 export function TimeFields({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const t = useTranslate();
   const formatters = useFormatters();
-  const [startMinute, endMinute] = useWatch<ScheduleFormValues, ['startMinute', 'endMinute']>({
-    name: ['startMinute', 'endMinute'],
-  });
-  const isOvernight = endsOnNextDay({ startMinute, endMinute });
-  const duration = formatters.formatDuration(getDurationMinutes({ startMinute, endMinute }));
+  const { field: startField } = useController<ScheduleFormValues, 'startMinute'>({ name: 'startMinute' });
+  const { field: endField } = useController<ScheduleFormValues, 'endMinute'>({ name: 'endMinute' });
+  const times = { startMinute: startField.value, endMinute: endField.value };
+  const isOvernight = endsOnNextDay(times);
+  const duration = formatters.formatDuration(getDurationMinutes(times));
+  const moveStart = (startMinute: number): void => {
+    startField.onChange(startMinute);
+    endField.onChange(getShiftedEndMinute(times, startMinute));
+  };
 
   return (
     <>
       <SectionLabel title={t('schedules:editor.time')} />
       <ListGroup>
-        <TimeRow name="startMinute" title={t('schedules:editor.start')} isDisabled={isDisabled} />
-        <TimeRow name="endMinute" title={t('schedules:editor.end')} isDisabled={isDisabled} />
+        <TimeRow
+          title={t('schedules:editor.start')}
+          minuteOfDay={times.startMinute}
+          onChange={moveStart}
+          isDisabled={isDisabled}
+        />
+        <TimeRow
+          title={t('schedules:editor.end')}
+          minuteOfDay={times.endMinute}
+          onChange={endField.onChange}
+          isDisabled={isDisabled}
+        />
       </ListGroup>
       <FieldError name="endMinute" />
-      {startMinute !== endMinute && (
+      {times.startMinute !== times.endMinute && (
         <Banner
           tone="primary"
           icon={isOvernight ? 'moon' : 'clock'}
@@ -46,20 +61,19 @@ export function TimeFields({ isDisabled }: { isDisabled: boolean }): ReactElemen
 }
 
 interface TimeRowProps {
-  name: 'startMinute' | 'endMinute';
   title: string;
+  minuteOfDay: number;
+  onChange(minuteOfDay: number): void;
   isDisabled: boolean;
 }
 
-function TimeRow({ name, title, isDisabled }: TimeRowProps): ReactElement {
-  // The equal-times error is on endMinute, and a change of either field can clear it.
-  const { field } = useController<ScheduleFormValues, typeof name>({ name, rules: { deps: ['endMinute'] } });
+function TimeRow({ title, minuteOfDay, onChange, isDisabled }: TimeRowProps): ReactElement {
   return (
     <DateTimeRow
       title={title}
       mode="time"
-      value={fromWallClockMs(PICKER_DAY_MS + field.value * MINUTE_MS)}
-      onChange={({ hour, minute }) => field.onChange(hour * 60 + minute)}
+      value={fromWallClockMs(PICKER_DAY_MS + minuteOfDay * MINUTE_MS)}
+      onChange={({ hour, minute }) => onChange(hour * 60 + minute)}
       isDisabled={isDisabled}
     />
   );

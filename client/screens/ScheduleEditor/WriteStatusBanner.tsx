@@ -7,6 +7,7 @@ import type { WriteStatus } from './useScheduleWrites';
 /** A retry of the same write fails again with these codes. */
 const PERMANENT_ERROR_CODES: ControllerErrorCode[] = [
   'scheduleSlotsFull',
+  'circuitProgramsFull',
   'scheduleNotFound',
   'scheduleReadOnly',
   'notSupportedByAdapter',

@@ -1,5 +1,6 @@
 import type { ControllerState } from '@shared/domain/controllerState';
 import type { ScheduleDefinition } from '@shared/domain/schedules/schedule';
+import { DAYTIME_TIMES } from '@shared/domain/schedules/scheduleTimes';
 import {
   listScheduleViolations,
   type ScheduleRequest,
@@ -24,8 +25,7 @@ const NO_CIRCUIT_ID = -1;
 export const NEW_SCHEDULE_VALUES: ScheduleFormValues = {
   circuitId: null,
   days: [],
-  startMinute: 9 * 60,
-  endMinute: 17 * 60,
+  ...DAYTIME_TIMES,
   heatMode: null,
   heatSetpoint: null,
 };

@@ -1,5 +1,9 @@
 import type { Schedule, ScheduleList } from '../../domain/schedules/schedule';
 import { findSchedule, hasDefinition, isDefinitionApplied } from '../../domain/schedules/scheduleComparison';
+import {
+  hasFreeCircuitProgram,
+  MAX_EASYTOUCH_CIRCUIT_PROGRAM_COUNT,
+} from '../../domain/schedules/scheduleSlots';
 import { hasFreeSlot, type ScheduleRequest } from '../../domain/schedules/scheduleValidation';
 import type { ControllerConnection } from '../ControllerConnection';
 import { ControllerError } from '../ControllerError';
@@ -37,7 +41,7 @@ export class ScheduleWriter {
       const list = await operation.listSchedules();
       const draftRecord = this.findDraftRecord(list, draftId);
       if (draftRecord) {
-        await this.writeUpdate(operation, draftRecord, request);
+        await this.writeUpdate(operation, list, draftRecord, request);
       } else if (!list.schedules.some((record) => hasDefinition(record, request.definition))) {
         await this.writeCreate(operation, list, request, draftId);
       }
@@ -49,10 +53,11 @@ export class ScheduleWriter {
     return this.runOperation(async (operation) => {
       assertEditable(shownRecord);
       await operation.assertValid(request);
-      const record = findSchedule(await operation.listSchedules(), shownRecord.controllerScheduleId);
+      const list = await operation.listSchedules();
+      const record = findSchedule(list, shownRecord.controllerScheduleId);
       if (!record || !hasDefinition(record, request.definition)) {
         assertUnchanged(shownRecord, record);
-        await this.writeUpdate(operation, shownRecord, request);
+        await this.writeUpdate(operation, list, shownRecord, request);
       }
     });
   }
@@ -107,6 +112,7 @@ export class ScheduleWriter {
       const message = `${list.schedules.length} of ${list.totalSlotCount} schedule slots are used`;
       throw new ControllerError('scheduleSlotsFull', message);
     }
+    this.assertFreeCircuitProgram(list, request.definition.circuitId);
     const pendingCreate: PendingCreate = {
       adapterId: operation.adapter.adapterId,
       draftId,
@@ -127,6 +133,7 @@ export class ScheduleWriter {
 
   private async writeUpdate(
     operation: ScheduleOperation,
+    list: ScheduleList,
     previousRecord: Schedule,
     { definition }: ScheduleRequest,
   ): Promise<void> {
@@ -134,11 +141,21 @@ export class ScheduleWriter {
     if (hasDefinition(previousRecord, definition)) {
       return;
     }
+    if (definition.circuitId !== previousRecord.circuitId) {
+      this.assertFreeCircuitProgram(list, definition.circuitId);
+    }
     await operation.write((writer) => writer.updateSchedule(scheduleId, definition));
     await operation.waitUntil(`the update of scheduleId ${scheduleId}`, async () => {
       const record = findSchedule(await operation.listSchedules(), scheduleId);
       return record && isDefinitionApplied(record, definition, previousRecord) ? record : undefined;
     });
+  }
+
+  private assertFreeCircuitProgram(list: ScheduleList, circuitId: number): void {
+    if (!hasFreeCircuitProgram(list, circuitId, this.connection.getReadyState())) {
+      const message = `circuitId ${circuitId} has the maximum of ${MAX_EASYTOUCH_CIRCUIT_PROGRAM_COUNT} programs`;
+      throw new ControllerError('circuitProgramsFull', message);
+    }
   }
 
   private async finishPendingCreate(operation: ScheduleOperation): Promise<void> {

@@ -42,7 +42,7 @@ describe('bad input', () => {
   it('names equal times, and writes nothing', async () => {
     const app = await openEditor();
 
-    await pickDateTime(app, 'Start', '23:00');
+    await pickDateTime(app, 'End', '19:00');
     await saveSchedule(app);
 
     expect(screen.getByText('Start and end must be different times.')).toBeOnTheScreen();
@@ -63,10 +63,10 @@ describe('heat', () => {
   it('keeps an untouched °F target while the app shows °C', async () => {
     const app = await openEditor(SPA_RECORD, { preferences: { units: 'C' } });
 
-    await pickDateTime(app, 'End', '00:30');
+    await pickDateTime(app, 'End', '22:00');
     await saveSchedule(app);
 
-    expect(app.simulator.panel.getSchedules()).toMatchObject([{ ...SPA_RECORD, endMinute: 30 }]);
+    expect(app.simulator.panel.getSchedules()).toMatchObject([{ ...SPA_RECORD, endMinute: 22 * 60 }]);
   });
 
   it("steps in the display unit and writes in the controller's", async () => {
