@@ -1,5 +1,5 @@
 import type { ControllerConnection } from '../../shared/controller/ControllerConnection';
-import { ControllerError } from '../../shared/controller/ControllerError';
+import { assertConfirmed } from '../../shared/controller/writeResult';
 import type { EquipmentReadings } from '../../shared/domain/equipment';
 import { lightShowSchema } from '../../shared/domain/lightShow';
 import type { CliCommand } from './CliCommand';
@@ -23,11 +23,7 @@ export const EQUIPMENT_COMMANDS: CliCommand[] = [
     parseArguments: ([showText]) => {
       const lightShow = parseChoice('SHOW', lightShowSchema.options, showText);
       return async (connection) => {
-        if (!connection.getReadyState().hasLightShows) {
-          throw new ControllerError('notSupportedByAdapter', 'The controller reports no IntelliBrite lights');
-        }
-        await connection.write((writer) => writer.startLightShow(lightShow));
-        // No status reports the current show, so the acknowledgement is the only confirmation.
+        assertConfirmed(await connection.sendOperation({ type: 'startLightShow', lightShow }));
         return { lightShow };
       };
     },
@@ -37,7 +33,7 @@ export const EQUIPMENT_COMMANDS: CliCommand[] = [
     parameters: [],
     description: 'Cancel the valve, cool-down and cleaner delays',
     parseArguments: () => async (connection) => {
-      await connection.write((writer) => writer.cancelDelays());
+      assertConfirmed(await connection.sendOperation({ type: 'cancelDelays' }));
       return readEquipment(connection);
     },
   },

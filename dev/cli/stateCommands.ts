@@ -1,4 +1,5 @@
 import type { ControllerConnection } from '../../shared/controller/ControllerConnection';
+import { assertConfirmed } from '../../shared/controller/writeResult';
 import type { Command } from '../../shared/domain/command';
 import { bodyKindSchema, heatModeSchema, type ControllerSnapshot } from '../../shared/domain/controllerState';
 import type { CliCommand } from './CliCommand';
@@ -50,9 +51,6 @@ async function sendConfirmedCommand(
   connection: ControllerConnection,
   command: Command,
 ): Promise<ControllerSnapshot | null> {
-  const result = await connection.sendCommand(command);
-  if (result.outcome !== 'confirmed') {
-    throw result.error;
-  }
+  assertConfirmed(await connection.sendCommand(command));
   return connection.getSnapshot();
 }

@@ -1,10 +1,21 @@
 import { EventEmitter } from 'eventemitter3';
+import { DeadlineTimers } from '../async/DeadlineTimers';
 import type { AdapterInfo } from '../domain/adapter';
 import type { Command, PendingCommand } from '../domain/command';
 import type { ControllerSnapshot, ControllerState } from '../domain/controllerState';
-import { CommandQueue, type CommandOptions, type CommandResult } from './CommandQueue';
-import type { ControllerClient, ControllerReader, ControllerWriter } from './ControllerClient';
+import { isCommand, type Action, type QueuedWrite } from '../domain/writes/action';
+import type { OperationRequest } from '../domain/writes/operationRequest';
+import { CommandQueue } from './CommandQueue';
+import { ConnectionLifetime } from './ConnectionLifetime';
+import type {
+  ControllerClient,
+  ControllerEvent,
+  ControllerReader,
+  ControllerWriter,
+} from './ControllerClient';
 import { ControllerError, toControllerError } from './ControllerError';
+import { addOperation } from './operations/addOperation';
+import type { PendingWrite } from './PendingWrite';
 import {
   ReconnectingClient,
   type ConnectionStatus,
@@ -12,7 +23,8 @@ import {
   type ReconnectOptions,
 } from './ReconnectingClient';
 import { StatusPoller } from './StatusPoller';
-import { WriteQueue } from './WriteQueue';
+import { WriteQueue, type QueueOptions, type WriteOptions } from './WriteQueue';
+import type { WriteResult } from './writeResult';
 
 export const POLL_INTERVAL_MS = 5_000;
 const PENDING_POLL_INTERVAL_MS = 1_000;
@@ -24,7 +36,7 @@ export interface ControllerConnectionOptions extends ReconnectOptions {
 export interface ConnectionEvents {
   /** For phase 'connected', emitted after the first 'snapshot'. */
   status: [status: ConnectionStatus];
-  /** Every poll and push, changed or not. */
+  /** Every poll and push, changed or not, after it has confirmed the pending commands. */
   snapshot: [snapshot: ControllerSnapshot];
   pendingCommands: [pendingCommands: PendingCommand[]];
   schedulesChanged: [];
@@ -34,31 +46,25 @@ export interface ConnectionEvents {
 /** A connection to one controller that polls, reconnects and serializes writes. The app, relay and CLI share it. */
 export class ControllerConnection {
   readonly events = new EventEmitter<ConnectionEvents>();
+  /** These also fire while `stopAfterWrites()` waits and the platform's timers are paused. */
+  readonly timers = new DeadlineTimers();
+  /** Epoch milliseconds of the latest push that showed a light change under way. */
+  lightShowProgressAt = -Infinity;
   private readonly reconnectingClient: ReconnectingClient;
-  private readonly writeQueue = new WriteQueue();
+  private readonly writeQueue = new WriteQueue(this.timers, () => this.handleQueueChange());
   private readonly commandQueue: CommandQueue;
+  private readonly lifetime: ConnectionLifetime;
   private readonly idlePollIntervalMs: number;
   private pollIntervalMs: number;
   private poller: StatusPoller | null = null;
   private snapshot: ControllerSnapshot | null = null;
-  private isStarted = false;
-  private isSuspended = false;
-  private runningTaskCount = 0;
 
   constructor(options: ControllerConnectionOptions) {
     this.idlePollIntervalMs = options.pollIntervalMs ?? POLL_INTERVAL_MS;
     this.pollIntervalMs = this.idlePollIntervalMs;
     this.reconnectingClient = new ReconnectingClient(options, {
       onStatusChange: (status, opened) => this.handleStatusChange(status, opened),
-      onEvent: (event) => {
-        if (event.type === 'snapshot') {
-          this.handleSnapshot(event.snapshot);
-        } else if (event.type === 'lightShowProgress') {
-          this.events.emit('lightShowProgress', event.fraction);
-        } else {
-          this.events.emit('schedulesChanged');
-        }
-      },
+      onEvent: (event) => this.handleEvent(event),
     });
     this.commandQueue = new CommandQueue(
       {
@@ -67,7 +73,15 @@ export class ControllerConnection {
         writeCommand: (command) => this.getClient().writeCommand(command),
       },
       this.writeQueue,
-      (pendingCommands) => this.handlePendingCommands(pendingCommands),
+    );
+    this.lifetime = new ConnectionLifetime(
+      {
+        open: () => this.open(),
+        close: () => this.close(),
+        hasWritesToFinish: () => this.writeQueue.needsConnection(),
+        onDrainChange: () => this.poller?.setContinuous(this.lifetime.isDraining()),
+      },
+      this.timers,
     );
   }
 
@@ -101,15 +115,19 @@ export class ControllerConnection {
   }
 
   start(): void {
-    this.isStarted = true;
-    this.openIfClosed();
+    this.lifetime.start();
   }
 
-  /** Drops unwritten commands at once, and closes when no `keepOpenDuring` task is running. */
+  /** Drops unsent writes at once, and closes when no `keepOpenDuring` task is running. */
   stop(): void {
-    this.isStarted = false;
-    this.commandQueue.dropUnwritten(new ControllerError('cancelled', 'The connection was stopped'));
-    this.closeIfUnused();
+    this.writeQueue.dropUnwritten(new ControllerError('cancelled', 'The connection was stopped'));
+    this.lifetime.stop();
+  }
+
+  /** Closes once the pending writes and `keepOpenDuring` tasks have ended. Until then, status reads drive `timers`. */
+  stopAfterWrites(): void {
+    this.writeQueue.flushDebounced();
+    this.lifetime.drain();
   }
 
   /** Replaces the connection at once. Written commands are confirmed on the new one. No effect while closed. */
@@ -120,27 +138,13 @@ export class ControllerConnection {
   }
 
   /** Opens the connection if it is closed, and keeps it open until `task` settles, even after `stop()`. */
-  async keepOpenDuring<T>(task: () => Promise<T>): Promise<T> {
-    this.runningTaskCount += 1;
-    try {
-      this.openIfClosed();
-      return await task();
-    } finally {
-      this.runningTaskCount -= 1;
-      this.closeIfUnused();
-    }
+  keepOpenDuring<T>(task: () => Promise<T>): Promise<T> {
+    return this.lifetime.keepOpenDuring(task);
   }
 
   /** Stops and closes at once, despite `keepOpenDuring` tasks, and cannot open until `task` settles. */
-  async suspendDuring(task: () => Promise<void>): Promise<void> {
-    this.isSuspended = true;
-    this.isStarted = false;
-    this.close();
-    try {
-      await task();
-    } finally {
-      this.isSuspended = false;
-    }
+  suspendDuring(task: () => Promise<void>): Promise<void> {
+    return this.lifetime.suspendDuring(task);
   }
 
   /** Resolves with the first status whose phase is not 'connecting'. */
@@ -157,8 +161,24 @@ export class ControllerConnection {
     return this.updateSnapshot((client) => client.reloadSnapshot());
   }
 
-  sendCommand(command: Command, options?: CommandOptions): Promise<CommandResult> {
-    return this.commandQueue.send(command, options);
+  /** Never rejects. */
+  sendCommand(command: Command, options: WriteOptions = {}): Promise<WriteResult> {
+    return this.addWrite(command, options).result;
+  }
+
+  /** Never rejects. */
+  sendOperation(request: OperationRequest, options: WriteOptions = {}): Promise<WriteResult> {
+    return this.addWrite(request, options).result;
+  }
+
+  /** Returns the result of each of `action.writes`, in their order. None rejects. */
+  sendAction(action: Action, getOptions?: (write: QueuedWrite) => WriteOptions): Promise<WriteResult>[] {
+    const pendingWrites: PendingWrite[] = [];
+    for (const write of action.writes) {
+      const prerequisites = action.onFailure === 'cancelRest' ? [...pendingWrites] : [];
+      pendingWrites.push(this.addWrite(write, { ...getOptions?.(write), prerequisites }));
+    }
+    return pendingWrites.map(({ result }) => result);
   }
 
   /** Rejects with 'offline' without a connection. */
@@ -168,7 +188,7 @@ export class ControllerConnection {
   }
 
   /**
-   * Runs one write in the serial queue. Rejects with 'offline' or 'notReady', without running `operation`, unless
+   * Runs one write of a VerifiedOperation in the serial queue. Rejects with 'offline' or 'notReady', without running `operation`, unless
    * the client that is open now is still open and ready at its turn.
    */
   async write<T>(operation: (writer: ControllerWriter, adapter: AdapterInfo) => Promise<T>): Promise<T> {
@@ -182,6 +202,11 @@ export class ControllerConnection {
     return this.writeQueue.enqueue(assertWritable, () => operation(client, client.adapter));
   }
 
+  private addWrite(write: QueuedWrite, options: QueueOptions): PendingWrite {
+    const context = { connection: this, writeQueue: this.writeQueue, getWriter: () => this.getClient() };
+    return isCommand(write) ? this.commandQueue.add(write, options) : addOperation(write, options, context);
+  }
+
   private getClient(): ControllerClient {
     const { client, status } = this.reconnectingClient;
     if (!client) {
@@ -190,21 +215,15 @@ export class ControllerConnection {
     return client;
   }
 
-  private openIfClosed(): void {
-    if (!this.isSuspended && this.getStatus().phase === 'closed') {
+  private open(): void {
+    if (this.getStatus().phase === 'closed') {
       this.reconnectingClient.restart();
-    }
-  }
-
-  private closeIfUnused(): void {
-    if (!this.isStarted && this.runningTaskCount === 0) {
-      this.close();
     }
   }
 
   private close(): void {
     if (this.getStatus().phase !== 'closed') {
-      this.commandQueue.dropAll(new ControllerError('cancelled', 'The connection was closed'));
+      this.writeQueue.dropAll(new ControllerError('cancelled', 'The connection was closed'));
       this.reconnectingClient.close();
     }
   }
@@ -227,34 +246,62 @@ export class ControllerConnection {
     }
   }
 
+  private async poll(): Promise<void> {
+    // updateSnapshot has already reported a failed poll to reconnectingClient.
+    await this.updateSnapshot((client) => client.readSnapshot()).catch(() => undefined);
+    this.lifetime.fireOverdueTimers();
+  }
+
+  private handleEvent(event: Exclude<ControllerEvent, { type: 'closed' }>): void {
+    if (event.type === 'snapshot') {
+      this.handleSnapshot(event.snapshot);
+    } else if (event.type === 'lightShowProgress') {
+      this.lightShowProgressAt = event.fraction < 1 ? Date.now() : this.lightShowProgressAt;
+      this.emit('lightShowProgress', event.fraction);
+    } else {
+      this.emit(event.type);
+    }
+  }
+
   private handleStatusChange(status: ConnectionStatus, opened?: OpenedPath): void {
     this.poller?.stop();
     this.poller = null;
     if (opened) {
-      // updateSnapshot has already reported a failed poll to reconnectingClient.
-      const poll = (): Promise<void> =>
-        this.updateSnapshot((client) => client.readSnapshot()).catch(() => undefined);
-      this.poller = new StatusPoller(poll, this.pollIntervalMs);
+      this.poller = new StatusPoller(() => this.poll(), this.pollIntervalMs);
+      this.poller.setContinuous(this.lifetime.isDraining());
       this.handleSnapshot(opened.snapshot);
     } else {
       this.snapshot = null;
-      this.commandQueue.dropUnwritten(new ControllerError('offline', `Connection phase is ${status.phase}`));
+      this.writeQueue.dropUnwritten(new ControllerError('offline', `Connection phase is ${status.phase}`));
     }
-    this.events.emit('status', status);
+    this.emit('status', status);
   }
 
   private handleSnapshot(snapshot: ControllerSnapshot): void {
     this.snapshot = snapshot;
-    this.events.emit('snapshot', snapshot);
     if (snapshot.status === 'ready') {
       this.commandQueue.confirmAgainst(snapshot);
     }
+    this.emit('snapshot', snapshot);
   }
 
-  private handlePendingCommands(pendingCommands: PendingCommand[]): void {
+  private handleQueueChange(): void {
+    const pendingCommands = this.commandQueue.listPendingCommands();
     const isAwaitingConfirmation = pendingCommands.some(({ stage }) => stage !== 'queued');
     this.pollIntervalMs = isAwaitingConfirmation ? PENDING_POLL_INTERVAL_MS : this.idlePollIntervalMs;
     this.poller?.setIntervalMs(this.pollIntervalMs);
-    this.events.emit('pendingCommands', pendingCommands);
+    this.emit('pendingCommands', pendingCommands);
+    // Deferred, so that the snapshot that settled the last write is emitted before the status 'closed'.
+    void Promise.resolve().then(() => this.lifetime.closeIfUnused());
   }
+
+  /** A listener that throws affects neither the connection nor its writes. */
+  private readonly emit: typeof this.events.emit = (name, ...args) => {
+    try {
+      return this.events.emit(name, ...args);
+    } catch (error) {
+      console.error(`A listener of ${name} threw`, error);
+      return true;
+    }
+  };
 }

@@ -3,6 +3,7 @@ export class StatusPoller {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isPolling = false;
   private isStopped = false;
+  private isContinuous = false;
 
   constructor(
     private readonly poll: () => Promise<void>,
@@ -15,6 +16,14 @@ export class StatusPoller {
     if (intervalMs !== this.intervalMs) {
       this.intervalMs = intervalMs;
       this.scheduleNextPoll();
+    }
+  }
+
+  /** A continuous poller starts each poll as the previous one ends, so it needs no timer. */
+  setContinuous(isContinuous: boolean): void {
+    this.isContinuous = isContinuous;
+    if (isContinuous && !this.isPolling) {
+      void this.runPoll();
     }
   }
 
@@ -31,8 +40,14 @@ export class StatusPoller {
   }
 
   private async runPoll(): Promise<void> {
+    clearTimeout(this.timer);
     this.isPolling = true;
-    await this.poll();
+    let startedAt: number;
+    // Polls that take no time would never yield to the event loop, so they wait for the timer.
+    do {
+      startedAt = Date.now();
+      await this.poll();
+    } while (this.isContinuous && !this.isStopped && Date.now() > startedAt);
     this.isPolling = false;
     this.scheduleNextPoll();
   }

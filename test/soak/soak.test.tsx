@@ -1,4 +1,4 @@
-import { CONFIRMATION_TIMEOUT_MS, QUEUE_TIMEOUT_MS } from '@shared/controller/CommandQueue';
+import { CONFIRMATION_TIMEOUT_MS, QUEUE_TIMEOUT_MS } from '@shared/controller/PendingWrite';
 import { DAY_MS } from '@shared/domain/time/timeUnits';
 import { HEAT_MODE } from '../../dev/simulator/createSimulator';
 import { runSoak } from './runSoak';

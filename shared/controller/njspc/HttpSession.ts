@@ -1,5 +1,6 @@
 import type { AxiosInstance, AxiosResponse } from 'axios';
 import { z } from 'zod';
+import { DeadlineTimers } from '../../async/DeadlineTimers';
 import { LOCAL_TIMEOUT_MS } from '../ControllerClient';
 import { ControllerError, toControllerError, type ControllerErrorCode } from '../ControllerError';
 import { addAbortListener, runWithTimeout } from '../../async/timeout';
@@ -25,6 +26,7 @@ interface HttpRequest {
  */
 export class HttpSession {
   private readonly lifetime = new AbortController();
+  private readonly timers = new DeadlineTimers();
 
   constructor(
     private readonly http: AxiosInstance,
@@ -54,12 +56,12 @@ export class HttpSession {
   /** Resolves after `durationMs`, or as soon as the session closes. */
   wait(durationMs: number): Promise<void> {
     return new Promise((resolve) => {
-      const timer = setTimeout(() => {
+      const cancelTimer = this.timers.schedule(durationMs, () => {
         removeAbortListener();
         resolve();
-      }, durationMs);
+      });
       const removeAbortListener = addAbortListener(this.lifetime.signal, () => {
-        clearTimeout(timer);
+        cancelTimer();
         resolve();
       });
     });
@@ -79,6 +81,7 @@ export class HttpSession {
       const { code, message } = toControllerError(thrown, 'connectionClosed');
       throw createError(code === 'cancelled' ? 'connectionClosed' : code, request, `failed: ${message}`);
     });
+    this.timers.fireDue();
     const json = parseJson(response.data);
     if (unacknowledgedErrorSchema.safeParse(json).success) {
       throw createError('timeout', request, 'was not acknowledged by the controller');

@@ -7,7 +7,8 @@ import {
   toControllerError,
   type ControllerErrorCode,
 } from '../ControllerError';
-import { getElapsedMs, sleep } from '../../async/timeout';
+import { getElapsedMs } from '../../async/timeout';
+import { UnconfirmedWriteError } from '../writeResult';
 
 /** Adapters have taken 20 s to show a schedule write. */
 export const VERIFICATION_TIMEOUT_MS = 30_000;
@@ -73,7 +74,10 @@ export class VerifiedOperation {
     }
   }
 
-  /** Repeats `check` through transient errors until it returns a value. Rejects with 'notConfirmed' at the deadline. */
+  /**
+   * Reads a write back: repeats `check` through transient errors until it returns a value. Rejects with an
+   * UnconfirmedWriteError, whose code is 'notConfirmed' at the deadline.
+   */
   async waitUntil<T>(description: string, check: () => Promise<T | undefined>): Promise<T> {
     let lastError: unknown;
     let delayMs = FIRST_READ_BACK_DELAY_MS;
@@ -85,18 +89,19 @@ export class VerifiedOperation {
         }
       } catch (error) {
         if (!isTransientError(error)) {
-          throw error;
+          const { code, message } = toControllerError(error, 'cancelled');
+          throw new UnconfirmedWriteError(code, message, { cause: error });
         }
         lastError = error;
       }
       if (this.connection.getStatus().phase === 'closed') {
-        throw new ControllerError('cancelled', `The connection was closed before ${description}`);
+        throw new UnconfirmedWriteError('cancelled', `The connection was closed before ${description}`);
       }
       if (getElapsedMs(this.startedAt) + delayMs > VERIFICATION_TIMEOUT_MS) {
         const message = `No read within ${VERIFICATION_TIMEOUT_MS} ms showed ${description}`;
-        throw new ControllerError('notConfirmed', message, { cause: lastError });
+        throw new UnconfirmedWriteError('notConfirmed', message, { cause: lastError });
       }
-      await sleep(delayMs);
+      await this.connection.timers.sleep(delayMs);
       delayMs = Math.min(delayMs * 2, MAX_READ_BACK_DELAY_MS);
     }
   }
