@@ -47,6 +47,7 @@ export interface SimulatedCircuit {
   functionCode: number;
   interfaceCode: number;
   eggTimerMinutes: number;
+  hasFreezeProtection: boolean;
   isOn: boolean;
   /** The `Date.now()` at which the egg timer ends the run; null while off or run by a schedule. */
   switchOffAtMs: number | null;

@@ -149,7 +149,8 @@ export class NjspcCommands {
     return body;
   }
 
-  private async forwardWrite(write: ControllerWrite): Promise<void> {
+  /** Resolves with the controller's acknowledgement. */
+  async forwardWrite(write: ControllerWrite): Promise<void> {
     const { faults, timers, settings } = this.context;
     if (faults.has('njspcStaleData')) {
       this.writeHandler.logWrite(write, 'njspc');
