@@ -1,6 +1,6 @@
 import type { HeatMode } from '../controllerState';
 import type { Schedule } from '../schedules/schedule';
-import { listOccurrences } from '../schedules/scheduleRuns';
+import { hasKnownRuns, listOccurrences } from '../schedules/scheduleRuns';
 import { fromControllerWallClockMs, toControllerWallClockMs, type ClockOffset } from '../time/clockOffset';
 import { mergeIntervals, type TimeInterval } from '../time/timeInterval';
 import { DAY_MS, MINUTE_MS, roundToMinute } from '../time/timeUnits';
@@ -19,23 +19,21 @@ export interface CircuitRun extends TimeInterval {
   heatMode: HeatMode | null;
 }
 
-/** Lists the runs of the recurring `schedules`. The result covers the horizon of every time within a day of `now`. */
+/** Lists the known runs of `schedules`. The result covers the horizon of every time within a day of `now`. */
 export function expandSchedules(schedules: Schedule[], offset: ClockOffset, now: number): CircuitRun[] {
   const controllerMs = toControllerWallClockMs(now, offset);
   const window = { startMs: controllerMs - DAY_MS, endMs: controllerMs + REMINDER_HORIZON_MS + DAY_MS };
   // Each connection measures a slightly different offset; rounding keeps the notifications unchanged.
   const toEpochMs = (wallClockMs: number): number =>
     roundToMinute(fromControllerWallClockMs(wallClockMs, offset));
-  return schedules
-    .filter((schedule) => schedule.kind === 'recurring')
-    .flatMap((schedule) =>
-      listOccurrences(schedule, window).map(({ startMs, endMs }) => ({
-        circuitId: schedule.circuitId,
-        heatMode: schedule.heatMode,
-        startMs: toEpochMs(startMs),
-        endMs: toEpochMs(endMs),
-      })),
-    );
+  return schedules.filter(hasKnownRuns).flatMap((schedule) =>
+    listOccurrences(schedule, window).map(({ startMs, endMs }) => ({
+      circuitId: schedule.circuitId,
+      heatMode: schedule.heatMode,
+      startMs: toEpochMs(startMs),
+      endMs: toEpochMs(endMs),
+    })),
+  );
 }
 
 /** Lists the runs of the equipment's circuits that `reminder` does not ignore, in order of their start. */

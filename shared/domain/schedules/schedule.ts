@@ -33,8 +33,12 @@ export const scheduleSchema = scheduleDefinitionSchema.extend({
   eggTimerMinutes: z.number().int().nullable(),
   /** The record equals the one that the adapter stores in a newly allocated slot. */
   isDefaultRecord: z.boolean(),
+  /** The wall-clock midnight of the day on which a run-once record starts. No adapter reports it. */
+  runDayMs: z.number().optional(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
+
+export type WritableScheduleKind = Extract<Schedule['kind'], 'recurring' | 'runOnce'>;
 
 export const scheduleListSchema = z.object({
   /** Each entry occupies one slot. */

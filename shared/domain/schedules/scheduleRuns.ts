@@ -1,7 +1,7 @@
 import { isOverlapping, mergeIntervals, type TimeInterval } from '../time/timeInterval';
 import { DAY_MS, floorToDay, MINUTE_MS, MINUTES_PER_DAY, WEEK_MS } from '../time/timeUnits';
 import { getWeekdayAt } from '../time/wallClockTime';
-import type { Schedule, ScheduleDefinition } from './schedule';
+import type { Schedule } from './schedule';
 
 // Every time in this module is controller wall-clock time, on the axis of `toWallClockMs`.
 
@@ -12,7 +12,12 @@ export interface ScheduleRun extends TimeInterval {
   isEndless: boolean;
 }
 
-type ScheduleTimes = Pick<ScheduleDefinition, 'days' | 'startMinute' | 'endMinute'>;
+type ScheduleTimes = Pick<Schedule, 'days' | 'startMinute' | 'endMinute' | 'runDayMs'>;
+
+/** A run-once record may have run already, so its run is known only with a date. */
+export function hasKnownRuns({ kind, runDayMs }: Schedule): boolean {
+  return kind === 'recurring' || runDayMs !== undefined;
+}
 
 /** Equal minutes give 24 hours. */
 export function getDurationMinutes({ startMinute, endMinute }: Omit<ScheduleTimes, 'days'>): number {
@@ -32,7 +37,7 @@ export function listOccurrences(schedule: ScheduleTimes, window: TimeInterval): 
   const occurrences: TimeInterval[] = [];
   // An occurrence that starts on the previous day can cross midnight into the window.
   for (let dayMs = floorToDay(window.startMs) - DAY_MS; dayMs < window.endMs; dayMs += DAY_MS) {
-    if (schedule.days.includes(getWeekdayAt(dayMs))) {
+    if (schedule.days.includes(getWeekdayAt(dayMs)) && (schedule.runDayMs ?? dayMs) === dayMs) {
       const startMs = dayMs + schedule.startMinute * MINUTE_MS;
       occurrences.push({ startMs, endMs: startMs + getDurationMinutes(schedule) * MINUTE_MS });
     }
@@ -41,16 +46,16 @@ export function listOccurrences(schedule: ScheduleTimes, window: TimeInterval): 
 }
 
 /**
- * Lists the runs of the recurring `schedules` that overlap `window`, unclipped and ordered by start. Overlapping and
+ * Lists the known runs of `schedules` that overlap `window`, unclipped and ordered by start. Overlapping and
  * adjacent occurrences of one circuit form one run.
  */
 export function listScheduleRuns(schedules: Schedule[], window: TimeInterval): ScheduleRun[] {
-  const recurringSchedules = schedules.filter((schedule) => schedule.kind === 'recurring');
-  const circuitIds = [...new Set(recurringSchedules.map((schedule) => schedule.circuitId))];
+  const knownSchedules = schedules.filter(hasKnownRuns);
+  const circuitIds = [...new Set(knownSchedules.map((schedule) => schedule.circuitId))];
   // A finite run is shorter than a week, so this range contains its real start and end.
   const searchRange = { startMs: window.startMs - WEEK_MS, endMs: window.endMs + WEEK_MS };
   const runs = circuitIds.flatMap((circuitId) => {
-    const occurrences = recurringSchedules
+    const occurrences = knownSchedules
       .filter((schedule) => schedule.circuitId === circuitId)
       .flatMap((schedule) => listOccurrences(schedule, searchRange));
     return mergeIntervals(occurrences)

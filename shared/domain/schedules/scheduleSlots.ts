@@ -13,8 +13,13 @@ export function hasFreeCircuitProgram(
   circuitId: number,
   state: ControllerState,
 ): boolean {
-  const programCount = list.schedules.filter((schedule) => schedule.circuitId === circuitId).length;
-  return !state.model.startsWith('EasyTouch') || programCount < MAX_EASYTOUCH_CIRCUIT_PROGRAM_COUNT;
+  return countFreeCircuitPrograms(list, circuitId, state) > 0;
+}
+
+/** Returns how many more schedules, run-once records and egg timers the circuit can have. */
+export function countFreeSlots(list: ScheduleList, circuitId: number, state: ControllerState): number {
+  const freeCount = list.totalSlotCount - list.schedules.length;
+  return Math.max(0, Math.min(freeCount, countFreeCircuitPrograms(list, circuitId, state)));
 }
 
 /** An adapter lists more records than the controller has slots. Those with the highest ids get none, and never run. */
@@ -23,4 +28,9 @@ export function listSurplusSchedules(list: ScheduleList): Schedule[] {
     .filter(({ kind }) => kind !== 'eggTimer')
     .sort((first, second) => first.controllerScheduleId - second.controllerScheduleId)
     .slice(Math.max(0, list.totalSlotCount - countEggTimers(list)));
+}
+
+function countFreeCircuitPrograms(list: ScheduleList, circuitId: number, state: ControllerState): number {
+  const programCount = list.schedules.filter((schedule) => schedule.circuitId === circuitId).length;
+  return state.model.startsWith('EasyTouch') ? MAX_EASYTOUCH_CIRCUIT_PROGRAM_COUNT - programCount : Infinity;
 }

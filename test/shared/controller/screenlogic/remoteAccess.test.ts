@@ -61,7 +61,7 @@ it('looks the port up for each connection', async () => {
 
   await runUntilSettled(openRemote());
 
-  expect(simulator.network.connectionAttempts.at(-1)).toMatchObject({ target: 'remote', port: 31_000 });
+  expect(simulator.network.connectionAttempts.at(-1)).toMatchObject({ serviceName: 'remote', port: 31_000 });
 });
 
 it.each([
@@ -89,7 +89,7 @@ it.each([
   replaceLookup(values);
 
   expect(await getErrorCode(openRemote())).toBe(code);
-  expect(simulator.network.connectionAttempts).toMatchObject([{ target: 'dispatcher' }]);
+  expect(simulator.network.connectionAttempts).toMatchObject([{ serviceName: 'dispatcher' }]);
 });
 
 describe.each([{ licence: 0 }, { portOpen: 0 }])('with the lookup flags %j', (flags) => {
@@ -113,7 +113,7 @@ it('does not connect to a host that isAddressAllowed refuses', async () => {
   const { simulator, openRemote } = createRemoteAdapter();
 
   expect(await getErrorCode(openRemote({ isAddressAllowed: () => false }))).toBe('remoteUnreachable');
-  expect(simulator.network.connectionAttempts).toMatchObject([{ target: 'dispatcher' }]);
+  expect(simulator.network.connectionAttempts).toMatchObject([{ serviceName: 'dispatcher' }]);
 });
 
 it('allows a request more than the local timeout', async () => {
