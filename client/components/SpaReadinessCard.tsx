@@ -66,14 +66,16 @@ function useReadinessTexts(
   const t = useTranslate();
   const formatters = useFormatters();
   const displayUnit = useDisplayUnit(controllerUnit);
-  const targetTemp = convertForDisplay(spa.targetTemp, controllerUnit, displayUnit);
-  const waterTemp = convertForDisplay(spa.currentTemp ?? spa.targetTemp, controllerUnit, displayUnit);
+  // The phases that show these two have both.
+  const targetTemp = convertForDisplay(spa.targetTemp ?? NaN, controllerUnit, displayUnit);
+  const waterTemp = convertForDisplay(spa.currentTemp ?? NaN, controllerUnit, displayUnit);
   switch (readiness?.phase) {
     case undefined:
     case 'off':
       return { title: t('spa:title.on'), subtitle: t('connection.connecting') };
     case 'delayed':
     case 'noSensor':
+    case 'noTarget':
     case 'heatOff':
       return { title: t('spa:title.on'), subtitle: t(`spa:detail.${readiness.phase}`) };
     case 'heaterIdle':

@@ -1,10 +1,20 @@
 import type { IconName } from '@/components/Icon';
+import { getBodyActivity, hasSensorFault } from '@shared/domain/bodyActivity';
 import type { Body } from '@shared/domain/controllerState';
 import { useStore } from 'zustand';
 import { useCanControl } from './useConnection';
 import { useFormatTimestamp } from './useFormatTimestamp';
 import { useServices } from './useServices';
 import { useTranslate } from './useTranslate';
+
+const ACTIVITY_ICONS = {
+  circulating: 'material:pump',
+  heater: 'material:fire',
+  solar: 'sun',
+  heatPump: 'material:heat-pump-outline',
+  combined: 'material:fire',
+  cooling: 'material:snowflake',
+} as const;
 
 export interface BodyStatus {
   text: string;
@@ -18,9 +28,12 @@ export function useBodyStatus(body: Body): BodyStatus {
   const t = useTranslate();
   const formatTimestamp = useFormatTimestamp();
   const isLive = useCanControl();
-  const cachedAt = useStore(useServices().stores.stateCache, ({ fetchedAt }) => (isLive ? null : fetchedAt));
-  if (!body.isCirculating) {
-    return { text: t('dashboard:body.notCirculating'), icon: null, isWaterMoving: false };
+  const { stateCache } = useServices().stores;
+  const cachedAt = useStore(stateCache, ({ fetchedAt }) => (isLive ? null : fetchedAt));
+  const hasHeatPump = useStore(stateCache, ({ state }) => state?.hasHeatPump ?? false);
+  const activity = getBodyActivity(body, { hasHeatPump });
+  if (activity === 'idle' || activity === 'unknown') {
+    return { text: t(`dashboard:body.activity.${activity}`), icon: null, isWaterMoving: false };
   }
   if (cachedAt !== null) {
     return {
@@ -29,7 +42,7 @@ export function useBodyStatus(body: Body): BodyStatus {
       isWaterMoving: false,
     };
   }
-  return body.heating
-    ? { text: t('dashboard:body.heating'), icon: 'material:fire', isWaterMoving: true }
-    : { text: t('dashboard:body.circulating'), icon: 'material:pump', isWaterMoving: true };
+  return hasSensorFault(body)
+    ? { text: t('dashboard:body.checkSensor'), icon: 'alert-triangle', isWaterMoving: true }
+    : { text: t(`dashboard:body.activity.${activity}`), icon: ACTIVITY_ICONS[activity], isWaterMoving: true };
 }

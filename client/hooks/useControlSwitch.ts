@@ -12,7 +12,7 @@ import { useTranslate } from './useTranslate';
 type PendingStatus = 'turningOn' | 'turningOff' | 'waitingOn' | 'waitingOff';
 
 export interface ControlSwitch {
-  /** The value that the controller last reported. */
+  /** The value that the controller last reported. False when it is unknown, which `statusText` says. */
   isOn: boolean;
   isPending: boolean;
   isDisabled: boolean;
@@ -50,11 +50,14 @@ export function useControlSwitch(control: NamedControl, caption?: string): Contr
     if (pendingStatus) {
       return t(`switch.${pendingStatus}`);
     }
+    if (control.isOn === null) {
+      return t('switch.unknown');
+    }
     return isPaused ? t('switch.pausedForSpa') : (caption ?? t(control.isOn ? 'switch.on' : 'switch.off'));
   };
 
   return {
-    isOn: control.isOn,
+    isOn: control.isOn === true,
     isPending: pendingStatus !== null,
     isDisabled: !canControl,
     statusText: getStatusText(),

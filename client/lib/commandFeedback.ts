@@ -20,7 +20,8 @@ export interface FeedbackContext {
 interface CommandTexts {
   name: string;
   confirmed: string;
-  unchanged: string;
+  /** Null when the controller's value is unknown. */
+  unchanged: string | null;
 }
 
 /** Returns what to tell the user about a settled command, or null when it needs no message. */
@@ -42,7 +43,7 @@ export function getCommandFeedback(
     const title = texts ? t('command.notSentTo', { name: texts.name }) : t('command.notSent');
     return { type: 'failure', title, message: t(`errors:${code}`) };
   }
-  const message = texts && context.isStateCurrent ? texts.unchanged : t('command.outcomeUnknown');
+  const message = (context.isStateCurrent && texts?.unchanged) || t('command.outcomeUnknown');
   return { type: 'failure', title: t('errors:notConfirmed'), message };
 }
 
@@ -58,7 +59,10 @@ function getCommandTexts(command: Command, context: FeedbackContext): CommandTex
     return {
       name,
       confirmed: t(command.isOn ? 'command.circuitOn' : 'command.circuitOff', { name }),
-      unchanged: t(command.isOn ? 'command.circuitStillOff' : 'command.circuitStillOn', { name }),
+      unchanged:
+        control.isOn === null
+          ? null
+          : t(command.isOn ? 'command.circuitStillOff' : 'command.circuitStillOn', { name }),
     };
   }
   const body = findBody(state, command.body);
@@ -70,7 +74,10 @@ function getCommandTexts(command: Command, context: FeedbackContext): CommandTex
     return {
       name,
       confirmed: t('command.target', { name, temperature: formatTemperature(command.targetTemp) }),
-      unchanged: t('command.targetUnchanged', { name, temperature: formatTemperature(body.targetTemp) }),
+      unchanged:
+        body.targetTemp === null
+          ? null
+          : t('command.targetUnchanged', { name, temperature: formatTemperature(body.targetTemp) }),
     };
   }
   const reportedMode = getHeatModeName(body.heatMode, state.hasHeatPump, t);

@@ -1,7 +1,21 @@
 import type { ChemistryReading } from '../domain/equipment';
+import type { TargetLimits } from '../domain/target';
+import type { TemperatureUnit } from '../domain/temperature';
 
-/** A water temperature, setpoint or limit above this value is in °F, whatever unit the controller reports. */
-export const MAX_PLAUSIBLE_CELSIUS = 45;
+type Range = readonly [minimum: number, maximum: number];
+
+/** Inclusive. A shorted sensor reads 255 and an open one 0 °F. */
+const TEMPERATURE_RANGES = {
+  water: { F: [20, 120], C: [-7, 49] },
+  air: { F: [-50, 150], C: [-46, 66] },
+  target: { F: [40, 113], C: [4, 45] },
+} as const;
+
+/** The limits of every known controller, for an adapter that reports none or impossible ones. */
+export const STANDARD_TARGET_LIMITS: Record<TemperatureUnit, TargetLimits> = {
+  F: { minTarget: 40, maxTarget: 104 },
+  C: { minTarget: 4, maxTarget: 40 },
+};
 
 /** Inclusive limits of what the equipment can measure. A sensor without a reading reports 0 or all ones. */
 const READING_RANGES = {
@@ -16,12 +30,29 @@ const READING_RANGES = {
 
 /** Returns `value`, or null when it is absent or outside the range of `quantity`. */
 export function toReading(quantity: keyof typeof READING_RANGES, value: number | undefined): number | null {
-  const [minimum, maximum] = READING_RANGES[quantity];
-  return value !== undefined && value >= minimum && value <= maximum ? value : null;
+  return selectInRange(value, READING_RANGES[quantity]);
+}
+
+/** Returns `value` in whole degrees, or null when it is absent or impossible in `unit`. */
+export function toTemperature(
+  quantity: keyof typeof TEMPERATURE_RANGES,
+  value: number | undefined,
+  unit: TemperatureUnit,
+): number | null {
+  return selectInRange(value && Math.round(value), TEMPERATURE_RANGES[quantity][unit]);
+}
+
+/** True for a target or limit that is possible in °F only, whatever unit the controller reports. */
+export function isFahrenheitTarget(value: number): boolean {
+  return toTemperature('target', value, 'F') !== null && toTemperature('target', value, 'C') === null;
 }
 
 /** Returns null when neither probe has a valid reading. */
 export function buildChemistryReading(ph?: number, orpMillivolts?: number): ChemistryReading | null {
   const reading = { ph: toReading('ph', ph), orpMillivolts: toReading('orpMillivolts', orpMillivolts) };
   return reading.ph === null && reading.orpMillivolts === null ? null : reading;
+}
+
+function selectInRange(value: number | undefined, [minimum, maximum]: Range): number | null {
+  return value !== undefined && value >= minimum && value <= maximum ? value : null;
 }

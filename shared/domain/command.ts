@@ -1,3 +1,4 @@
+import { mayBeDelayed } from './circuits/delays';
 import {
   findBody,
   findCircuit,
@@ -46,7 +47,7 @@ export function isCommandApplied(command: Command, state: ControllerState): bool
 }
 
 export function isCommandDelayed(command: Command, state: ControllerState): boolean {
-  return command.type === 'setCircuit' && findCircuit(state, command.circuitId)?.isDelayed === true;
+  return command.type === 'setCircuit' && mayBeDelayed(state, command.circuitId);
 }
 
 /** Returns `body` with the target and heat mode that `pendingCommands` request. */

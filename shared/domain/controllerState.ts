@@ -7,7 +7,7 @@ export type BodyKind = z.infer<typeof bodyKindSchema>;
 export const heatModeSchema = z.enum(['off', 'heater', 'solarPreferred', 'solar']);
 export type HeatMode = z.infer<typeof heatModeSchema>;
 
-/** 'other' is a mode that the controller reports and the app cannot select. */
+/** 'other' is a mode that the app cannot select, or one that the adapter does not name. */
 export const reportedHeatModeSchema = z.enum([...heatModeSchema.options, 'other']);
 export type ReportedHeatMode = z.infer<typeof reportedHeatModeSchema>;
 
@@ -15,22 +15,27 @@ export type ReportedHeatMode = z.infer<typeof reportedHeatModeSchema>;
 export const heatSourceSchema = z.enum(['heater', 'solar', 'combined']);
 export type HeatSource = z.infer<typeof heatSourceSchema>;
 
-/** Every temperature is a whole number in `ControllerState.controllerUnits`. */
+/**
+ * Every temperature is a whole number in `ControllerState.controllerUnits`. Here and in `circuitSchema`, a value that
+ * the adapter omits or that is impossible is null.
+ */
 export const bodySchema = z.object({
   kind: bodyKindSchema,
   /** The circuit that circulates this body, or null when the controller lists none. */
   circuitId: z.number().int().nullable(),
-  isCirculating: z.boolean(),
+  isCirculating: z.boolean().nullable(),
   /** Null unless `isCirculating`: the sensor is in the pipes. */
   currentTemp: z.number().nullable(),
   /** The controller's latest reading, stale while the body is not circulating. */
   lastTemp: z.number().nullable(),
-  targetTemp: z.number(),
+  targetTemp: z.number().nullable(),
   minTarget: z.number(),
   maxTarget: z.number(),
   heatMode: reportedHeatModeSchema,
   supportedHeatModes: z.array(heatModeSchema),
-  heating: z.boolean(),
+  heating: z.boolean().nullable(),
+  /** A heat pump or solar panels are lowering the temperature. */
+  cooling: z.boolean().default(false),
   /** Null unless `heating`. */
   heatSource: heatSourceSchema.nullable(),
 });
@@ -44,7 +49,7 @@ export const circuitSchema = z.object({
   /** Trimmed. Not unique. */
   controllerName: z.string(),
   function: circuitFunctionSchema,
-  isOn: z.boolean(),
+  isOn: z.boolean().nullable(),
   /** The controller reports a valve, cool-down or cleaner delay for this circuit. */
   isDelayed: z.boolean(),
   /** The controller's own configuration hides this circuit from its menus. */
@@ -56,14 +61,19 @@ export const circuitSchema = z.object({
 });
 export type Circuit = z.infer<typeof circuitSchema>;
 
+/** A field with a default is absent from the states that release 1.0.0 stored. */
 export const controllerStateSchema = z.object({
   model: z.string(),
   controllerUnits: temperatureUnitSchema,
-  /** Null without an air sensor. */
+  /** Null without a working air sensor. */
   airTemp: z.number().nullable(),
   bodies: z.array(bodySchema),
   circuits: z.array(circuitSchema),
   isFreezeProtectionOn: z.boolean(),
+  /** A delay that the adapter reports without its circuit, as njsPC does. */
+  unattributedDelay: z.enum(['valve', 'coolDown']).nullable().default(null),
+  /** The equipment readings say which. */
+  hasChemistryAlarm: z.boolean().default(false),
   /** The 'solar' and 'solarPreferred' modes select a heat pump. */
   hasHeatPump: z.boolean(),
   /** `bodies` are the low and high setpoints of one body of water, labelled with their circuit names. */
@@ -81,6 +91,16 @@ export type ReadySnapshot = { status: 'ready' } & ControllerState;
 /** One status read. Only 'ready' carries values. */
 export type ControllerSnapshot = ReadySnapshot | { status: 'synchronizing' } | { status: 'service' };
 export type ControllerStatus = ControllerSnapshot['status'];
+
+export function hasKnownTarget<Item extends Body>(body: Item): body is Item & { targetTemp: number } {
+  return body.targetTemp !== null;
+}
+
+/** True when any circuit is on, otherwise null when the state of one is unknown. */
+export function isAnyCircuitOn(circuits: Pick<Circuit, 'isOn'>[]): boolean | null {
+  const states = circuits.map((circuit) => circuit.isOn);
+  return states.includes(true) || (states.includes(null) ? null : false);
+}
 
 export function findBody(state: ControllerState, kind: BodyKind): Body | undefined {
   return state.bodies.find((body) => body.kind === kind);

@@ -1,4 +1,3 @@
-import type { ControllerState } from './controllerState';
 import type { ChemistryReading, EquipmentReadings } from './equipment';
 
 export type ChemistryQuantity = keyof ChemistryReading;
@@ -24,10 +23,6 @@ export function getRangePosition(quantity: ChemistryQuantity, value: number): nu
   const { minimum, maximum } = USUAL_RANGES[quantity];
   const position = (1 + (value - minimum) / (maximum - minimum)) / 3;
   return Math.min(1, Math.max(0, position));
-}
-
-export function hasActiveDelay(state: ControllerState): boolean {
-  return state.circuits.some((circuit) => circuit.isDelayed);
 }
 
 /** Removes each device that has no valid value. */

@@ -1,10 +1,17 @@
-import type { Body } from './controllerState';
+import type { Body, BodyKind } from './controllerState';
 import { convertForDisplay, type TemperatureUnit } from './temperature';
 
 /** The highest water temperature that the app sends, whatever the controller allows. */
 const MAX_SAFE_TARGET: Record<TemperatureUnit, number> = { F: 104, C: 40 };
 
-type TargetLimits = Pick<Body, 'minTarget' | 'maxTarget'>;
+/** Offered in place of a target that is unknown. */
+const USUAL_TARGETS: Record<BodyKind, Record<TemperatureUnit, number>> = {
+  pool: { F: 80, C: 27 },
+  spa: { F: 100, C: 38 },
+};
+
+export type TargetLimits = Pick<Body, 'minTarget' | 'maxTarget'>;
+type BodyTarget = TargetLimits & Pick<Body, 'kind' | 'targetTemp'>;
 
 export interface TargetViolation {
   code: 'targetOutOfRange' | 'unitMismatch';
@@ -15,13 +22,11 @@ export function getTargetLimits(body: TargetLimits, controllerUnit: TemperatureU
   return { minTarget: body.minTarget, maxTarget: Math.min(body.maxTarget, MAX_SAFE_TARGET[controllerUnit]) };
 }
 
-/** Returns the body's target, moved into the limits that the app may send. */
-export function clampTarget(
-  body: TargetLimits & Pick<Body, 'targetTemp'>,
-  controllerUnit: TemperatureUnit,
-): number {
+/** Returns the body's target, or a usual one when that is unknown, moved into the limits that the app may send. */
+export function clampTarget(body: BodyTarget, controllerUnit: TemperatureUnit): number {
   const { minTarget, maxTarget } = getTargetLimits(body, controllerUnit);
-  return Math.min(Math.max(body.targetTemp, minTarget), maxTarget);
+  const targetTemp = body.targetTemp ?? USUAL_TARGETS[body.kind][controllerUnit];
+  return Math.min(Math.max(targetTemp, minTarget), maxTarget);
 }
 
 export function validateTarget(
@@ -66,11 +71,14 @@ export function listTargetOptions(
 
 /** Returns the target one step above (1) or below (-1) `targetTemp` in the controller's unit, or null at a limit. */
 export function stepTarget(
-  body: TargetLimits & Pick<Body, 'targetTemp'>,
+  body: BodyTarget,
   direction: 1 | -1,
   controllerUnit: TemperatureUnit,
   displayUnit: TemperatureUnit,
 ): number | null {
+  if (body.targetTemp === null) {
+    return clampTarget(body, controllerUnit);
+  }
   const options = listTargetOptions(body, controllerUnit, displayUnit);
   const displayTemp = convertForDisplay(body.targetTemp, controllerUnit, displayUnit);
   const nextOption =

@@ -18,7 +18,7 @@ const SWEEP_ANGLE = 270;
 interface TargetDialProps {
   minTarget: number;
   maxTarget: number;
-  targetTemp: number;
+  targetTemp: number | null;
   currentTemp: number | null;
   children: ReactNode;
 }
@@ -34,7 +34,7 @@ export function TargetDial({
   const { colors } = useTheme();
   const toFraction = (temperature: number): number =>
     Math.min(1, Math.max(0, (temperature - minTarget) / Math.max(1, maxTarget - minTarget)));
-  const marker = getArcPoint(toFraction(targetTemp));
+  const marker = targetTemp === null ? null : getArcPoint(toFraction(targetTemp));
   const strokeProps = { fill: 'none', strokeWidth: STROKE_WIDTH, strokeLinecap: 'round' } as const;
   return (
     <View style={styles.dial}>
@@ -44,8 +44,12 @@ export function TargetDial({
           {currentTemp === null ? null : (
             <Path d={getArcPath(toFraction(currentTemp))} stroke={OVERLAYS.dialValue} {...strokeProps} />
           )}
-          <Circle cx={marker.x} cy={marker.y} r={MARKER_RADIUS + 1} fill={OVERLAYS.pill} />
-          <Circle cx={marker.x} cy={marker.y} r={MARKER_RADIUS} fill={colors.onFill} />
+          {marker && (
+            <>
+              <Circle cx={marker.x} cy={marker.y} r={MARKER_RADIUS + 1} fill={OVERLAYS.pill} />
+              <Circle cx={marker.x} cy={marker.y} r={MARKER_RADIUS} fill={colors.onFill} />
+            </>
+          )}
         </Svg>
       </View>
       {children}

@@ -4,7 +4,7 @@ import { useCanControl } from '@/hooks/useConnection';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useNavigation } from '@react-navigation/native';
 import type { ControllerState } from '@shared/domain/controllerState';
-import { hasActiveDelay } from '@shared/domain/equipmentRules';
+import { hasActiveDelay } from '@shared/domain/circuits/delays';
 import type { ReactElement } from 'react';
 
 export function EquipmentEntry({ state }: { state: ControllerState }): ReactElement | null {

@@ -1,6 +1,7 @@
 import { getCommandKey, type Command } from '../../domain/command';
 import { getElapsedMs } from '../../async/timeout';
 import type { NjspcState } from './responses';
+import { BODY_IDS } from './snapshot';
 
 /** The controller broadcasts its circuit states and heat modes within this time. */
 const STATUS_BROADCAST_INTERVAL_MS = 2_000;
@@ -51,7 +52,7 @@ function restorePreviousValue(state: NjspcState, { command, previousState }: Rec
     }
     case 'setHeatMode': {
       const { temps } = state;
-      const isWrittenRecord = ({ type }: { type?: string }): boolean => type === command.body;
+      const isWrittenRecord = ({ id }: { id: number }): boolean => id === BODY_IDS[command.body];
       const bodies = restoreField(temps.bodies, previousState.temps.bodies, isWrittenRecord, 'heatMode');
       return { ...state, temps: { ...temps, bodies } };
     }

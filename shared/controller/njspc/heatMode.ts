@@ -4,10 +4,10 @@ import type { NjspcHeatOptions } from './responses';
 
 const HEAT_PUMP_NAMES = ['heatpumppref', 'ultratemppref', 'heatpump', 'ultratemp'];
 
-/** A heat pump takes the place of solar heating. The modes of a hybrid heater have no equivalent. */
+/** A heat pump takes the place of solar heating. Of a hybrid heater's modes, only gas heat has an equivalent. */
 const HEAT_MODE_NAMES: Record<HeatMode, string[]> = {
   off: ['off'],
-  heater: ['heater'],
+  heater: ['heater', 'hybheat'],
   solarPreferred: ['solarpref', 'heatpumppref', 'ultratemppref'],
   solar: ['solar', 'heatpump', 'ultratemp'],
 };

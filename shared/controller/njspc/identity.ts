@@ -20,9 +20,11 @@ export function assertSupported({ controllerType = 'unknown' }: NjspcState): voi
 }
 
 /** On first detecting a controller, njsPC reports "ready" for a moment with no circuits. */
-export function isLoaded({ controllerType = 'unknown', status, circuits, temps }: NjspcState): boolean {
+export function isLoaded(state: NjspcState): boolean {
+  const { controllerType = 'unknown', status, circuits, temps } = state;
+  const hasSettings = [state.mode, state.freeze, state.equipment].every((value) => value !== undefined);
   const hasValues = circuits.length > 0 && temps.bodies.length > 0 && ['F', 'C'].includes(temps.units ?? '');
-  return SUPPORTED_TYPES.includes(controllerType) && status.name === 'ready' && hasValues;
+  return SUPPORTED_TYPES.includes(controllerType) && status.name === 'ready' && hasSettings && hasValues;
 }
 
 /**

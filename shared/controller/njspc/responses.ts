@@ -1,23 +1,31 @@
 import { z } from 'zod';
 
+/** The controller's bus has one byte for an id. Each body costs a request. */
+const MAX_RECORD_COUNT = 256;
+const MAX_BODY_COUNT = 4;
+
 /** njsPC omits unknown values. An invalid value counts as omitted. */
 function makeLenient<T extends z.ZodType>(schema: T): z.ZodCatch<z.ZodOptional<T>> {
   return schema.optional().catch(undefined);
 }
 
-/** Drops invalid records, so that one of them never fails the whole response. */
-function createListSchema<T>(recordSchema: z.ZodType<T>): z.ZodType<T[]> {
-  return z.array(z.unknown()).transform((records) =>
-    records.flatMap((record) => {
-      const result = recordSchema.safeParse(record);
-      return result.success ? [result.data] : [];
-    }),
-  );
+/** Drops invalid records, so that one of them never fails the whole response. Rejects more than `maxCount`. */
+function createListSchema<T>(recordSchema: z.ZodType<T>, maxCount = MAX_RECORD_COUNT): z.ZodType<T[]> {
+  return z
+    .array(z.unknown())
+    .max(maxCount)
+    .transform((records) =>
+      records.flatMap((record) => {
+        const result = recordSchema.safeParse(record);
+        return result.success ? [result.data] : [];
+      }),
+    );
 }
 
 const idSchema = z.number().int();
 const lenientNumber = makeLenient(z.number());
 const lenientString = makeLenient(z.string());
+const lenientBoolean = makeLenient(z.boolean());
 const flagSchema = z.boolean().catch(false);
 
 /** Under /state an enumeration is `{ val, name, desc }`. Only `name` is the same in every controller family. */
@@ -25,11 +33,9 @@ const enumNameSchema = makeLenient(z.object({ name: z.string() }).transform(({ n
 
 const bodySchema = z.object({
   id: idSchema,
-  type: enumNameSchema,
   circuit: makeLenient(idSchema),
-  isOn: flagSchema,
   temp: lenientNumber,
-  setPoint: z.number(),
+  setPoint: lenientNumber,
   heatMode: enumNameSchema,
   heatStatus: enumNameSchema,
 });
@@ -38,7 +44,7 @@ export type NjspcBody = z.infer<typeof bodySchema>;
 const circuitSchema = z.object({
   id: idSchema,
   name: lenientString,
-  isOn: flagSchema,
+  isOn: lenientBoolean,
   showInFeatures: z.boolean().catch(true),
   type: makeLenient(z.object({ name: z.string(), isLight: flagSchema })),
 });
@@ -71,13 +77,13 @@ export const stateSchema = z.object({
   model: lenientString,
   time: z.string().catch(''),
   clockSource: enumNameSchema,
-  freeze: flagSchema,
+  freeze: lenientBoolean,
   delay: enumNameSchema,
-  equipment: makeLenient(z.object({ shared: flagSchema })),
+  equipment: makeLenient(z.object({ shared: z.boolean() })),
   temps: z.object({
     units: enumNameSchema,
     air: lenientNumber,
-    bodies: createListSchema(bodySchema).catch([]),
+    bodies: createListSchema(bodySchema, MAX_BODY_COUNT).default([]),
   }),
   circuits: createListSchema(circuitSchema),
   features: createListSchema(circuitSchema).catch([]),

@@ -4,6 +4,7 @@ import { validateTarget } from '../../domain/target';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { ControllerError } from '../ControllerError';
 import { buildEggTimerSchedule } from '../eggTimer';
+import { STANDARD_TARGET_LIMITS } from '../readingRange';
 import {
   decodeDayMask,
   encodeDayMask,
@@ -14,7 +15,6 @@ import {
 } from '../scheduleFields';
 import { decodeHeatMode, getHeatOption } from './heatMode';
 import type { NjspcSchedule, NjspcScheduleOptions } from './responses';
-import { TARGET_LIMITS } from './snapshot';
 
 const RECURRING_TYPE = 0;
 const RUN_ONCE_TYPE = 26;
@@ -54,7 +54,8 @@ export function buildScheduleBody(
     throw new ControllerError('invalidSchedule', message);
   }
   const violation =
-    heatSetpoint !== null && validateTarget({ targetTemp: heatSetpoint, unit }, TARGET_LIMITS[unit], unit);
+    heatSetpoint !== null &&
+    validateTarget({ targetTemp: heatSetpoint, unit }, STANDARD_TARGET_LIMITS[unit], unit);
   if (violation) {
     throw new ControllerError(violation.code, violation.message);
   }

@@ -1,18 +1,19 @@
 import { isUnusedName } from '../../domain/circuits/circuitName';
 import {
   bodyKindSchema,
-  isBodyFunction,
   type Body,
   type BodyKind,
   type Circuit,
   type CircuitFunction,
   type ControllerSnapshot,
-  type HeatSource,
+  type ControllerState,
 } from '../../domain/controllerState';
 import type { TemperatureUnit } from '../../domain/temperature';
+import { isBodyCirculating } from '../circulation';
 import { classifyGenericCircuit } from '../classifyCircuit';
 import { DEFAULT_EGG_TIMER_MINUTES, toEggTimerMinutes } from '../eggTimer';
-import { MAX_PLAUSIBLE_CELSIUS } from '../readingRange';
+import { describeHeatStatus, type HeatStatus } from '../heatStatus';
+import { STANDARD_TARGET_LIMITS, toTemperature } from '../readingRange';
 import { decodeHeatMode, hasHeatPumpOption, listHeatModes } from './heatMode';
 import type {
   NjspcBody,
@@ -22,17 +23,27 @@ import type {
   NjspcState,
 } from './responses';
 
-/** njsPC reports no limits. */
-export const TARGET_LIMITS: Record<TemperatureUnit, Pick<Body, 'minTarget' | 'maxTarget'>> = {
-  F: { minTarget: 40, maxTarget: 104 },
-  C: { minTarget: 4, maxTarget: 40 },
-};
+export const BODY_IDS: Record<BodyKind, number> = { pool: 1, spa: 2 };
+export const BODY_CIRCUIT_IDS: Record<BodyKind, number> = { pool: 6, spa: 1 };
 
-/** No air temperature reaches this value in either unit. */
-const MIN_NEGATIVE_TEMP_BYTE = 200;
+/** No air temperature reaches 200 in either unit. 255 would be -1, but a shorted sensor reports it too. */
+const NEGATIVE_TEMP_BYTES = { minimum: 200, maximum: 254 };
 
-const IDLE_HEAT_STATUSES = ['off', 'cooling', 'cooldown'];
-const SINGLE_HEAT_SOURCES: Record<string, HeatSource> = { heater: 'heater', solar: 'solar', hpheat: 'solar' };
+const HEAT_STATUSES = new Map<string | undefined, HeatStatus>([
+  ['off', 'idle'],
+  ['cooldown', 'idle'],
+  ['heater', 'heater'],
+  ['mtheat', 'heater'],
+  ['solar', 'solar'],
+  ['hpheat', 'solar'],
+  ['dual', 'combined'],
+  ['cooling', 'cooling'],
+  ['hpcool', 'cooling'],
+]);
+const DELAYS = new Map<string | undefined, ControllerState['unattributedDelay']>([
+  ['valvedelay', 'valve'],
+  ['heaterdelay', 'coolDown'],
+]);
 const COLOR_LIGHT_TYPES = ['samlight', 'sallight', 'photongen', 'colorwheel', 'intellibrite'];
 const CLEANER_TYPES = ['mastercleaner', 'floorcleaner'];
 
@@ -48,7 +59,7 @@ export function getUnit(state: NjspcState): TemperatureUnit {
 }
 
 export function findNjspcBody(state: NjspcState, kind: BodyKind): NjspcBody | undefined {
-  return state.temps.bodies.find(({ type }) => type === kind);
+  return state.temps.bodies.find(({ id }) => id === BODY_IDS[kind]);
 }
 
 export function findIntelliBriteCircuit(state: NjspcState): NjspcCircuit | undefined {
@@ -61,16 +72,19 @@ export function buildSnapshot(state: NjspcState, config: NjspcConfig): Controlle
     return { status: 'service' };
   }
   const model = state.model ?? '';
+  const circuits = [...state.circuits, ...state.features].flatMap(
+    (circuit) => buildCircuit(circuit, config) ?? [],
+  );
   return {
     status: 'ready',
     model,
     controllerUnits: getUnit(state),
-    airTemp: decodeAirTemp(state.temps.air),
-    bodies: bodyKindSchema.options.flatMap((kind) => buildBody(kind, state, config) ?? []),
-    circuits: [...state.circuits, ...state.features].flatMap(
-      (circuit) => buildCircuit(circuit, state, config) ?? [],
-    ),
-    isFreezeProtectionOn: state.freeze,
+    airTemp: decodeAirTemp(state),
+    bodies: bodyKindSchema.options.flatMap((kind) => buildBody(kind, state, circuits, config) ?? []),
+    circuits,
+    isFreezeProtectionOn: state.freeze === true,
+    unattributedDelay: DELAYS.get(state.delay) ?? null,
+    hasChemistryAlarm: false,
     hasHeatPump: [...config.heatModesByBodyId.values()].some(hasHeatPumpOption),
     hasDualSetpoints: /^IntelliTouch .*S$/.test(model),
     hasSharedEquipment: state.equipment?.shared ?? false,
@@ -79,58 +93,46 @@ export function buildSnapshot(state: NjspcState, config: NjspcConfig): Controlle
   };
 }
 
-function buildBody(kind: BodyKind, state: NjspcState, config: NjspcConfig): Body | null {
+function buildBody(kind: BodyKind, state: NjspcState, circuits: Circuit[], config: NjspcConfig): Body | null {
   const body = findNjspcBody(state, kind);
   if (!body) {
     return null;
   }
   const unit = getUnit(state);
-  const isPumpServingSpa = state.equipment?.shared === true && findNjspcBody(state, 'spa')?.isOn === true;
-  const isCirculating = body.isOn && (kind === 'spa' || !isPumpServingSpa);
-  const reading = roundReading(body.temp);
-  // An idle body keeps its °F reading after the controller changes to °C.
-  const lastTemp = unit === 'C' && reading !== null && reading > MAX_PLAUSIBLE_CELSIUS ? null : reading;
-  const heatStatus = body.heatStatus ?? 'off';
-  const heating = !IDLE_HEAT_STATUSES.includes(heatStatus);
+  const isCirculating = isBodyCirculating(kind, circuits, state.equipment?.shared === true);
+  const lastTemp = toTemperature('water', body.temp, unit);
   return {
     kind,
-    circuitId: body.circuit ?? null,
+    circuitId: body.circuit ?? BODY_CIRCUIT_IDS[kind],
     isCirculating,
     currentTemp: isCirculating ? lastTemp : null,
     lastTemp,
-    targetTemp: Math.round(body.setPoint),
-    ...TARGET_LIMITS[unit],
+    targetTemp: toTemperature('target', body.setPoint, unit),
+    ...STANDARD_TARGET_LIMITS[unit],
     heatMode: decodeHeatMode(body.heatMode),
     supportedHeatModes: listHeatModes(config.heatModesByBodyId.get(body.id) ?? []),
-    heating,
-    heatSource: heating ? (SINGLE_HEAT_SOURCES[heatStatus] ?? 'combined') : null,
+    ...describeHeatStatus(HEAT_STATUSES.get(body.heatStatus) ?? 'unknown'),
   };
 }
 
 /** Returns null for an unused circuit. */
-function buildCircuit(circuit: NjspcCircuit, state: NjspcState, { eggTimers }: NjspcConfig): Circuit | null {
-  const controllerName = circuit.name?.trim() ?? '';
-  const typeName = circuit.type?.name ?? 'generic';
+function buildCircuit(circuit: NjspcCircuit, { eggTimers }: NjspcConfig): Circuit | null {
+  const bodyKind = bodyKindSchema.options.find((kind) => BODY_CIRCUIT_IDS[kind] === circuit.id);
+  const controllerName = (circuit.name ?? bodyKind ?? '').trim();
+  const typeName = circuit.type?.name ?? bodyKind ?? 'generic';
   if (controllerName === '' || typeName === 'notused' || isUnusedName(controllerName)) {
     return null;
   }
-  const circuitFunction = classifyCircuit(typeName, circuit.type?.isLight ?? false, controllerName);
-  const isBodyCircuit = isBodyFunction(circuitFunction);
-  const isCleaner = CLEANER_TYPES.includes(typeName);
   const runTime = eggTimers?.find((eggTimer) => eggTimer.circuit === circuit.id)?.runTime;
   return {
     controllerId: circuit.id,
     controllerName,
-    function: circuitFunction,
-    isOn: circuit.isOn,
-    // njsPC reports one delay for the whole controller, without its circuit.
-    isDelayed:
-      state.delay === 'valvedelay'
-        ? isBodyCircuit || isCleaner
-        : state.delay === 'heaterdelay' && isBodyCircuit,
+    function: classifyCircuit(typeName, circuit.type?.isLight ?? false, controllerName),
+    isOn: circuit.isOn ?? null,
+    isDelayed: false,
     isHidden: !circuit.showInFeatures,
     isColorLight: COLOR_LIGHT_TYPES.includes(typeName),
-    isCleaner,
+    isCleaner: CLEANER_TYPES.includes(typeName),
     eggTimerMinutes: eggTimers && toEggTimerMinutes(runTime ?? DEFAULT_EGG_TIMER_MINUTES),
   };
 }
@@ -146,11 +148,9 @@ function classifyCircuit(typeName: string, isLight: boolean, name: string): Circ
 }
 
 /** njsPC reads the controller's byte as unsigned, so it reports -5 as 251. */
-function decodeAirTemp(temperature: number | undefined): number | null {
-  const reading = roundReading(temperature);
-  return reading !== null && reading >= MIN_NEGATIVE_TEMP_BYTE ? reading - 256 : reading;
-}
-
-function roundReading(temperature: number | undefined): number | null {
-  return temperature === undefined ? null : Math.round(temperature);
+function decodeAirTemp(state: NjspcState): number | null {
+  const { air } = state.temps;
+  const isNegative =
+    air !== undefined && air >= NEGATIVE_TEMP_BYTES.minimum && air <= NEGATIVE_TEMP_BYTES.maximum;
+  return toTemperature('air', isNegative ? air - 256 : air, getUnit(state));
 }

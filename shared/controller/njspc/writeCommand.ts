@@ -1,17 +1,13 @@
 import type { Command } from '../../domain/command';
-import type { BodyKind } from '../../domain/controllerState';
+import { bodyKindSchema, type BodyKind } from '../../domain/controllerState';
 import { validateTarget } from '../../domain/target';
-import type { TemperatureUnit } from '../../domain/temperature';
 import { ControllerError } from '../ControllerError';
-import { MAX_PLAUSIBLE_CELSIUS } from '../readingRange';
+import { STANDARD_TARGET_LIMITS, toTemperature } from '../readingRange';
 import { getHeatOption } from './heatMode';
 import type { HttpSession } from './HttpSession';
-import { anyResponseSchema, writtenSetpointSchema, type NjspcBody, type NjspcState } from './responses';
-import { findNjspcBody, getUnit, TARGET_LIMITS } from './snapshot';
+import { anyResponseSchema, writtenSetpointSchema, type NjspcCircuit, type NjspcState } from './responses';
+import { BODY_CIRCUIT_IDS, findNjspcBody, getUnit } from './snapshot';
 import { awaitPreflight, type StateReader } from './StateReader';
-
-const SPA_CIRCUIT_ID = 1;
-const POOL_CIRCUIT_ID = 6;
 
 type CommandOf<Type extends Command['type']> = Extract<Command, { type: Type }>;
 
@@ -40,14 +36,19 @@ async function writeCircuit(
   if (![...circuits, ...features].some(({ id }) => id === circuitId)) {
     throw new ControllerError('unknownCircuit', `circuitId ${circuitId} is not on this controller`);
   }
-  if (circuitId === POOL_CIRCUIT_ID && isOn) {
+  if (circuitId === BODY_CIRCUIT_IDS.pool && isOn) {
     // While the spa is on, njsPC turns this request into "spa off". The last poll may predate the spa's start.
     const state = await awaitPreflight(reader.readLoadedState());
-    if (isCircuitOn(state, POOL_CIRCUIT_ID)) {
+    if (findBodyCircuit(state, 'pool')?.isOn) {
       return;
     }
-    if (state.temps.bodies.length > 1 && isCircuitOn(state, SPA_CIRCUIT_ID)) {
-      throw new ControllerError('spaModeOn', 'njsPC cannot switch the pool on while the spa is on');
+    const spaCircuit = findBodyCircuit(state, 'spa');
+    if (spaCircuit && spaCircuit.isOn !== false) {
+      const code = spaCircuit.isOn ? 'spaModeOn' : 'notReady';
+      throw new ControllerError(
+        code,
+        `njsPC cannot switch the pool on while the spa's isOn is ${spaCircuit.isOn}`,
+      );
     }
   }
   await session.write('PUT', '/state/circuit/setState', { id: circuitId, state: isOn }, anyResponseSchema);
@@ -60,15 +61,12 @@ async function writeTarget(
   command: CommandOf<'setTarget'>,
 ): Promise<void> {
   const unit = getUnit(state);
-  const violation = validateTarget(command, TARGET_LIMITS[unit], unit);
+  const violation = validateTarget(command, STANDARD_TARGET_LIMITS[unit], unit);
   if (violation) {
     throw new ControllerError(violation.code, violation.message);
   }
   const body = { id: getBodyId(state, command.body), heatSetpoint: command.targetTemp };
-  assertPlausibleSetpoints(
-    state.temps.bodies.filter(({ id }) => id !== body.id),
-    unit,
-  );
+  assertResentValuesKnown(state, command);
   const { setPoint } = await session.write('PUT', '/state/body/setPoint', body, writtenSetpointSchema);
   if (setPoint !== command.targetTemp) {
     throw new ControllerError(
@@ -81,35 +79,39 @@ async function writeTarget(
 async function writeHeatMode(
   session: HttpSession,
   reader: StateReader,
-  { body, heatMode }: CommandOf<'setHeatMode'>,
+  command: CommandOf<'setHeatMode'>,
 ): Promise<void> {
   // The last poll may predate a change of unit.
   const state = await awaitPreflight(reader.readLoadedState());
-  const id = getBodyId(state, body);
-  const mode = getHeatOption(reader.getHeatModes(id), heatMode).name;
-  assertPlausibleSetpoints(state.temps.bodies, getUnit(state));
+  const id = getBodyId(state, command.body);
+  const mode = getHeatOption(reader.getHeatModes(id), command.heatMode).name;
+  assertResentValuesKnown(state, command);
   await session.write('PUT', '/state/body/heatMode', { id, mode }, anyResponseSchema);
 }
 
 /**
- * Every heat command also writes njsPC's cached setpoints of `resentBodies`. After a change of unit they are still in
- * the old one, and njsPC replaces a setpoint of 0 with 100, so either could set a body to 100 °C.
+ * With every heat command njsPC also writes its cached setpoint and mode of each body. After a change of unit the
+ * setpoints are still in the old one, and it replaces a missing one with 100, so either could set a body to 100 °C.
  */
-function assertPlausibleSetpoints(resentBodies: NjspcBody[], unit: TemperatureUnit): void {
-  const maxSetpoint = unit === 'C' ? MAX_PLAUSIBLE_CELSIUS : Infinity;
-  const body = resentBodies.find(
-    ({ setPoint }) => setPoint < TARGET_LIMITS[unit].minTarget || setPoint > maxSetpoint,
+function assertResentValuesKnown(state: NjspcState, command: CommandOf<'setTarget' | 'setHeatMode'>): void {
+  const unit = getUnit(state);
+  const installedKinds = bodyKindSchema.options.filter(
+    (kind) => findNjspcBody(state, kind) ?? findBodyCircuit(state, kind),
   );
-  if (body) {
-    throw new ControllerError(
-      'notReady',
-      `njsPC would also write its cached setPoint ${body.setPoint} °${unit} to body ${body.type}`,
-    );
+  for (const kind of installedKinds) {
+    const { setPoint, heatMode } = findNjspcBody(state, kind) ?? {};
+    const replacedValue = kind === command.body ? command.type : null;
+    const isSetpointSafe = replacedValue === 'setTarget' || toTemperature('target', setPoint, unit) !== null;
+    const isModeSafe = replacedValue === 'setHeatMode' || heatMode !== undefined;
+    if (!isSetpointSafe || !isModeSafe) {
+      const values = `setPoint ${setPoint} °${unit} and heatMode ${heatMode}`;
+      throw new ControllerError('notReady', `njsPC would also write its cached ${values} to body ${kind}`);
+    }
   }
 }
 
-function isCircuitOn(state: NjspcState, circuitId: number): boolean {
-  return state.circuits.some(({ id, isOn }) => id === circuitId && isOn);
+function findBodyCircuit(state: NjspcState, kind: BodyKind): NjspcCircuit | undefined {
+  return state.circuits.find(({ id }) => id === BODY_CIRCUIT_IDS[kind]);
 }
 
 function getBodyId(state: NjspcState, kind: BodyKind): number {

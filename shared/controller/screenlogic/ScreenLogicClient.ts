@@ -86,7 +86,7 @@ export class ScreenLogicClient implements ControllerClient {
   }
 
   writeCommand(command: Command): Promise<void> {
-    return this.session.write(createCommandRequest(command));
+    return this.session.write(createCommandRequest(command, (kind) => this.cache.getBodyCode(kind)));
   }
 
   async addSchedule(): Promise<{ scheduleId: number; isFilled: boolean }> {

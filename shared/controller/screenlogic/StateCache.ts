@@ -1,7 +1,7 @@
-import type { ControllerSnapshot } from '../../domain/controllerState';
+import type { BodyKind, ControllerSnapshot } from '../../domain/controllerState';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { ControllerError } from '../ControllerError';
-import { MAX_PLAUSIBLE_CELSIUS } from '../readingRange';
+import { isFahrenheitTarget } from '../readingRange';
 import {
   clearUpperFlags,
   CONFIG_REQUEST,
@@ -11,7 +11,7 @@ import {
 import { FIRMWARE_BUILD_REQUEST } from './messages/firmwareVersion';
 import { decodeStatus, STATUS_REQUEST, type Status } from './messages/status';
 import type { Session } from './Session';
-import { buildSnapshot, describeInstallation, type Installation } from './snapshot';
+import { buildSnapshot, describeInstallation, getBodyCode, type Installation } from './snapshot';
 
 const LAST_BUILD_WITHOUT_UPPER_FLAGS = 736;
 
@@ -39,6 +39,10 @@ export class StateCache {
     return needsConfig ? null : buildSnapshot(this.getInstallation(), this.status);
   }
 
+  getBodyCode(kind: BodyKind): number {
+    return getBodyCode(kind, this.getInstallation(), this.status);
+  }
+
   invalidateConfig(): void {
     this.isConfigCurrent = false;
   }
@@ -48,7 +52,7 @@ export class StateCache {
     if (status.state === 'synchronizing') {
       this.invalidateConfig();
     } else if (status.state === 'ready' && this.signature !== null) {
-      const isFahrenheit = status.bodies.some(({ heatSetpoint }) => heatSetpoint > MAX_PLAUSIBLE_CELSIUS);
+      const isFahrenheit = status.bodies.some(({ heatSetpoint }) => isFahrenheitTarget(heatSetpoint));
       const signature = getSignature(status.circuits, isFahrenheit ? 'F' : 'C');
       if (signature !== this.signature) {
         this.signature = signature;

@@ -2,6 +2,7 @@ import { isUnusedName } from '../../domain/circuits/circuitName';
 import type { BodyKind, Circuit, CircuitFunction } from '../../domain/controllerState';
 import { classifyGenericCircuit } from '../classifyCircuit';
 import { toEggTimerMinutes } from '../eggTimer';
+import type { ControllerModel } from './controllerModel';
 import type { CircuitConfig, ControllerConfig } from './messages/controllerConfig';
 import type { ReadyStatus } from './messages/status';
 
@@ -18,16 +19,21 @@ const INVALID_INTERFACE_CODE = 6;
 export type CircuitDescription = Omit<Circuit, 'isOn' | 'isDelayed'>;
 
 /** Omits the circuits that the controller marks as unused. */
-export function describeCircuits(config: ControllerConfig): CircuitDescription[] {
+export function describeCircuits(config: ControllerConfig, model: ControllerModel): CircuitDescription[] {
   return config.circuits.filter(isCircuitUsed).map((circuit) => ({
     controllerId: circuit.circuitId,
     controllerName: circuit.name,
-    function: classifyCircuit(circuit),
-    isHidden: circuit.interfaceCode === HIDDEN_INTERFACE_CODE,
+    function: isHighSetpointCircuit(circuit, model) ? 'pool' : classifyCircuit(circuit),
+    isHidden: circuit.interfaceCode === HIDDEN_INTERFACE_CODE || isHighSetpointCircuit(circuit, model),
     isColorLight: COLOR_LIGHT_FUNCTION_CODES.includes(circuit.functionCode),
     isCleaner: CLEANER_FUNCTION_CODES.includes(circuit.functionCode),
     eggTimerMinutes: toEggTimerMinutes(circuit.eggTimerMinutes),
   }));
+}
+
+/** A pool-only model keeps a spa circuit, which circulates the pool and selects a second, higher setpoint. */
+export function isHighSetpointCircuit({ functionCode }: CircuitConfig, model: ControllerModel): boolean {
+  return model.layout === 'poolOnly' && functionCode === BODY_FUNCTION_CODES.spa;
 }
 
 /** Joins by circuit id. A circuit that `status` lacks has no known state and is omitted. */

@@ -9,7 +9,7 @@ export interface ControllerModel {
   scheduleSlotCount: number;
 }
 
-type Variant = Pick<ControllerModel, 'layout'> & { suffix: string; scheduleSlotCount?: number };
+type Variant = Pick<ControllerModel, 'layout'> & { suffix: string };
 
 /** Indexed by controller type. */
 const INTELLITOUCH_VARIANTS: Variant[] = [
@@ -25,15 +25,18 @@ const INTELLITOUCH_VARIANTS: Variant[] = [
 /** Keyed by controller type. */
 const EASYTOUCH_GENERATIONS: Record<number, string> = { 13: 'EasyTouch2', 14: 'EasyTouch1' };
 
+/** In the hardware type of the EasyTouch models that have four schedule slots. */
+const LITE_MODEL_BIT = 0x4;
+
 /** Keyed by hardware type. Sources disagree on whether the PL4 is 5 or 7. */
 const EASYTOUCH_VARIANTS: Record<number, Variant> = {
   0: { suffix: '8', layout: 'sharedEquipment' },
   1: { suffix: '8P', layout: 'poolOnly' },
   2: { suffix: '4', layout: 'sharedEquipment' },
   3: { suffix: '4P', layout: 'poolOnly' },
-  5: { suffix: 'PL4', layout: 'poolOnly', scheduleSlotCount: SLOT_COUNTS.easyTouchLite },
-  6: { suffix: 'PSL4', layout: 'sharedEquipment', scheduleSlotCount: SLOT_COUNTS.easyTouchLite },
-  7: { suffix: 'PL4', layout: 'poolOnly', scheduleSlotCount: SLOT_COUNTS.easyTouchLite },
+  5: { suffix: 'PL4', layout: 'poolOnly' },
+  6: { suffix: 'PSL4', layout: 'sharedEquipment' },
+  7: { suffix: 'PL4', layout: 'poolOnly' },
 };
 
 /** Throws 'unsupportedSystem' by controller type alone: an unlisted hardware type only shortens the name. */
@@ -52,6 +55,7 @@ export function identifyModel({ controllerType, hardwareType }: ControllerConfig
   return {
     name: easyTouch ? `${generation} ${easyTouch.suffix}` : generation,
     layout: easyTouch?.layout ?? 'sharedEquipment',
-    scheduleSlotCount: easyTouch?.scheduleSlotCount ?? SLOT_COUNTS.easyTouch,
+    scheduleSlotCount:
+      (hardwareType & LITE_MODEL_BIT) === 0 ? SLOT_COUNTS.easyTouch : SLOT_COUNTS.easyTouchLite,
   };
 }

@@ -5,9 +5,18 @@ import {
   type Circuit,
   type ControllerSnapshot,
 } from '../../domain/controllerState';
+import type { TargetLimits } from '../../domain/target';
 import { convertTemperature } from '../../domain/temperature';
-import { MAX_PLAUSIBLE_CELSIUS } from '../readingRange';
-import { BODY_FUNCTION_CODES, buildCircuits, describeCircuits, type CircuitDescription } from './circuits';
+import { isBodyCirculating } from '../circulation';
+import { describeHeatStatus, type HeatStatus } from '../heatStatus';
+import { isFahrenheitTarget, STANDARD_TARGET_LIMITS, toTemperature } from '../readingRange';
+import {
+  BODY_FUNCTION_CODES,
+  buildCircuits,
+  describeCircuits,
+  isHighSetpointCircuit,
+  type CircuitDescription,
+} from './circuits';
 import { identifyModel, type ControllerModel } from './controllerModel';
 import { decodeHeatMode, listSupportedHeatModes } from './heatMode';
 import { hasEquipment, listPumpIndexes, type ControllerConfig } from './messages/controllerConfig';
@@ -24,12 +33,23 @@ export interface Installation {
 
 /** Throws 'unsupportedSystem' for another controller family. */
 export function describeInstallation(config: ControllerConfig): Installation {
-  return { config, model: identifyModel(config), circuits: describeCircuits(config) };
+  const model = identifyModel(config);
+  return { config, model, circuits: describeCircuits(config, model) };
 }
 
 export function hasSpa({ config, model }: Installation): boolean {
   const hasSpaCircuit = config.circuits.some(({ functionCode }) => functionCode === BODY_FUNCTION_CODES.spa);
   return hasSpaCircuit && model.layout !== 'poolOnly';
+}
+
+/** Returns the record that holds the readings and the active setpoint of the body `kind`. */
+export function getBodyCode(kind: BodyKind, { config, model }: Installation, status: Status): number {
+  const highSetpointId = config.circuits.find((circuit) => isHighSetpointCircuit(circuit, model))?.circuitId;
+  const isHighSetpointActive =
+    status.state === 'ready' &&
+    status.circuits.some(({ circuitId, isOn }) => isOn && circuitId === highSetpointId) &&
+    status.bodies.some(({ bodyCode }) => bodyCode === BODY_CODES.spa);
+  return BODY_CODES[isHighSetpointActive ? 'spa' : kind];
 }
 
 export function buildSnapshot(installation: Installation, status: Status): ControllerSnapshot {
@@ -41,17 +61,20 @@ export function buildSnapshot(installation: Installation, status: Status): Contr
   const bodies = bodyKindSchema.options
     .filter((kind) => kind === 'pool' || hasSpa(installation))
     .flatMap((kind) => {
-      const bodyStatus = status.bodies.find(({ bodyCode }) => bodyCode === BODY_CODES[kind]);
+      const activeCode = getBodyCode(kind, installation, status);
+      const bodyStatus = status.bodies.find(({ bodyCode }) => bodyCode === activeCode);
       return bodyStatus ? [buildBody(kind, bodyStatus, circuits, installation)] : [];
     });
   return {
     status: 'ready',
     model: model.name,
     controllerUnits: config.unit,
-    airTemp: status.airTemp,
+    airTemp: toTemperature('air', status.airTemp, config.unit),
     bodies,
     circuits,
     isFreezeProtectionOn: status.isFreezeProtectionOn,
+    unattributedDelay: null,
+    hasChemistryAlarm: status.hasChemistryAlarm && hasEquipment(config, 'intelliChem'),
     hasHeatPump: hasEquipment(config, 'heatPump') && !hasEquipment(config, 'hybridHeater'),
     hasDualSetpoints: model.layout === 'dualSetpoints',
     hasSharedEquipment: model.layout !== 'separateEquipment',
@@ -69,26 +92,39 @@ function buildBody(
   circuits: Circuit[],
   { config, model }: Installation,
 ): Body {
-  const isBodyOn = (bodyKind: BodyKind): boolean =>
-    circuits.some((circuit) => circuit.function === bodyKind && circuit.isOn);
-  const isPumpServingSpa = model.layout !== 'separateEquipment' && isBodyOn('spa');
-  const isCirculating = isBodyOn(kind) && (kind === 'spa' || !isPumpServingSpa);
+  const isCirculating = isBodyCirculating(kind, circuits, model.layout !== 'separateEquipment');
   const heatMode = decodeHeatMode(bodyStatus.heatModeCode, config);
   // An idle body reports 0 until it has circulated once.
   const hasReading = isCirculating || bodyStatus.lastTemp !== 0;
+  const lastTemp = hasReading ? toTemperature('water', bodyStatus.lastTemp, config.unit) : null;
+  const targetTemp = toTemperature('target', bodyStatus.heatSetpoint, config.unit);
   return {
     kind,
     circuitId: findBodyCircuitId(kind, circuits),
     isCirculating,
-    currentTemp: isCirculating ? bodyStatus.lastTemp : null,
-    lastTemp: hasReading ? bodyStatus.lastTemp : null,
-    targetTemp: bodyStatus.heatSetpoint,
-    ...getSetpointLimits(kind, config),
+    currentTemp: isCirculating ? lastTemp : null,
+    lastTemp,
+    targetTemp,
+    ...decodeTargetLimits(kind, config),
     heatMode,
     supportedHeatModes: listSupportedHeatModes(config, heatMode),
-    heating: bodyStatus.heatSource !== null,
-    heatSource: bodyStatus.heatSource,
+    ...describeHeatStatus(getHeatStatus(bodyStatus, { lastTemp, targetTemp }, config)),
   };
+}
+
+/** The status is the same whether a heat pump heats or cools, so the temperatures decide. */
+function getHeatStatus(
+  { heatSource }: BodyStatus,
+  { lastTemp, targetTemp }: Pick<Body, 'lastTemp' | 'targetTemp'>,
+  config: ControllerConfig,
+): HeatStatus {
+  if (heatSource !== 'solar' || !hasEquipment(config, 'cooling')) {
+    return heatSource ?? 'idle';
+  }
+  if (lastTemp === null || targetTemp === null) {
+    return 'unknown';
+  }
+  return lastTemp > targetTemp ? 'cooling' : 'solar';
 }
 
 function findBodyCircuitId(kind: BodyKind, circuits: Circuit[]): number | null {
@@ -100,11 +136,16 @@ function findBodyCircuitId(kind: BodyKind, circuits: Circuit[]): number | null {
   );
 }
 
-function getSetpointLimits(kind: BodyKind, config: ControllerConfig): Pick<Body, 'minTarget' | 'maxTarget'> {
-  const { minimum, maximum } = config.setpointLimits[kind];
-  const reportedUnit = maximum > MAX_PLAUSIBLE_CELSIUS ? 'F' : config.unit;
-  return {
-    minTarget: Math.ceil(convertTemperature(minimum, reportedUnit, config.unit)),
-    maxTarget: Math.floor(convertTemperature(maximum, reportedUnit, config.unit)),
-  };
+/** A °C controller may report its limits in °F; they are converted inward. */
+function decodeTargetLimits(kind: BodyKind, { setpointLimits, unit }: ControllerConfig): TargetLimits {
+  const { minimum, maximum } = setpointLimits[kind];
+  const reportedUnit = isFahrenheitTarget(maximum) ? 'F' : unit;
+  const minTarget = toTemperature('target', Math.ceil(convertTemperature(minimum, reportedUnit, unit)), unit);
+  const maxTarget = toTemperature(
+    'target',
+    Math.floor(convertTemperature(maximum, reportedUnit, unit)),
+    unit,
+  );
+  const isValid = minTarget !== null && maxTarget !== null && minTarget < maxTarget;
+  return isValid ? { minTarget, maxTarget } : STANDARD_TARGET_LIMITS[unit];
 }

@@ -5,5 +5,7 @@ import type { Control } from './control';
 export function isPausedForSpa(control: Control, state: ControllerState): boolean {
   const hasSpaTakenPump =
     findBody(state, 'spa')?.isCirculating === true && findBody(state, 'pool')?.isCirculating === false;
-  return control.role === 'poolCirculation' && control.isOn && !state.hasDualSetpoints && hasSpaTakenPump;
+  return (
+    control.role === 'poolCirculation' && control.isOn === true && !state.hasDualSetpoints && hasSpaTakenPump
+  );
 }

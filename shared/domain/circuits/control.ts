@@ -2,6 +2,7 @@ import type { Command } from '../command';
 import {
   findBody,
   findCircuit,
+  isAnyCircuitOn,
   isBodyFunction,
   type Circuit,
   type ControllerState,
@@ -33,8 +34,8 @@ export interface Control {
   alias: string | null;
   /** The name to display, or null for the translated name of `role`. */
   customName: string | null;
-  /** True when any of its circuits is on. */
-  isOn: boolean;
+  /** True when any of its circuits is on; null when that is unknown. */
+  isOn: boolean | null;
   isDelayed: boolean;
   showOnDashboard: boolean;
   showOnWatch: boolean;
@@ -66,8 +67,10 @@ export function buildControls(state: ControllerState, settings: CircuitSettings)
     .filter((circuit) => !isForMissingBody(circuit, state))
     .filter((circuit) => !mainControls.some((control) => control.controlId === String(circuit.controllerId)))
     .map((circuit) => {
-      const isShownByDefault =
-        !circuit.isHidden && !isFactoryName(circuit.controllerName) && !roleCircuits.includes(circuit);
+      const isListed = !circuit.isHidden && !isFactoryName(circuit.controllerName);
+      // A body circuit that is on can run the heater, so it needs a switch although the controller hides it.
+      const isRunningBody = isBodyFunction(circuit.function) && circuit.isOn === true;
+      const isShownByDefault = (isListed || isRunningBody) && !roleCircuits.includes(circuit);
       return buildControl([circuit], null, isShownByDefault, state, settings);
     });
   return [...mainControls, ...extraControls];
@@ -90,7 +93,9 @@ export function buildSwitchCommands(control: Control, isOn: boolean): Command[] 
 export function isProtectingFromFreeze(control: Control, state: ControllerState): boolean {
   const isCirculationCircuit = (circuitId: number): boolean =>
     isBodyFunction(findCircuit(state, circuitId)?.function);
-  return state.isFreezeProtectionOn && control.isOn && control.circuitIds.some(isCirculationCircuit);
+  return (
+    state.isFreezeProtectionOn && control.isOn !== false && control.circuitIds.some(isCirculationCircuit)
+  );
 }
 
 function buildControl(
@@ -115,7 +120,7 @@ function buildControl(
     controllerName,
     alias,
     customName: alias ?? (hasRoleName ? null : controllerName),
-    isOn: circuits.some((circuit) => circuit.isOn),
+    isOn: isAnyCircuitOn(circuits),
     isDelayed: circuits.some((circuit) => circuit.isDelayed),
     showOnDashboard: setting?.showOnDashboard ?? isShownByDefault,
     showOnWatch: setting?.showOnWatch ?? role !== null,

@@ -46,8 +46,10 @@ export function applyObservation(reminder: Reminder, observation: ReminderObserv
     return applyOnStatus(validReminder, status, observation);
   }
   const isChangePending =
-    status.control.isDelayed || pendingCommands.some(({ command }) => isCommandForReminder(command, status));
-  return isChangePending ? validReminder : applyOffStatus(validReminder, status, observation);
+    status.mayBeDelayed || pendingCommands.some(({ command }) => isCommandForReminder(command, status));
+  return isChangePending || status.isOn === null
+    ? validReminder
+    : applyOffStatus(validReminder, status, observation);
 }
 
 /**

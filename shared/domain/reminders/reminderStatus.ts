@@ -1,5 +1,7 @@
+import { isHeatEnabled } from '../bodyActivity';
 import type { CircuitSettings } from '../circuits/circuitSettings';
 import { buildControls, type Control } from '../circuits/control';
+import { mayBeDelayed } from '../circuits/delays';
 import { applyPendingCommands, type Command, type PendingCommand } from '../command';
 import { findBody, findCircuit, type Body, type ControllerState } from '../controllerState';
 import type { ReminderKind } from './reminder';
@@ -11,8 +13,9 @@ export interface ReminderStatus {
   control: Control;
   /** For 'spaHeat', the body whose heat mode also decides `isOn`; otherwise null. */
   heatedBody: Body | null;
-  /** 'spaHeat' is on while Spa Mode is on and the heat mode is not Off, whether or not the burner is running. */
-  isOn: boolean;
+  /** 'spaHeat' is on while Spa Mode is on with heat enabled, whether or not the burner is running. Null: unknown. */
+  isOn: boolean | null;
+  mayBeDelayed: boolean;
   /** The longest time for which the controller lets a manual run last; Infinity without a limit. */
   eggTimerMinutes: number;
 }
@@ -30,7 +33,8 @@ export function listReminderStatuses(state: ControllerState, settings: CircuitSe
     kind,
     control,
     heatedBody,
-    isOn: control.isOn && heatedBody?.heatMode !== 'off',
+    isOn: control.isOn && (!heatedBody || isHeatEnabled(heatedBody)),
+    mayBeDelayed: control.circuitIds.some((circuitId) => mayBeDelayed(state, circuitId)),
     eggTimerMinutes: Math.max(...control.circuitIds.map(getEggTimerMinutes)),
   });
   return [
@@ -62,6 +66,6 @@ export function isCommandStartingRun(
       ? [pending.command.isOn]
       : [],
   );
-  const willCircuitBeOn = requestedStates.at(-1) ?? control.isOn;
+  const willCircuitBeOn = requestedStates.at(-1) ?? control.isOn === true;
   return willCircuitBeOn && (!heatedBody || applyPendingCommands(heatedBody, commands).heatMode !== 'off');
 }

@@ -34,7 +34,8 @@ export function listControlChanges(control: Control, input: ForecastInput): Cont
   );
   // Schedules beyond the controller's slots never run, and the list does not say which those are.
   const isOverfull = scheduleList.schedules.length > scheduleList.totalSlotCount;
-  if (schedules.some(({ kind }) => kind !== 'recurring') || (isOverfull && schedules.length > 0)) {
+  const hasSpecialSchedule = schedules.some(({ kind }) => kind !== 'recurring');
+  if (control.isOn === null || hasSpecialSchedule || (isOverfull && schedules.length > 0)) {
     return [];
   }
   const circuits = state.circuits.filter(({ controllerId }) => control.circuitIds.includes(controllerId));

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { findCircuit, heatSourceSchema, type HeatSource } from '../controllerState';
+import { mayBeDelayed } from '../circuits/delays';
+import { hasKnownTarget, heatSourceSchema, type HeatSource } from '../controllerState';
 import { isContinuous, type StateObservation } from '../observation';
 import type { TemperatureUnit } from '../temperature';
 import { MINUTE_MS } from '../time/timeUnits';
 import { getHeatingRate, hasStalled, heatingRunSchema, type HeatingRun } from './heatingRate';
-import { findSpa, type Spa } from './spa';
+import { findSpa, type SpaWithTarget } from './spa';
 
 /** After the spa starts to circulate, the sensor reads the water left in the pipes for this long. */
 export const PIPE_FLUSH_MS = 2 * MINUTE_MS;
@@ -41,7 +42,7 @@ export const EMPTY_SPA_HISTORY: SpaHistory = { rates: {}, session: null };
 export function recordSpaObservation(history: SpaHistory, observation: StateObservation): SpaHistory {
   const { state, now } = observation;
   const spa = findSpa(state);
-  if (!spa || spa.currentTemp === null || findCircuit(state, spa.circuitId)?.isDelayed) {
+  if (!spa || spa.currentTemp === null || !hasKnownTarget(spa) || mayBeDelayed(state, spa.circuitId)) {
     return { ...history, session: null };
   }
   const session = resumeSession(history.session, observation);
@@ -77,14 +78,19 @@ function resumeSession(session: SpaSession | null, observation: StateObservation
   return { startedAt: now, isStartSeen, lowestTemp: null, reachedTarget: null, run: null };
 }
 
-function isAtTarget(spa: Spa, reading: number, session: SpaSession, unit: TemperatureUnit): boolean {
-  const isIdle = spa.heatMode !== 'off' && !spa.heating;
+function isAtTarget(
+  spa: SpaWithTarget,
+  reading: number,
+  session: SpaSession,
+  unit: TemperatureUnit,
+): boolean {
+  const isIdle = spa.heatMode !== 'off' && spa.heating === false;
   const isHolding = isIdle || (session.reachedTarget ?? -Infinity) >= spa.targetTemp;
   return reading >= spa.targetTemp - (isHolding ? THERMOSTAT_BAND[unit] : 0);
 }
 
 interface Heating {
-  spa: Spa;
+  spa: SpaWithTarget;
   reading: number;
   source: HeatSource;
 }

@@ -1,5 +1,7 @@
+import { isHeatEnabled } from '../bodyActivity';
+import { mayBeDelayed } from '../circuits/delays';
 import type { Command } from '../command';
-import { findCircuit, type ControllerState } from '../controllerState';
+import type { ControllerState } from '../controllerState';
 import { floorToMinute, MINUTE_MS, roundToMinute } from '../time/timeUnits';
 import { hasStalled, predictReadyAt } from './heatingRate';
 import { findSpa } from './spa';
@@ -10,7 +12,7 @@ const NOTIFICATION_TOLERANCE_MS = 2 * MINUTE_MS;
 
 /** `progress` is 0..1. `readyAt` is a whole minute in epoch milliseconds. */
 export type SpaReadiness =
-  | { phase: 'off' | 'delayed' | 'noSensor' | 'heatOff' | 'ready' }
+  | { phase: 'off' | 'delayed' | 'noSensor' | 'noTarget' | 'heatOff' | 'ready' }
   /** 'heaterIdle': the water is below the target and the controller is not heating it. */
   | { phase: 'estimating' | 'heaterIdle' | 'stalled'; progress: number }
   | { phase: 'warming'; progress: number; readyAt: number; remainingMinutes: number };
@@ -25,10 +27,16 @@ export function getSpaReadiness(
   if (!spa?.isCirculating) {
     return { phase: 'off' };
   }
-  if (!session || spa.currentTemp === null) {
-    return { phase: findCircuit(state, spa.circuitId)?.isDelayed ? 'delayed' : 'noSensor' };
+  if (mayBeDelayed(state, spa.circuitId)) {
+    return { phase: 'delayed' };
   }
-  if (spa.heatMode === 'off') {
+  if (spa.currentTemp === null) {
+    return { phase: 'noSensor' };
+  }
+  if (!session || spa.targetTemp === null) {
+    return { phase: 'noTarget' };
+  }
+  if (!isHeatEnabled(spa)) {
     return { phase: 'heatOff' };
   }
   if (session.reachedTarget !== null) {

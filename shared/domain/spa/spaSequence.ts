@@ -2,7 +2,7 @@ import type { CircuitSettings } from '../circuits/circuitSettings';
 import { assignRoles } from '../circuits/controlRoles';
 import { applyPendingCommands, type Command, type PendingCommand } from '../command';
 import { findCircuit, type Body, type ControllerState, type HeatMode } from '../controllerState';
-import { getTargetLimits } from '../target';
+import { clampTarget } from '../target';
 import { findSpa, type Spa } from './spa';
 
 export type SpaSequenceKind = 'warmUp' | 'finish';
@@ -27,9 +27,9 @@ export function canHeatSpa(spa: Spa): boolean {
   return spa.heatMode !== 'off' || findWarmUpHeatMode(spa) !== undefined;
 }
 
-/** Returns the spa's target, lowered to the highest one that the app allows. */
+/** Returns the spa's target, or the one that replaces it when it is unknown or higher than the app allows. */
 export function getWarmUpTarget(spa: Body, state: ControllerState): number {
-  return Math.min(spa.targetTemp, getTargetLimits(spa, state.controllerUnits).maxTarget);
+  return clampTarget(spa, state.controllerUnits);
 }
 
 /**
@@ -48,7 +48,7 @@ function planWarmUp(spa: Spa, input: SpaSequenceInput): SpaStep[] {
   const steps: SpaStep[] = [];
   const unit = input.state.controllerUnits;
   const requestedSpa = applyPendingCommands(spa, input.pendingCommands);
-  if (spa.targetTemp > getWarmUpTarget(spa, input.state)) {
+  if (spa.targetTemp !== getWarmUpTarget(spa, input.state)) {
     const targetTemp = getWarmUpTarget(requestedSpa, input.state);
     steps.push({ name: 'lowerTarget', command: { type: 'setTarget', body: 'spa', targetTemp, unit } });
   }

@@ -10,6 +10,7 @@ import {
 import { CONTROL_ROLES, type ControlRole } from '../circuits/controlRoles';
 import {
   bodyKindSchema,
+  hasKnownTarget,
   heatModeSchema,
   reportedHeatModeSchema,
   type Body,
@@ -141,6 +142,7 @@ export function listWatchControls(state: ControllerState, circuitSettings: Circu
   return WATCH_ROLE_ORDER.flatMap((role) => controls.filter((control) => control.role === role));
 }
 
+/** The format has no unknown state or target, so it omits a control or body that has one. */
 function buildReadings(state: ControllerState, fetchedAt: number, settings: WatchSettings): WatchReadings {
   const displayUnit = resolveDisplayUnit(settings.units, state.controllerUnits);
   return {
@@ -148,21 +150,25 @@ function buildReadings(state: ControllerState, fetchedAt: number, settings: Watc
     controllerUnit: state.controllerUnits,
     displayUnit,
     isFreezeProtectionOn: state.isFreezeProtectionOn,
-    bodies: state.bodies.map((body) => buildBody(body, state, displayUnit, settings.circuitSettings)),
-    controls: listWatchControls(state, settings.circuitSettings).map((control) => ({
-      controlId: control.controlId,
-      role: control.role,
-      category: control.category,
-      name: control.customName,
-      isOn: control.isOn,
-      isDelayed: control.isDelayed,
-      isProtectingFromFreeze: isProtectingFromFreeze(control, state),
-    })),
+    bodies: state.bodies
+      .filter(hasKnownTarget)
+      .map((body) => buildBody(body, state, displayUnit, settings.circuitSettings)),
+    controls: listWatchControls(state, settings.circuitSettings)
+      .filter(({ isOn }) => isOn !== null)
+      .map((control) => ({
+        controlId: control.controlId,
+        role: control.role,
+        category: control.category,
+        name: control.customName,
+        isOn: control.isOn === true,
+        isDelayed: control.isDelayed,
+        isProtectingFromFreeze: isProtectingFromFreeze(control, state),
+      })),
   };
 }
 
 function buildBody(
-  body: Body,
+  body: Body & { targetTemp: number },
   state: ControllerState,
   displayUnit: TemperatureUnit,
   circuitSettings: CircuitSettings,
@@ -185,7 +191,7 @@ function buildBody(
     heatMode: body.heatMode,
     heatModeLabel: getLabel(body.heatMode),
     heatModeOptions: body.supportedHeatModes.map((heatMode) => ({ heatMode, label: getLabel(heatMode) })),
-    isHeating: body.heating,
-    needsSpaMode: body.kind === 'spa' && !body.isCirculating && !state.hasDualSetpoints,
+    isHeating: body.heating === true,
+    needsSpaMode: body.kind === 'spa' && body.isCirculating === false && !state.hasDualSetpoints,
   };
 }

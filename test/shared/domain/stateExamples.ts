@@ -34,6 +34,7 @@ export function buildBody(kind, changes: Partial<Body> = {}): Body {
     heatMode: 'heater',
     supportedHeatModes: ['off', 'heater'],
     heating: false,
+    cooling: false,
     heatSource: null,
     ...changes,
   };
@@ -58,6 +59,8 @@ export function buildState(changes: Partial<ControllerState> = {}): ControllerSt
       buildCircuit(AUX_ID, 'AUX 3'),
     ],
     isFreezeProtectionOn: false,
+    unattributedDelay: null,
+    hasChemistryAlarm: false,
     hasHeatPump: false,
     hasDualSetpoints: false,
     hasSharedEquipment: true,

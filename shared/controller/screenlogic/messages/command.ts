@@ -1,11 +1,14 @@
 import type { Command } from '../../../domain/command';
+import type { BodyKind } from '../../../domain/controllerState';
 import { HEAT_MODE_CODES } from '../heatMode';
 import { createAcknowledgedRequest, encodeControllerPayload, type Request } from './request';
-import { BODY_CODES } from './status';
 
 export const CANCEL_DELAYS_REQUEST = createAcknowledgedRequest(12580, encodeControllerPayload());
 
-export function createCommandRequest(command: Command): Request<void> {
+export function createCommandRequest(
+  command: Command,
+  getBodyCode: (kind: BodyKind) => number,
+): Request<void> {
   switch (command.type) {
     case 'setCircuit':
       return createAcknowledgedRequest(
@@ -15,12 +18,12 @@ export function createCommandRequest(command: Command): Request<void> {
     case 'setTarget':
       return createAcknowledgedRequest(
         12528,
-        encodeControllerPayload(BODY_CODES[command.body], command.targetTemp),
+        encodeControllerPayload(getBodyCode(command.body), command.targetTemp),
       );
     case 'setHeatMode':
       return createAcknowledgedRequest(
         12538,
-        encodeControllerPayload(BODY_CODES[command.body], HEAT_MODE_CODES[command.heatMode]),
+        encodeControllerPayload(getBodyCode(command.body), HEAT_MODE_CODES[command.heatMode]),
       );
   }
 }

@@ -19,6 +19,7 @@ export const EQUIPMENT_FLAGS = {
   intelliBrite: 0x8,
   /** Shifted left by the pump index, 0..7. */
   firstPump: 0x10,
+  cooling: 0x2000,
   intelliChem: 0x8000,
   hybridHeater: 0x1_0000,
 } as const;

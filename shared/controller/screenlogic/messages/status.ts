@@ -7,8 +7,6 @@ const SERVICE_STATE = 3;
 const FREEZE_PROTECTION_BIT = 0x08;
 const BODY_RECORD_LENGTH = 24;
 const CIRCUIT_RECORD_LENGTH = 12;
-/** Saturation index, salt, two tank levels and the alarm flag. */
-const TRAILER_LENGTH = 20;
 
 const IDLE_HEAT_STATUS = 0;
 const SINGLE_HEAT_SOURCES: Record<number, HeatSource> = { 1: 'solar', 2: 'heater' };
@@ -38,6 +36,7 @@ export interface ReadyStatus {
   circuits: CircuitStatus[];
   ph: number;
   orpMillivolts: number;
+  hasChemistryAlarm: boolean;
 }
 
 /** Outside the ready state the values are zeros, not measurements, so they are not decoded. */
@@ -67,8 +66,19 @@ export function decodeStatus(reader: PayloadReader): Status {
   const circuits = reader.readList(CIRCUIT_RECORD_LENGTH, decodeCircuit);
   const ph = reader.readInt32() / 100;
   const orpMillivolts = reader.readInt32();
-  reader.skipBytes(TRAILER_LENGTH);
-  return { state: 'ready', isFreezeProtectionOn, delays, airTemp, bodies, circuits, ph, orpMillivolts };
+  reader.skipBytes(16); // Saturation index, salt and two tank levels
+  const hasChemistryAlarm = reader.readInt32() !== 0;
+  return {
+    state: 'ready',
+    isFreezeProtectionOn,
+    delays,
+    airTemp,
+    bodies,
+    circuits,
+    ph,
+    orpMillivolts,
+    hasChemistryAlarm,
+  };
 }
 
 function decodeBody(reader: PayloadReader): BodyStatus {

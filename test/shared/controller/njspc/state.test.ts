@@ -62,9 +62,9 @@ describe('responses', () => {
     expect(findBody(await reloadState(client), 'spa')?.lastTemp).toBeNull();
   });
 
-  it("reports a hybrid heater's mode as other", async () => {
+  it("reports a hybrid heater's mixed mode as other", async () => {
     const { client, editJson } = await openInterceptedHost();
-    editJson('/state/all', (state) => (state.temps.bodies[1].heatMode = { val: 2, name: 'hybheat' }));
+    editJson('/state/all', (state) => (state.temps.bodies[1].heatMode = { val: 3, name: 'hybhybrid' }));
 
     expect(findBody(await reloadState(client), 'spa')?.heatMode).toBe('other');
   });
