@@ -1,5 +1,6 @@
-import { DAY_MS, MINUTE_MS } from '../time/timeUnits';
-import type { Schedule } from './schedule';
+import { DAY_MS, floorToDay, MINUTE_MS } from '../time/timeUnits';
+import { getWeekdayAt } from '../time/wallClockTime';
+import { WEEKDAYS, type Schedule, type Weekday } from './schedule';
 import { listScheduleRuns } from './scheduleRuns';
 
 /** Minutes after midnight, 0..1440. */
@@ -11,6 +12,12 @@ export interface TimelineSegment {
 export interface TimelineLane {
   circuitId: number;
   segments: TimelineSegment[];
+}
+
+/** Returns the midnight that begins the next `weekday`, which is today's when `controllerMs` is on that weekday. */
+export function getNextDayStartMs(weekday: Weekday, controllerMs: number): number {
+  const indexDifference = WEEKDAYS.indexOf(weekday) - WEEKDAYS.indexOf(getWeekdayAt(controllerMs));
+  return floorToDay(controllerMs) + ((indexDifference + WEEKDAYS.length) % WEEKDAYS.length) * DAY_MS;
 }
 
 /** Returns one lane for each circuit that runs on the day that begins at `dayStartMs`, earliest first. */

@@ -1,31 +1,35 @@
-import { findCircuitControl } from '@shared/domain/circuits/control';
-import { AppText } from '@/components/AppText';
-import { CATEGORY_TONES } from '@/components/ControlIcon';
-import { CHART_COLORS, RADII, SPACING } from '@/constants/theme';
-import { useControls } from '@/hooks/useControls';
+import { CHART_COLORS, RADII, SPACING, type Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLargeText } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import { getScheduledCircuitName } from '@/lib/scheduleText';
-import type { TimelineLane, TimelineSegment } from '@shared/domain/schedules/scheduleTimeline';
+import type { TimelineSegment } from '@shared/domain/schedules/scheduleTimeline';
 import { MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { AppText } from './AppText';
 
-const TRACK_HEIGHT = 12;
+const TRACK_HEIGHT = 16;
 const AXIS_HOURS = [6, 12, 18];
 
-interface TimelineLanesProps {
-  lanes: TimelineLane[];
-  nowMinute: number;
+export interface NamedLane {
+  key: string;
+  name: string;
+  /** What a screen reader says before the times of `segments`. Defaults to `name`. */
+  label?: string;
+  tone: Tone;
+  segments: TimelineSegment[];
 }
 
-/** One bar for each circuit over 24 hours, crossed by a line at `nowMinute`. */
+interface TimelineLanesProps {
+  lanes: NamedLane[];
+  nowMinute?: number;
+}
+
+/** One bar for each lane over 24 hours, crossed by a line at `nowMinute`. */
 export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactElement {
   const t = useTranslate();
   const formatters = useFormatters();
-  const controls = useControls();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const describeSegment = ({ startMinute, endMinute }: TimelineSegment): string =>
@@ -37,16 +41,14 @@ export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactEl
   return (
     <View style={styles.chart}>
       <View style={styles.lanes}>
-        {lanes.map(({ circuitId, segments }) => {
-          const name = getScheduledCircuitName(circuitId, controls, t);
-          const tone = CATEGORY_TONES[findCircuitControl(controls, circuitId)?.category ?? 'generic'];
+        {lanes.map(({ key, name, label = name, tone, segments }) => {
           const times = segments.map(describeSegment).join(', ');
           return (
             <View
-              key={circuitId}
+              key={key}
               accessible
               role="img"
-              aria-label={t('schedules:timeline.laneLabel', { name, times })}
+              aria-label={t('schedules:timeline.laneLabel', { name: label, times })}
               style={isLargeText ? undefined : styles.lane}
             >
               <AppText variant="caption" style={isLargeText ? undefined : styles.name}>
@@ -68,9 +70,14 @@ export function TimelineLanes({ lanes, nowMinute }: TimelineLanesProps): ReactEl
                     />
                   ))}
                 </View>
-                <View
-                  style={[styles.nowLine, { left: toDayPercentage(nowMinute), backgroundColor: colors.text }]}
-                />
+                {nowMinute !== undefined && (
+                  <View
+                    style={[
+                      styles.nowLine,
+                      { left: toDayPercentage(nowMinute), backgroundColor: colors.text },
+                    ]}
+                  />
+                )}
               </View>
             </View>
           );
