@@ -1,9 +1,9 @@
 import { useConnection } from '@/hooks/useConnection';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { Banner } from './Banner';
 import { ConnectionErrorBanner } from './ConnectionErrorBanner';
+import { LocalNetworkBanner } from './LocalNetworkBanner';
 
 const NOT_READY_ICONS = { synchronizing: 'refresh-cw', service: 'tool' } as const;
 
@@ -25,15 +25,7 @@ export function ConnectionBanner(): ReactElement {
           message={t(`connection.${controllerStatus}Message`)}
         />
       ) : null}
-      {isLocalNetworkDenied ? (
-        <Banner
-          tone="light"
-          icon="wifi-off"
-          title={t('connection.localNetworkTitle')}
-          message={t('connection.localNetworkMessage')}
-          action={{ title: t('actions.openSettings'), onPress: () => void Linking.openSettings() }}
-        />
-      ) : null}
+      {isLocalNetworkDenied ? <LocalNetworkBanner /> : null}
     </>
   );
 }

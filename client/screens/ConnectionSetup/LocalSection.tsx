@@ -2,6 +2,7 @@ import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { LocalNetworkBanner } from '@/components/LocalNetworkBanner';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Spinner } from '@/components/Spinner';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -13,7 +14,6 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormField } from './FormField';
-import { LocalNetworkBanner } from './LocalNetworkBanner';
 import { PasswordField } from './PasswordField';
 import type { Discovery } from './useDiscovery';
 

@@ -1,4 +1,5 @@
 import { Banner } from '@/components/Banner';
+import { LocalNetworkBanner } from '@/components/LocalNetworkBanner';
 import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Translate } from '@/lib/i18n';
@@ -7,7 +8,6 @@ import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import type { ConnectionPath } from '@shared/domain/adapter';
 import { findBody, type ControllerSnapshot, type ControllerState } from '@shared/domain/controllerState';
 import type { ReactElement } from 'react';
-import { LocalNetworkBanner } from './LocalNetworkBanner';
 
 interface ResultBannerProps {
   result: PathResult;
