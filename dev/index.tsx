@@ -18,7 +18,7 @@ import { readPreviewSettings } from './preview/previewSettings';
 const platform = createPreviewPlatform(readPreviewSettings());
 const services = createServices(platform);
 // For the browser's console and the browser tests.
-Object.assign(globalThis, { warmside: services });
+Object.assign(globalThis, { warmsideNetwork: platform.network, warmside: services });
 
 // Expo Go has the system's dialogs and pickers; only a browser needs stand-ins.
 const nativeUi: NativeUi =

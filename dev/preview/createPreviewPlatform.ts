@@ -2,25 +2,22 @@ import { appState } from '@/platform/appState';
 import { getDeviceLocale } from '@/platform/deviceLocale';
 import type { Platform } from '@/services/Platform';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios, { type AxiosAdapter, type AxiosInstance } from 'axios';
+import axios, { type AxiosAdapter } from 'axios';
 import { createBridgeClient } from '../simulator/bridge/createBridgeClient';
 import { confirm } from './ConfirmDialog';
 import { MemoryNotifier } from './MemoryNotifier';
+import { PreviewNetwork } from './PreviewNetwork';
+import { restrictToNetwork } from './restrictToNetwork';
 import type { PreviewSettings } from './previewSettings';
 import { createFakeKeychain } from './createFakeKeychain';
 import { connectWatchConsole } from './watchConsole';
 import { FakeWatchSession } from './watchSession';
 
-/** An address on the simulator's network. */
-const DEVICE_IP_ADDRESS = '192.168.1.23';
-
 /** Sends requests for `serverUrl` to the real server, and all others to the simulator. */
-function createHttp(serverUrl: string, simulatorAdapter: AxiosAdapter): AxiosInstance {
+function createHttpAdapter(serverUrl: string, simulatorAdapter: AxiosAdapter): AxiosAdapter {
   const serverAdapter = axios.getAdapter('xhr');
-  return axios.create({
-    adapter: (request) =>
-      (axios.getUri(request).startsWith(`${serverUrl}/`) ? serverAdapter : simulatorAdapter)(request),
-  });
+  return (request) =>
+    (axios.getUri(request).startsWith(`${serverUrl}/`) ? serverAdapter : simulatorAdapter)(request);
 }
 
 function createNotifier(permission: PreviewSettings['notifications']): MemoryNotifier {
@@ -49,19 +46,20 @@ function createWatchSession({ watch, simulatorUrl }: PreviewSettings): FakeWatch
 /** The platform of the browser preview and Expo Go. Its sockets reach only the simulator. */
 export function createPreviewPlatform(
   settings: PreviewSettings,
-): Platform & { notifier: MemoryNotifier; watchSession: FakeWatchSession | null } {
-  const { httpAdapter, ...bridge } = createBridgeClient(settings.simulatorUrl);
+): Platform & { network: PreviewNetwork; notifier: MemoryNotifier; watchSession: FakeWatchSession | null } {
+  const network = new PreviewNetwork(settings.network);
+  const bridge = createBridgeClient(settings.simulatorUrl);
+  const { httpAdapter, ...sockets } = restrictToNetwork(
+    { ...bridge, httpAdapter: createHttpAdapter(settings.serverUrl, bridge.httpAdapter) },
+    network,
+  );
   return {
-    ...bridge,
-    http: createHttp(settings.serverUrl, httpAdapter),
+    ...sockets,
+    http: axios.create({ adapter: httpAdapter }),
     checkLocalNetworkPermission: async () => settings.localNetwork,
     storage: AsyncStorage,
     secureStorage: createFakeKeychain(AsyncStorage),
-    network: {
-      getType: async () => settings.network,
-      getIpAddress: async () => DEVICE_IP_ADDRESS,
-      subscribe: () => () => undefined,
-    },
+    network,
     appState,
     getDeviceLocale,
     // Unlike crypto.randomUUID, this also works on a page that dev:lan serves over plain HTTP.

@@ -8,7 +8,7 @@ const DEV_HOST = process.env.EXPO_PUBLIC_DEV_HOST ?? '127.0.0.1';
 const previewSettingsSchema = z.object({
   simulatorUrl: z.url().default(`http://${DEV_HOST}:${DEFAULT_PORTS.console}`),
   serverUrl: z.url().default(`http://${DEV_HOST}:${SERVER_PORT}`),
-  network: z.enum(['lan', 'cellular', 'none', 'unknown']).default('lan'),
+  network: z.enum(['lan', 'otherLan', 'cellular', 'none', 'unknown']).default('lan'),
   localNetwork: z.enum(['granted', 'denied', 'unknown']).default('granted'),
   /** 'prompt' asks in a dialog, as the system does the first time. */
   notifications: z.enum(['prompt', 'granted', 'denied']).default('prompt'),

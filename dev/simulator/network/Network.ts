@@ -44,7 +44,7 @@ export function raceAbort<Value>(promise: Promise<Value>, signal: AbortSignal): 
 }
 
 /** Never resolves, like a request to an address that does not answer. */
-function waitForAbort(signal: AbortSignal): Promise<never> {
+export function waitForAbort(signal: AbortSignal): Promise<never> {
   return raceAbort(new Promise<never>(() => undefined), signal);
 }
 

@@ -5,16 +5,13 @@ import type { Simulator } from '../createSimulator';
 import { isSameEndpoint } from '../network/Network';
 import type { SimulatorPorts } from '../ports';
 
-/** Any host on port 80 is the ScreenLogic adapter, and on port 4200 njsPC. Their real ports work too. */
+/** The loopback ports of the simulator's process lead to the same adapters as their simulated addresses. */
 function resolveEndpoint({ settings }: Simulator, ports: SimulatorPorts, typed: Endpoint): Endpoint {
-  const { localEndpoint, njspcEndpoint, remoteEndpoint } = settings;
-  if (typed.host === njspcEndpoint.host || isSameEndpoint(typed, remoteEndpoint)) {
-    return typed;
+  const isLoopbackPort = (port: number): boolean => isSameEndpoint(typed, { host: '127.0.0.1', port });
+  if (isLoopbackPort(ports.adapter)) {
+    return settings.localEndpoint;
   }
-  if (typed.port === localEndpoint.port || typed.port === ports.adapter) {
-    return localEndpoint;
-  }
-  return typed.port === njspcEndpoint.port || typed.port === ports.njspc ? njspcEndpoint : typed;
+  return isLoopbackPort(ports.njspc) ? settings.njspcEndpoint : typed;
 }
 
 /** Serves one WebSocket from the in-memory network, so no typed address leads to a real socket. */

@@ -63,13 +63,13 @@ describe('loopback ports', () => {
 });
 
 describe('bridge', () => {
-  it('leads any host on port 80 to the ScreenLogic adapter', async () => {
+  it('leads to the ScreenLogic adapter at its address', async () => {
     const { connectTcp } = createBridgeClient(server.consoleUrl);
 
     const { client, snapshot } = await openLocalScreenLogic({
       ...login,
       connectTcp,
-      endpoint: { host: 'pool.test', port: 80 },
+      endpoint: server.simulator.settings.localEndpoint,
     });
     client.close();
 
@@ -83,12 +83,20 @@ describe('bridge', () => {
     expect(server.simulator.log.logins).toMatchObject([{ path: 'remote', isAccepted: true }]);
   });
 
-  it('leads any host on port 4200 to njsPC', async () => {
+  it('leads to njsPC at its address', async () => {
     const { httpAdapter } = createBridgeClient(server.consoleUrl);
 
-    const { data } = await http.get('http://pool.test:4200/state/temps', { adapter: httpAdapter });
+    const { data } = await http.get('http://192.168.1.60:4200/state/temps', { adapter: httpAdapter });
 
     expect(data.air).toBe(71);
+  });
+
+  it('leads to no adapter at another address', async () => {
+    const { httpAdapter } = createBridgeClient(server.consoleUrl);
+
+    const response = http.get('http://192.168.1.61:4200/state/temps', { adapter: httpAdapter, timeout: 200 });
+
+    await expect(response).rejects.toThrow('timeout');
   });
 
   it('reports a dropped connection', async () => {
