@@ -1,6 +1,7 @@
 import { CrashFallback } from '@/components/CrashFallback';
 import { ICON_FONTS } from '@/components/Icon';
 import { ServiceEventFeedback } from '@/components/ServiceEventFeedback';
+import { StorageUnreadableNotice } from '@/components/StorageUnreadableNotice';
 import { ToastHost } from '@/components/ToastHost';
 import { DeviceThemeProvider } from '@/context/DeviceThemeProvider';
 import { NativeUiContext, type NativeUi } from '@/context/NativeUi';
@@ -16,6 +17,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -25,8 +27,17 @@ interface AppProps {
 }
 
 export function App({ services, nativeUi }: AppProps): ReactElement | null {
-  const isReady = useStartup(services);
-  if (!isReady) {
+  const hasStarted = useHasSettled(() => services.startup);
+  const areFontsLoaded = useHasSettled(() => loadAsync(ICON_FONTS));
+  const { hasReadFailed } = useStore(services.stores.storageStatus);
+  // The splash screen stays until the first frame can be complete.
+  const isVisible = areFontsLoaded && (hasStarted || hasReadFailed);
+  useEffect(() => {
+    if (isVisible) {
+      SplashScreen.hide();
+    }
+  }, [isVisible]);
+  if (!isVisible) {
     return null;
   }
   return (
@@ -39,7 +50,7 @@ export function App({ services, nativeUi }: AppProps): ReactElement | null {
                 <KeyboardProvider>
                   <StatusBar style="auto" />
                   <ErrorBoundary FallbackComponent={CrashFallback}>
-                    <RootNavigator />
+                    {hasStarted ? <RootNavigator /> : <StorageUnreadableNotice />}
                   </ErrorBoundary>
                   <ServiceEventFeedback />
                   <ToastHost />
@@ -53,16 +64,12 @@ export function App({ services, nativeUi }: AppProps): ReactElement | null {
   );
 }
 
-/** Holds the splash screen until the stored data and the icon fonts have loaded, so the first frame is complete. */
-function useStartup(services: Services): boolean {
-  const [isReady, setIsReady] = useState(false);
+/** Calls `startTask` once. */
+function useHasSettled(startTask: () => Promise<void>): boolean {
+  const [task] = useState(startTask);
+  const [hasSettled, setHasSettled] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([services.startup, loadAsync(ICON_FONTS)]).then(() => setIsReady(true));
-  }, [services]);
-  useEffect(() => {
-    if (isReady) {
-      SplashScreen.hide();
-    }
-  }, [isReady]);
-  return isReady;
+    void Promise.allSettled([task]).then(() => setHasSettled(true));
+  }, [task]);
+  return hasSettled;
 }

@@ -1,6 +1,5 @@
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { NotificationReconciler } from '@/services/notifications/NotificationReconciler';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,24 +8,25 @@ import { Banner } from './Banner';
 interface NotificationBannersProps {
   needsPermission: boolean;
   permissionMessage: string;
-  reconciler: NotificationReconciler;
+  hasFailed: boolean;
   failureMessage: string;
+  onRetry(): void;
 }
 
 /** Says why a feature's notifications cannot arrive, and offers the remedy. */
 export function NotificationBanners({
   needsPermission,
   permissionMessage,
-  reconciler,
+  hasFailed,
   failureMessage,
+  onRetry,
 }: NotificationBannersProps): ReactElement {
   const t = useTranslate();
-  const monitor = useServices().reminders.permission;
-  const { permission } = useStore(monitor.store);
-  const { hasFailed } = useStore(reconciler.store);
+  const { notificationPermission, stores } = useServices();
+  const { permission } = useStore(stores.notificationPermission);
   // After a denial the system shows no further prompt, so only its settings can grant the permission.
   const allowNotifications = (): void =>
-    void (permission === 'denied' ? Linking.openSettings() : monitor.requestPermission());
+    void (permission === 'denied' ? Linking.openSettings() : notificationPermission.requestPermission());
   return (
     <>
       {needsPermission ? (
@@ -44,7 +44,7 @@ export function NotificationBanners({
           tone="danger"
           icon="alert-circle"
           message={failureMessage}
-          action={{ title: t('actions.retry'), onPress: () => void reconciler.reconcile() }}
+          action={{ title: t('actions.retry'), onPress: onRetry }}
         />
       ) : null}
     </>

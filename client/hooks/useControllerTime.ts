@@ -18,8 +18,8 @@ export function useCurrentMinute(): number {
 
 /** Returns the minute that the controller shows, as wall-clock milliseconds, and renders again when it changes. */
 export function useControllerTime(): number {
-  const { clock } = useServices();
-  const offset = useStore(clock.store, (state) => state.offset) ?? clock.getOffset();
+  const { clock, stores } = useServices();
+  const offset = useStore(stores.clock, (state) => state.offset) ?? clock.getOffset();
   return useSyncExternalStore(subscribeToTicks, () =>
     floorToMinute(toControllerWallClockMs(Date.now(), offset)),
   );

@@ -19,7 +19,7 @@ export function useDriftDescription(): DriftDescription | null {
   const t = useTranslate();
   const formatters = useFormatters();
   const nowMs = useCurrentMinute();
-  const offset = useStore(useServices().clock.store, (state) => state.offset);
+  const offset = useStore(useServices().stores.clock, (state) => state.offset);
   if (!offset) {
     return null;
   }

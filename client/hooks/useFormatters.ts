@@ -3,5 +3,6 @@ import { useStore } from 'zustand';
 import { useServices } from './useServices';
 
 export function useFormatters(): Formatters {
-  return useStore(useServices().locale.store, ({ formatters }) => formatters);
+  const { locale, stores } = useServices();
+  return useStore(stores.locale, () => locale.formatters);
 }

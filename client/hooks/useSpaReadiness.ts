@@ -6,5 +6,5 @@ import { useServices } from './useServices';
 /** Returns null without a live state, since the warm-up may have ended since the last one. */
 export function useSpaReadiness(): SpaReadiness | null {
   const isLive = useCanControl();
-  return useStore(useServices().spaReadiness.store, ({ readiness }) => (isLive ? readiness : null));
+  return useStore(useServices().stores.spaReadiness, ({ readiness }) => (isLive ? readiness : null));
 }

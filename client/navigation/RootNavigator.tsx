@@ -13,20 +13,20 @@ import type { StackParamList } from './routes';
 import { StackNavigator } from './StackNavigator';
 
 export function RootNavigator(): ReactElement {
-  const { platform, stores } = useServices();
+  const { events, stores } = useServices();
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef<StackParamList>();
 
-  useEffect(
-    () =>
-      platform.notifier.subscribeToTaps(() => {
-        if (stores.config.getState().config && navigationRef.isReady()) {
-          navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Dashboard' }));
-        }
-      }),
-    [platform, stores, navigationRef],
-  );
+  useEffect(() => {
+    const showDashboard = (): void => {
+      if (stores.config.getState().config && navigationRef.isReady()) {
+        navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Dashboard' }));
+      }
+    };
+    events.on('notificationTapped', showDashboard);
+    return () => void events.off('notificationTapped', showDashboard);
+  }, [events, stores, navigationRef]);
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>

@@ -12,27 +12,34 @@ import type { CommandOrigin, ServiceContext } from './ServiceContext';
 const TARGET_DEBOUNCE_MS = 600;
 
 /** A notifier or a storage that does not answer delays a write by this long, and does not prevent it. */
-const HOOK_TIMEOUT_MS = 3_000;
+const PREPARATION_TIMEOUT_MS = 3_000;
+
+interface CommandListener {
+  /** `command` is pending, and its write waits for the result. */
+  onBeforeWrite(command: Command): Promise<void>;
+  onResult(command: Command, result: CommandResult, origin: CommandOrigin): void;
+}
 
 /** The one way in which the app sends a Command. */
 export class CommandService {
   constructor(
     private readonly context: ServiceContext,
     private readonly controller: ControllerConnection,
+    private readonly listener: CommandListener,
   ) {}
 
-  /** Never rejects. `options.beforeWrite` runs after the `beforeCommandWrite` hooks, immediately before the write. */
+  /** Never rejects. `options.beforeWrite` runs after `listener.onBeforeWrite`, immediately before the write. */
   async sendCommand(
     command: Command,
     origin: CommandOrigin,
     options: CommandOptions = {},
   ): Promise<CommandResult> {
     const beforeWrite = async (): Promise<void> => {
-      await waitWithTimeout(this.context.hooks.beforeCommandWrite.run(command), HOOK_TIMEOUT_MS);
+      await waitWithTimeout(this.listener.onBeforeWrite(command), PREPARATION_TIMEOUT_MS);
       await options.beforeWrite?.();
     };
     const result = await this.controller.sendCommand(command, { ...options, beforeWrite });
-    this.context.events.emit('commandSettled', command, result, origin);
+    this.listener.onResult(command, result, origin);
     return result;
   }
 

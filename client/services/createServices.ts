@@ -1,3 +1,11 @@
+import { addLogEntry } from '@/stores/connectionLogStore';
+import { replaceIfChanged } from '@/stores/replaceIfChanged';
+import type { CommandResult } from '@shared/controller/CommandQueue';
+import type { ConnectionStatus } from '@shared/controller/ReconnectingClient';
+import { recordCircuitStarts } from '@shared/domain/circuits/circuitStarts';
+import type { Command } from '@shared/domain/command';
+import type { ControllerSnapshot } from '@shared/domain/controllerState';
+import type { StateObservation } from '@shared/domain/observation';
 import { CircuitSettingsService } from './circuits/CircuitSettingsService';
 import { ClockService } from './clock/ClockService';
 import { CommandService } from './CommandService';
@@ -5,19 +13,21 @@ import { ConnectionService } from './connection/ConnectionService';
 import { EquipmentService } from './equipment/EquipmentService';
 import { LightShowService } from './lights/LightShowService';
 import { LocaleService } from './locale/LocaleService';
-import type { Platform } from './Platform';
+import { NotificationPermissionMonitor } from './notifications/NotificationPermissionMonitor';
+import type { Platform, Unsubscribe } from './Platform';
 import { ReminderService } from './reminders/ReminderService';
+import { runIsolated } from './runIsolated';
 import { ScheduleService } from './schedules/ScheduleService';
-import { createServiceContext, type ServiceContext } from './ServiceContext';
+import { createServiceContext, type CommandOrigin, type ServiceContext } from './ServiceContext';
 import { SetupService } from './setup/SetupService';
 import { ReadyNotificationService } from './spa/ReadyNotificationService';
 import { SpaReadinessService } from './spa/SpaReadinessService';
 import { SpaSequenceService } from './spa/SpaSequenceService';
-import { CircuitStartTracker } from './timing/CircuitStartTracker';
 import { WatchBridge } from './watch/WatchBridge';
 import { WatchAccessService } from './watchAccess/WatchAccessService';
 
-export interface Services extends Pick<ServiceContext, 'platform' | 'stores' | 'events'> {
+/** What the screens use: they read `stores` and call the services. */
+export interface Services extends Pick<ServiceContext, 'stores' | 'events'> {
   /** Resolves when the stored data has loaded and every service has started. */
   startup: Promise<void>;
   locale: LocaleService;
@@ -27,60 +37,240 @@ export interface Services extends Pick<ServiceContext, 'platform' | 'stores' | '
   circuitSettings: CircuitSettingsService;
   schedules: ScheduleService;
   clock: ClockService;
+  notificationPermission: NotificationPermissionMonitor;
   reminders: ReminderService;
   spaSequence: SpaSequenceService;
-  spaReadiness: SpaReadinessService;
   readyNotification: ReadyNotificationService;
   lightShows: LightShowService;
   equipment: EquipmentService;
-  circuitStarts: CircuitStartTracker;
   watchAccess: WatchAccessService;
   watchBridge: WatchBridge;
-  dispose(): Promise<void>;
+  dispose(): void;
 }
 
-/** Creates and starts the services. They run without React, so a background launch for the watch can use them. */
+/**
+ * Creates and starts the services. None listens to anything itself: each event reaches them through a function below,
+ * in the order written there. They run without React, so a background launch for the watch can use them.
+ */
 export function createServices(platform: Platform): Services {
   const context = createServiceContext(platform);
+  const { persistence, stores, events } = context;
   const locale = new LocaleService(context);
   const connection = new ConnectionService(context);
   const { controller } = connection;
-  const commands = new CommandService(context, controller);
+  const commands = new CommandService(context, controller, {
+    onBeforeWrite: handleBeforeWrite,
+    onResult: handleCommandResult,
+  });
+  const setup = new SetupService(context, connection, {
+    onAdapterChange: handleAdapterChange,
+    onForget: handleForget,
+  });
+  const circuitSettings = new CircuitSettingsService(context);
   const schedules = new ScheduleService(context, controller);
   const clock = new ClockService(context, controller);
+  const permission = new NotificationPermissionMonitor(context);
+  const reminders = new ReminderService(context, { controller, locale, permission, clock });
+  const spaReadiness = new SpaReadinessService(stores);
+  const spaSequence = new SpaSequenceService(context, commands);
+  const readyNotification = new ReadyNotificationService(context, { locale, permission });
+  const lightShows = new LightShowService(stores, controller);
+  const equipment = new EquipmentService(context, controller);
   const watchAccess = new WatchAccessService(context, locale);
-  const reminders = new ReminderService(context, { controller, locale, schedules, clock });
-  const { permission } = reminders;
-  const spaReadiness = new SpaReadinessService(context, controller);
-  const services = {
+  const watchBridge = new WatchBridge(context, { controller, commands, locale, watchAccess });
+
+  async function startServices(): Promise<void> {
+    const rejectedStoreNames = await persistence.load(() =>
+      stores.storageStatus.setState({ hasReadFailed: true }),
+    );
+    for (const storeName of rejectedStoreNames) {
+      addLogEntry(stores.connectionLog, { startedAt: Date.now(), result: 'storedValueRejected', storeName });
+    }
+    void runIsolated(
+      () => locale.applySettings(),
+      subscribeToSources,
+      () => connection.applyAppState(),
+      () => permission.readPermission(),
+      () => reminders.updateChannelName(),
+      () => reminders.updateNotifications(),
+      () => watchAccess.requestSync(),
+    );
+  }
+
+  function subscribeToSources(): void {
+    const { config, preferences, stateCache, notificationPermission } = stores;
+    controller.events
+      .on('status', handleConnectionStatus)
+      .on('snapshot', handleSnapshot)
+      .on('pendingCommands', (pendingCommands) => stores.connection.setState({ pendingCommands }))
+      .on('schedulesChanged', () => void runIsolated(() => schedules.refresh()))
+      .on('lightShowProgress', (fraction) => void runIsolated(() => lightShows.handleProgress(fraction)));
+    subscriptions.push(
+      platform.appState.subscribe(handleAppState),
+      platform.network.subscribe(handleNetworkChange),
+      platform.notifier.subscribeToTaps(() => events.emit('notificationTapped')),
+      platform.watchSession?.subscribeToPairing((pairing) => watchBridge.handlePairing(pairing)),
+    );
+    callOnChange([preferences], () => locale.applySettings());
+    callOnChange([stores.locale], () => reminders.updateChannelName());
+    callOnChange([stores.schedules], () => reminders.applyObservation());
+    callOnChange(
+      [
+        stores.reminders,
+        notificationPermission,
+        stateCache,
+        stores.circuitSettings,
+        stores.schedules,
+        stores.clock,
+        stores.locale,
+      ],
+      () => reminders.updateNotifications(),
+    );
+    callOnChange([stores.spaReadyNotification, notificationPermission, stores.locale], () =>
+      readyNotification.updateNotification(),
+    );
+    // A new password has no event of its own, but the config is saved with it.
+    callOnChange([config, preferences, stores.circuitSettings], () => watchAccess.requestSync());
+    callOnChange(
+      [config, preferences, stateCache, stores.circuitSettings, stores.locale, stores.watchAccess],
+      () => watchBridge.publishContext(),
+    );
+  }
+
+  function handleAppState(isForeground: boolean): void {
+    void runIsolated(
+      () => locale.applySettings(),
+      () => spaSequence.interruptSequence(),
+      () => connection.applyAppState(),
+      () => isForeground && permission.readPermission(),
+      () => reminders.updateNotifications(),
+      () => watchAccess.requestSync(),
+    );
+  }
+
+  function handleNetworkChange(): void {
+    void runIsolated(
+      () => connection.reconnect(),
+      () => watchAccess.requestSync(),
+    );
+  }
+
+  function handleConnectionStatus(status: ConnectionStatus): void {
+    void runIsolated(
+      () => connection.handleStatus(status),
+      () => spaSequence.interruptSequence(),
+    );
+  }
+
+  /** Every poll and push, changed or not. */
+  function handleSnapshot(snapshot: ControllerSnapshot): void {
+    const wasReady = stores.connection.getState().controllerStatus === 'ready';
+    const observation = snapshot.status === 'ready' ? connection.createObservation(snapshot) : null;
+    void runIsolated(
+      () => connection.handleSnapshot(snapshot),
+      () => observation && !wasReady && handleReady(),
+      () => observation && handleObservation(observation),
+      () => reminders.handleSnapshot(),
+    );
+  }
+
+  /** A connection has opened to a ready controller, or synchronizing or service mode has ended. */
+  function handleReady(): Promise<void> {
+    return runIsolated(
+      () => schedules.refresh(),
+      () => schedules.resumeCreate(),
+      () => clock.refresh(),
+      () => equipment.refresh(),
+    );
+  }
+
+  function handleObservation(observation: StateObservation): Promise<void> {
+    const { state } = observation;
+    const { circuitStarts } = stores;
+    return runIsolated(
+      () => circuitSettings.recordCircuits(state),
+      () => replaceIfChanged(circuitStarts, recordCircuitStarts(circuitStarts.getState(), observation)),
+      () => spaSequence.handleState(state),
+      () => spaReadiness.handleObservation(observation),
+      () => readyNotification.updateFireTime(state),
+    );
+  }
+
+  /** The write waits for these, so that closing the app right after a tap leaves the right notifications. */
+  function handleBeforeWrite(command: Command): Promise<void> {
+    return runIsolated(
+      () => reminders.armBeforeWrite(command),
+      () => readyNotification.updateFireTime(controller.getReadyState()),
+    );
+  }
+
+  function handleCommandResult(command: Command, result: CommandResult, origin: CommandOrigin): void {
+    void runIsolated(
+      () => reminders.handleCommandResult(result),
+      () => spaSequence.handleCommandResult(command, result, origin),
+      () => events.emit('commandSettled', command, result, origin),
+    );
+  }
+
+  function handleAdapterChange(): Promise<void> {
+    const { pendingCreate } = stores.scheduleRecovery.getState();
+    return runIsolated(
+      () => lightShows.stopProgress(),
+      () => persistence.resetStores('adapter'),
+      () => schedules.abandonCreate(pendingCreate),
+      () => reminders.disarmAll(),
+      () => reminders.cancelNotifications(),
+      () => readyNotification.cancelNotification(),
+      () => watchAccess.abandonLink(),
+    );
+  }
+
+  /** SetupService has erased the stores and the secrets. */
+  function handleForget(): Promise<void> {
+    return runIsolated(
+      () => lightShows.stopProgress(),
+      () => reminders.cancelNotifications(),
+      () => readyNotification.cancelNotification(),
+    );
+  }
+
+  function callOnChange(
+    sources: { subscribe(listener: () => void): Unsubscribe }[],
+    step: () => unknown,
+  ): void {
+    subscriptions.push(...sources.map((source) => source.subscribe(() => void runIsolated(step))));
+  }
+
+  function dispose(): void {
+    subscriptions.forEach((unsubscribe) => unsubscribe?.());
+    controller.stop();
+    lightShows.stopProgress();
+    watchAccess.stopSync();
+    persistence.dispose();
+  }
+
+  const startup = startServices();
+  // The watch module replays its buffered events to the first subscription of any kind, so this one is first.
+  const subscriptions = [watchBridge.subscribeToRequests(startup)];
+  return {
+    stores,
+    events,
+    startup,
     locale,
     connection,
     commands,
+    setup,
+    circuitSettings,
     schedules,
     clock,
-    watchAccess,
+    notificationPermission: permission,
     reminders,
-    spaReadiness,
-    setup: new SetupService(context, connection),
-    circuitSettings: new CircuitSettingsService(context, controller),
-    spaSequence: new SpaSequenceService(context, controller, commands),
-    readyNotification: new ReadyNotificationService(context, {
-      controller,
-      locale,
-      permission,
-      spaReadiness,
-    }),
-    lightShows: new LightShowService(context, controller),
-    equipment: new EquipmentService(context, controller),
-    circuitStarts: new CircuitStartTracker(context, controller),
-    watchBridge: new WatchBridge(context, { controller, commands, locale, watchAccess }),
-  };
-  return {
-    ...services,
-    platform,
-    stores: context.stores,
-    events: context.events,
-    startup: context.persistence.load().then(() => context.hooks.start.run()),
-    dispose: () => context.hooks.dispose.run(),
+    spaSequence,
+    readyNotification,
+    lightShows,
+    equipment,
+    watchAccess,
+    watchBridge,
+    dispose,
   };
 }

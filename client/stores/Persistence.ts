@@ -1,17 +1,10 @@
-import { SerialQueue } from '@shared/async/SerialQueue';
 import type { KeyValueStorage } from '@/services/Platform';
-import { z } from 'zod';
+import { getBackoffDelayMs } from '@shared/async/backoff';
+import { sleep } from '@shared/async/timeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
-const KEY_PREFIX = 'warmside.';
-
-export interface PersistedStoreDefinition<State> {
-  name: string;
-  /** The format of the stored value. A schema change that rejects an older value needs a new version and a migration. */
-  version: number;
-  schema: z.ZodType<State>;
-  initialState: State;
-}
+import { KEY_PREFIX, PersistedStore, type LoadResult } from './PersistedStore';
+import { StorageWriter } from './StorageWriter';
+import type { PersistedStoreDefinition, StoreDefinition, StoreScope } from './StoreDefinition';
 
 export interface Secret {
   read(): Promise<string | null>;
@@ -19,54 +12,31 @@ export interface Secret {
   remove(): Promise<void>;
 }
 
-interface StoreRecord {
-  /** Resolves with false when the storage certainly holds no value for this store. */
-  load(): Promise<boolean>;
-  reset(): void;
-  remove(): Promise<void>;
-}
+type StoredValue = Pick<PersistedStore<unknown>, 'name' | 'load' | 'removeValues'>;
 
-/** Creates the stores and keychain entries that outlive the process, so that one call loads or erases them all. */
+/** Creates the stores and keychain entries, so that one call loads, resets or erases them all. */
 export class Persistence {
-  private readonly records: StoreRecord[] = [];
+  private readonly resettableStores: { scope: StoreScope; reset(): void }[] = [];
+  private readonly storedValues: StoredValue[] = [];
   private readonly secrets: Secret[] = [];
-  private readonly writeQueue = new SerialQueue();
-  private lastWrite: Promise<void> = Promise.resolve();
+  private readonly writer: StorageWriter;
 
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly secureStorage: KeyValueStorage,
-    private readonly onWriteError: (error: unknown) => void,
-  ) {}
+    private readonly onWriteError: () => void,
+  ) {
+    this.writer = new StorageWriter(onWriteError);
+  }
 
-  /** Must be called before `load()`. Each store has its own key, so an unreadable value affects no other store. */
-  createStore<State extends object>(definition: PersistedStoreDefinition<State>): StoreApi<State> {
-    const { name, version, schema, initialState } = definition;
-    const key = KEY_PREFIX + name;
-    const envelopeSchema = z.object({ version: z.literal(version), state: schema });
+  /** Must be called before `load()`. */
+  createStore<State>(definition: StoreDefinition<State> | PersistedStoreDefinition<State>): StoreApi<State> {
+    const { scope, initialState } = definition;
     const store = createStore<State>(() => initialState);
-    const load = async (): Promise<boolean> => {
-      let hasStoredValue = true;
-      try {
-        const json = await this.storage.getItem(key);
-        hasStoredValue = json !== null;
-        if (json !== null) {
-          store.setState(envelopeSchema.parse(JSON.parse(json)).state, true);
-        }
-      } catch {
-        // The store keeps initialState, and the unreadable value stays in the storage until the next change.
-      }
-      store.subscribe(
-        (state) =>
-          void this.enqueueWrite(() => this.storage.setItem(key, JSON.stringify({ version, state }))),
-      );
-      return hasStoredValue;
-    };
-    this.records.push({
-      load,
-      reset: () => store.setState(initialState, true),
-      remove: () => this.enqueueWrite(() => this.storage.removeItem(key)),
-    });
+    this.resettableStores.push({ scope, reset: () => store.setState(initialState, true) });
+    if ('schema' in definition) {
+      this.storedValues.push(new PersistedStore(definition, store, this.storage, this.writer));
+    }
     return store;
   }
 
@@ -81,34 +51,54 @@ export class Persistence {
     return secret;
   }
 
-  /** Never rejects. The iOS keychain outlives an uninstall, so a launch with no stored value clears it. */
-  async load(): Promise<void> {
-    const storedValueFlags = await Promise.all(this.records.map((record) => record.load()));
-    if (!storedValueFlags.includes(true)) {
+  /**
+   * Repeats a failed read until it succeeds, so that nothing acts on the defaults of a value that exists.
+   * Resolves with the names of the stores whose value was rejected, and never rejects.
+   */
+  async load(onReadError: () => void): Promise<string[]> {
+    const results = await Promise.all(this.storedValues.map((value) => loadWithRetry(value, onReadError)));
+    // The iOS keychain outlives an uninstall.
+    if (results.every((result) => result === 'absent')) {
       await this.removeSecrets().catch(this.onWriteError);
     }
+    return this.storedValues.filter((_value, index) => results[index] === 'rejected').map(({ name }) => name);
   }
 
-  /** Resolves when every earlier store change has been written. Rejects when the latest write failed. */
+  /** Resolves when every earlier store change has been written. Rejects when a write has failed. */
   flush(): Promise<void> {
-    return this.lastWrite;
+    return this.writer.flush();
   }
 
-  /** Erases the keychain entries, then resets every store and removes its value. Rejects when any remains. */
+  resetStores(scope: 'app' | 'adapter'): void {
+    this.resettableStores.filter((store) => store.scope === scope).forEach((store) => store.reset());
+  }
+
+  /** Erases the keychain entries, then resets the stores and removes their values. Rejects when any remains. */
   async clear(): Promise<void> {
     await this.removeSecrets();
     // A subscriber of one store can change another, so every reset precedes the first removal.
-    this.records.forEach((record) => record.reset());
-    await Promise.all(this.records.map((record) => record.remove()));
+    this.resetStores('app');
+    this.resetStores('adapter');
+    this.storedValues.forEach((value) => value.removeValues());
+    await this.flush();
+  }
+
+  dispose(): void {
+    this.writer.cancelRetry();
   }
 
   private async removeSecrets(): Promise<void> {
     await Promise.all(this.secrets.map((secret) => secret.remove()));
   }
+}
 
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    this.lastWrite = this.writeQueue.enqueue(write);
-    this.lastWrite.catch(this.onWriteError);
-    return this.lastWrite;
+async function loadWithRetry(value: StoredValue, onReadError: () => void): Promise<LoadResult> {
+  for (let retryIndex = 0; ; retryIndex += 1) {
+    try {
+      return await value.load();
+    } catch {
+      onReadError();
+      await sleep(getBackoffDelayMs(retryIndex));
+    }
   }
 }

@@ -3,16 +3,12 @@ import {
   DEFAULT_CIRCUIT_SETTINGS,
   type CircuitSettings,
 } from '@shared/domain/circuits/circuitSettings';
-import type { StoreApi } from 'zustand/vanilla';
-import type { Persistence } from './Persistence';
+import type { PersistedStoreDefinition } from './StoreDefinition';
 
-export type CircuitSettingsStore = StoreApi<CircuitSettings>;
-
-export function createCircuitSettingsStore(persistence: Persistence): CircuitSettingsStore {
-  return persistence.createStore({
-    name: 'circuitSettings',
-    version: 1,
-    schema: circuitSettingsSchema,
-    initialState: DEFAULT_CIRCUIT_SETTINGS,
-  });
-}
+export const CIRCUIT_SETTINGS_STORE: PersistedStoreDefinition<CircuitSettings> = {
+  name: 'circuitSettings',
+  scope: 'app',
+  version: 1,
+  schema: circuitSettingsSchema,
+  initialState: DEFAULT_CIRCUIT_SETTINGS,
+};

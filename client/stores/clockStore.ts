@@ -1,36 +1,26 @@
 import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import { clockOffsetSchema } from '@shared/domain/time/clockOffset';
 import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Persistence } from './Persistence';
+import type { PersistedStoreDefinition, StoreDefinition } from './StoreDefinition';
 
 const clockStateSchema = z.object({
   autoSync: z.boolean(),
   /** Epoch milliseconds of the latest automatic correction. */
   lastSyncedAt: z.number().nullable(),
-  /** Null until the controller's clock has been read. */
-  offset: clockOffsetSchema.nullable(),
+  /** Null until the controller's clock has been read, and when the device does not know the stored time zone. */
+  offset: clockOffsetSchema.nullable().catch(null),
   isSetByAdapter: z.boolean(),
 });
 export type ClockState = z.infer<typeof clockStateSchema>;
 
-export type ClockStore = StoreApi<ClockState>;
-
-export const INITIAL_CLOCK_STATE: ClockState = {
-  autoSync: false,
-  lastSyncedAt: null,
-  offset: null,
-  isSetByAdapter: false,
+/** Auto sync is reset with the adapter too, so that the user confirms the first correction of another controller. */
+export const CLOCK_STORE: PersistedStoreDefinition<ClockState> = {
+  name: 'clock',
+  scope: 'adapter',
+  version: 1,
+  schema: clockStateSchema,
+  initialState: { autoSync: false, lastSyncedAt: null, offset: null, isSetByAdapter: false },
 };
-
-export function createClockStore(persistence: Persistence): ClockStore {
-  return persistence.createStore({
-    name: 'clock',
-    version: 1,
-    schema: clockStateSchema,
-    initialState: INITIAL_CLOCK_STATE,
-  });
-}
 
 interface ClockActivity {
   isWriting: boolean;
@@ -38,8 +28,7 @@ interface ClockActivity {
   failure: { operation: 'read' | 'sync'; errorCode: ControllerErrorCode } | null;
 }
 
-export type ClockActivityStore = StoreApi<ClockActivity>;
-
-export function createClockActivityStore(): ClockActivityStore {
-  return createStore<ClockActivity>(() => ({ isWriting: false, failure: null }));
-}
+export const CLOCK_ACTIVITY_STORE: StoreDefinition<ClockActivity> = {
+  scope: 'adapter',
+  initialState: { isWriting: false, failure: null },
+};

@@ -1,7 +1,8 @@
 import { adapterInfoSchema, connectionPathSchema } from '@shared/domain/adapter';
+import { timeZoneSchema } from '@shared/domain/time/clockZone';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Persistence } from './Persistence';
+import type { PersistedStoreDefinition } from './StoreDefinition';
 
 export const connectionModeSchema = z.enum(['auto', 'local', 'remote']);
 
@@ -17,8 +18,8 @@ const controllerConfigSchema = z.object({
   hasRemotePassword: z.boolean(),
   /** The adapter's type, identity and capabilities. Null until the first connection. */
   adapter: adapterInfoSchema.nullable(),
-  /** The IANA name of the pool's time zone. */
-  timeZone: z.string(),
+  /** The pool's time zone. Null when the device does not know the stored one, as after a restore to an older system. */
+  timeZone: timeZoneSchema.nullable().catch(null),
   lastPath: z.enum([...connectionPathSchema.options, 'none']),
   /** Epoch milliseconds. */
   lastConnectedAt: z.number().nullable(),
@@ -29,14 +30,13 @@ export type ControllerConfig = z.infer<typeof controllerConfigSchema>;
 
 export type ConfigStore = StoreApi<{ config: ControllerConfig | null }>;
 
-export function createConfigStore(persistence: Persistence): ConfigStore {
-  return persistence.createStore({
-    name: 'config',
-    version: 1,
-    schema: z.object({ config: controllerConfigSchema.nullable() }),
-    initialState: { config: null },
-  });
-}
+export const CONFIG_STORE: PersistedStoreDefinition<{ config: ControllerConfig | null }> = {
+  name: 'config',
+  scope: 'app',
+  version: 1,
+  schema: z.object({ config: controllerConfigSchema.nullable() }),
+  initialState: { config: null },
+};
 
 /** Has no effect without a config. */
 export function updateConfig(store: ConfigStore, changes: Partial<ControllerConfig>): void {

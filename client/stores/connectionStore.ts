@@ -1,7 +1,7 @@
 import type { ConnectionStatus } from '@shared/controller/ReconnectingClient';
 import type { PendingCommand } from '@shared/domain/command';
 import type { ControllerStatus } from '@shared/domain/controllerState';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreDefinition } from './StoreDefinition';
 
 export interface ConnectionState {
   /** Phase 'closed' occurs before the first attempt and in the background; screens show it as connecting. */
@@ -12,16 +12,15 @@ export interface ConnectionState {
   isLocalNetworkDenied: boolean;
 }
 
-export type ConnectionStore = StoreApi<ConnectionState>;
-
-export function createConnectionStore(): ConnectionStore {
-  return createStore<ConnectionState>(() => ({
+export const CONNECTION_STORE: StoreDefinition<ConnectionState> = {
+  scope: 'device',
+  initialState: {
     status: { phase: 'closed' },
     controllerStatus: null,
     pendingCommands: [],
     isLocalNetworkDenied: false,
-  }));
-}
+  },
+};
 
 export function selectCanControl({ status, controllerStatus }: ConnectionState): boolean {
   return status.phase === 'connected' && controllerStatus === 'ready';

@@ -1,7 +1,6 @@
 import { circuitSchema } from '@shared/domain/controllerState';
 import { z } from 'zod';
-import type { StoreApi } from 'zustand/vanilla';
-import type { Persistence } from './Persistence';
+import type { PersistedStoreDefinition } from './StoreDefinition';
 
 /** The adapter and the circuits that the circuit settings describe. Unlike the state cache, it outlives an adapter change. */
 const knownCircuitsSchema = z.object({
@@ -9,13 +8,10 @@ const knownCircuitsSchema = z.object({
   circuits: z.array(circuitSchema.pick({ controllerId: true, controllerName: true })),
 });
 
-export type KnownCircuitsStore = StoreApi<z.infer<typeof knownCircuitsSchema>>;
-
-export function createKnownCircuitsStore(persistence: Persistence): KnownCircuitsStore {
-  return persistence.createStore({
-    name: 'knownCircuits',
-    version: 1,
-    schema: knownCircuitsSchema,
-    initialState: { adapterId: null, circuits: [] },
-  });
-}
+export const KNOWN_CIRCUITS_STORE: PersistedStoreDefinition<z.infer<typeof knownCircuitsSchema>> = {
+  name: 'knownCircuits',
+  scope: 'app',
+  version: 1,
+  schema: knownCircuitsSchema,
+  initialState: { adapterId: null, circuits: [] },
+};

@@ -1,16 +1,24 @@
+import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import { lightShowSchema, type LightShow } from '@shared/domain/lightShow';
 import { z } from 'zod';
-import type { StoreApi } from 'zustand/vanilla';
-import type { Persistence } from './Persistence';
+import type { PersistedStoreDefinition, StoreDefinition } from './StoreDefinition';
 
 /** The controller does not report the running show, so `lastChosen` is only the app's latest choice. */
-export type LightShowStore = StoreApi<{ lastChosen: LightShow | null }>;
+export const LIGHT_SHOW_STORE: PersistedStoreDefinition<{ lastChosen: LightShow | null }> = {
+  name: 'lightShow',
+  scope: 'adapter',
+  version: 1,
+  schema: z.object({ lastChosen: lightShowSchema.nullable() }),
+  initialState: { lastChosen: null },
+};
 
-export function createLightShowStore(persistence: Persistence): LightShowStore {
-  return persistence.createStore({
-    name: 'lightShow',
-    version: 1,
-    schema: z.object({ lastChosen: lightShowSchema.nullable() }),
-    initialState: { lastChosen: null },
-  });
+interface LightShowActivity {
+  /** `progress` is 0..1. */
+  change: { lightShow: LightShow; progress: number } | null;
+  errorCode: ControllerErrorCode | null;
 }
+
+export const LIGHT_SHOW_ACTIVITY_STORE: StoreDefinition<LightShowActivity> = {
+  scope: 'adapter',
+  initialState: { change: null, errorCode: null },
+};

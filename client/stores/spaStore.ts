@@ -1,38 +1,26 @@
-import { heatOverrideSchema, type HeatOverride } from '@shared/domain/spa/spaHeatOverride';
 import { EMPTY_SPA_HISTORY, spaHistorySchema, type SpaHistory } from '@shared/domain/spa/spaHistory';
+import type { SpaReadiness } from '@shared/domain/spa/spaReadiness';
 import { z } from 'zod';
-import type { StoreApi } from 'zustand/vanilla';
-import type { Persistence } from './Persistence';
+import type { PersistedStoreDefinition, StoreDefinition } from './StoreDefinition';
 
-export type HeatOverrideStore = StoreApi<{ override: HeatOverride | null }>;
+export const SPA_HISTORY_STORE: PersistedStoreDefinition<SpaHistory> = {
+  name: 'spaHistory',
+  scope: 'adapter',
+  version: 1,
+  schema: spaHistorySchema,
+  initialState: EMPTY_SPA_HISTORY,
+};
 
-export function createHeatOverrideStore(persistence: Persistence): HeatOverrideStore {
-  return persistence.createStore({
-    name: 'spaHeatOverride',
-    version: 1,
-    schema: z.object({ override: heatOverrideSchema.nullable() }),
-    initialState: { override: null },
-  });
-}
+export const SPA_READY_NOTIFICATION_STORE: PersistedStoreDefinition<{ isEnabled: boolean }> = {
+  name: 'spaReadyNotification',
+  scope: 'app',
+  version: 1,
+  schema: z.object({ isEnabled: z.boolean() }),
+  initialState: { isEnabled: false },
+};
 
-export type SpaHistoryStore = StoreApi<SpaHistory>;
-
-export function createSpaHistoryStore(persistence: Persistence): SpaHistoryStore {
-  return persistence.createStore({
-    name: 'spaHistory',
-    version: 1,
-    schema: spaHistorySchema,
-    initialState: EMPTY_SPA_HISTORY,
-  });
-}
-
-export type ReadyNotificationStore = StoreApi<{ isEnabled: boolean }>;
-
-export function createReadyNotificationStore(persistence: Persistence): ReadyNotificationStore {
-  return persistence.createStore({
-    name: 'spaReadyNotification',
-    version: 1,
-    schema: z.object({ isEnabled: z.boolean() }),
-    initialState: { isEnabled: false },
-  });
-}
+/** `readiness` is that of the latest live state, and null before the first. */
+export const SPA_READINESS_STORE: StoreDefinition<{ readiness: SpaReadiness | null }> = {
+  scope: 'adapter',
+  initialState: { readiness: null },
+};

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import { floorToMinute } from '@shared/domain/time/timeUnits';
-import type { Persistence } from './Persistence';
+import type { PersistedStoreDefinition } from './StoreDefinition';
 
 const stateCacheSchema = z.object({
   /** The latest state with status 'ready'. Its identity changes only when a value does. */
@@ -14,14 +14,13 @@ const stateCacheSchema = z.object({
 
 export type StateCacheStore = StoreApi<z.infer<typeof stateCacheSchema>>;
 
-export function createStateCacheStore(persistence: Persistence): StateCacheStore {
-  return persistence.createStore({
-    name: 'stateCache',
-    version: 1,
-    schema: stateCacheSchema,
-    initialState: { state: null, fetchedAt: null },
-  });
-}
+export const STATE_CACHE_STORE: PersistedStoreDefinition<z.infer<typeof stateCacheSchema>> = {
+  name: 'stateCache',
+  scope: 'adapter',
+  version: 1,
+  schema: stateCacheSchema,
+  initialState: { state: null, fetchedAt: null },
+};
 
 /** An unchanged `state` updates the store, and so the storage, at most once a minute. */
 export function cacheState(store: StateCacheStore, state: ControllerState, fetchedAt: number): void {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Persistence } from './Persistence';
+import type { PersistedStoreDefinition, StoreDefinition } from './StoreDefinition';
 
 const watchAccessSchema = z.object({
   account: z.object({ email: z.string(), isSessionExpired: z.boolean() }).nullable(),
@@ -24,14 +24,19 @@ export type LocalLink = NonNullable<WatchAccessState['link']>;
 
 export type WatchAccessStore = StoreApi<WatchAccessState>;
 
-export function createWatchAccessStore(persistence: Persistence): WatchAccessStore {
-  return persistence.createStore({
-    name: 'watchAccess',
-    version: 1,
-    schema: watchAccessSchema,
-    initialState: { account: null, link: null, pendingRevocationLinkId: null },
-  });
-}
+export const WATCH_ACCESS_STORE: PersistedStoreDefinition<WatchAccessState> = {
+  name: 'watchAccess',
+  scope: 'app',
+  version: 1,
+  schema: watchAccessSchema,
+  initialState: { account: null, link: null, pendingRevocationLinkId: null },
+};
+
+/** `hasFailed` is true from a failed update of the server until the next successful one. */
+export const WATCH_SYNC_STORE: StoreDefinition<{ hasFailed: boolean }> = {
+  scope: 'app',
+  initialState: { hasFailed: false },
+};
 
 export function isCurrentLink(store: WatchAccessStore, linkId: string): boolean {
   return store.getState().link?.linkId === linkId;

@@ -66,8 +66,8 @@ test('failed load and interrupted save', async ({ page, openConnectedApp, saveSc
   await openConnectedApp();
   await openTab(page, 'Schedules');
   await expect(page.getByText('4 of 12 slots used')).toBeVisible();
-  await page.evaluate("warmside.schedules.recoveryStore.setState({ notice: 'needsReview' })");
-  await page.evaluate("warmside.schedules.loadStore.setState({ errorCode: 'requestRefused' })");
+  await page.evaluate("warmside.stores.scheduleRecovery.setState({ notice: 'needsReview' })");
+  await page.evaluate("warmside.stores.scheduleLoad.setState({ errorCode: 'requestRefused' })");
   await saveScreenshots('schedules-error');
 });
 

@@ -6,9 +6,7 @@ test('A spa warm-up', async ({ page, simulator, openConnectedApp, saveScreenshot
   const skipMinutes = (minuteCount: number) => page.clock.fastForward(minuteCount * 60_000);
   simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off, heatingRateFPerHour: 0 });
   await openConnectedApp({ preview: { notifications: 'denied' } });
-  await page.evaluate(() =>
-    globalThis.warmside.spaReadiness.historyStore.setState({ rates: { heater: 25 } }),
-  );
+  await page.evaluate(() => globalThis.warmside.stores.spaHistory.setState({ rates: { heater: 25 } }));
   await saveScreenshots('spa-off', { isFullHeight: true });
 
   await page.getByRole('button', { name: 'Warm the spa to 102°' }).click();

@@ -57,7 +57,7 @@ test('watch access', async ({ page, request, server, simulator, openConnectedApp
   await saveState('unreachable', /^Can't reach the Warmside server/);
 
   await page.evaluate(
-    `warmside.watchAccess.store.setState({ account: { email: '${EMAIL}', isSessionExpired: true } })`,
+    `warmside.stores.watchAccess.setState({ account: { email: '${EMAIL}', isSessionExpired: true } })`,
   );
   await saveState('session-expired', 'Sign in again');
 });

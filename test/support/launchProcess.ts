@@ -7,10 +7,10 @@ export function launchProcess(platform: Platform) {
   let isRunning = true;
   const sockets: TcpSocket[] = [];
   const createPendingPromise = () => new Promise<never>(() => undefined);
-  const guardMethods = <Target extends object>(target: Target): Target =>
-    new Proxy(target, {
-      get: (_target, name) =>
-        isRunning ? (Reflect.get(target, name) as () => unknown).bind(target) : createPendingPromise,
+  const guardMethods = <Module extends object>(module: Module): Module =>
+    new Proxy(module, {
+      get: (_module, name) =>
+        isRunning ? (Reflect.get(module, name) as () => unknown).bind(module) : createPendingPromise,
     });
 
   const services = createServices({
@@ -18,6 +18,7 @@ export function launchProcess(platform: Platform) {
     storage: guardMethods(platform.storage),
     secureStorage: guardMethods(platform.secureStorage),
     notifier: guardMethods(platform.notifier),
+    checkLocalNetworkPermission: () => platform.checkLocalNetworkPermission(),
     async connectTcp(...connectArguments) {
       const socket = await (isRunning ? platform.connectTcp(...connectArguments) : createPendingPromise());
       sockets.push(socket);
@@ -27,7 +28,7 @@ export function launchProcess(platform: Platform) {
   const forceQuit = () => {
     if (isRunning) {
       isRunning = false;
-      void services.dispose();
+      services.dispose();
       sockets.forEach((socket) => socket.close());
     }
   };

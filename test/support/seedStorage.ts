@@ -1,8 +1,9 @@
 import type { KeyValueStorage } from '@/services/Platform';
-import { createCircuitSettingsStore } from '@/stores/circuitSettingsStore';
-import { createConfigStore, type ControllerConfig } from '@/stores/configStore';
+import type { ControllerConfig } from '@/stores/configStore';
+import { createSecrets } from '@/stores/createSecrets';
+import { createStores } from '@/stores/createStores';
 import { Persistence } from '@/stores/Persistence';
-import { createPreferencesStore, type Preferences } from '@/stores/preferencesStore';
+import type { Preferences } from '@/stores/preferencesStore';
 import type { CircuitSettings } from '@shared/domain/circuits/circuitSettings';
 import type { Simulator } from '../../dev/simulator/createSimulator';
 import { TIME_ZONE } from './fixedTime';
@@ -23,13 +24,11 @@ export async function seedStorage(
   { config = {}, password = simulator.settings.password, preferences, circuitSettings }: SeedOptions,
 ) {
   const persistence = new Persistence(storage, secureStorage, () => undefined);
-  const configStore = createConfigStore(persistence);
-  const preferencesStore = createPreferencesStore(persistence);
-  const circuitSettingsStore = createCircuitSettingsStore(persistence);
-  await persistence.load();
+  const stores = createStores(persistence);
+  await persistence.load(() => undefined);
   if (config) {
-    await persistence.createSecret('remotePassword').write(password);
-    configStore.setState({
+    await createSecrets(persistence).remotePassword.write(password);
+    stores.config.setState({
       config: {
         id: 'test-controller',
         mode: 'auto',
@@ -47,10 +46,10 @@ export async function seedStorage(
     });
   }
   if (preferences) {
-    preferencesStore.setState(preferences);
+    stores.preferences.setState(preferences);
   }
   if (circuitSettings) {
-    circuitSettingsStore.setState(circuitSettings);
+    stores.circuitSettings.setState(circuitSettings);
   }
   await persistence.flush();
 }

@@ -4,16 +4,17 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useServices } from '@/hooks/useServices';
 import { useSpaReadiness } from '@/hooks/useSpaReadiness';
 import { useTranslate } from '@/hooks/useTranslate';
-import { selectIsPermissionMissing } from '@/services/notifications/NotificationPermissionMonitor';
+import { selectIsPermissionMissing } from '@/stores/notificationStore';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 export function ReadyNotificationSection(): ReactElement {
   const t = useTranslate();
-  const { readyNotification, reminders } = useServices();
-  const { isEnabled } = useStore(readyNotification.store);
+  const { readyNotification, stores } = useServices();
+  const { isEnabled } = useStore(stores.spaReadyNotification);
   const hasReadyTime = useSpaReadiness()?.phase === 'warming';
-  const isPermissionMissing = useStore(reminders.permission.store, selectIsPermissionMissing);
+  const isPermissionMissing = useStore(stores.notificationPermission, selectIsPermissionMissing);
+  const { hasFailed } = useStore(stores.spaReadyScheduling);
   return (
     <>
       <ListGroup>
@@ -29,7 +30,8 @@ export function ReadyNotificationSection(): ReactElement {
       <NotificationBanners
         needsPermission={isEnabled && isPermissionMissing}
         permissionMessage={t('spa:notification.permissionMissing')}
-        reconciler={readyNotification.reconciler}
+        hasFailed={hasFailed}
+        onRetry={() => void readyNotification.updateNotification()}
         failureMessage={t('spa:notification.schedulingFailed')}
       />
     </>

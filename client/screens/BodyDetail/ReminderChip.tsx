@@ -1,7 +1,7 @@
 import { useReminderStatuses } from '@/hooks/useReminderStatuses';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { selectIsPermissionMissing } from '@/services/notifications/NotificationPermissionMonitor';
+import { selectIsPermissionMissing } from '@/stores/notificationStore';
 import { formatDelay } from '@/services/reminders/reminderText';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -12,9 +12,9 @@ import { Chip } from '@/components/Chip';
 export function ReminderChip(): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
-  const { store, permission } = useServices().reminders;
-  const reminders = useStore(store);
-  const isPermissionMissing = useStore(permission.store, selectIsPermissionMissing);
+  const { stores } = useServices();
+  const reminders = useStore(stores.reminders);
+  const isPermissionMissing = useStore(stores.notificationPermission, selectIsPermissionMissing);
   const spaReminder = useReminderStatuses()
     .filter(({ kind }) => kind !== 'spaJets')
     .map(({ kind }) => reminders[kind])

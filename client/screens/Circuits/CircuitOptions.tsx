@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 export function CircuitOptions({ control }: { control: NamedControl }): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
-  const { circuitSettings, platform } = useServices();
+  const { circuitSettings, watchBridge } = useServices();
   const assignableRole = ASSIGNABLE_ROLES.find((role) => role === control.role);
   return (
     <>
@@ -20,7 +20,7 @@ export function CircuitOptions({ control }: { control: NamedControl }): ReactEle
         isOn={control.showOnDashboard}
         onChange={(showOnDashboard) => circuitSettings.setVisibility(control.controlId, { showOnDashboard })}
       />
-      {platform.watchSession && (
+      {watchBridge.isSupported && (
         <SwitchRow
           title={t('circuits:row.showOnWatch')}
           titleVariant="body"

@@ -39,9 +39,9 @@ export const CircuitRow = memo(function CircuitRow({
 }: CircuitRowProps): ReactElement {
   const t = useTranslate();
   const { colors } = useTheme();
-  const { platform } = useServices();
+  const { watchBridge } = useServices();
   const { isOn, isPending, isDisabled, statusText, toggle } = useControlSwitch(control);
-  const isOnWatch = control.showOnWatch && platform.watchSession !== null;
+  const isOnWatch = control.showOnWatch && watchBridge.isSupported;
   const detail =
     control.name === control.controllerName ? statusText : `${control.controllerName} · ${statusText}`;
   const subtitle = unsavedText !== undefined && !isExpanded ? t('circuits:alias.unsaved') : detail;

@@ -16,8 +16,8 @@ export function AutoSyncSection(): ReactElement {
   const nowMs = useCurrentMinute();
   const canControl = useCanControl();
   const confirmCorrection = useCorrectionConfirmation();
-  const { clock } = useServices();
-  const { autoSync, lastSyncedAt, offset, isSetByAdapter } = useStore(clock.store);
+  const { clock, stores } = useServices();
+  const { autoSync, lastSyncedAt, offset, isSetByAdapter } = useStore(stores.clock);
   const [isEnabling, setIsEnabling] = useState(false);
   // Without a current reading, the size of the first correction is unknown.
   const canEnable = canControl && offset !== null && !isSetByAdapter;

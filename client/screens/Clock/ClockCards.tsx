@@ -18,12 +18,12 @@ import { useStore } from 'zustand';
 
 export function ClockCards(): ReactElement {
   const t = useTranslate();
-  const { clock, platform } = useServices();
-  const isMeasured = useStore(clock.store, ({ offset }) => offset !== null);
-  const hasFailed = useStore(clock.activityStore, ({ failure }) => failure !== null);
+  const { stores } = useServices();
+  const isMeasured = useStore(stores.clock, ({ offset }) => offset !== null);
+  const hasFailed = useStore(stores.clockActivity, ({ failure }) => failure !== null);
   const isUnreachable = useIsUnreachable();
   const controllerTime = fromWallClockMs(useControllerTime());
-  const { timeZone } = platform.getDeviceLocale();
+  const { timeZone } = useStore(stores.locale).device;
   const deviceTime = fromWallClockMs(toZonedWallClockMs(useCurrentMinute(), timeZone));
   // A controller in another year can show the same day and time as the phone.
   const hasYear = isMeasured && controllerTime.year !== deviceTime.year;

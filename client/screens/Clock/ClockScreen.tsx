@@ -17,9 +17,9 @@ import { TimeZoneBanner } from './TimeZoneBanner';
 
 export function ClockScreen(): ReactElement {
   const t = useTranslate();
-  const { clock, connection } = useServices();
-  const { autoSync, isSetByAdapter } = useStore(clock.store);
-  const { failure } = useStore(clock.activityStore);
+  const { clock, connection, stores } = useServices();
+  const { autoSync, isSetByAdapter } = useStore(stores.clock);
+  const { failure } = useStore(stores.clockActivity);
   const canSetClock = useAdapterCapability('canSetClock');
   const isUnreachable = useIsUnreachable();
   const drift = useDriftDescription();

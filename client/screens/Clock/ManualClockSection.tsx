@@ -18,9 +18,9 @@ export function ManualClockSection(): ReactElement {
   const t = useTranslate();
   const canControl = useCanControl();
   const nowMs = useCurrentMinute();
-  const { clock } = useServices();
-  const isWriting = useStore(clock.activityStore, (activity) => activity.isWriting);
-  const { timeZone } = useStore(clock.store, ({ offset }) => offset) ?? clock.getOffset();
+  const { clock, stores } = useServices();
+  const isWriting = useStore(stores.clockActivity, (activity) => activity.isWriting);
+  const { timeZone } = useStore(stores.clock, ({ offset }) => offset) ?? clock.getOffset();
   // Until the user picks a value, the fields follow the pool's time.
   const [pickedTime, setPickedTime] = useState<WallClockTime | null>(null);
   const [errorCode, setErrorCode] = useState<ControllerErrorCode | null>(null);

@@ -15,14 +15,14 @@ export function TimeZoneBanner(): ReactElement | null {
   const formatters = useFormatters();
   const nowMs = useCurrentMinute();
   const confirmCorrection = useCorrectionConfirmation();
-  const { clock, platform, stores } = useServices();
+  const { clock, stores } = useServices();
   const poolTimeZone = useStore(stores.config, ({ config }) => config?.timeZone);
-  const deviceTimeZone = platform.getDeviceLocale().timeZone;
+  const deviceTimeZone = useStore(stores.locale).device.timeZone;
   if (!poolTimeZone || poolTimeZone === deviceTimeZone) {
     return null;
   }
   const applyTimeZone = async (): Promise<void> => {
-    if (!clock.store.getState().autoSync || (await confirmCorrection(deviceTimeZone))) {
+    if (!stores.clock.getState().autoSync || (await confirmCorrection(deviceTimeZone))) {
       await clock.applyDeviceTimeZone();
     }
   };

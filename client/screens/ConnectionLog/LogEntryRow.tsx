@@ -14,11 +14,24 @@ interface LogEntryRowProps {
 export function LogEntryRow({ entry, index, rowCount }: LogEntryRowProps): ReactElement {
   const t = useTranslate();
   const formatters = useFormatters();
-  const { startedAt, path, durationMs, result } = entry;
+  const { startedAt } = entry;
   const timestamp = t('dateAndTime', {
     date: formatters.formatDate(startedAt, 'monthDay'),
     time: formatters.formatTimeWithSeconds(startedAt),
   });
+  if (entry.result === 'storedValueRejected') {
+    return (
+      <ListGroupItem index={index} count={rowCount}>
+        <ListRow
+          icon="database"
+          tone="heat"
+          title={t('settings:log.storedValueRejected')}
+          subtitle={`${entry.storeName} · ${timestamp}`}
+        />
+      </ListGroupItem>
+    );
+  }
+  const { path, durationMs, result } = entry;
   const duration = t('settings:log.duration', {
     seconds: formatters.formatNumber(Math.round(durationMs / 10) / 100),
   });

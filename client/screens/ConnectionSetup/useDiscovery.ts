@@ -1,5 +1,4 @@
 import { useServices } from '@/hooks/useServices';
-import { discoverAdapters } from '@/services/connection/discoverAdapters';
 import type { DiscoveredAdapter } from '@shared/domain/adapter';
 import { useEffect, useRef, useState } from 'react';
 
@@ -18,7 +17,7 @@ export interface Discovery extends DiscoveryState {
 const IDLE_STATE: DiscoveryState = { phase: 'idle', adapters: [] };
 
 export function useDiscovery(): Discovery {
-  const { platform } = useServices();
+  const { setup } = useServices();
   const [state, setState] = useState(IDLE_STATE);
   const runningSearch = useRef<AbortController | null>(null);
   useEffect(() => () => runningSearch.current?.abort(), []);
@@ -38,10 +37,7 @@ export function useDiscovery(): Discovery {
       setPhase('searching');
     };
     setPhase('searching');
-    // iOS drops every datagram until the user has answered its prompt, which this call shows.
-    const permission = await platform.checkLocalNetworkPermission();
-    // A search that cannot open its socket gets the same help as one without replies.
-    await discoverAdapters(platform, addAdapter, signal).catch(() => undefined);
+    const permission = await setup.searchNetwork(addAdapter, signal);
     setPhase(adapters.length === 0 && permission === 'denied' ? 'denied' : 'finished');
   };
   const reset = (): void => {

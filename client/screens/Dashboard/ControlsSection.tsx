@@ -22,7 +22,7 @@ export function ControlsSection({ state, forecasts, controllerMs }: ControlsSect
   const t = useTranslate();
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const changingShow = useStore(useServices().lightShows.activityStore, ({ change }) => change?.lightShow);
+  const changingShow = useStore(useServices().stores.lightShowActivity, ({ change }) => change?.lightShow);
   const tiles = forecasts.filter(({ control }) => control.showOnDashboard);
   if (tiles.length === 0) {
     return (

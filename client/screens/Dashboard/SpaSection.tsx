@@ -29,11 +29,11 @@ interface SpaSectionProps {
 export function SpaSection({ state, spa, spaMode }: SpaSectionProps): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
-  const { spaSequence } = useServices();
+  const { spaSequence, stores } = useServices();
   const formatTemperature = useTemperatureFormatter();
   const isUnreachable = useIsUnreachable();
   const { running, failure, canRun, run } = useSpaSequence(spaMode);
-  const hasHeatOverride = useStore(spaSequence.overrideStore, ({ override }) => override?.isApplied === true);
+  const hasHeatOverride = useStore(stores.spaHeatOverride, ({ override }) => override?.isApplied === true);
   const targetTemp = useConnection(({ pendingCommands }) =>
     getWarmUpTarget(applyPendingCommands(spa, pendingCommands), state),
   );

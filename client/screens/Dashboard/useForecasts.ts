@@ -14,11 +14,11 @@ export interface Forecasts {
 }
 
 export function useForecasts(controls: NamedControl[]): Forecasts {
-  const { schedules, circuitStarts, clock } = useServices();
+  const { clock, stores } = useServices();
   const isLive = useCanControl();
   const state = useControllerState();
-  const scheduleList = useStore(schedules.store, ({ list }) => list);
-  const starts = useStore(circuitStarts.store);
+  const scheduleList = useStore(stores.schedules, ({ list }) => list);
+  const starts = useStore(stores.circuitStarts);
   const controllerMs = useControllerTime();
   return useMemo(() => {
     const clockOffset = clock.getOffset();

@@ -4,7 +4,7 @@ import { useFreezeConfirmation } from '@/hooks/useFreezeConfirmation';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { playErrorHaptic, playToggleHaptic } from '@/lib/haptics';
-import type { SpaSequenceState } from '@/services/spa/SpaSequenceService';
+import type { SpaSequenceState } from '@/stores/spaSequenceStore';
 import type { SpaSequenceKind } from '@shared/domain/spa/spaSequence';
 import { useStore } from 'zustand';
 
@@ -19,10 +19,10 @@ export interface SpaSequence {
 
 export function useSpaSequence(spaMode: NamedControl): SpaSequence {
   const t = useTranslate();
-  const { spaSequence } = useServices();
+  const { spaSequence, stores } = useServices();
   const canControl = useCanControl();
   const confirmSwitchOff = useFreezeConfirmation();
-  const { running, failure } = useStore(spaSequence.store);
+  const { running, failure } = useStore(stores.spaSequence);
   const isDelayed = useConnection(({ pendingCommands }) =>
     pendingCommands.some(({ command, stage }) => stage === 'delayed' && command === running?.step.command),
   );
@@ -31,7 +31,7 @@ export function useSpaSequence(spaMode: NamedControl): SpaSequence {
     if (kind === 'warmUp' || (await confirmSwitchOff(spaMode))) {
       playToggleHaptic();
       await spaSequence.runSequence(kind);
-      if (spaSequence.store.getState().failure) {
+      if (stores.spaSequence.getState().failure) {
         playErrorHaptic();
       }
     }

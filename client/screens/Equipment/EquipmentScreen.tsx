@@ -30,10 +30,10 @@ export function EquipmentScreen(): ReactElement {
 
 function EquipmentContent(): ReactElement {
   const t = useTranslate();
-  const { equipment } = useServices();
+  const { equipment, stores } = useServices();
   const isLive = useCanControl();
   const isUnreachable = useIsUnreachable();
-  const { readings, errorCode } = useStore(equipment.store);
+  const { readings, errorCode } = useStore(stores.equipment);
   if (isUnreachable) {
     return (
       <EmptyState

@@ -18,9 +18,9 @@ interface ReminderCardProps {
 
 export function ReminderCard({ status, needsPermission }: ReminderCardProps): ReactElement {
   const t = useTranslate();
-  const { reminders } = useServices();
+  const { reminders, stores } = useServices();
   const { kind, control } = status;
-  const { enabled, delayMinutes } = useStore(reminders.store, (state) => state[kind]);
+  const { enabled, delayMinutes } = useStore(stores.reminders, (state) => state[kind]);
   return (
     <ListGroup>
       <SwitchRow

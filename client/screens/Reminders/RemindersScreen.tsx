@@ -15,11 +15,12 @@ import { ReminderCard } from './ReminderCard';
 
 export function RemindersScreen(): ReactElement {
   const t = useTranslate();
-  const { reminders } = useServices();
+  const { reminders, stores } = useServices();
   const state = useControllerState();
   const statuses = useReminderStatuses();
-  const { permission } = useStore(reminders.permission.store);
-  const isAnyEnabled = useStore(reminders.store, (all) => statuses.some(({ kind }) => all[kind].enabled));
+  const { permission } = useStore(stores.notificationPermission);
+  const isAnyEnabled = useStore(stores.reminders, (all) => statuses.some(({ kind }) => all[kind].enabled));
+  const { hasFailed } = useStore(stores.reminderScheduling);
   const needsPermission = permission === 'denied' || (permission === 'undetermined' && isAnyEnabled);
 
   if (!state) {
@@ -50,7 +51,8 @@ export function RemindersScreen(): ReactElement {
       <NotificationBanners
         needsPermission={needsPermission}
         permissionMessage={t('reminders:permissionMissing')}
-        reconciler={reminders.reconciler}
+        hasFailed={hasFailed}
+        onRetry={() => void reminders.updateNotifications()}
         failureMessage={t('reminders:schedulingFailed')}
       />
       {statuses.map((status) => (

@@ -13,12 +13,12 @@ export function ScheduleEditorScreen({
   navigation,
 }: StackScreenProps<'ScheduleEditor'>): ReactElement {
   const t = useTranslate();
-  const { schedules } = useServices();
+  const { stores } = useServices();
   const state = useControllerState();
   const { scheduleId } = route.params;
   // The form keeps the record that the user opened; a write compares it with the controller's.
   const [record] = useState(() => {
-    const { list } = schedules.store.getState();
+    const { list } = stores.schedules.getState();
     return (list && scheduleId !== undefined && findSchedule(list, scheduleId)) || null;
   });
 

@@ -46,8 +46,8 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
   const controls = useControls();
   const confirm = useConfirm();
   const navigation = useNavigation();
-  const { schedules, platform, stores } = useServices();
-  const [draftId] = useState(() => platform.createUuid());
+  const { schedules, stores } = useServices();
+  const [draftId] = useState(() => schedules.createDraftId());
   const [status, setStatus] = useState<WriteStatus>({ phase: 'idle' });
   const [base, setBase] = useState<EditBase>(() => ({
     record: initialRecord,
@@ -80,7 +80,7 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
       setStatus({ phase: 'done' });
       return null;
     }
-    const { list } = schedules.store.getState();
+    const { list } = stores.schedules.getState();
     const currentRecord = list && record && findSchedule(list, record.controllerScheduleId);
     if (errorCode !== 'scheduleChanged' || !currentRecord) {
       // A user who has left the editor cannot see its banner.

@@ -85,7 +85,7 @@ export function SchedulesHeader({ list, controllerMs }: SchedulesHeaderProps): R
 
 function MissingList(): ReactElement {
   const t = useTranslate();
-  const hasLoadFailed = useStore(useServices().schedules.loadStore, ({ errorCode }) => errorCode !== null);
+  const hasLoadFailed = useStore(useServices().stores.scheduleLoad, ({ errorCode }) => errorCode !== null);
   if (useIsUnreachable() || hasLoadFailed) {
     return (
       <EmptyState

@@ -19,8 +19,8 @@ const INITIAL_ITEM_COUNT = 16;
 
 export function SchedulesScreen(): ReactElement {
   const t = useTranslate();
-  const { schedules, clock, connection } = useServices();
-  const { list } = useStore(schedules.store);
+  const { schedules, clock, connection, stores } = useServices();
+  const { list } = useStore(stores.schedules);
   const controllerMs = useControllerTime();
   const sections = useScheduleSections(list, controllerMs);
   const screenPadding = useScreenPadding('form');

@@ -9,9 +9,9 @@ import { useStore } from 'zustand';
 /** Says why the list may be out of date or cannot be edited. */
 export function StatusBanners(): ReactElement {
   const t = useTranslate();
-  const { schedules } = useServices();
-  const { errorCode } = useStore(schedules.loadStore);
-  const { pendingCreate, notice } = useStore(schedules.recoveryStore);
+  const { schedules, stores } = useServices();
+  const { errorCode } = useStore(stores.scheduleLoad);
+  const { pendingCreate, notice } = useStore(stores.scheduleRecovery);
   const canEditSchedules = useAdapterCapability('canEditSchedules');
   return (
     <>

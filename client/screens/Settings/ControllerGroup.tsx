@@ -6,7 +6,7 @@ import { useControllerState } from '@/hooks/useControllerState';
 import { useReminderStatuses } from '@/hooks/useReminderStatuses';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { selectIsPermissionMissing } from '@/services/notifications/NotificationPermissionMonitor';
+import { selectIsPermissionMissing } from '@/stores/notificationStore';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -14,11 +14,11 @@ import { useStore } from 'zustand';
 export function ControllerGroup(): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
-  const { stores, platform, watchAccess } = useServices();
+  const { stores, watchBridge } = useServices();
   const model = useControllerState()?.model;
   const mode = useStore(stores.config, ({ config }) => config?.mode);
   const isOffline = useConnection(({ status }) => status.phase === 'offline');
-  const isWatchLinked = useStore(watchAccess.store, ({ link }) => link !== null);
+  const isWatchLinked = useStore(stores.watchAccess, ({ link }) => link !== null);
   const clockSummary = useDriftDescription()?.summary ?? t('clock:unread');
   const reminderSummary = useReminderSummary();
   const connectionDetails = [model, mode && t(`setup:modes.${mode}`), isOffline && t('connection.offline')];
@@ -45,7 +45,7 @@ export function ControllerGroup(): ReactElement {
         value={reminderSummary}
         onPress={() => navigation.navigate('Reminders')}
       />
-      {platform.watchSession && (
+      {watchBridge.isSupported && (
         <ListRow
           icon="watch"
           tone="water"
@@ -60,10 +60,13 @@ export function ControllerGroup(): ReactElement {
 
 function useReminderSummary(): string {
   const t = useTranslate();
-  const { store, permission } = useServices().reminders;
+  const { stores } = useServices();
   const statuses = useReminderStatuses();
-  const count = useStore(store, (reminders) => statuses.filter(({ kind }) => reminders[kind].enabled).length);
-  const isPermissionMissing = useStore(permission.store, selectIsPermissionMissing);
+  const count = useStore(
+    stores.reminders,
+    (reminders) => statuses.filter(({ kind }) => reminders[kind].enabled).length,
+  );
+  const isPermissionMissing = useStore(stores.notificationPermission, selectIsPermissionMissing);
   if (count === 0) {
     return t('settings:reminders.off');
   }

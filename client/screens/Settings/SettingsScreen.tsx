@@ -18,8 +18,8 @@ import { ForgetControllerButton } from './ForgetControllerButton';
 export function SettingsScreen(): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
-  const { preferences } = useServices().stores;
-  const { units, language } = useStore(preferences);
+  const { locale, stores } = useServices();
+  const { units, language } = useStore(stores.preferences);
   return (
     <Screen>
       <ScreenTitle title={t('routes.Settings')} />
@@ -35,7 +35,7 @@ export function SettingsScreen(): ReactElement {
               label: t(`settings:units.${value}`),
             }))}
             value={units}
-            onChange={(value) => preferences.setState({ units: value })}
+            onChange={(value) => locale.setPreferences({ units: value })}
           />
           <PickerRow
             icon="globe"
@@ -46,7 +46,7 @@ export function SettingsScreen(): ReactElement {
               label: t(`settings:language.${value}`),
             }))}
             value={language}
-            onChange={(value) => preferences.setState({ language: value })}
+            onChange={(value) => locale.setPreferences({ language: value })}
           />
           <ListRow
             icon="activity"

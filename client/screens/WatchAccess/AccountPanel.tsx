@@ -17,8 +17,8 @@ import { WatchRow } from './WatchRow';
 /** The content of Watch access while the account `email` has a valid session. */
 export function AccountPanel({ email }: { email: string }): ReactElement {
   const t = useTranslate();
-  const { watchAccess } = useServices();
-  const { link } = useStore(watchAccess.store);
+  const { watchAccess, stores } = useServices();
+  const { link } = useStore(stores.watchAccess);
   const query = useServerLink();
   const deletion = useConfirmedMutation(
     {

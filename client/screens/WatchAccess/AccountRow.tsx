@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 export function AccountRow({ email }: { email: string }): ReactElement {
   const t = useTranslate();
   const confirm = useConfirm();
-  const { watchAccess } = useServices();
+  const { watchAccess, stores } = useServices();
   const revokeBeforeReset = useRevokeBeforeReset();
 
   const confirmRevocation = (): Promise<boolean> =>
@@ -23,7 +23,7 @@ export function AccountRow({ email }: { email: string }): ReactElement {
     });
   const signOut = useMutation({
     mutationFn: async () => {
-      const isConfirmed = watchAccess.store.getState().link === null || (await confirmRevocation());
+      const isConfirmed = stores.watchAccess.getState().link === null || (await confirmRevocation());
       if (isConfirmed && (await revokeBeforeReset())) {
         await watchAccess.signOut();
       }

@@ -21,8 +21,8 @@ import { useWatchSetupHint } from './useWatchSetupHint';
 /** Shown while this phone has no link. The account may have one from another phone. */
 export function EnableSection({ query }: { query: ServerLinkQuery }): ReactElement {
   const t = useTranslate();
-  const { watchAccess } = useServices();
-  const { pendingRevocationLinkId } = useStore(watchAccess.store);
+  const { watchAccess, stores } = useServices();
+  const { pendingRevocationLinkId } = useStore(stores.watchAccess);
   const remoteAccess = useRemoteAccess();
   if (query.isPending && !query.isFetched) {
     return <ListSkeleton rowCount={2} />;

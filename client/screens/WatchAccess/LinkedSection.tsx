@@ -14,8 +14,8 @@ import type { ServerLinkQuery } from './useServerLink';
 
 export function LinkedSection({ link, query }: { link: LocalLink; query: ServerLinkQuery }): ReactElement {
   const t = useTranslate();
-  const { watchAccess } = useServices();
-  const { hasFailed: hasUnsentChanges } = useStore(watchAccess.syncStore);
+  const { watchAccess, stores } = useServices();
+  const { hasFailed: hasUnsentChanges } = useStore(stores.watchSync);
   const openSetupAction = useOpenSetupAction();
   const resend = useMutation({
     mutationFn: () => watchAccess.resendCredentials(link.linkId),

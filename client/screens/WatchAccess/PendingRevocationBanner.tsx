@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 /** Renders nothing unless the phone has dropped a link that the server has not yet revoked. */
 export function PendingRevocationBanner(): ReactElement | null {
   const t = useTranslate();
-  const { account, pendingRevocationLinkId } = useStore(useServices().watchAccess.store);
+  const { account, pendingRevocationLinkId } = useStore(useServices().stores.watchAccess);
   if (pendingRevocationLinkId === null) {
     return null;
   }

@@ -33,7 +33,7 @@ export function WatchAccessScreen(): ReactElement {
 
 function WatchAccessContent(): ReactElement {
   const t = useTranslate();
-  const { account, pendingRevocationLinkId } = useStore(useServices().watchAccess.store);
+  const { account, pendingRevocationLinkId } = useStore(useServices().stores.watchAccess);
   const remoteAccess = useRemoteAccess();
 
   if (account?.isSessionExpired) {

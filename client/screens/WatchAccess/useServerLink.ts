@@ -9,8 +9,8 @@ export type ServerLinkQuery = UseQueryResult<ApiSchemas['Link'] | null>;
 
 /** Reads the account's link from the server, and again whenever the phone's own link changes. */
 export function useServerLink(): ServerLinkQuery {
-  const { watchAccess } = useServices();
-  const { link, pendingRevocationLinkId } = useStore(watchAccess.store);
+  const { watchAccess, stores } = useServices();
+  const { link, pendingRevocationLinkId } = useStore(stores.watchAccess);
   return useQuery({
     queryKey: ['watchLink', link?.linkId, pendingRevocationLinkId],
     queryFn: () => watchAccess.fetchLink(),

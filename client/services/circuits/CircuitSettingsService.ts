@@ -1,6 +1,5 @@
 import type { ServiceContext } from '@/services/ServiceContext';
-import { createKnownCircuitsStore, type KnownCircuitsStore } from '@/stores/knownCircuitsStore';
-import type { ControllerConnection } from '@shared/controller/ControllerConnection';
+import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import { parseAlias } from '@shared/domain/circuits/alias';
 import {
   assignCircuits,
@@ -11,23 +10,10 @@ import {
   type ControlSetting,
 } from '@shared/domain/circuits/circuitSettings';
 import type { ControllerState } from '@shared/domain/controllerState';
-import { replaceIfChanged } from '../../stores/replaceIfChanged';
 
 /** Edits the owner's names, visibility choices and role assignments. None of them is written to the controller. */
 export class CircuitSettingsService {
-  private readonly knownCircuits: KnownCircuitsStore;
-
-  constructor(
-    private readonly context: ServiceContext,
-    controller: ControllerConnection,
-  ) {
-    this.knownCircuits = createKnownCircuitsStore(context.persistence);
-    controller.events.on('snapshot', (snapshot) => {
-      if (snapshot.status === 'ready') {
-        this.recordCircuits(snapshot);
-      }
-    });
-  }
+  constructor(private readonly context: ServiceContext) {}
 
   /** Blank `text` restores the default name. Has no effect when `text` is too long. */
   renameControl(controlId: string, text: string): void {
@@ -54,16 +40,17 @@ export class CircuitSettingsService {
   }
 
   /** The stored adapter id reveals an adapter change, even when the app was closed before this state arrived. */
-  private recordCircuits(state: ControllerState): void {
-    const adapterId = this.context.stores.config.getState().config?.adapter?.adapterId ?? null;
+  recordCircuits(state: ControllerState): void {
+    const { config, knownCircuits } = this.context.stores;
+    const adapterId = config.getState().config?.adapter?.adapterId ?? null;
     const circuits = state.circuits.map(({ controllerId, controllerName }) => ({
       controllerId,
       controllerName,
     }));
-    const previous = this.knownCircuits.getState();
+    const previous = knownCircuits.getState();
     if (previous.adapterId !== null && previous.adapterId !== adapterId) {
       this.updateSettings((settings) => retainMatchingSettings(settings, previous.circuits, circuits));
     }
-    replaceIfChanged(this.knownCircuits, { adapterId, circuits });
+    replaceIfChanged(knownCircuits, { adapterId, circuits });
   }
 }

@@ -1,12 +1,6 @@
-import { subscribeToReady } from '@/services/subscribeToReady';
 import type { ServiceContext } from '@/services/ServiceContext';
-import {
-  createClockActivityStore,
-  createClockStore,
-  INITIAL_CLOCK_STATE,
-  type ClockStore,
-} from '@/stores/clockStore';
 import { updateConfig } from '@/stores/configStore';
+import type { Stores } from '@/stores/createStores';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { toControllerError } from '@shared/controller/ControllerError';
 import { setClock } from '@shared/controller/operations/setClock';
@@ -22,52 +16,49 @@ import type { ControllerClock, WallClockTime } from '@shared/domain/time/wallClo
 
 /** Measures the controller's clock at each connection, and corrects or sets it. */
 export class ClockService {
-  readonly store: ClockStore;
-  readonly activityStore = createClockActivityStore();
+  private readonly stores: Stores;
 
   constructor(
     private readonly context: ServiceContext,
     private readonly controller: ControllerConnection,
   ) {
-    this.store = createClockStore(context.persistence);
-    subscribeToReady(controller, () => void this.refresh());
-    context.hooks.adapterChange.add(() => {
-      // Auto sync is reset too, so that the first correction of another controller is confirmed by the user.
-      this.store.setState(INITIAL_CLOCK_STATE);
-      this.activityStore.setState({ failure: null });
-    });
-    context.hooks.forget.add(() => this.activityStore.setState({ failure: null }));
+    this.stores = context.stores;
   }
 
   /** Returns the measured offset or, before the first read, that of an exact clock in the pool's time zone. */
   getOffset(): ClockOffset {
-    return this.store.getState().offset ?? createExactOffset(this.getPoolTimeZone());
+    return this.stores.clock.getState().offset ?? createExactOffset(this.getPoolTimeZone());
   }
 
-  /** Reads the clock, and corrects it when auto sync is on. Never rejects: `activityStore` reports a failure. */
+  /** Reads the clock, and corrects it when auto sync is on. Never rejects: `clockActivity` reports a failure. */
   async refresh(): Promise<void> {
     let operation: 'read' | 'sync' = 'read';
     try {
       const reading = new VerifiedOperation(this.controller);
       const clock = await reading.read((reader) => reader.readClock());
       const { driftMs } = this.recordClock(clock);
-      const canSync = reading.adapter.capabilities.canSetClock && !this.activityStore.getState().isWriting;
-      if (this.store.getState().autoSync && canSync && shouldSyncClock(driftMs, clock)) {
+      // The device's zone stands in for an unknown one only in what is displayed.
+      const isZoneKnown = Boolean(this.stores.config.getState().config?.timeZone);
+      const canSync =
+        isZoneKnown &&
+        reading.adapter.capabilities.canSetClock &&
+        !this.stores.clockActivity.getState().isWriting;
+      if (this.stores.clock.getState().autoSync && canSync && shouldSyncClock(driftMs, clock)) {
         operation = 'sync';
         await this.writeClock(() => getSyncTime(Date.now(), this.getPoolTimeZone()));
-        this.store.setState({ lastSyncedAt: Date.now() });
+        this.stores.clock.setState({ lastSyncedAt: Date.now() });
       }
     } catch (error) {
       // The connection store reports a connection that has dropped or is not ready.
       if (this.controller.isReady()) {
         const errorCode = toControllerError(error, 'protocolError').code;
-        this.activityStore.setState({ failure: { operation, errorCode } });
+        this.stores.clockActivity.setState({ failure: { operation, errorCode } });
       }
     }
   }
 
   async setAutoSync(autoSync: boolean): Promise<void> {
-    this.store.setState({ autoSync });
+    this.stores.clock.setState({ autoSync });
     if (autoSync) {
       await this.refresh();
     }
@@ -81,25 +72,25 @@ export class ClockService {
   /** Makes the phone's time zone the pool's. With auto sync on, this moves the controller's clock. */
   async applyDeviceTimeZone(): Promise<void> {
     const { timeZone } = this.context.platform.getDeviceLocale();
-    const { offset } = this.store.getState();
-    updateConfig(this.context.stores.config, { timeZone });
-    this.store.setState({ offset: offset && changeOffsetZone(offset, timeZone) });
+    const { offset } = this.stores.clock.getState();
+    updateConfig(this.stores.config, { timeZone });
+    this.stores.clock.setState({ offset: offset && changeOffsetZone(offset, timeZone) });
     await this.refresh();
   }
 
   private async writeClock(getTime: () => WallClockTime): Promise<void> {
-    this.activityStore.setState({ isWriting: true });
+    this.stores.clockActivity.setState({ isWriting: true });
     try {
       this.recordClock(await setClock(this.controller, getTime));
     } finally {
-      this.activityStore.setState({ isWriting: false });
+      this.stores.clockActivity.setState({ isWriting: false });
     }
   }
 
   private recordClock(clock: ControllerClock): ClockOffset {
     const offset = measureClockOffset(clock, Date.now(), this.getPoolTimeZone());
-    this.store.setState({ offset, isSetByAdapter: clock.isSetByAdapter });
-    this.activityStore.setState({ failure: null });
+    this.stores.clock.setState({ offset, isSetByAdapter: clock.isSetByAdapter });
+    this.stores.clockActivity.setState({ failure: null });
     return offset;
   }
 

@@ -5,7 +5,8 @@ import { cacheState } from '@/stores/stateCacheStore';
 import { ControllerConnection } from '@shared/controller/ControllerConnection';
 import type { ControllerError } from '@shared/controller/ControllerError';
 import type { ConnectionStatus } from '@shared/controller/ReconnectingClient';
-import type { ControllerSnapshot } from '@shared/domain/controllerState';
+import type { ControllerSnapshot, ControllerState } from '@shared/domain/controllerState';
+import type { StateObservation } from '@shared/domain/observation';
 import { ConfiguredClientOpener } from './ConfiguredClientOpener';
 import { listPaths } from './selectPath';
 
@@ -14,26 +15,15 @@ export class ConnectionService {
   readonly controller: ControllerConnection;
   private readonly opener: ConfiguredClientOpener;
   private readonly reconfigurationQueue = new SerialQueue();
+  /** Epoch milliseconds. The state cache's `fetchedAt` is exact only to the minute. */
+  private lastStateAt: number | null = null;
 
   constructor(private readonly context: ServiceContext) {
-    const { platform, stores, hooks } = context;
     this.opener = new ConfiguredClientOpener(context, () => this.reconnectIfIdle());
     this.controller = new ControllerConnection({
       openClient: (signal) => this.opener.openClient(signal),
       shouldRetry: (error) => this.shouldRetry(error),
     });
-    this.controller.events.on('status', (status) => this.handleStatus(status));
-    this.controller.events.on('snapshot', (snapshot) => this.handleSnapshot(snapshot));
-    this.controller.events.on('pendingCommands', (pendingCommands) =>
-      stores.connection.setState({ pendingCommands }),
-    );
-
-    hooks.start.add(() => {
-      hooks.dispose.add(platform.appState.subscribe(() => this.followAppState()));
-      hooks.dispose.add(platform.network.subscribe(() => this.reconnect()));
-      this.followAppState();
-    });
-    hooks.dispose.add(() => this.controller.stop());
   }
 
   /** Reads the state again, or when offline tries every path at once. Resolves when that has ended. */
@@ -61,11 +51,12 @@ export class ConnectionService {
     try {
       await this.controller.suspendDuring(changeConfig);
     } finally {
-      this.followAppState();
+      this.applyAppState();
     }
   }
 
-  private followAppState(): void {
+  /** Opens the connection in the foreground, and closes it in the background or without a config. */
+  applyAppState(): void {
     const { platform, stores } = this.context;
     if (platform.appState.isForeground() && stores.config.getState().config) {
       this.controller.start();
@@ -74,7 +65,7 @@ export class ConnectionService {
     }
   }
 
-  private reconnect(): void {
+  reconnect(): void {
     this.opener.cancelRediscovery();
     this.controller.reconnect();
   }
@@ -92,7 +83,7 @@ export class ConnectionService {
     return hasUsablePath && error.code !== 'unsupportedSystem';
   }
 
-  private handleStatus(status: ConnectionStatus): void {
+  handleStatus(status: ConnectionStatus): void {
     const controllerStatus = this.controller.getSnapshot()?.status ?? null;
     this.context.stores.connection.setState({ status, controllerStatus });
     if (status.phase === 'connecting') {
@@ -102,11 +93,20 @@ export class ConnectionService {
     }
   }
 
-  private handleSnapshot(snapshot: ControllerSnapshot): void {
+  /** Must precede `handleSnapshot`, which replaces the previous state. After a launch, that is the cached one. */
+  createObservation(state: ControllerState): StateObservation {
+    const { state: previousState, fetchedAt } = this.context.stores.stateCache.getState();
+    const now = Date.now();
+    const gapMs = fetchedAt === null ? Infinity : now - (this.lastStateAt ?? fetchedAt);
+    return { state, previousState, now, gapMs };
+  }
+
+  handleSnapshot(snapshot: ControllerSnapshot): void {
     const { stores } = this.context;
     if (snapshot.status === 'ready') {
       const { status: _status, ...state } = snapshot;
-      cacheState(stores.stateCache, state, Date.now());
+      this.lastStateAt = Date.now();
+      cacheState(stores.stateCache, state, this.lastStateAt);
     }
     if (stores.connection.getState().controllerStatus !== snapshot.status) {
       stores.connection.setState({ controllerStatus: snapshot.status });

@@ -1,6 +1,6 @@
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { ControllerConfig } from '@/stores/configStore';
-import { addLogEntry, type ConnectionLogEntry } from '@/stores/connectionLogStore';
+import { addLogEntry, type AttemptLogEntry } from '@/stores/connectionLogStore';
 import type { OpenedClient } from '@shared/controller/ControllerClient';
 import { toControllerError } from '@shared/controller/ControllerError';
 import { openLocalAdapter } from '@shared/controller/openLocalAdapter';
@@ -22,7 +22,7 @@ export async function openPath(
   signal: AbortSignal,
 ): Promise<OpenedPath> {
   const startedAt = Date.now();
-  const logResult = (result: ConnectionLogEntry['result']): void => {
+  const logResult = (result: AttemptLogEntry['result']): void => {
     if (!signal.aborted) {
       addLogEntry(context.stores.connectionLog, {
         startedAt,

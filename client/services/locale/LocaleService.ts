@@ -1,64 +1,42 @@
 import { Formatters } from '@/lib/Formatters';
 import { createI18n, type Translate } from '@/lib/i18n';
-import type { DeviceLocale, Unsubscribe } from '@/services/Platform';
 import type { ServiceContext } from '@/services/ServiceContext';
+import type { LocaleSettings } from '@/stores/localeStore';
+import type { Preferences } from '@/stores/preferencesStore';
 import { resolveLanguage, type Language } from '@shared/domain/language';
 import isEqual from 'fast-deep-equal';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
-interface LocaleSettings {
-  language: Language;
-  device: DeviceLocale;
-}
-
-export interface LocaleState extends LocaleSettings {
-  formatters: Formatters;
-}
-
-/** Keeps translations and formats in step with the language preference and the device's settings. */
+/** Keeps translations and formats in step with the preferences and the device's settings. */
 export class LocaleService {
   readonly i18n = createI18n();
   readonly t: Translate = this.i18n.t;
-  readonly store: StoreApi<LocaleState>;
+  /** Replaced before each change of the locale store. */
+  formatters: Formatters;
 
   constructor(private readonly context: ServiceContext) {
-    const { stores, platform, hooks } = context;
-    this.store = createStore(() => this.applySettings(this.readSettings()));
-    // Subscribed before the stores load, so that every `start` hook already sees the stored language.
-    hooks.dispose.add(stores.preferences.subscribe(() => this.update()));
-    hooks.dispose.add(platform.appState.subscribe(() => this.update()));
+    const { language, device } = context.stores.locale.getState();
+    this.formatters = new Formatters(language, device, this.t);
+    this.applySettings();
   }
 
   get language(): Language {
-    return this.store.getState().language;
+    return this.context.stores.locale.getState().language;
   }
 
-  get formatters(): Formatters {
-    return this.store.getState().formatters;
+  setPreferences(changes: Partial<Preferences>): void {
+    this.context.stores.preferences.setState(changes);
   }
 
-  /** Calls `listener` after the language or a device setting has changed. */
-  subscribe(listener: () => void): Unsubscribe {
-    return this.store.subscribe(listener);
-  }
-
-  private update(): void {
-    const { language, device } = this.store.getState();
-    const settings = this.readSettings();
-    if (!isEqual(settings, { language, device })) {
-      this.store.setState(this.applySettings(settings));
+  applySettings(): void {
+    const { platform, stores } = this.context;
+    const device = platform.getDeviceLocale();
+    const language = resolveLanguage(stores.preferences.getState().language, device.languageTags);
+    const settings: LocaleSettings = { language, device };
+    if (!isEqual(settings, stores.locale.getState())) {
+      // The resources are bundled, so the change completes synchronously.
+      void this.i18n.changeLanguage(language);
+      this.formatters = new Formatters(language, device, this.t);
+      stores.locale.setState(settings);
     }
-  }
-
-  private readSettings(): LocaleSettings {
-    const device = this.context.platform.getDeviceLocale();
-    const preference = this.context.stores.preferences.getState().language;
-    return { language: resolveLanguage(preference, device.languageTags), device };
-  }
-
-  private applySettings({ language, device }: LocaleSettings): LocaleState {
-    // The resources are bundled, so the change completes synchronously.
-    void this.i18n.changeLanguage(language);
-    return { language, device, formatters: new Formatters(language, device, this.t) };
   }
 }

@@ -1,6 +1,7 @@
-import isEqual from 'fast-deep-equal';
-import { createStore } from 'zustand/vanilla';
+import type { SchedulingStatus } from '@/stores/notificationStore';
 import { SerialQueue } from '@shared/async/SerialQueue';
+import isEqual from 'fast-deep-equal';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Notifier, ScheduledNotification } from './Notifier';
 
 /**
@@ -8,8 +9,6 @@ import type { Notifier, ScheduledNotification } from './Notifier';
  * Runs one update at a time and sends only differences to `notifier`.
  */
 export class NotificationReconciler {
-  /** `hasFailed` is true while the latest update has left a notification unscheduled or uncancelled. */
-  readonly store = createStore(() => ({ hasFailed: false }));
   /** The list that the latest update applied in full, or null when the notifier's content is unknown. */
   private applied: ScheduledNotification[] | null = null;
   private readonly taskQueue = new SerialQueue();
@@ -19,6 +18,7 @@ export class NotificationReconciler {
     private readonly notifier: Notifier,
     private readonly idPrefix: string,
     private readonly listExpected: () => ScheduledNotification[],
+    private readonly statusStore: StoreApi<SchedulingStatus>,
   ) {}
 
   /** Resolves when an update that started after this call has ended. Never rejects. */
@@ -65,8 +65,8 @@ export class NotificationReconciler {
 
   private enqueue(task: () => Promise<void>): Promise<void> {
     return this.taskQueue.enqueue(task).then(
-      () => this.store.setState({ hasFailed: false }),
-      () => this.store.setState({ hasFailed: true }),
+      () => this.statusStore.setState({ hasFailed: false }),
+      () => this.statusStore.setState({ hasFailed: true }),
     );
   }
 }

@@ -1,8 +1,10 @@
 import type { ClockService } from '@/services/clock/ClockService';
 import type { LocaleService } from '@/services/locale/LocaleService';
-import type { ScheduleService } from '@/services/schedules/ScheduleService';
+import type { NotificationPermissionMonitor } from '@/services/notifications/NotificationPermissionMonitor';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { createRemindersStore, type RemindersStore } from '@/stores/remindersStore';
+import type { Stores } from '@/stores/createStores';
+import { selectIsPermissionMissing } from '@/stores/notificationStore';
+import type { CommandResult } from '@shared/controller/CommandQueue';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { getElapsedMs } from '@shared/async/timeout';
 import type { Command } from '@shared/domain/command';
@@ -26,10 +28,6 @@ import type { CircuitRun } from '@shared/domain/reminders/reminderRuns';
 import { listReminderStatuses, type ReminderStatus } from '@shared/domain/reminders/reminderStatus';
 import isEqual from 'fast-deep-equal';
 import { CircuitRunCache } from './CircuitRunCache';
-import {
-  NotificationPermissionMonitor,
-  selectIsPermissionMissing,
-} from '../notifications/NotificationPermissionMonitor';
 import { NotificationReconciler } from '../notifications/NotificationReconciler';
 import type { ScheduledNotification } from '../notifications/Notifier';
 import { buildNotifications, REMINDER_ID_PREFIX } from './reminderText';
@@ -39,17 +37,16 @@ const MAX_STATUS_AGE_MS = 2_000;
 
 interface Dependencies {
   /** Read-only, because a reminder never sends a command. */
-  controller: Pick<ControllerConnection, 'events' | 'getSnapshot'>;
+  controller: Pick<ControllerConnection, 'getSnapshot'>;
   locale: LocaleService;
-  schedules: Pick<ScheduleService, 'store'>;
-  clock: Pick<ClockService, 'store' | 'getOffset'>;
+  permission: NotificationPermissionMonitor;
+  clock: Pick<ClockService, 'getOffset'>;
 }
 
 /** Arms and cancels reminders from commands and statuses, and keeps their notifications scheduled. */
 export class ReminderService {
-  readonly store: RemindersStore;
-  readonly permission: NotificationPermissionMonitor;
-  readonly reconciler: NotificationReconciler;
+  private readonly stores: Stores;
+  private readonly reconciler: NotificationReconciler;
   private readonly runCache = new CircuitRunCache();
   private lastStatusAt = 0;
 
@@ -57,20 +54,13 @@ export class ReminderService {
     private readonly context: ServiceContext,
     private readonly dependencies: Dependencies,
   ) {
-    const { platform, persistence, hooks } = context;
-    this.store = createRemindersStore(persistence);
-    this.permission = new NotificationPermissionMonitor(context);
-    this.reconciler = new NotificationReconciler(platform.notifier, REMINDER_ID_PREFIX, () =>
-      this.listNotifications(),
+    this.stores = context.stores;
+    this.reconciler = new NotificationReconciler(
+      context.platform.notifier,
+      REMINDER_ID_PREFIX,
+      () => this.listNotifications(),
+      context.stores.reminderScheduling,
     );
-    this.followController();
-    hooks.start.add(() => this.start());
-    hooks.beforeCommandWrite.add((command) => this.armBeforeWrite(command));
-    hooks.forget.add(() => this.reconciler.cancelAll());
-    hooks.adapterChange.add(() => {
-      REMINDER_KINDS.forEach((kind) => this.updateReminder(kind, resetReminder));
-      return this.reconciler.cancelAll();
-    });
   }
 
   /** Enabling asks for the notification permission. The reminder stays enabled when it is denied. */
@@ -78,7 +68,7 @@ export class ReminderService {
     this.updateReminder(kind, (reminder) => setReminderEnabled(reminder, enabled, Date.now()));
     this.applyObservation();
     if (enabled) {
-      await this.permission.requestPermission();
+      await this.dependencies.permission.requestPermission();
     }
   }
 
@@ -93,56 +83,57 @@ export class ReminderService {
     });
   }
 
-  private followController(): void {
-    this.dependencies.controller.events.on('snapshot', () => {
-      this.lastStatusAt = Date.now();
-      this.applyObservation();
-    });
-    this.context.events.on('commandSettled', (_command, { outcome }) => {
-      // An unconfirmed command may have taken effect, which an old status cannot show.
-      if (outcome !== 'unconfirmed' || getElapsedMs(this.lastStatusAt) <= MAX_STATUS_AGE_MS) {
-        this.applyObservation();
-      }
-    });
+  handleSnapshot(): void {
+    this.lastStatusAt = Date.now();
+    this.applyObservation();
   }
 
-  private start(): void {
-    const { platform, stores, hooks } = this.context;
-    const { locale, schedules, clock } = this.dependencies;
-    const reconcile = (): void => void this.reconciler.reconcile();
-    const nameChannel = (): void => {
-      // A failure leaves the channel with its previous name.
-      platform.notifier.setChannelName(locale.t('reminders:notification.channelName')).catch(() => undefined);
-    };
-    const inputs = [this.store, this.permission.store, stores.stateCache, stores.circuitSettings];
-    for (const input of [...inputs, schedules.store, clock.store, locale, platform.appState]) {
-      hooks.dispose.add(input.subscribe(reconcile));
+  handleCommandResult({ outcome }: CommandResult): void {
+    // An unconfirmed command may have taken effect, which an old status cannot show.
+    if (outcome !== 'unconfirmed' || getElapsedMs(this.lastStatusAt) <= MAX_STATUS_AGE_MS) {
+      this.applyObservation();
     }
-    hooks.dispose.add(schedules.store.subscribe(() => this.applyObservation()));
-    hooks.dispose.add(locale.subscribe(nameChannel));
-    nameChannel();
-    reconcile();
+  }
+
+  /** Never rejects: `reminderScheduling` reports a failure. */
+  updateNotifications(): Promise<void> {
+    return this.reconciler.reconcile();
+  }
+
+  cancelNotifications(): Promise<void> {
+    return this.reconciler.cancelAll();
+  }
+
+  /** Keeps the switches and delays. */
+  disarmAll(): void {
+    REMINDER_KINDS.forEach((kind) => this.updateReminder(kind, resetReminder));
+  }
+
+  updateChannelName(): void {
+    const name = this.dependencies.locale.t('reminders:notification.channelName');
+    // A failure leaves the channel with its previous name.
+    this.context.platform.notifier.setChannelName(name).catch(() => undefined);
   }
 
   /** Resolves once a new timer is scheduled and stored, so that closing the app after the write cannot lose it. */
-  private async armBeforeWrite(command: Command): Promise<void> {
-    const previousReminders = this.store.getState();
+  async armBeforeWrite(command: Command): Promise<void> {
+    const previousReminders = this.stores.reminders.getState();
     this.updateFromStatus((reminder, observation) => applyCommand(reminder, command, observation));
-    if (this.store.getState() !== previousReminders) {
+    if (this.stores.reminders.getState() !== previousReminders) {
       await this.reconciler.reconcile();
       await this.context.persistence.flush();
     }
   }
 
-  private applyObservation(): void {
+  applyObservation(): void {
     this.updateFromStatus(applyObservation);
   }
 
   /** Has no effect without a live status that is 'ready': cached values neither arm nor cancel. */
   private updateFromStatus(update: (reminder: Reminder, observation: ReminderObservation) => Reminder): void {
-    const { stores } = this.context;
+    const { stores } = this;
     const snapshot = this.dependencies.controller.getSnapshot();
-    const enabledKinds = REMINDER_KINDS.filter((kind) => this.store.getState()[kind].enabled);
+    const enabledKinds = REMINDER_KINDS.filter((kind) => this.stores.reminders.getState()[kind].enabled);
     if (snapshot?.status !== 'ready' || enabledKinds.length === 0) {
       return;
     }
@@ -159,38 +150,37 @@ export class ReminderService {
   }
 
   private updateReminder(kind: ReminderKind, update: (reminder: Reminder) => Reminder): void {
-    const previousReminder = this.store.getState()[kind];
+    const previousReminder = this.stores.reminders.getState()[kind];
     const reminder = update(previousReminder);
     if (!isEqual(reminder, previousReminder)) {
-      this.store.setState({ [kind]: reminder });
+      this.stores.reminders.setState({ [kind]: reminder });
     }
   }
 
   private listNotifications(): ScheduledNotification[] {
-    if (selectIsPermissionMissing(this.permission.store.getState())) {
+    if (selectIsPermissionMissing(this.stores.notificationPermission.getState())) {
       return [];
     }
     const now = Date.now();
     const statuses = this.listCachedStatuses();
     const runs = this.listRuns(statuses, now);
-    const notifications = listExpectedNotifications(this.store.getState(), statuses, runs, now);
+    const notifications = listExpectedNotifications(this.stores.reminders.getState(), statuses, runs, now);
     return buildNotifications(notifications, this.dependencies.locale.t);
   }
 
   private listCachedStatuses(): ReminderStatus[] {
-    const { stateCache, circuitSettings } = this.context.stores;
+    const { stateCache, circuitSettings } = this.stores;
     const { state } = stateCache.getState();
     return state ? listReminderStatuses(state, circuitSettings.getState()) : [];
   }
 
   private listRuns(statuses: ReminderStatus[], now: number): CircuitRun[] {
-    const { schedules, clock } = this.dependencies;
     const circuitIds = statuses
-      .filter(({ kind }) => this.store.getState()[kind].enabled)
+      .filter(({ kind }) => this.stores.reminders.getState()[kind].enabled)
       .flatMap(({ control }) => control.circuitIds);
-    const controlSchedules = (schedules.store.getState().list?.schedules ?? []).filter(({ circuitId }) =>
-      circuitIds.includes(circuitId),
+    const controlSchedules = (this.stores.schedules.getState().list?.schedules ?? []).filter(
+      ({ circuitId }) => circuitIds.includes(circuitId),
     );
-    return this.runCache.listRuns(controlSchedules, clock.getOffset(), now);
+    return this.runCache.listRuns(controlSchedules, this.dependencies.clock.getOffset(), now);
   }
 }

@@ -1,69 +1,53 @@
 import type { ServiceContext } from '@/services/ServiceContext';
-import {
-  cacheScheduleList,
-  createScheduleLoadStore,
-  createScheduleRecoveryStore,
-  createScheduleStore,
-  type ScheduleRecoveryStore,
-  type ScheduleStore,
-} from '@/stores/scheduleStore';
+import type { Stores } from '@/stores/createStores';
+import { cacheScheduleList } from '@/stores/scheduleStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { toControllerError } from '@shared/controller/ControllerError';
-import type { PendingCreateStorage } from '@shared/controller/operations/pendingCreate';
+import type { PendingCreate, PendingCreateStorage } from '@shared/controller/operations/pendingCreate';
 import { ScheduleWriter } from '@shared/controller/operations/ScheduleWriter';
 import { VerifiedOperation } from '@shared/controller/operations/VerifiedOperation';
 import type { Schedule, ScheduleList } from '@shared/domain/schedules/schedule';
 import type { ScheduleRequest } from '@shared/domain/schedules/scheduleValidation';
-import { subscribeToReady } from '../subscribeToReady';
 
 /** Keeps a copy of the controller's schedules, and changes them. The write methods reject with a ControllerError. */
 export class ScheduleService {
-  readonly store: ScheduleStore;
-  readonly recoveryStore: ScheduleRecoveryStore;
-  readonly loadStore = createScheduleLoadStore();
+  private readonly stores: Stores;
   private readonly writer: ScheduleWriter;
   private runningLoad: Promise<void> | null = null;
   private isLoadRequested = false;
 
   constructor(
-    { persistence, hooks }: ServiceContext,
+    private readonly context: ServiceContext,
     private readonly controller: ControllerConnection,
   ) {
-    this.store = createScheduleStore(persistence);
-    this.recoveryStore = createScheduleRecoveryStore(persistence);
+    const { persistence, stores } = context;
+    this.stores = stores;
     const storage: PendingCreateStorage = {
-      read: () => this.recoveryStore.getState().pendingCreate,
+      read: () => this.stores.scheduleRecovery.getState().pendingCreate,
       write: async (pendingCreate) => {
         // A create that "Forget controller" has interrupted writes null, which must not store a value again.
         if (pendingCreate !== storage.read()) {
-          this.recoveryStore.setState({ pendingCreate });
+          this.stores.scheduleRecovery.setState({ pendingCreate });
           await persistence.flush();
         }
       },
     };
     this.writer = new ScheduleWriter(controller, storage, {
       onList: (list) => this.handleList(list),
-      onCreateAbandoned: (notice) => this.recoveryStore.setState({ notice }),
+      onCreateAbandoned: (notice) => this.stores.scheduleRecovery.setState({ notice }),
     });
-
-    subscribeToReady(controller, () => {
-      void this.refresh();
-      this.resumeCreate();
-    });
-    controller.events.on('schedulesChanged', () => void this.refresh());
-    hooks.adapterChange.add(() => {
-      this.store.setState({ list: null });
-      // A replacement adapter can serve the same controller, where the create may have left its default record.
-      this.recoveryStore.setState(({ pendingCreate }) => ({
-        pendingCreate: null,
-        notice: pendingCreate ? 'needsReview' : null,
-      }));
-      this.loadStore.setState({ errorCode: null });
-    });
-    hooks.forget.add(() => this.loadStore.setState({ errorCode: null }));
   }
 
-  /** Reads the list again. Never rejects: `loadStore` reports a failure. Calls during a read share one further read. */
+  createDraftId(): string {
+    return this.context.platform.createUuid();
+  }
+
+  /** A replacement adapter can serve the same controller, where `pendingCreate` may have left its default record. */
+  abandonCreate(pendingCreate: PendingCreate | null): void {
+    this.stores.scheduleRecovery.setState({ notice: pendingCreate ? 'needsReview' : null });
+  }
+
+  /** Reads the list again. Never rejects: `scheduleLoad` reports a failure. Calls during a read share one further read. */
   refresh(): Promise<void> {
     this.isLoadRequested = true;
     this.runningLoad ??= this.loadWhileRequested();
@@ -78,7 +62,7 @@ export class ScheduleService {
       this.resumeCreate();
       throw error;
     }
-    if (this.recoveryStore.getState().notice === 'notCreated') {
+    if (this.stores.scheduleRecovery.getState().notice === 'notCreated') {
       this.dismissNotice();
     }
   }
@@ -92,11 +76,11 @@ export class ScheduleService {
   }
 
   dismissNotice(): void {
-    this.recoveryStore.setState({ notice: null });
+    this.stores.scheduleRecovery.setState({ notice: null });
   }
 
-  private resumeCreate(): void {
-    // After a rejection the create stays in recoveryStore, and the next connection resumes it.
+  resumeCreate(): void {
+    // After a rejection the create stays in scheduleRecovery, and the next connection resumes it.
     this.writer.resumeCreate().catch(() => undefined);
   }
 
@@ -114,12 +98,14 @@ export class ScheduleService {
     } catch (error) {
       // The connection store reports a connection that has dropped or is not ready.
       const isReady = this.controller.isReady();
-      this.loadStore.setState({ errorCode: isReady ? toControllerError(error, 'protocolError').code : null });
+      this.stores.scheduleLoad.setState({
+        errorCode: isReady ? toControllerError(error, 'protocolError').code : null,
+      });
     }
   }
 
   private handleList(list: ScheduleList): void {
-    cacheScheduleList(this.store, list);
-    this.loadStore.setState({ errorCode: null });
+    cacheScheduleList(this.stores.schedules, list);
+    this.stores.scheduleLoad.setState({ errorCode: null });
   }
 }

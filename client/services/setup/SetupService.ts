@@ -1,7 +1,9 @@
 import type { ConnectionService } from '@/services/connection/ConnectionService';
+import { discoverAdapters } from '@/services/connection/discoverAdapters';
+import type { LocalNetworkPermission } from '@/services/Platform';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { ControllerConfig } from '@/stores/configStore';
-import type { AdapterInfo } from '@shared/domain/adapter';
+import type { AdapterInfo, DiscoveredAdapter } from '@shared/domain/adapter';
 import { readSavedPassword } from '../connection/readSavedPassword';
 import { testConnection, type ConnectionSettings, type PathResult, type TestOptions } from './testConnection';
 
@@ -12,11 +14,19 @@ export interface SaveOptions {
   isAdapterChange: boolean;
 }
 
+interface SetupListener {
+  /** The new settings are stored, and the connection is closed until the result resolves. */
+  onAdapterChange(): Promise<void>;
+  /** Every store is reset, and the connection is closed. */
+  onForget(): Promise<void>;
+}
+
 /** Tests, saves and erases the connection settings. */
 export class SetupService {
   constructor(
     private readonly context: ServiceContext,
     private readonly connection: ConnectionService,
+    private readonly listener: SetupListener,
   ) {}
 
   readPassword(): Promise<string> {
@@ -28,32 +38,43 @@ export class SetupService {
     return this.context.stores.config.getState().config?.adapter?.adapterId ?? null;
   }
 
+  /** Resolves with the local network permission when the search has ended. Never rejects. */
+  async searchNetwork(
+    onFound: (adapter: DiscoveredAdapter) => void,
+    signal: AbortSignal,
+  ): Promise<LocalNetworkPermission> {
+    const { platform } = this.context;
+    // iOS drops every datagram until the user has answered its prompt, which this call shows.
+    const permission = await platform.checkLocalNetworkPermission();
+    // A search that cannot open its socket gets the same help as one without replies.
+    await discoverAdapters(platform, onFound, signal).catch(() => undefined);
+    return permission;
+  }
+
   testConnection(settings: ConnectionSettings, options: TestOptions): Promise<PathResult[]> {
     return testConnection(this.context, settings, options);
   }
 
   /** Stores `settings` and connects with them. Rejects when a write fails, and then keeps the previous settings. */
   saveSettings(settings: ConnectionSettings, options: SaveOptions): Promise<void> {
-    const { stores, hooks } = this.context;
     return this.connection.reconfigure(async () => {
       await this.writeSettings(this.buildConfig(settings, options), settings.password);
       if (options.isAdapterChange) {
-        stores.stateCache.setState(stores.stateCache.getInitialState());
-        await hooks.adapterChange.run();
+        await this.listener.onAdapterChange();
       }
     });
   }
 
   /** Ends the connection and erases every stored value and secret. Rejects when one cannot be erased. */
   forgetController(): Promise<void> {
-    const { persistence, stores, hooks } = this.context;
+    const { persistence, stores } = this.context;
     return this.connection.reconfigure(async () => {
       try {
         await persistence.clear();
       } finally {
-        // A failed storage write still leaves the stores reset, so the services must follow.
+        // A failed storage write still leaves the stores reset, so the notifications must go too.
         if (stores.config.getState().config === null) {
-          await hooks.forget.run();
+          await this.listener.onForget();
         }
       }
     });
@@ -71,7 +92,7 @@ export class SetupService {
       id: keptConfig?.id ?? platform.createUuid(),
       hasRemotePassword: password !== '',
       adapter: keptConfig?.adapter ?? adapter,
-      timeZone: savedConfig?.timeZone ?? platform.getDeviceLocale().timeZone,
+      timeZone: savedConfig ? savedConfig.timeZone : platform.getDeviceLocale().timeZone,
       lastPath: keptConfig?.lastPath ?? 'none',
       lastConnectedAt: keptConfig?.lastConnectedAt ?? null,
       rejectedPaths: [],
@@ -95,7 +116,7 @@ export class SetupService {
   }
 
   private writePassword(password: string): Promise<void> {
-    const { remotePassword } = this.context;
+    const { remotePassword } = this.context.secrets;
     return password === '' ? remotePassword.remove() : remotePassword.write(password);
   }
 }

@@ -1,51 +1,44 @@
+import type { Unsubscribe } from '@/services/Platform';
 import type { ServiceContext } from '@/services/ServiceContext';
 import isEqual from 'fast-deep-equal';
-import { createStore } from 'zustand/vanilla';
 import { WatchResponder, type WatchDependencies } from './WatchResponder';
-import type { WatchPairing, WatchSession } from './WatchSession';
+import type { WatchPairing } from './WatchSession';
 
 /** Serves the watch through WatchConnectivity. It needs no React, so it also works in a background launch. */
 export class WatchBridge {
-  readonly store = createStore<WatchPairing>(() => ({ isPaired: false, isAppInstalled: false }));
+  /** False where no Apple Watch can be paired. */
+  readonly isSupported: boolean;
   private readonly responder: WatchResponder;
   private publishedContent: unknown = null;
 
   constructor(
     private readonly context: ServiceContext,
-    private readonly dependencies: WatchDependencies,
+    dependencies: WatchDependencies,
   ) {
-    const { platform, hooks } = context;
-    const startup = new Promise<void>((resolve) => hooks.start.add(() => resolve()));
-    this.responder = new WatchResponder(context.stores, dependencies, startup);
-    const session = platform.watchSession;
-    if (session) {
-      // The native module replays its buffered events to the first subscription of any kind, so this one is first.
-      hooks.dispose.add(session.subscribeToRequests((request) => this.responder.respond(request)));
-      hooks.start.add(() => this.startPublishing(session));
-    }
+    this.isSupported = context.platform.watchSession !== null;
+    this.responder = new WatchResponder(context.stores, dependencies);
   }
 
-  private startPublishing(session: WatchSession): void {
-    const { stores, hooks } = this.context;
-    const { locale, watchAccess } = this.dependencies;
-    const { config, stateCache, circuitSettings, preferences } = stores;
-    for (const source of [config, stateCache, circuitSettings, preferences, locale, watchAccess.store]) {
-      hooks.dispose.add(source.subscribe(() => this.publishContext(session)));
-    }
-    hooks.dispose.add(session.subscribeToPairing((pairing) => this.handlePairing(session, pairing)));
+  /** Requests wait for `startup`, which resolves when the stored data has loaded. */
+  subscribeToRequests(startup: Promise<void>): Unsubscribe | undefined {
+    return this.context.platform.watchSession?.subscribeToRequests((request) =>
+      this.responder.respond(request, startup),
+    );
   }
 
-  private handlePairing(session: WatchSession, pairing: WatchPairing): void {
-    if (!isEqual(pairing, this.store.getState())) {
-      this.store.setState(pairing);
+  handlePairing(pairing: WatchPairing): void {
+    const { watchPairing } = this.context.stores;
+    if (!isEqual(pairing, watchPairing.getState())) {
+      watchPairing.setState(pairing);
       // A new watch or a new installation has received no context.
       this.publishedContent = null;
-      this.publishContext(session);
+      this.publishContext();
     }
   }
 
-  private publishContext(session: WatchSession): void {
-    if (!this.store.getState().isAppInstalled) {
+  publishContext(): void {
+    const session = this.context.platform.watchSession;
+    if (!session || !this.context.stores.watchPairing.getState().isAppInstalled) {
       return;
     }
     // The system may deliver a context hours later, so it never reports a live connection.

@@ -1,7 +1,7 @@
+import type { Stores } from '@/stores/createStores';
 import { getElapsedMs, waitWithDeadline } from '@shared/async/timeout';
 import type { CommandService } from '@/services/CommandService';
 import type { LocaleService } from '@/services/locale/LocaleService';
-import type { Stores } from '@/services/ServiceContext';
 import type { WatchAccessService } from '@/services/watchAccess/WatchAccessService';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { ControllerError } from '@shared/controller/ControllerError';
@@ -27,13 +27,11 @@ export class WatchResponder {
   constructor(
     private readonly stores: Stores,
     private readonly dependencies: WatchDependencies,
-    /** Resolves when the stored data has loaded. */
-    private readonly startup: Promise<void>,
   ) {}
 
   /** Resolves with the reply's JSON and never rejects. */
-  async respond(json: unknown): Promise<string> {
-    const reply = await this.buildReply(json).catch((error: unknown): WatchReply => {
+  async respond(json: unknown, startup: Promise<void>): Promise<string> {
+    const reply = await this.buildReply(json, startup).catch((error: unknown): WatchReply => {
       console.error('A watch request failed', error);
       return { error: { code: 'internalError', message: 'The phone could not handle the request' } };
     });
@@ -41,7 +39,7 @@ export class WatchResponder {
   }
 
   buildContext(status: WatchState['status']): WatchContext {
-    const { link } = this.dependencies.watchAccess.store.getState();
+    const { link } = this.stores.watchAccess.getState();
     return {
       createdAt: Date.now(),
       link: link && { linkId: link.linkId, isHandedOver: link.isHandedOver },
@@ -49,13 +47,13 @@ export class WatchResponder {
     };
   }
 
-  private async buildReply(json: unknown): Promise<WatchReply> {
+  private async buildReply(json: unknown, startup: Promise<void>): Promise<WatchReply> {
     const receivedAt = performance.now();
     const parsed = parseWatchRequest(json);
     if ('error' in parsed) {
       return parsed;
     }
-    await this.startup;
+    await startup;
     const { request } = parsed;
     const { watchAccess } = this.dependencies;
     switch (request.type) {

@@ -1,5 +1,5 @@
 import type { LocaleService } from '@/services/locale/LocaleService';
-import type { Stores } from '@/services/ServiceContext';
+import type { Stores } from '@/stores/createStores';
 import type { WatchSettings } from '@shared/domain/watch/watchState';
 
 export function getWatchSettings(stores: Stores, locale: LocaleService): WatchSettings {

@@ -1,19 +1,15 @@
-import type { Persistence, Secret } from '@/stores/Persistence';
+import type { Secret } from '@/stores/Persistence';
 import type { WatchAccessStore } from '@/stores/watchAccessStore';
 import type { ServerApi } from './ServerApi';
 import { hasErrorCode, ServerError } from './ServerError';
 
 /** Keeps the account token in the keychain, and records when the server no longer accepts it. */
 export class AccountSession {
-  private readonly accountToken: Secret;
-
   constructor(
-    persistence: Persistence,
+    private readonly accountToken: Secret,
     private readonly store: WatchAccessStore,
     private readonly api: ServerApi,
-  ) {
-    this.accountToken = persistence.createSecret('accountToken');
-  }
+  ) {}
 
   isActive(): boolean {
     return this.store.getState().account?.isSessionExpired === false;

@@ -19,8 +19,7 @@ interface Dependencies {
 
 /** Creates, updates and drops this phone's link, together with its keychain entries. */
 export class LinkManager {
-  readonly relayToken: Secret;
-  /** The JSON of the credentials that the server last accepted or refused, to detect a change. */
+  private readonly relayToken: Secret;
   private readonly sentCredentials: Secret;
   private creation: Promise<unknown> = Promise.resolve();
 
@@ -28,8 +27,8 @@ export class LinkManager {
     private readonly context: ServiceContext,
     private readonly dependencies: Dependencies,
   ) {
-    this.relayToken = context.persistence.createSecret('relayToken');
-    this.sentCredentials = context.persistence.createSecret('sentLinkCredentials');
+    this.relayToken = context.secrets.relayToken;
+    this.sentCredentials = context.secrets.sentLinkCredentials;
   }
 
   /** Replaces any link of the account. */
@@ -131,7 +130,7 @@ export class LinkManager {
     if (!config?.systemName) {
       return null;
     }
-    const password = config.hasRemotePassword ? await this.context.remotePassword.read() : '';
+    const password = config.hasRemotePassword ? await this.context.secrets.remotePassword.read() : '';
     return password === null ? null : { systemName: config.systemName, password };
   }
 

@@ -1,5 +1,4 @@
 import { getBackoffDelayMs } from '@shared/async/backoff';
-import { createStore } from 'zustand/vanilla';
 import { SerialQueue } from '@shared/async/SerialQueue';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { hasErrorCode, ServerError } from './ServerError';
@@ -12,19 +11,20 @@ const LOGIN_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 /** Runs `sync` shortly after each request, never concurrently, and again after a failure. */
 export class SyncScheduler {
-  /** `hasFailed` is true from a failed run until the next successful one. */
-  readonly store = createStore(() => ({ hasFailed: false }));
   private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly runQueue = new SerialQueue();
   private failureCount = 0;
   private isStopped = false;
 
-  constructor(private readonly sync: () => Promise<void>) {}
+  constructor(
+    private readonly sync: () => Promise<void>,
+    private readonly onResult: (hasFailed: boolean) => void,
+  ) {}
 
   requestSync(delayMs = DEBOUNCE_MS): void {
     clearTimeout(this.timer);
     if (!this.isStopped) {
-      this.timer = setTimeout(() => void this.runQueue.enqueue(() => this.run()), delayMs);
+      this.timer = setTimeout(() => void this.runQueue.enqueue(() => this.runSync()), delayMs);
     }
   }
 
@@ -33,7 +33,7 @@ export class SyncScheduler {
     clearTimeout(this.timer);
   }
 
-  private async run(): Promise<void> {
+  private async runSync(): Promise<void> {
     try {
       await this.sync();
       this.failureCount = 0;
@@ -41,7 +41,7 @@ export class SyncScheduler {
       this.requestSync(this.getRetryDelayMs(error));
       this.failureCount += 1;
     }
-    this.store.setState({ hasFailed: this.failureCount > 0 });
+    this.onResult(this.failureCount > 0);
   }
 
   private getRetryDelayMs(error: unknown): number {

@@ -1,11 +1,6 @@
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { ServiceContext } from '@/services/ServiceContext';
-import {
-  createWatchAccessStore,
-  isCurrentLink,
-  updateLink,
-  type WatchAccessStore,
-} from '@/stores/watchAccessStore';
+import { isCurrentLink, updateLink, type WatchAccessStore } from '@/stores/watchAccessStore';
 import { AccountSession } from './AccountSession';
 import { LinkManager } from './LinkManager';
 import { ServerApi, type ApiSchemas } from './ServerApi';
@@ -19,31 +14,29 @@ export interface RelayCredentials {
 
 /** The account and the link that give the watch independent access. A failed request rejects with a ServerError. */
 export class WatchAccessService {
-  readonly store: WatchAccessStore;
-  readonly syncStore: SyncScheduler['store'];
+  private readonly store: WatchAccessStore;
   private readonly api: ServerApi;
   private readonly session: AccountSession;
   private readonly links: LinkManager;
-  private readonly scheduler = new SyncScheduler(() => this.sync());
+  private readonly scheduler = new SyncScheduler(
+    () => this.sync(),
+    (hasFailed) => this.context.stores.watchSync.setState({ hasFailed }),
+  );
 
   constructor(
     private readonly context: ServiceContext,
     private readonly locale: LocaleService,
   ) {
-    const { platform, persistence, hooks } = context;
-    this.store = createWatchAccessStore(persistence);
-    this.syncStore = this.scheduler.store;
+    const { platform, stores, secrets } = context;
+    this.store = stores.watchAccess;
     this.api = new ServerApi(platform.http, platform.serverUrl);
-    this.session = new AccountSession(persistence, this.store, this.api);
+    this.session = new AccountSession(secrets.accountToken, this.store, this.api);
     this.links = new LinkManager(context, {
       store: this.store,
       api: this.api,
       session: this.session,
       locale,
     });
-    hooks.start.add(() => this.start());
-    hooks.adapterChange.add(() => this.abandonLink());
-    hooks.dispose.add(() => this.scheduler.stop());
   }
 
   requestCode(email: string): Promise<void> {
@@ -119,7 +112,7 @@ export class WatchAccessService {
   /** Returns null without a link, and after the handover. */
   async readRelayCredentials(): Promise<RelayCredentials | null> {
     const { link } = this.store.getState();
-    const relayToken = link && !link.isHandedOver ? await this.links.relayToken.read() : null;
+    const relayToken = link && !link.isHandedOver ? await this.context.secrets.relayToken.read() : null;
     return link && relayToken !== null && isCurrentLink(this.store, link.linkId)
       ? { linkId: link.linkId, relayUrl: this.api.baseUrl, relayToken }
       : null;
@@ -128,28 +121,16 @@ export class WatchAccessService {
   /** Deletes the phone's copy of the relay token. Has no effect unless `linkId` is the current link. */
   async acknowledgeHandover(linkId: string): Promise<void> {
     if (isCurrentLink(this.store, linkId)) {
-      await this.links.relayToken.remove();
+      await this.context.secrets.relayToken.remove();
       updateLink(this.store, linkId, { isHandedOver: true });
     }
   }
 
-  private start(): void {
-    const { platform, stores, hooks } = this.context;
-    // A new password has no event of its own, but the config is saved with it.
-    const sources = [
-      stores.circuitSettings,
-      stores.preferences,
-      stores.config,
-      platform.network,
-      platform.appState,
-    ];
-    for (const source of sources) {
-      hooks.dispose.add(source.subscribe(() => this.requestSync()));
-    }
-    this.requestSync();
+  stopSync(): void {
+    this.scheduler.stop();
   }
 
-  private requestSync(): void {
+  requestSync(): void {
     const { link, pendingRevocationLinkId } = this.store.getState();
     if (link !== null || pendingRevocationLinkId !== null) {
       this.scheduler.requestSync();

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { fromZonedWallClockMs, getZoneOffsetMs, toZonedWallClockMs } from './clockZone';
+import { fromZonedWallClockMs, getZoneOffsetMs, timeZoneSchema, toZonedWallClockMs } from './clockZone';
 import { floorToMinute } from './timeUnits';
 import { toWallClockMs, type ControllerClock } from './wallClockTime';
 
 /** How a controller's clock relates to real time, so that it can be computed without a connection. */
 export const clockOffsetSchema = z.object({
   /** The IANA name of the pool's time zone. */
-  timeZone: z.string(),
+  timeZone: timeZoneSchema,
   /** The controller's time minus the time in `timeZone`, at `measuredAt`. Negative when it is behind. */
   driftMs: z.number(),
   /** Epoch milliseconds. */

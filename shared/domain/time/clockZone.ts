@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { DAY_MS, floorToDay } from './timeUnits';
 import { toWallClockMs } from './wallClockTime';
 
@@ -23,6 +24,16 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   formattersByZone.set(timeZone, formatter);
   return formatter;
 }
+
+/** An IANA name that this device's Intl knows. Any other makes every conversion throw. */
+export const timeZoneSchema = z.string().refine((timeZone) => {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}, 'timeZone is not a known IANA time zone');
 
 function measureZoneOffsetMs(epochMs: number, timeZone: string): number {
   const fields = getFormatter(timeZone).format(epochMs).match(/\d+/g) ?? [];

@@ -24,10 +24,10 @@ interface LightShowOptionProps {
 export function LightShowOption({ lightShow, shape }: LightShowOptionProps): ReactElement {
   const t = useTranslate();
   const { colors } = useTheme();
-  const { lightShows } = useServices();
+  const { lightShows, stores } = useServices();
   const canControl = useCanControl();
-  const isLastChosen = useStore(lightShows.store, ({ lastChosen }) => lastChosen === lightShow);
-  const changingShow = useStore(lightShows.activityStore, ({ change }) => change?.lightShow);
+  const isLastChosen = useStore(stores.lightShow, ({ lastChosen }) => lastChosen === lightShow);
+  const changingShow = useStore(stores.lightShowActivity, ({ change }) => change?.lightShow);
   const name = t(`lights:names.${lightShow}`);
   const isDisabled = !canControl || changingShow !== undefined;
   return (

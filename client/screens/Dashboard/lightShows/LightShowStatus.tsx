@@ -14,9 +14,9 @@ import { useStore } from 'zustand';
 /** Shows the change in progress, or else the last choice. */
 export function LightShowStatus(): ReactElement {
   const t = useTranslate();
-  const { lightShows } = useServices();
-  const { lastChosen } = useStore(lightShows.store);
-  const { change, errorCode } = useStore(lightShows.activityStore);
+  const { stores } = useServices();
+  const { lastChosen } = useStore(stores.lightShow);
+  const { change, errorCode } = useStore(stores.lightShowActivity);
   const controllerStatus = useConnection((connection) => connection.controllerStatus);
   const idleTitle = lastChosen
     ? t('lights:lastChosenName', { name: t(`lights:names.${lastChosen}`) })

@@ -175,10 +175,10 @@ describe('Find on network', () => {
   });
 
   it('searches after the user has answered the local network prompt', async () => {
-    const { simulator, services, user } = await renderConnectionSetup();
+    const { simulator, platform, user } = await renderConnectionSetup();
     const promptDurationMs = 10_000;
     simulator.setFault('localUnreachable');
-    services.platform.checkLocalNetworkPermission = async () => {
+    platform.checkLocalNetworkPermission = async () => {
       await sleep(promptDurationMs);
       simulator.clearFault('localUnreachable');
       return 'granted';

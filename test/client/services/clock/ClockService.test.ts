@@ -11,7 +11,7 @@ const parseTime = (text) => fromWallClockMs(parseWallClockMs(text));
 /** Turns auto sync on, sets the controller to `controllerTime`, and launches the app again. */
 async function connectWithAutoSync(controllerTime, { adjustsForDst = true, ...options } = {}) {
   const app = await startServices(options);
-  app.services.clock.store.setState({ autoSync: true });
+  app.services.stores.clock.setState({ autoSync: true });
   await advanceTimers(0);
   app.simulator.panel.setClock(parseTime(controllerTime), adjustsForDst);
   const services = await app.relaunch();
@@ -86,7 +86,7 @@ it('reports a correction that the controller ignores, and does not resend it', a
     prepare: ({ simulator }) => simulator.setFault('ignoreCommands'),
   });
 
-  expect(services.clock.activityStore.getState().failure).toEqual({
+  expect(services.stores.clockActivity.getState().failure).toEqual({
     operation: 'sync',
     errorCode: 'notConfirmed',
   });

@@ -15,7 +15,7 @@ it('starts in the stored language', async () => {
 it('has applied a new language when it notifies its subscribers', async () => {
   const { services } = await startServices();
   const texts = [];
-  services.locale.subscribe(() => texts.push(services.locale.t('bodies.pool')));
+  services.stores.locale.subscribe(() => texts.push(services.locale.t('bodies.pool')));
 
   services.stores.preferences.setState({ language: 'fr' });
 
@@ -25,7 +25,7 @@ it('has applied a new language when it notifies its subscribers', async () => {
 it('does not notify its subscribers of another preference', async () => {
   const { services } = await startServices();
   const listener = jest.fn();
-  services.locale.subscribe(listener);
+  services.stores.locale.subscribe(listener);
 
   services.stores.preferences.setState({ units: 'C' });
 

@@ -1,4 +1,5 @@
 import { NotificationReconciler } from '@/services/notifications/NotificationReconciler';
+import { createStore } from 'zustand/vanilla';
 import { RecordingNotifier } from '../../../support/RecordingNotifier';
 
 const buildNotification = (id, changes = {}) => ({
@@ -12,12 +13,13 @@ const buildNotification = (id, changes = {}) => ({
 function createReconciler() {
   const notifier = new RecordingNotifier();
   const listExpected = jest.fn(() => []);
-  const reconciler = new NotificationReconciler(notifier, 'own.', listExpected);
+  const statusStore = createStore(() => ({ hasFailed: false }));
+  const reconciler = new NotificationReconciler(notifier, 'own.', listExpected, statusStore);
   const reconcileWith = (...expected) => {
     listExpected.mockReturnValue(expected);
     return reconciler.reconcile();
   };
-  return { notifier, reconciler, reconcileWith };
+  return { notifier, reconciler, reconcileWith, statusStore };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
@@ -69,13 +71,13 @@ it('applies a change that is requested during a slow update after that update', 
 });
 
 it('reports a failure and repeats the update at the next call', async () => {
-  const { notifier, reconciler, reconcileWith } = createReconciler();
+  const { notifier, reconciler, reconcileWith, statusStore } = createReconciler();
   jest.spyOn(notifier, 'schedule').mockRejectedValueOnce(new Error('schedule failed'));
   await reconcileWith(buildNotification('own.1'));
-  expect(reconciler.store.getState().hasFailed).toBe(true);
+  expect(statusStore.getState().hasFailed).toBe(true);
 
   await reconciler.reconcile();
 
   expect(await notifier.listScheduled()).toHaveLength(1);
-  expect(reconciler.store.getState().hasFailed).toBe(false);
+  expect(statusStore.getState().hasFailed).toBe(false);
 });

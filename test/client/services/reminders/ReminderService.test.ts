@@ -254,6 +254,6 @@ describe('reset', () => {
     await resaveSettings(services, { isAdapterChange: true });
 
     expect(await notifier.listScheduled()).toEqual([]);
-    expect(services.reminders.store.getState().spaJets).toMatchObject({ enabled: true, timer: null });
+    expect(services.stores.reminders.getState().spaJets).toMatchObject({ enabled: true, timer: null });
   });
 });

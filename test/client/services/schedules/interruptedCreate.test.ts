@@ -68,7 +68,7 @@ describe.each(['dropAfterScheduleAdd', 'dropBeforeScheduleAddResponse'])('with %
     await reconnect(simulator);
 
     expect(simulator.panel.getSchedules()).toMatchObject([{ circuitId: CIRCUIT.cleaner }]);
-    expect(services.schedules.recoveryStore.getState()).toEqual({
+    expect(services.stores.scheduleRecovery.getState()).toEqual({
       pendingCreate: null,
       notice: 'needsReview',
     });
@@ -91,7 +91,7 @@ it('fills neither of two new default records', async () => {
 
   await reconnect(simulator);
 
-  expect([listWriteTypes(simulator), services.schedules.recoveryStore.getState().notice]).toEqual([
+  expect([listWriteTypes(simulator), services.stores.scheduleRecovery.getState().notice]).toEqual([
     ['addSchedule'],
     'needsReview',
   ]);
@@ -115,7 +115,7 @@ it('does not resume on another adapter', async () => {
 
   await reconnect(simulator);
 
-  expect([listWriteTypes(simulator), services.schedules.recoveryStore.getState().notice]).toEqual([
+  expect([listWriteTypes(simulator), services.stores.scheduleRecovery.getState().notice]).toEqual([
     ['addSchedule'],
     'needsReview',
   ]);
@@ -147,9 +147,9 @@ it('deletes the default record when the adapter refuses to fill it', async () =>
 
 it('deletes the default record when the unit has changed before a heated schedule is filled', async () => {
   const { services, simulator } = await interruptCreate();
-  const { pendingCreate } = services.schedules.recoveryStore.getState();
+  const { pendingCreate } = services.stores.scheduleRecovery.getState();
   const request = buildRequest({ circuitId: CIRCUIT.spa, heatSetpoint: 40 });
-  services.schedules.recoveryStore.setState({ pendingCreate: { ...pendingCreate, request } });
+  services.stores.scheduleRecovery.setState({ pendingCreate: { ...pendingCreate, request } });
   simulator.panel.setUnit('C');
 
   await reconnect(simulator);

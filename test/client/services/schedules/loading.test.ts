@@ -2,7 +2,7 @@ import { ADAPTERS } from '../../../support/adapters';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { LIGHT_RECORD, startEmptyController } from './scheduleScenario';
 
-const getSchedules = (services) => services.schedules.store.getState().list?.schedules;
+const getSchedules = (services) => services.stores.schedules.getState().list?.schedules;
 
 it.each(ADAPTERS)('loads three schedules and an egg timer at connect through %s', async (_, config) => {
   const { services } = await startServices({ config });

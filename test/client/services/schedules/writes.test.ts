@@ -16,7 +16,7 @@ async function startWithRecord(options = {}, record = {}) {
     ...options,
     prepare: ({ simulator }) => void simulator.panel.putSchedule({ ...LIGHT_RECORD, ...record }),
   });
-  const [shownRecord] = app.services.schedules.store.getState().list.schedules;
+  const [shownRecord] = app.services.stores.schedules.getState().list.schedules;
   return { ...app, shownRecord, scheduleId: app.simulator.panel.getSchedules()[0].id };
 }
 
@@ -44,7 +44,7 @@ describe.each(ADAPTERS)('through %s', (_, config, idOffset) => {
 
     await waitForOutcome(services.schedules.createSchedule(request, 'draft'));
 
-    expect(services.schedules.store.getState().list.schedules).toMatchObject([request.definition]);
+    expect(services.stores.schedules.getState().list.schedules).toMatchObject([request.definition]);
   });
 
   it('updates a schedule to run from midnight', async () => {
@@ -203,5 +203,5 @@ it('leaves no unfinished create when njsPC refuses to send the add to a silent c
   );
 
   expect(outcome).toBe('offline');
-  expect(services.schedules.recoveryStore.getState()).toEqual({ pendingCreate: null, notice: null });
+  expect(services.stores.scheduleRecovery.getState()).toEqual({ pendingCreate: null, notice: null });
 });

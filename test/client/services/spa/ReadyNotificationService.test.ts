@@ -24,7 +24,7 @@ it('schedules nothing by default', async () => {
 
 it('notifies at the ready time with the app closed', async () => {
   const { services, platform, forceQuit } = await startWarming();
-  const { readyAt } = services.spaReadiness.store.getState().readiness;
+  const { readyAt } = services.stores.spaReadiness.getState().readiness;
 
   forceQuit();
   await advanceTimers(40 * MINUTE_MS);

@@ -16,7 +16,7 @@ async function runSequence(services, kind, durationMs = 15_000) {
   await advanceTimers(durationMs);
 }
 
-const getFailure = (services) => services.spaSequence.store.getState().failure;
+const getFailure = (services) => services.stores.spaSequence.getState().failure;
 
 describe.each(ADAPTERS)('on %s', (_, config) => {
   it('restores the heat mode after a relaunch', async () => {
@@ -37,7 +37,7 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
     await advanceTimers(60_000);
 
     expect(simulator.log.writes).toHaveLength(writeCount);
-    expect(services.spaReadiness.store.getState().readiness.phase).toBe('estimating');
+    expect(services.stores.spaReadiness.getState().readiness.phase).toBe('estimating');
   });
 
   it('ignores a second run during the first', async () => {
@@ -161,6 +161,6 @@ it('discards the heat override and the heating rate when the adapter changes', a
 
   await resaveSettings(services, { isAdapterChange: true });
 
-  expect(services.spaSequence.overrideStore.getState().override).toBeNull();
-  expect(services.spaReadiness.historyStore.getState().rates).toEqual({});
+  expect(services.stores.spaHeatOverride.getState().override).toBeNull();
+  expect(services.stores.spaHistory.getState().rates).toEqual({});
 });

@@ -17,7 +17,7 @@ async function measureWarmUp({ services, simulator }, startTemp) {
   await advanceTimers(FIRST_ESTIMATE_MS);
   const estimates = [];
   while (simulator.panel.getBody('spa').reading < TARGET_TEMP) {
-    estimates.push(services.spaReadiness.store.getState().readiness.readyAt);
+    estimates.push(services.stores.spaReadiness.getState().readiness.readyAt);
     await advanceTimers(STEP_MS);
   }
   const reachedAt = Date.now();

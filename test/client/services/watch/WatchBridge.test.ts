@@ -39,7 +39,7 @@ async function startWithLink() {
     sentSettingsJson: '',
     areCredentialsRefused: false,
   };
-  environment.services.watchAccess.store.setState({ link });
+  environment.services.stores.watchAccess.setState({ link });
   return environment;
 }
 
@@ -208,7 +208,7 @@ describe('the application context', () => {
 
     platform.watchSession.pairing.setState({ isAppInstalled: true });
 
-    expect(services.watchBridge.store.getState()).toEqual({ isPaired: true, isAppInstalled: true });
+    expect(services.stores.watchPairing.getState()).toEqual({ isPaired: true, isAppInstalled: true });
     expect(getContext(platform).state).not.toBeNull();
   });
 });

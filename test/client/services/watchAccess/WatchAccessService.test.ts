@@ -51,10 +51,10 @@ describe('enabling access', () => {
   });
 
   it("does not take a captive portal's page for a link", async () => {
-    const { watchAccess, server } = await startSignedIn();
+    const { services, watchAccess, server } = await startSignedIn();
     server.replies.set('POST /watch/link', { status: 200, data: '<html></html>' });
     await expect(watchAccess.enableAccess()).rejects.toMatchObject({ code: 'serverUnreachable' });
-    expect(watchAccess.store.getState().link).toBeNull();
+    expect(services.stores.watchAccess.getState().link).toBeNull();
   });
 });
 
@@ -140,18 +140,18 @@ describe('changes on the phone', () => {
     server.replies.set(PUT_LINK, createErrorReply(502, 'passwordRejected'));
     await resaveSettings(services, { password: 'wrong' });
     await advanceTimers(MINUTE_MS);
-    const { watchAccess } = await relaunch();
+    const relaunched = await relaunch();
     await advanceTimers(MINUTE_MS);
     expect(server.listBodies(PUT_LINK)).toHaveLength(1);
-    expect(watchAccess.store.getState().link).toMatchObject({ areCredentialsRefused: true });
+    expect(relaunched.stores.watchAccess.getState().link).toMatchObject({ areCredentialsRefused: true });
   });
 
   it('drop a link that the server no longer has', async () => {
-    const { services, server, watchAccess, listSecrets } = await startLinked();
+    const { services, server, listSecrets } = await startLinked();
     server.link = null;
     services.stores.preferences.setState({ units: 'C' });
     await advanceTimers(DEBOUNCE_MS);
-    expect(watchAccess.store.getState().link).toBeNull();
+    expect(services.stores.watchAccess.getState().link).toBeNull();
     expect(listSecrets()).toEqual(['warmside', ACCOUNT_TOKEN]);
   });
 
@@ -211,8 +211,8 @@ describe('revocation', () => {
 });
 
 it('treats a keychain without the account token as an expired session', async () => {
-  const { watchAccess, platform } = await startLinked();
+  const { services, watchAccess, platform } = await startLinked();
   platform.secureStorage.values.clear();
   await expect(watchAccess.fetchLink()).rejects.toMatchObject({ code: 'unauthorized' });
-  expect(watchAccess.store.getState().account).toEqual({ email: EMAIL, isSessionExpired: true });
+  expect(services.stores.watchAccess.getState().account).toEqual({ email: EMAIL, isSessionExpired: true });
 });

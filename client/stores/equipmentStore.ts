@@ -1,0 +1,14 @@
+import type { ControllerErrorCode } from '@shared/controller/ControllerError';
+import type { EquipmentReadings } from '@shared/domain/equipment';
+import type { StoreDefinition } from './StoreDefinition';
+
+/** Both are null until the first read has ended. */
+interface EquipmentState {
+  readings: EquipmentReadings | null;
+  errorCode: ControllerErrorCode | null;
+}
+
+export const EQUIPMENT_STORE: StoreDefinition<EquipmentState> = {
+  scope: 'adapter',
+  initialState: { readings: null, errorCode: null },
+};

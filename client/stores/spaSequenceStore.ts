@@ -1,0 +1,24 @@
+import type { ControllerErrorCode } from '@shared/controller/ControllerError';
+import { heatOverrideSchema, type HeatOverride } from '@shared/domain/spa/spaHeatOverride';
+import type { SpaSequenceKind, SpaStep } from '@shared/domain/spa/spaSequence';
+import { z } from 'zod';
+import type { PersistedStoreDefinition, StoreDefinition } from './StoreDefinition';
+
+export const SPA_HEAT_OVERRIDE_STORE: PersistedStoreDefinition<{ override: HeatOverride | null }> = {
+  name: 'spaHeatOverride',
+  scope: 'adapter',
+  version: 1,
+  schema: z.object({ override: heatOverrideSchema.nullable() }),
+  initialState: { override: null },
+};
+
+export interface SpaSequenceState {
+  running: { kind: SpaSequenceKind; step: SpaStep } | null;
+  /** The step at which the latest run stopped, until it is dismissed or nothing remains to be done. */
+  failure: { kind: SpaSequenceKind; step: SpaStep; errorCode: ControllerErrorCode } | null;
+}
+
+export const SPA_SEQUENCE_STORE: StoreDefinition<SpaSequenceState> = {
+  scope: 'adapter',
+  initialState: { running: null, failure: null },
+};
