@@ -1,11 +1,13 @@
 import type { CircuitStarts } from '../circuits/circuitStarts';
+import { getLatestStopMs } from '../circuits/circuitStop';
 import type { Control } from '../circuits/control';
+import { mayBeDelayed } from '../circuits/delays';
 import type { Circuit, ControllerState } from '../controllerState';
 import { toControllerWallClockMs, type ClockOffset } from '../time/clockOffset';
-import { mergeIntervals } from '../time/timeInterval';
+import { mergeIntervals, type TimeInterval } from '../time/timeInterval';
 import { MINUTE_MS, WEEK_MS } from '../time/timeUnits';
 import type { Schedule, ScheduleList } from './schedule';
-import { listOccurrences, listScheduleRuns } from './scheduleRuns';
+import { hasKnownRuns, listOccurrences, listScheduleRuns } from './scheduleRuns';
 
 /** A circuit that was seen to start this close to a schedule's start was started by that schedule. */
 const SCHEDULED_START_TOLERANCE_MS = 90_000;
@@ -14,6 +16,14 @@ export interface ControlChange {
   isOn: boolean;
   /** Controller wall-clock time. */
   atMs: number;
+  /** A schedule makes this change, but an egg timer may switch the control off before it. */
+  mayStopEarlier?: boolean;
+}
+
+/** A circuit that is on will have stopped by `atMs`, in controller wall-clock time. */
+interface CircuitStop {
+  atMs: number;
+  isExact: boolean;
 }
 
 export interface ForecastInput {
@@ -34,35 +44,17 @@ export function listControlChanges(control: Control, input: ForecastInput): Cont
   );
   // Schedules beyond the controller's slots never run, and the list does not say which those are.
   const isOverfull = scheduleList.schedules.length > scheduleList.totalSlotCount;
-  const hasSpecialSchedule = schedules.some(({ kind }) => kind !== 'recurring');
+  const hasSpecialSchedule = !schedules.every(hasKnownRuns);
   if (control.isOn === null || hasSpecialSchedule || (isOverfull && schedules.length > 0)) {
     return [];
   }
   const circuits = state.circuits.filter(({ controllerId }) => control.circuitIds.includes(controllerId));
-  const onCircuits = circuits.filter(({ isOn }) => isOn);
   const window = { startMs: controllerMs, endMs: controllerMs + WEEK_MS };
   const occurrences = schedules.flatMap((schedule) => listOccurrences(schedule, window));
   // A schedule does not restart a circuit that was switched off during its current occurrence.
   const runs = mergeIntervals(occurrences.filter(({ startMs }) => control.isOn || startMs > controllerMs));
-  const stopTimes = onCircuits.map((circuit) => getStopMs(circuit, schedules, input));
-  // A run with an uncertain stop has ended at the latest one whole egg timer from now.
-  const latestStopTimes = onCircuits.map(
-    ({ eggTimerMinutes }, index) =>
-      stopTimes[index] ?? controllerMs + (eggTimerMinutes ?? Infinity) * MINUTE_MS,
-  );
-  const offSinceMs = Math.max(controllerMs, ...latestStopTimes);
-  // Another circuit of a group can start before the last one stops.
-  const isExtended = runs.some(({ startMs, endMs }) => startMs <= offSinceMs && endMs > offSinceMs);
-  const hasKnownStop = control.isOn && !stopTimes.includes(null) && !isExtended;
-  const scheduledChanges = runs
-    .filter(({ startMs }) => startMs > offSinceMs)
-    .flatMap(({ startMs, endMs }) => [
-      { isOn: true, atMs: startMs },
-      { isOn: false, atMs: endMs },
-    ]);
-  const changes = [...(hasKnownStop ? [{ isOn: false, atMs: offSinceMs }] : []), ...scheduledChanges].filter(
-    ({ atMs }) => atMs < window.endMs,
-  );
+  const stops = circuits.filter(({ isOn }) => isOn).map((circuit) => getStop(circuit, schedules, input));
+  const changes = listChanges(stops, runs, controllerMs).filter(({ atMs }) => atMs < window.endMs);
   // Freeze protection keeps equipment running past its stop time, and the status does not say which.
   const mayKeepRunning =
     state.isFreezeProtectionOn && circuits.some((circuit) => circuit.function !== 'light');
@@ -71,7 +63,8 @@ export function listControlChanges(control: Control, input: ForecastInput): Cont
 
 /** Returns the change that ends the control's present state, when that one is certain. */
 export function findNextChange({ control, changes }: ControlForecast<Control>): ControlChange | undefined {
-  return changes[0]?.isOn === control.isOn ? undefined : changes[0];
+  const [change] = changes;
+  return change?.isOn === control.isOn || change?.mayStopEarlier ? undefined : change;
 }
 
 export interface ControlForecast<Item extends Control> {
@@ -94,27 +87,48 @@ export function listNextChanges<Item extends Control>(
     .slice(0, maxCount);
 }
 
-/** Returns when a circuit that is on will stop, or null when that is uncertain. */
-function getStopMs(circuit: Circuit, schedules: Schedule[], input: ForecastInput): number | null {
-  const { starts, clockOffset, controllerMs } = input;
+/** Lists the end of the present run, whose circuits have `stops`, and the scheduled `runs` that follow it. */
+function listChanges(stops: CircuitStop[], runs: TimeInterval[], controllerMs: number): ControlChange[] {
+  const lastStopMs = Math.max(controllerMs, ...stops.map(({ atMs }) => atMs));
+  // The schedule of another circuit of a group can start before the last one stops.
+  const endingRun = runs.find(({ startMs, endMs }) => startMs <= lastStopMs && lastStopMs <= endMs);
+  const offMs = endingRun?.endMs ?? lastStopMs;
+  const isExact = offMs === lastStopMs && stops.every((stop) => stop.isExact);
+  const laterChanges = runs
+    .filter(({ startMs }) => startMs > offMs)
+    .flatMap(({ startMs, endMs }) => [
+      { isOn: true, atMs: startMs },
+      { isOn: false, atMs: endMs },
+    ]);
+  return stops.length > 0 && (isExact || endingRun)
+    ? [{ isOn: false, atMs: offMs, mayStopEarlier: !isExact }, ...laterChanges]
+    : laterChanges;
+}
+
+function getStop(circuit: Circuit, schedules: Schedule[], input: ForecastInput): CircuitStop {
+  const { state, starts, clockOffset, controllerMs } = input;
+  const { controllerId, eggTimerMinutes } = circuit;
   const [run] = listScheduleRuns(
-    schedules.filter(({ circuitId }) => circuitId === circuit.controllerId),
+    schedules.filter(({ circuitId }) => circuitId === controllerId),
     { startMs: controllerMs, endMs: controllerMs + WEEK_MS },
   );
-  const scheduledStopMs = run && run.startMs <= controllerMs && !run.isEndless ? run.endMs : null;
-  const startedAt = starts[circuit.controllerId];
-  if (startedAt === undefined || circuit.eggTimerMinutes === null) {
-    return scheduledStopMs;
+  const eggTimerMs = (eggTimerMinutes ?? Infinity) * MINUTE_MS;
+  // A circuit whose start is unknown has at most one whole egg timer left.
+  const latestStopMs = run?.isEndless ? Infinity : getLatestStopMs(controllerMs + eggTimerMs, run);
+  const startedAt = starts[controllerId];
+  if (run?.isEndless || mayBeDelayed(state, controllerId)) {
+    return { atMs: latestStopMs, isExact: false };
+  }
+  const isRunInProgress = run !== undefined && run.startMs <= controllerMs;
+  if (startedAt === undefined || eggTimerMinutes === null) {
+    return { atMs: latestStopMs, isExact: isRunInProgress };
+  }
+  const eggTimerEndMs = toControllerWallClockMs(startedAt + eggTimerMs, clockOffset);
+  if (!run || eggTimerEndMs < run.startMs) {
+    const isOverdue = eggTimerEndMs < controllerMs;
+    return { atMs: isOverdue ? latestStopMs : eggTimerEndMs, isExact: !isOverdue };
   }
   const startMs = toControllerWallClockMs(startedAt, clockOffset);
-  const eggTimerStopMs = toControllerWallClockMs(
-    startedAt + circuit.eggTimerMinutes * MINUTE_MS,
-    clockOffset,
-  );
-  if (!run || eggTimerStopMs < run.startMs) {
-    return eggTimerStopMs >= controllerMs ? eggTimerStopMs : null;
-  }
-  // When a manual run's egg timer ends during a schedule, a controller setting decides which of them applies.
   const isStartedBySchedule = Math.abs(startMs - run.startMs) <= SCHEDULED_START_TOLERANCE_MS;
-  return isStartedBySchedule || eggTimerStopMs >= run.endMs ? scheduledStopMs : null;
+  return { atMs: run.endMs, isExact: isStartedBySchedule || eggTimerEndMs >= run.endMs };
 }
