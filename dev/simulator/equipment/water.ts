@@ -9,7 +9,9 @@ import {
   type SimulatedBody,
 } from './Equipment';
 
-/** After circulation starts, the sensor reads the water left in the pipes for this long. */
+/** After circulation starts, the body's previous reading stays for this long. */
+const STALE_READING_MS = 61_000;
+/** The sensor then reads the water left in the pipes, until this long after the start. */
 export const PIPE_FLUSH_MS = 120_000;
 /** IntelliTouch i10+3D, the only model with a pump for each body. */
 const DUAL_EQUIPMENT_CONTROLLER_TYPE = 5;
@@ -71,7 +73,9 @@ export function advanceWater(equipment: Equipment, elapsedMs: number): void {
     if (body.circulatedMs >= PIPE_FLUSH_MS) {
       equipment.pipeTemp = body.waterTemp;
     }
-    body.reading = Math.round(equipment.pipeTemp);
+    if (body.circulatedMs >= STALE_READING_MS) {
+      body.reading = Math.round(equipment.pipeTemp);
+    }
   }
 }
 

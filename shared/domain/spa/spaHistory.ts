@@ -4,7 +4,7 @@ import { hasKnownTarget, heatSourceSchema, type HeatSource } from '../controller
 import { isContinuous, type StateObservation } from '../observation';
 import type { TemperatureUnit } from '../temperature';
 import { MINUTE_MS } from '../time/timeUnits';
-import { getHeatingRate, hasStalled, heatingRunSchema, type HeatingRun } from './heatingRate';
+import { getAverageRate, hasStalled, heatingRunSchema, type HeatingRun } from './heatingRate';
 import { findSpa, type SpaWithTarget } from './spa';
 
 /** After the spa starts to circulate, the sensor reads the water left in the pipes for this long. */
@@ -60,7 +60,7 @@ export function recordSpaObservation(history: SpaHistory, observation: StateObse
   }
   const source = spa.heatSource;
   const run = source && updateRun({ ...history, session }, { spa, reading, source }, observation);
-  const rate = run && getHeatingRate(run);
+  const rate = run && getAverageRate(run);
   const lowestTemp = Math.min(reading, session.lowestTemp ?? reading);
   return {
     rates: run && rate ? { ...history.rates, [run.source]: rate } : history.rates,
@@ -111,7 +111,14 @@ function updateRun(
   const sample = { at: now, reading, isExact };
   if (!run || !isSameRun(run, heating, observation)) {
     const rememberedRate = rates[source] ?? null;
-    return { source, unit: state.controllerUnits, rememberedRate, first: sample, latest: sample };
+    return {
+      source,
+      unit: state.controllerUnits,
+      rememberedRate,
+      first: sample,
+      latest: sample,
+      latestRate: null,
+    };
   }
   const shouldReplaceFirst = isExact && !run.first.isExact && run.first.at === run.latest.at;
   return { ...run, first: shouldReplaceFirst ? sample : run.first, latest: sample };

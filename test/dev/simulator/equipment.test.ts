@@ -55,7 +55,16 @@ describe('water', () => {
     expect(panel.getBody('spa').waterTemp).toBe(102);
   });
 
-  it('reads the pool water in the pipes for the first two minutes of Spa Mode', () => {
+  it("repeats the spa's previous reading for 61 s after its start", () => {
+    const panel = createPanel();
+    panel.setCircuit(CIRCUIT.spa, true);
+
+    jest.advanceTimersByTime(60_999);
+
+    expect(panel.getBody('spa').reading).toBe(84);
+  });
+
+  it('reads the pool water in the pipes for the rest of the first two minutes of Spa Mode', () => {
     const panel = createPanel();
     panel.setCircuit(CIRCUIT.spa, true);
 
