@@ -2,12 +2,19 @@ import type { NamedControl } from '@/hooks/useControls';
 import { findCircuitControl } from '@shared/domain/circuits/control';
 import type { Schedule, ScheduleDefinition, Weekday } from '@shared/domain/schedules/schedule';
 import { findDayPreset } from '@shared/domain/schedules/scheduleDays';
-import { endsOnNextDay } from '@shared/domain/schedules/scheduleRuns';
+import { endsOnNextDay, listOccurrences } from '@shared/domain/schedules/scheduleRuns';
+import { DAY_MS, WEEK_MS } from '@shared/domain/time/timeUnits';
+import { getWeekdayAt } from '@shared/domain/time/wallClockTime';
 import type { Formatters } from './Formatters';
 import type { Translate } from './i18n';
 
 /** From this many consecutive days on, a range is shorter than a list. */
 const MIN_RANGE_DAY_COUNT = 4;
+
+const NOON_MINUTE = 12 * 60;
+
+/** Matches the " PM" or " p. m." that ends a time on a 12-hour clock. */
+const DAY_PERIOD_PATTERN = /\s[ap]\.?\s?m\.?$/i;
 
 /** Appends a one-based index when several circuits have the same name. */
 export function getScheduledCircuitName(circuitId: number, controls: NamedControl[], t: Translate): string {
@@ -45,39 +52,63 @@ export function joinParts(parts: (string | false | null)[], maxLineLength: numbe
 }
 
 /** "7:00 PM – 11:00 PM · Fri, Sat", or what a special schedule does. */
-export function describeSchedule(
-  schedule: Schedule,
-  t: Translate,
-  formatters: Formatters,
-  maxLineLength = Infinity,
-): string {
-  const days = describeDays(schedule.days, t, formatters);
-  switch (schedule.kind) {
-    case 'recurring':
-      return joinParts([describeTimes(schedule, t, formatters), days], maxLineLength);
-    case 'runOnce': {
-      const start = formatters.formatMinuteOfDay(schedule.startMinute);
-      return joinParts([t('schedules:row.runOnce', { start }), days], maxLineLength);
-    }
-    case 'eggTimer':
-      return schedule.eggTimerMinutes === null
-        ? t('schedules:row.neverStops')
-        : t('schedules:row.eggTimer', {
-            duration: formatters.formatDuration(schedule.eggTimerMinutes, 'short'),
-          });
-    case 'unrecognized':
-      return t('schedules:row.unrecognized');
+export function describeSchedule(schedule: Schedule, t: Translate, formatters: Formatters): string {
+  if (schedule.kind === 'recurring') {
+    return `${describeTimes(schedule, t, formatters, 'long')} · ${describeDays(schedule.days, t, formatters)}`;
   }
+  if (schedule.kind === 'runOnce') {
+    return t('schedules:row.runOnce', {
+      day: schedule.days.map((weekday) => formatters.formatWeekday(weekday, 'long')).join(', '),
+      start: formatters.formatMinuteOfDay(schedule.startMinute),
+    });
+  }
+  return t('schedules:row.unrecognized');
 }
 
-function describeTimes(schedule: ScheduleDefinition, t: Translate, formatters: Formatters): string {
-  const start = formatters.formatMinuteOfDay(schedule.startMinute);
-  const end = formatters.formatMinuteOfDay(schedule.endMinute);
-  if (schedule.startMinute === schedule.endMinute) {
-    return t('schedules:row.allDay', { start });
+/** "7:00 PM – 11:00 PM", or "7 – 11 PM" for `width` 'short'. */
+export function describeTimes(
+  schedule: ScheduleDefinition,
+  t: Translate,
+  formatters: Formatters,
+  width: 'short' | 'long',
+): string {
+  const { startMinute, endMinute } = schedule;
+  const formatTime = (minuteOfDay: number): string =>
+    width === 'short' ? formatShortTime(minuteOfDay, formatters) : formatters.formatMinuteOfDay(minuteOfDay);
+  const [start, end] = [formatTime(startMinute), formatTime(endMinute)];
+  if (startMinute === endMinute) {
+    return t('schedules:row.allDay', { start: formatters.formatMinuteOfDay(startMinute) });
   }
-  return t(endsOnNextDay(schedule) ? 'schedules:row.overnightRange' : 'schedules:row.timeRange', {
-    start,
+  if (endsOnNextDay(schedule)) {
+    return t('schedules:row.overnightRange', { start, end });
+  }
+  const sharesDayPeriod = width === 'short' && startMinute < NOON_MINUTE === endMinute < NOON_MINUTE;
+  return t('schedules:row.timeRange', {
+    start: sharesDayPeriod ? start.replace(DAY_PERIOD_PATTERN, '') : start,
     end,
   });
+}
+
+/** "8 AM" for a start within a day of `controllerMs`, and otherwise its weekday. Null when no start follows. */
+export function describeNextStart(
+  schedule: Schedule,
+  controllerMs: number,
+  formatters: Formatters,
+): string | null {
+  const occurrence = listOccurrences(schedule, { startMs: controllerMs, endMs: controllerMs + WEEK_MS }).find(
+    ({ startMs }) => startMs > controllerMs,
+  );
+  if (!occurrence) {
+    return null;
+  }
+  return occurrence.startMs - controllerMs < DAY_MS
+    ? formatShortTime(schedule.startMinute, formatters)
+    : formatters.formatWeekday(getWeekdayAt(occurrence.startMs), 'short');
+}
+
+/** Omits ":00" from a whole hour of a 12-hour clock. */
+function formatShortTime(minuteOfDay: number, formatters: Formatters): string {
+  return minuteOfDay % 60 === 0 && !formatters.uses24HourClock
+    ? formatters.formatHour(minuteOfDay / 60)
+    : formatters.formatMinuteOfDay(minuteOfDay);
 }

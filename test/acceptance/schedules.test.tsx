@@ -31,7 +31,7 @@ it('acceptance check 8: a special schedule shows a lock and opens no editor', as
     { circuitId: CIRCUIT.spa, days: DAY.sat, flags: SCHEDULE_FLAG.runOnce },
   ]);
 
-  await user.press(screen.getByText(/^Runs once at 8:00\sAM · Sat/));
+  await user.press(screen.getByText(/^Once, Saturday at 8:00\sAM/));
 
   expect(screen.getByRole('img', { name: 'Locked' })).toBeOnTheScreen();
   expect(isEditorOpen()).toBe(false);
