@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { WebSocket } from 'ws';
-import type { WatchCommand, WatchCommandReply } from '../../shared/domain/watch/watchCommand';
+import type { RelayCommand, WatchCommand, WatchCommandReply } from '../../shared/domain/watch/watchCommand';
 import type { WatchContext, WatchReply } from '../../shared/domain/watch/watchMessage';
 import { WATCH_FORMAT_VERSION, type WatchState } from '../../shared/domain/watch/watchState';
 
@@ -47,9 +47,10 @@ export class WatchClient {
   }
 
   sendCommand(path: WatchPath, command: WatchCommand): Promise<WatchCommandReply> {
+    const sentAt = Date.now();
     return path === 'relay'
-      ? this.requestRelay('command', command)
-      : this.requestPhone({ type: 'command', sentAt: Date.now(), command });
+      ? this.requestRelay('command', { ...command, sentAt })
+      : this.requestPhone({ type: 'command', sentAt, command });
   }
 
   private async requestPhone<Result>(request: object): Promise<Result> {
@@ -68,7 +69,7 @@ export class WatchClient {
     return reply.result;
   }
 
-  private async requestRelay<Result>(route: 'state' | 'command', body?: WatchCommand): Promise<Result> {
+  private async requestRelay<Result>(route: 'state' | 'command', body?: RelayCommand): Promise<Result> {
     if (!this.credentials) {
       throw new Error(
         'The watch has no relay token. Enable Watch access in the preview, then select Phone once.',

@@ -15,8 +15,8 @@ export interface MailSink {
   close(): Promise<void>;
 }
 
-/** Starts an SMTP server on loopback that delivers nothing. It refuses a mail for which `onMail` throws. */
-export async function startMailSink(onMail: (mail: ReceivedMail) => void): Promise<MailSink> {
+/** Starts an SMTP server on loopback that delivers nothing. It replies when `onMail` settles, and refuses if it fails. */
+export async function startMailSink(onMail: (mail: ReceivedMail) => unknown): Promise<MailSink> {
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],

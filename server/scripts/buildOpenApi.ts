@@ -1,6 +1,6 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
-import { watchCommandReplySchema, watchCommandSchema } from '../../shared/domain/watch/watchCommand';
+import { relayCommandSchema, watchCommandReplySchema } from '../../shared/domain/watch/watchCommand';
 import { watchStateSchema } from '../../shared/domain/watch/watchState';
 import { codeRequestSchema, sessionSchema, verifyRequestSchema } from '../src/auth/schemas';
 import { errorBodySchema } from '../src/http/ApiError';
@@ -99,7 +99,7 @@ const OPERATIONS: Record<string, Operation> = {
     path: '/relay/command',
     summary: 'Write one command and wait for its confirmation',
     token: 'relayToken',
-    body: watchCommandSchema,
+    body: relayCommandSchema,
     status: 200,
     reply: watchCommandReplySchema,
   },
@@ -122,7 +122,7 @@ export function buildOpenApi(): ReturnType<OpenApiGeneratorV31['generateDocument
   }
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Warmside server', version: '1.0.0' },
+    info: { title: 'Warmside server', version: '1.1.0' },
   });
 }
 
@@ -134,7 +134,7 @@ function toRouteConfig({ token, query, body, status, reply, ...route }: Operatio
     responses: {
       [status]: { description: 'Success', content: reply && toJsonContent(reply) },
       default: {
-        description: 'An error. Status 429 has a Retry-After header, in seconds.',
+        description: "An error. 'rateLimited' and 'overloaded' have a Retry-After header, in seconds.",
         content: toJsonContent(errorBodySchema),
       },
     },

@@ -1,17 +1,19 @@
 import type { Logger } from 'pino';
 import { AccountRepository } from './auth/AccountRepository';
 import { CodeMailer } from './auth/CodeMailer';
+import { SignInCodeRepository } from './auth/SignInCodeRepository';
 import { SignInCodes } from './auth/SignInCodes';
 import type { Config } from './config';
 import { Cipher } from './crypto/Cipher';
 import { createKeyedHash } from './crypto/keyedHash';
 import { openDatabase, type Database } from './db/database';
-import { createDatabaseRateLimitFactory } from './http/RateLimit';
+import { createDatabaseCounters } from './http/RateLimit';
 import { createAdapterOpener, type AdapterNetwork } from './relay/adapterAccess';
 import { ConnectionPool } from './relay/ConnectionPool';
 import { RelayService } from './relay/RelayService';
 import { LinkRepository } from './watch-link/LinkRepository';
 import { LinkService } from './watch-link/LinkService';
+import { LoginLimits } from './watch-link/LoginLimits';
 import { LoginVerifier } from './watch-link/LoginVerifier';
 
 export interface Services {
@@ -28,7 +30,7 @@ export interface Services {
 export function createServices(config: Config, adapterNetwork: AdapterNetwork, logger: Logger): Services {
   const db = openDatabase(config.DATABASE_URL, logger);
   const hash = createKeyedHash(config.HASH_KEY);
-  const createRateLimit = createDatabaseRateLimitFactory(db, hash);
+  const getCounter = createDatabaseCounters(db, hash);
   const openAdapter = createAdapterOpener(adapterNetwork);
   const links = new LinkRepository(db, new Cipher(config.ENCRYPTION_KEYS));
   const connections = new ConnectionPool({ links, openAdapter, logger }, config.RELAY_IDLE_SECONDS * 1_000);
@@ -38,13 +40,16 @@ export function createServices(config: Config, adapterNetwork: AdapterNetwork, l
     links,
     connections,
     signInCodes: new SignInCodes(
-      db,
-      hash,
+      new SignInCodeRepository(db, hash),
       new CodeMailer(config.SMTP_URL, config.MAIL_FROM),
-      createRateLimit,
+      getCounter,
     ),
     accounts: new AccountRepository(db),
-    linkService: new LinkService(links, new LoginVerifier(openAdapter, createRateLimit), connections),
+    linkService: new LinkService(
+      links,
+      new LoginVerifier(openAdapter, new LoginLimits(getCounter)),
+      connections,
+    ),
     relay: new RelayService(links, connections, logger),
   };
 }

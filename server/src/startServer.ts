@@ -9,7 +9,6 @@ import { createApp } from './app';
 import type { Config } from './config';
 import { applyMigrations } from './db/database';
 import { purgeExpiredRows } from './db/purge';
-import { createHttpServer } from './http/createHttpServer';
 import type { AdapterNetwork } from './relay/adapterAccess';
 import { createServices, type Services } from './services';
 
@@ -18,7 +17,13 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.
 
 const MAINTENANCE_INTERVAL_MS = HOUR_MS;
 
-/** Long enough for a command's 8 s reply or a 10 s remote login. */
+/** A client beyond the backlog repeats its handshake seconds later, instead of being refused quickly. */
+const LISTEN_BACKLOG = 4_096;
+
+/** Longer than the 60 s after which common proxies drop an idle connection, so a proxy never reuses a closed one. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+/** Long enough for a command's 8 s reply, or the 10 s of a remote login or a mail. */
 const SHUTDOWN_TIMEOUT_MS = 12_000;
 const SHUTDOWN_POLL_INTERVAL_MS = 50;
 
@@ -41,8 +46,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await applyMigrations(config.DATABASE_URL, MIGRATIONS_DIRECTORY);
   const services = createServices(config, adapterNetwork, logger);
   const app = createApp(services, config.TRUSTED_PROXY_COUNT, middleware);
-  const server = createHttpServer(app);
-  await once(server.listen(config.PORT, config.HOST), 'listening');
+  const server = app.listen(config.PORT, config.HOST, LISTEN_BACKLOG);
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  await once(server, 'listening');
 
   let maintenance = runMaintenance(services);
   const maintenanceTimer = setInterval(

@@ -29,7 +29,7 @@ it('makes no connection to a private address from the in-memory dispatcher', asy
   const remoteEndpoint = { host: '192.168.1.77', port: 80 };
   const server = await startTestServer({ isAddressAllowed: isPublicAddress, simulator: { remoteEndpoint } });
   expect(summarizeReply(await server.postLink(await server.signIn()))).toBe('502 adapterUnreachable');
-  expect(server.simulator.network.connectionAttempts).toMatchObject([{ target: 'dispatcher' }]);
+  expect(server.simulator.network.connectionAttempts).toMatchObject([{ serviceName: 'dispatcher' }]);
 });
 
 it('ignores an address in the request', async () => {
@@ -40,7 +40,7 @@ it('ignores an address in the request', async () => {
     dispatcher: localEndpoint,
   });
   expect(simulator.network.connectionAttempts).toMatchObject([
-    { target: 'dispatcher' },
-    { target: 'remote' },
+    { serviceName: 'dispatcher' },
+    { serviceName: 'remote' },
   ]);
 });

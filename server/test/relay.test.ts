@@ -3,14 +3,7 @@ import { CIRCUIT } from '../../dev/simulator/createSimulator';
 import { watchCommandReplySchema } from '../../shared/domain/watch/watchCommand';
 import { watchStateSchema } from '../../shared/domain/watch/watchState';
 import { findControl, LIGHTS_ON, repeatRequest, summarizeReply } from './support/createApiClient';
-import { startTestServer } from './support/startTestServer';
-
-async function startLinkedServer(options?: Parameters<typeof startTestServer>[0]) {
-  const server = await startTestServer(options);
-  const link = await server.createLink();
-  server.simulator.log.logins.length = 0;
-  return { ...server, ...link };
-}
+import { startLinkedServer } from './support/startTestServer';
 
 /** Moves the monotonic clock forward without running timers. */
 function advanceMonotonicClock(durationMs: number) {
@@ -57,6 +50,24 @@ describe('GET /relay/state', () => {
     advanceMonotonicClock(7_000);
     expect(summarizeReply(await readState(relayToken))).toBe('502 adapterUnreachable');
   });
+
+  it.each([
+    [2_000, 2],
+    [50, 1],
+  ])(
+    'replaces only a connection that floods: %i pushes at once give %i logins',
+    async (pushCount, expectedLoginCount) => {
+      const { readState, relayToken, simulator } = await startLinkedServer();
+      await readState(relayToken).expect(200);
+
+      for (let index = 0; index < pushCount; index += 1) {
+        simulator.panel.setCircuit(CIRCUIT.poolLight, index % 2 === 0);
+      }
+
+      await readState(relayToken).expect(200);
+      expect(simulator.log.logins).toHaveLength(expectedLoginCount);
+    },
+  );
 
   it('closes an idle connection', async () => {
     const server = await startLinkedServer({ environment: { RELAY_IDLE_SECONDS: '1' } });

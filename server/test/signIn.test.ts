@@ -1,8 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { EMAIL, OTHER_EMAIL, repeatRequest, summarizeReply } from './support/createApiClient';
-import { startTestServer } from './support/startTestServer';
-
-const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
+import { EMAIL, getWrongCode, OTHER_EMAIL, repeatRequest, summarizeReply } from './support/createApiClient';
+import { startProxiedServer, startTestServer } from './support/startTestServer';
 
 describe('a sign-in code', () => {
   it('is exchanged for an account token', async () => {
@@ -68,6 +66,12 @@ describe('a sign-in code', () => {
     const code = await server.requestCode();
     expect(await server.query('select * from sign_in_codes')).toHaveLength(1);
     expect(summarizeReply(await server.verifyCode(code))).toBe('200');
+  });
+
+  it('works after the phone has changed networks', async () => {
+    const { createProxiedClient } = await startProxiedServer();
+    const code = await createProxiedClient(1).requestCode();
+    expect(summarizeReply(await createProxiedClient(2).verifyCode(code))).toBe('200');
   });
 
   it('does not sign in another address', async () => {

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { CIRCUIT } from '../../dev/simulator/createSimulator';
 import { DEFAULT_WATCH_SETTINGS } from '../dev/spawnDevServer';
 import { findControl, summarizeReply } from './support/createApiClient';
-import { startTestServer } from './support/startTestServer';
+import { startLinkedServer, startTestServer } from './support/startTestServer';
 
 const OTHER_ADAPTER_ID = '00-C0-33-AA-BB-CC';
 
@@ -42,19 +41,31 @@ describe('POST /watch/link', () => {
     expect(server.simulator.log.logins).toEqual([]);
   });
 
-  it("replaces the account's previous link", async () => {
-    const server = await startTestServer();
-    const { accountToken, relayToken } = await server.createLink();
-    await server.readState(relayToken).expect(200);
-    await server.postLink(accountToken).expect(201);
-    expect(summarizeReply(await server.readState(relayToken))).toBe('401 unauthorized');
-    expect(server.simulator.network.openSocketCount).toBe(0);
+  it("invalidates the token of the account's previous link", async () => {
+    const { postLink, readState, accountToken, relayToken } = await startLinkedServer();
+    await postLink(accountToken).expect(201);
+    expect(summarizeReply(await readState(relayToken))).toBe('401 unauthorized');
+  });
+
+  it("closes the connection of the account's previous link", async () => {
+    const { postLink, readState, simulator, accountToken, relayToken } = await startLinkedServer();
+    await readState(relayToken).expect(200);
+    await postLink(accountToken).expect(201);
+    expect(simulator.network.openSocketCount).toBe(0);
+  });
+
+  it('replaces a link whose key is lost', async () => {
+    const { startInstance, accountToken } = await startLinkedServer();
+    const { postLink } = await startInstance({
+      ENCRYPTION_KEYS: `new:${Buffer.alloc(32).toString('base64')}`,
+    });
+    expect(summarizeReply(await postLink(accountToken))).toBe('201');
   });
 
   it('keeps the previous link when the login fails', async () => {
     const server = await startTestServer();
     const { accountToken, relayToken } = await server.createLink();
-    await server.postLink(accountToken, { credentials: { ...server.getCredentials(), password: 'wrong' } });
+    await server.tryPassword(accountToken, 'wrong');
     expect(summarizeReply(await server.readState(relayToken))).toBe('200');
   });
 
@@ -76,16 +87,22 @@ describe('GET /watch/link', () => {
     });
   });
 
-  it('reports the last contact, which is not written for each poll', async () => {
-    const server = await startTestServer();
-    const { accountToken, relayToken } = await server.createLink();
-    const getLastContact = async () => (await server.getLink(accountToken)).body.link.lastContactAt;
-    await server.readState(relayToken);
-    await expect.poll(getLastContact).not.toBeNull();
-    const firstContact = await getLastContact();
+  async function startContactedServer() {
+    const server = await startLinkedServer();
+    const getLastContact = async () => (await server.getLink(server.accountToken)).body.link.lastContactAt;
+    await server.readState(server.relayToken);
+    return { ...server, getLastContact };
+  }
 
-    await server.readState(relayToken);
+  it('reports the last contact', async () => {
+    const { getLastContact } = await startContactedServer();
+    await expect.poll(getLastContact).toEqual(expect.any(String));
+  });
 
+  it('keeps the last contact for another poll within a minute', async () => {
+    const { getLastContact, readState, relayToken } = await startContactedServer();
+    const firstContact = await vi.waitUntil(getLastContact);
+    await readState(relayToken);
     expect(await getLastContact()).toBe(firstContact);
   });
 });
@@ -133,64 +150,4 @@ describe('PUT /watch/link', () => {
     const reply = await server.putLink(accountToken, { linkId, credentials: server.getCredentials() });
     expect(summarizeReply(reply)).toBe('502 adapterMismatch');
   });
-});
-
-describe('DELETE /watch/link', () => {
-  it('deletes the row, closes the connection and invalidates the token', async () => {
-    const server = await startTestServer();
-    const { accountToken, relayToken } = await server.createLink();
-    await server.readState(relayToken).expect(200);
-
-    await server.revokeLink(accountToken).expect(204);
-
-    expect(summarizeReply(await server.sendCommand(relayToken))).toBe('401 unauthorized');
-    expect(await server.query('select * from watch_links')).toEqual([]);
-    expect(server.simulator.network.openSocketCount).toBe(0);
-  });
-
-  it('takes effect at once on another instance', async () => {
-    const server = await startTestServer();
-    const otherInstance = await server.startInstance();
-    const { accountToken, relayToken } = await server.createLink();
-    await otherInstance.readState(relayToken).expect(200);
-    await server.revokeLink(accountToken);
-    expect(summarizeReply(await otherInstance.readState(relayToken))).toBe('401 unauthorized');
-  });
-
-  it.each(['the same', 'another'])(
-    'stops a command that %s instance has accepted but not written',
-    async (instance) => {
-      const server = await startTestServer();
-      const relay = instance === 'another' ? await server.startInstance() : server;
-      const { accountToken, relayToken } = await server.createLink();
-      server.simulator.setFault('latency');
-      const reply = relay.sendCommand(relayToken).then(summarizeReply);
-      await expect.poll(() => server.simulator.network.openSocketCount).toBe(1);
-
-      await server.revokeLink(accountToken);
-
-      expect(await reply).toBe('401 unauthorized');
-      expect(server.simulator.log.writes).toEqual([]);
-    },
-  );
-
-  it('leaves a link with another linkId', async () => {
-    const server = await startTestServer();
-    const { accountToken, relayToken } = await server.createLink();
-    await server.revokeLink(accountToken, randomUUID()).expect(204);
-    expect(summarizeReply(await server.readState(relayToken))).toBe('200');
-  });
-});
-
-it('DELETE /account deletes the account with its sessions and link', async () => {
-  const server = await startTestServer();
-  const { accountToken, relayToken } = await server.createLink();
-  await server.readState(relayToken);
-
-  await server.deleteAccount(accountToken).expect(204);
-
-  const statement =
-    'select 1 from accounts union all select 1 from sessions union all select 1 from watch_links';
-  expect(await server.query(statement)).toEqual([]);
-  expect(server.simulator.network.openSocketCount).toBe(0);
 });

@@ -4,7 +4,6 @@ import type { CommandService } from '@/services/CommandService';
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { WatchAccessService } from '@/services/watchAccess/WatchAccessService';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
-import { ControllerError } from '@shared/controller/ControllerError';
 import { executeWatchCommand } from '@shared/controller/executeWatchCommand';
 import {
   WATCH_COMMAND_EXPIRY_MS,
@@ -60,7 +59,8 @@ export class WatchResponder {
       case 'getContext':
         return { result: await this.readContext(receivedAt) };
       case 'command':
-        return isExpired(request.sentAt)
+        // An expired command opens no connection.
+        return getElapsedMs(request.sentAt) >= WATCH_COMMAND_EXPIRY_MS
           ? { error: { code: 'expired', message: describeExpiry(request.sentAt) } }
           : { result: await this.executeCommand(request.command, request.sentAt, receivedAt) };
       case 'getRelayCredentials':
@@ -90,14 +90,10 @@ export class WatchResponder {
       const result = await executeWatchCommand(command, {
         connection: controller,
         circuitSettings: this.stores.circuitSettings.getState(),
+        sentAt,
         receivedAt,
         sendCommand: (controllerCommand, options) =>
           commands.sendCommand(controllerCommand, 'watch', options),
-        beforeWrite: async () => {
-          if (isExpired(sentAt)) {
-            throw new ControllerError('expired', describeExpiry(sentAt));
-          }
-        },
       });
       return { ...result, state: this.buildState(this.getStatus()) };
     });
@@ -111,14 +107,6 @@ export class WatchResponder {
     const settings = getWatchSettings(this.stores, this.dependencies.locale);
     return buildWatchState({ status, ...this.stores.stateCache.getState(), settings });
   }
-}
-
-/**
- * The monotonic clock sees neither the time that a message waits for JavaScript to run nor the time that the phone
- * sleeps, so `sentAt` is checked too. A paired watch shares the phone's wall clock.
- */
-function isExpired(sentAt: number): boolean {
-  return getElapsedMs(sentAt) >= WATCH_COMMAND_EXPIRY_MS;
 }
 
 function describeExpiry(sentAt: number): string {

@@ -4,6 +4,14 @@ import { UNUSED_CUTOFF, type Database } from '../db/database';
 import { accounts, sessions } from '../db/schema';
 import { ApiError } from '../http/ApiError';
 
+export interface AccountSession {
+  accountId: string;
+  email: string;
+  tokenHash: string;
+  /** The value at authentication. */
+  revocationCount: number;
+}
+
 export class AccountRepository {
   constructor(private readonly db: Database) {}
 
@@ -24,17 +32,29 @@ export class AccountRepository {
     return accountToken;
   }
 
-  /** Returns the account id, and extends the session. Throws 'unauthorized'. */
-  async authenticate(accountToken: string): Promise<string> {
+  /** Extends the session. Throws 'unauthorized'. */
+  async authenticate(accountToken: string): Promise<AccountSession> {
+    const tokenHash = hashToken(accountToken);
     const [session] = await this.db
       .update(sessions)
       .set({ lastUsedAt: sql`now()` })
-      .where(and(eq(sessions.tokenHash, hashToken(accountToken)), gt(sessions.lastUsedAt, UNUSED_CUTOFF)))
-      .returning({ accountId: sessions.accountId });
+      .from(accounts)
+      .where(
+        and(
+          eq(sessions.tokenHash, tokenHash),
+          gt(sessions.lastUsedAt, UNUSED_CUTOFF),
+          eq(accounts.id, sessions.accountId),
+        ),
+      )
+      .returning({
+        accountId: accounts.id,
+        email: accounts.email,
+        revocationCount: sessions.revocationCount,
+      });
     if (!session) {
       throw new ApiError('unauthorized', 'The account token is unknown or expired');
     }
-    return session.accountId;
+    return { ...session, tokenHash };
   }
 
   async deleteSession(accountToken: string): Promise<void> {

@@ -1,9 +1,17 @@
 import { createTransport, type Transporter } from 'nodemailer';
 import { SIGN_IN_CODE_LIFETIME_MINUTES as MINUTES } from '../../../shared/domain/input/signIn';
 import type { Language } from '../../../shared/domain/language';
-import { ApiError } from '../http/ApiError';
 
-const SMTP_TIMEOUT_MS = 5_000;
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+/** Bounds the whole delivery, because a server that sends a byte now and then never reaches an idle timeout. */
+const DELIVERY_TIMEOUT_MS = 10_000;
+
+export interface MailFailure {
+  /** The mail server was still working at the timeout, and may deliver the message. */
+  mayArrive: boolean;
+  cause: Error;
+}
 
 interface MailTemplate {
   subject: string;
@@ -38,15 +46,17 @@ export class CodeMailer {
   ) {
     this.transport = createTransport({
       url: smtpUrl,
-      dnsTimeout: SMTP_TIMEOUT_MS,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
+      dnsTimeout: CONNECTION_TIMEOUT_MS,
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      greetingTimeout: CONNECTION_TIMEOUT_MS,
+      socketCloseTimeout: 0,
     });
   }
 
-  async sendCode(email: string, code: string, language: Language): Promise<void> {
+  /** Resolves with null when the mail server has accepted the message. */
+  async sendCode(email: string, code: string, language: Language): Promise<MailFailure | null> {
     const { subject, introduction, conclusion } = TEMPLATES[language];
+    const signal = AbortSignal.timeout(DELIVERY_TIMEOUT_MS);
     try {
       await this.transport.sendMail({
         from: { name: 'Warmside', address: this.senderAddress },
@@ -54,12 +64,14 @@ export class CodeMailer {
         headers: { 'Content-Language': language, 'Auto-Submitted': 'auto-generated' },
         subject,
         text: `${introduction}\n\n${code}\n\n${conclusion}\n`,
+        signal,
       });
+      return null;
     } catch (error) {
       // The text of an SMTP error can quote the recipient, so only its codes are kept.
       const { code: errorCode, responseCode } = error as { code?: string; responseCode?: number };
       const cause = new Error(`SMTP failed with code ${errorCode} and responseCode ${responseCode}`);
-      throw new ApiError('mailUnavailable', 'The mail server did not accept the message', { cause });
+      return { mayArrive: signal.aborted, cause };
     }
   }
 }

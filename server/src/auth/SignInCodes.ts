@@ -1,97 +1,86 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../shared/domain/input/signIn';
+import { SIGN_IN_CODE_LENGTH } from '../../../shared/domain/input/signIn';
 import type { Language } from '../../../shared/domain/language';
-import type { KeyedHash } from '../crypto/keyedHash';
-import type { Database } from '../db/database';
-import { signInCodes } from '../db/schema';
-import { ApiError } from '../http/ApiError';
-import { DAY_SECONDS, HOUR_SECONDS, type CreateRateLimit, type RateLimit } from '../http/RateLimit';
+import { ApiError, hasErrorCode } from '../http/ApiError';
+import {
+  consumeCounters,
+  countFailure,
+  DAY_SECONDS,
+  HOUR_SECONDS,
+  refundCounters,
+  type GetCounter,
+} from '../http/RateLimit';
 import type { CodeMailer } from './CodeMailer';
+import type { ClientCode, SignInCodeRepository } from './SignInCodeRepository';
 
-const MAX_ATTEMPT_COUNT = 5;
+// A limit by email alone is shared with strangers, so it is far above what one client can use.
+const SENDS_BY_CLIENT = { name: 'sendsByNetwork', maxCount: 30, windowSeconds: HOUR_SECONDS };
+const SENDS_BY_EMAIL_AND_CLIENT = {
+  name: 'sendsByEmailAndNetwork',
+  maxCount: 5,
+  windowSeconds: HOUR_SECONDS,
+};
+const SENDS_BY_EMAIL = { name: 'sendsByEmail', maxCount: 100, windowSeconds: HOUR_SECONDS };
+const ATTEMPTS_BY_CLIENT = { name: 'attemptsByNetwork', maxCount: 60, windowSeconds: HOUR_SECONDS };
+const WRONG_CODES_BY_EMAIL_AND_CLIENT = {
+  name: 'wrongCodesByEmailAndNetwork',
+  maxCount: 15,
+  windowSeconds: DAY_SECONDS,
+};
+const WRONG_CODES_BY_EMAIL = { name: 'wrongCodesByEmail', maxCount: 200, windowSeconds: DAY_SECONDS };
 
 /** Mails and checks sign-in codes. It never reads the accounts, so no reply can reveal whether one exists. */
 export class SignInCodes {
-  private readonly sendsByEmail: RateLimit;
-  private readonly sendsByNetwork: RateLimit;
-  private readonly attemptsByNetwork: RateLimit;
-  private readonly wrongCodesByEmail: RateLimit;
-
   constructor(
-    private readonly db: Database,
-    private readonly hash: KeyedHash,
+    private readonly codes: SignInCodeRepository,
     private readonly mailer: CodeMailer,
-    createLimit: CreateRateLimit,
-  ) {
-    this.sendsByEmail = createLimit({ name: 'sendsByEmail', maxCount: 5, windowSeconds: HOUR_SECONDS });
-    this.sendsByNetwork = createLimit({ name: 'sendsByNetwork', maxCount: 30, windowSeconds: HOUR_SECONDS });
-    this.attemptsByNetwork = createLimit({
-      name: 'attemptsByNetwork',
-      maxCount: 60,
-      windowSeconds: HOUR_SECONDS,
-    });
-    this.wrongCodesByEmail = createLimit({
-      name: 'wrongCodesByEmail',
-      maxCount: 15,
-      windowSeconds: DAY_SECONDS,
-    });
-  }
+    private readonly getCounter: GetCounter,
+  ) {}
 
+  /** A failure uses up no limit, and leaves the previous code valid. */
   async sendCode(email: string, language: Language, clientNetwork: string): Promise<void> {
-    await this.sendsByNetwork.consume(clientNetwork);
-    await this.sendsByEmail.consume(email);
+    const counters = [
+      this.getCounter(SENDS_BY_CLIENT, clientNetwork),
+      this.getCounter(SENDS_BY_EMAIL_AND_CLIENT, email, clientNetwork),
+      this.getCounter(SENDS_BY_EMAIL, email),
+    ];
+    await consumeCounters(counters);
     const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-    // The mail goes first, so that an SMTP outage leaves the previous code valid.
+    const clientCode = { email, code, clientNetwork };
     try {
-      await this.mailer.sendCode(email, code, language);
+      await this.deliverCode(clientCode, language);
     } catch (error) {
-      await this.sendsByEmail.refund(email);
+      await refundCounters(counters);
       throw error;
     }
-    const values = {
-      codeHash: this.hash('code', email, code),
-      attemptCount: 0,
-      expiresAt: sql`now() + make_interval(mins => ${SIGN_IN_CODE_LIFETIME_MINUTES})`,
-    };
-    await this.db
-      .insert(signInCodes)
-      .values({ emailHash: this.hash('email', email), ...values })
-      .onConflictDoUpdate({ target: signInCodes.emailHash, set: values });
+    await this.codes.deleteEarlierCodes(clientCode);
   }
 
   /** Resolves once for each code. Otherwise throws 'wrongCode', 'codeExpired' or 'rateLimited'. */
   async redeemCode(email: string, code: string, clientNetwork: string): Promise<void> {
-    await this.attemptsByNetwork.consume(clientNetwork);
-    await this.wrongCodesByEmail.countFailures(
-      email,
-      (error) => error instanceof ApiError && error.code === 'wrongCode',
-      () => this.attemptCode(email, code),
+    await this.getCounter(ATTEMPTS_BY_CLIENT, clientNetwork).consume();
+    await countFailure(
+      [
+        this.getCounter(WRONG_CODES_BY_EMAIL_AND_CLIENT, email, clientNetwork),
+        this.getCounter(WRONG_CODES_BY_EMAIL, email),
+      ],
+      (error) => hasErrorCode(error, 'wrongCode'),
+      () => this.codes.redeemCode({ email, code, clientNetwork }),
     );
   }
 
-  /** Each statement is atomic, so concurrent requests can neither exceed the attempts nor both delete the code. */
-  private async attemptCode(email: string, code: string): Promise<void> {
-    const isForEmail = eq(signInCodes.emailHash, this.hash('email', email));
-    const counted = await this.db
-      .update(signInCodes)
-      .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
-      .where(
-        and(
-          isForEmail,
-          gt(signInCodes.expiresAt, sql`now()`),
-          lt(signInCodes.attemptCount, MAX_ATTEMPT_COUNT),
-        ),
-      );
-    if (counted.rowCount === 0) {
-      const message = `code: Expired, already used or tried ${MAX_ATTEMPT_COUNT} times`;
-      throw new ApiError('codeExpired', message, { field: 'code' });
+  /** The code is stored first, and kept unless its mail cannot arrive, so every code that arrives works. */
+  private async deliverCode(clientCode: ClientCode, language: Language): Promise<void> {
+    await this.codes.insertCode(clientCode);
+    const failure = await this.mailer.sendCode(clientCode.email, clientCode.code, language);
+    if (!failure) {
+      return;
     }
-    const deleted = await this.db
-      .delete(signInCodes)
-      .where(and(isForEmail, eq(signInCodes.codeHash, this.hash('code', email, code))));
-    if (deleted.rowCount === 0) {
-      throw new ApiError('wrongCode', 'code: Differs from the latest mailed code', { field: 'code' });
+    if (!failure.mayArrive) {
+      await this.codes.deleteCode(clientCode);
     }
+    throw new ApiError('mailUnavailable', 'The mail server did not accept the message', {
+      cause: failure.cause,
+    });
   }
 }

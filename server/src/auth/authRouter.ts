@@ -24,7 +24,7 @@ export function createAuthRouter({ signInCodes, accounts, linkService }: Service
   });
 
   router.delete('/account', async (request, response) => {
-    const accountId = await accounts.authenticate(getBearerToken(request));
+    const { accountId } = await accounts.authenticate(getBearerToken(request));
     await linkService.revokeLink(accountId);
     await accounts.deleteAccount(accountId);
     response.status(204).end();

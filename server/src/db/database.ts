@@ -6,8 +6,14 @@ import type { Logger } from 'pino';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
-/** Bounds both the wait for a connection and a query, so that an outage is reported within the watch's 8 s. */
-const TIMEOUT_MS = 3_500;
+// With the wait for a connection, each of these reports an outage within the watch's 8 s.
+const CONNECTION_TIMEOUT_MS = 3_500;
+
+/** PostgreSQL cancels the statement itself, so it cannot commit or hold a backend after its request has failed. */
+const STATEMENT_TIMEOUT_MS = 3_000;
+
+/** For a server that does not answer at all. */
+const QUERY_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1_000;
 
 const MIGRATION_LOCK_ID = 1;
 
@@ -20,8 +26,9 @@ export const UNUSED_CUTOFF = sql`now() - interval '1 year'`;
 export function openDatabase(connectionString: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: TIMEOUT_MS,
-    query_timeout: TIMEOUT_MS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
   });
   // Without a listener, the loss of an idle connection would end the process.
   pool.on('error', (error) => logger.warn({ error }, 'An idle database connection failed'));
@@ -30,7 +37,7 @@ export function openDatabase(connectionString: string, logger: Logger): Database
 
 /** An advisory lock lets several instances start at once. */
 export async function applyMigrations(connectionString: string, migrationsFolder: string): Promise<void> {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: TIMEOUT_MS });
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   await client.connect();
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);

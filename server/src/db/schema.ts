@@ -3,6 +3,7 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   timestamp,
@@ -18,13 +19,19 @@ export const accounts = pgTable('accounts', {
   lastSignInAt: timestamp('last_sign_in_at', WITH_TIMEZONE).notNull().defaultNow(),
 });
 
-/** One row for each address, so a new code replaces the previous one. */
-export const signInCodes = pgTable('sign_in_codes', {
-  emailHash: text('email_hash').primaryKey(),
-  codeHash: text('code_hash').notNull(),
-  attemptCount: integer('attempt_count').notNull().default(0),
-  expiresAt: timestamp('expires_at', WITH_TIMEZONE).notNull(),
-});
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    codeHash: text('code_hash').primaryKey(),
+    emailHash: text('email_hash').notNull(),
+    /** The client that requested the code. */
+    clientHash: text('client_hash').notNull().default(''),
+    /** The attempts of that client. */
+    attemptCount: integer('attempt_count').notNull().default(0),
+    expiresAt: timestamp('expires_at', WITH_TIMEZONE).notNull(),
+  },
+  (table) => [index('sign_in_codes_email_hash_index').on(table.emailHash)],
+);
 
 export const sessions = pgTable(
   'sessions',
@@ -34,6 +41,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => accounts.id, { onDelete: 'cascade' }),
     lastUsedAt: timestamp('last_used_at', WITH_TIMEZONE).notNull().defaultNow(),
+    /** Increases with each revocation by the account, which so cancels a link whose login is in progress. */
+    revocationCount: integer('revocation_count').notNull().default(0),
   },
   (table) => [index('sessions_account_id_index').on(table.accountId)],
 );
@@ -54,6 +63,8 @@ export const watchLinks = pgTable('watch_links', {
   isPasswordRejected: boolean('is_password_rejected').notNull().default(false),
   linkedAt: timestamp('linked_at', WITH_TIMEZONE).notNull().defaultNow(),
   lastContactAt: timestamp('last_contact_at', WITH_TIMEZONE),
+  /** The latest `sentAt` for each command key. */
+  commandTimes: jsonb('command_times').$type<Record<string, number>>().notNull().default({}),
 });
 
 /** rate-limiter-flexible requires these columns, in this order. `expire` is in epoch milliseconds. */

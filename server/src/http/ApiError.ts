@@ -8,6 +8,7 @@ export const ERROR_STATUSES = {
   unauthorized: 401,
   notFound: 404,
   linkNotFound: 404,
+  linkCancelled: 409,
   payloadTooLarge: 413,
   rateLimited: 429,
   internalError: 500,
@@ -18,6 +19,7 @@ export const ERROR_STATUSES = {
   adapterUnreachable: 502,
   databaseUnavailable: 503,
   mailUnavailable: 503,
+  overloaded: 503,
 } as const;
 
 export type ApiErrorCode = keyof typeof ERROR_STATUSES;
@@ -49,6 +51,10 @@ export class ApiError extends Error {
   ) {
     super(message, details);
   }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
 }
 
 export function createDatabaseOutageError(cause: unknown): ApiError {

@@ -1,10 +1,5 @@
 import { getTableName } from 'drizzle-orm';
-import {
-  RateLimiterMemory,
-  RateLimiterPostgres,
-  RateLimiterRes,
-  type RateLimiterAbstract,
-} from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, type RateLimiterAbstract } from 'rate-limiter-flexible';
 import type { KeyedHash } from '../crypto/keyedHash';
 import type { Database } from '../db/database';
 import { rateLimits } from '../db/schema';
@@ -19,62 +14,83 @@ export interface RateLimitRule {
   windowSeconds: number;
 }
 
-export type CreateRateLimit = (rule: RateLimitRule) => RateLimit;
+/** Returns the counter of `subject`, such as an email address and a client, under `rule`. */
+export type GetCounter = (rule: RateLimitRule, ...subject: string[]) => Counter;
 
-/** Counts requests by subject, such as an email address, in a fixed window. */
-export class RateLimit {
+/** The count of one subject in a fixed window. */
+export class Counter {
   constructor(
     private readonly limiter: RateLimiterAbstract,
-    private readonly getKey: (subject: string) => string,
+    private readonly key: string,
   ) {}
 
-  /** Throws 'rateLimited' when `subject` has used up the window. */
-  async consume(subject: string): Promise<void> {
-    try {
-      await this.limiter.consume(this.getKey(subject));
-    } catch (thrown) {
-      if (thrown instanceof RateLimiterRes) {
-        const retryAfterSeconds = Math.max(1, Math.ceil(thrown.msBeforeNext / 1_000));
-        throw new ApiError('rateLimited', `Too many requests; retry in ${retryAfterSeconds} s`, {
-          retryAfterSeconds,
-        });
-      }
-      throw createDatabaseOutageError(thrown);
-    }
-  }
-
-  /**
-   * Runs `attempt`, and counts it only if `isCounted` accepts its error. It is counted beforehand and refunded
-   * afterwards, so concurrent attempts cannot exceed the limit.
-   */
-  async countFailures<Result>(
-    subject: string,
-    isCounted: (error: unknown) => boolean,
-    attempt: () => Promise<Result>,
-  ): Promise<Result> {
-    await this.consume(subject);
-    let shouldRefund = true;
-    try {
-      return await attempt();
-    } catch (error) {
-      shouldRefund = !isCounted(error);
-      throw error;
-    } finally {
-      if (shouldRefund) {
-        await this.refund(subject);
-      }
+  /** Throws 'rateLimited' when the window is used up. A refused request is not counted. */
+  async consume(): Promise<void> {
+    const { consumedPoints, msBeforeNext } = await this.limiter.penalty(this.key).catch(throwOutage);
+    if (consumedPoints > this.limiter.points) {
+      await this.refund();
+      const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / 1_000));
+      const message = `Too many requests; retry in ${retryAfterSeconds} s`;
+      throw new ApiError('rateLimited', message, { retryAfterSeconds });
     }
   }
 
   /** Never rejects: a refund that fails only leaves the limit stricter. */
-  async refund(subject: string): Promise<void> {
-    await this.limiter.reward(this.getKey(subject)).catch(() => undefined);
+  async refund(): Promise<void> {
+    await this.limiter.reward(this.key).catch(() => undefined);
+  }
+
+  /** Counts a request that has already happened, so it is never refused. */
+  async increment(): Promise<void> {
+    await this.limiter.penalty(this.key).catch(throwOutage);
+  }
+
+  async isZero(): Promise<boolean> {
+    return !(await this.limiter.get(this.key).catch(throwOutage))?.consumedPoints;
+  }
+}
+
+/** Consumes every counter or none, so that a client beyond its own limit takes nothing from a shared one. */
+export async function consumeCounters(counters: Counter[]): Promise<void> {
+  for (const [index, counter] of counters.entries()) {
+    try {
+      await counter.consume();
+    } catch (error) {
+      await refundCounters(counters.slice(0, index));
+      throw error;
+    }
+  }
+}
+
+export async function refundCounters(counters: Counter[]): Promise<void> {
+  await Promise.all(counters.map((counter) => counter.refund()));
+}
+
+/**
+ * Runs `attempt`, and counts it only if `isCounted` accepts its error. It is counted beforehand and refunded
+ * afterwards, so concurrent attempts cannot exceed a limit.
+ */
+export async function countFailure<Result>(
+  counters: Counter[],
+  isCounted: (error: unknown) => boolean,
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  await consumeCounters(counters);
+  try {
+    const result = await attempt();
+    await refundCounters(counters);
+    return result;
+  } catch (error) {
+    if (!isCounted(error)) {
+      await refundCounters(counters);
+    }
+    throw error;
   }
 }
 
 /** The counters are shared by all instances and survive a restart. Their subjects are stored hashed. */
-export function createDatabaseRateLimitFactory(db: Database, hash: KeyedHash): CreateRateLimit {
-  return ({ name, maxCount, windowSeconds }) => {
+export function createDatabaseCounters(db: Database, hash: KeyedHash): GetCounter {
+  return ({ name, maxCount, windowSeconds }, ...subject) => {
     const limiter = new RateLimiterPostgres({
       storeClient: db.$client,
       storeType: 'pool',
@@ -85,12 +101,16 @@ export function createDatabaseRateLimitFactory(db: Database, hash: KeyedHash): C
       points: maxCount,
       duration: windowSeconds,
     });
-    return new RateLimit(limiter, (subject) => hash(name, subject));
+    return new Counter(limiter, hash(name, ...subject));
   };
 }
 
-export const createMemoryRateLimit: CreateRateLimit = ({ name, maxCount, windowSeconds }) =>
-  new RateLimit(
-    new RateLimiterMemory({ keyPrefix: name, points: maxCount, duration: windowSeconds }),
-    (subject) => subject,
-  );
+/** Returns a function that gives the counter of a subject, in this instance's memory. */
+export function createMemoryCounters(rule: RateLimitRule): (subject: string) => Counter {
+  const limiter = new RateLimiterMemory({ points: rule.maxCount, duration: rule.windowSeconds });
+  return (subject) => new Counter(limiter, subject);
+}
+
+function throwOutage(cause: unknown): never {
+  throw createDatabaseOutageError(cause);
+}

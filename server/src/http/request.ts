@@ -8,6 +8,9 @@ const MAX_BODY_BYTES = 32 * 1024;
 /** A provider commonly gives one subscriber a /56, any address of which the subscriber can use. */
 const IPV6_PREFIX_LENGTH = 56;
 
+/** Some proxies report "192.0.2.1:4711" or "[2001:db8::1]:4711". */
+const ADDRESS_WITH_PORT_PATTERN = /^(?:([\d.]+)|\[(.+)\])(?::\d+)?$/;
+
 const parseJson = express.json({ limit: MAX_BODY_BYTES, type: () => true });
 
 /** Replaces the parser's errors, which quote the body and so may hold a password. */
@@ -43,7 +46,8 @@ export function getBearerToken(request: Request): string {
 }
 
 /** Returns the client's IPv4 address or IPv6 prefix, for rate limits. */
-export function getClientNetwork({ ip = '' }: Request): string {
+export function getClientNetwork(request: Request): string {
+  const ip = (request.ip ?? '').replace(ADDRESS_WITH_PORT_PATTERN, '$1$2');
   if (!ipaddr.isValid(ip)) {
     return 'unknown';
   }

@@ -1,5 +1,9 @@
+import { ApiError } from '../http/ApiError';
 import type { LinkRow } from '../watch-link/LinkRepository';
 import { LinkConnection, type ConnectionDependencies } from './LinkConnection';
+
+/** More handshakes than this would delay the commands of the watches that are already connected. */
+const MAX_OPENINGS_PER_SECOND = 200;
 
 interface Entry {
   connection: LinkConnection;
@@ -11,12 +15,15 @@ interface Entry {
 /** Holds at most one connection for each link, and closes it `idleTimeoutMs` after its last request. */
 export class ConnectionPool {
   private readonly entries = new Map<string, Entry>();
+  /** `performance.now()` at each opening of the last second. */
+  private openingTimes: number[] = [];
 
   constructor(
     private readonly dependencies: ConnectionDependencies,
     private readonly idleTimeoutMs: number,
   ) {}
 
+  /** Throws 'overloaded', without running `task`, when the link has no connection and cannot open one now. */
   async useConnection<Result>(
     link: LinkRow,
     task: (connection: LinkConnection) => Promise<Result>,
@@ -51,6 +58,7 @@ export class ConnectionPool {
     if (existingEntry && existingEntry.credentialsVersion >= credentialsVersion) {
       return existingEntry;
     }
+    this.admitOpening();
     this.close(id);
     const entry = {
       connection: new LinkConnection(id, this.dependencies),
@@ -59,5 +67,15 @@ export class ConnectionPool {
     };
     this.entries.set(id, entry);
     return entry;
+  }
+
+  private admitOpening(): void {
+    const now = performance.now();
+    this.openingTimes = this.openingTimes.filter((time) => now - time < 1_000);
+    if (this.openingTimes.length >= MAX_OPENINGS_PER_SECOND) {
+      const message = `${MAX_OPENINGS_PER_SECOND} adapter connections have opened within a second`;
+      throw new ApiError('overloaded', message, { retryAfterSeconds: 1 });
+    }
+    this.openingTimes.push(now);
   }
 }

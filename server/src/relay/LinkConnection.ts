@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { SerialQueue } from '../../../shared/async/SerialQueue';
 import { ControllerConnection, POLL_INTERVAL_MS } from '../../../shared/controller/ControllerConnection';
 import { ControllerError } from '../../../shared/controller/ControllerError';
 import type { OpenedPath } from '../../../shared/controller/ReconnectingClient';
@@ -24,6 +25,8 @@ export interface ConnectionDependencies {
 /** The adapter connection of one link. Pushes and polls keep its snapshot current. */
 export class LinkConnection {
   readonly controller: ControllerConnection;
+  /** Makes the checks of concurrent commands finish in the order in which the database applied them. */
+  readonly checkQueue = new SerialQueue();
   /** `performance.now()` at the latest snapshot. */
   private snapshotReceivedAt = 0;
   private decrypted: { envelope: string; settings: WatchSettings } | null = null;

@@ -1,9 +1,11 @@
 import type { Logger } from 'pino';
+import { ControllerError } from '../../../shared/controller/ControllerError';
 import { executeWatchCommand } from '../../../shared/controller/executeWatchCommand';
-import type { WatchCommand, WatchCommandReply } from '../../../shared/domain/watch/watchCommand';
+import { getCommandKey, type Command } from '../../../shared/domain/command';
+import type { RelayCommand, WatchCommandReply } from '../../../shared/domain/watch/watchCommand';
 import type { WatchState } from '../../../shared/domain/watch/watchState';
 import { ApiError, toApiError } from '../http/ApiError';
-import { createMemoryRateLimit } from '../http/RateLimit';
+import { createMemoryCounters } from '../http/RateLimit';
 import type { LinkRepository, LinkRow } from '../watch-link/LinkRepository';
 import { toAdapterApiError } from './adapterAccess';
 import type { ConnectionPool } from './ConnectionPool';
@@ -15,9 +17,15 @@ const STATE_TIMEOUT_MS = 7_500;
 /** The last contact is written at most this often, rather than for each poll. */
 const CONTACT_RESOLUTION_MS = 60_000;
 
+export interface CommandRequest {
+  command: RelayCommand;
+  receivedAt: number;
+  isClientConnected(): boolean;
+}
+
 /** Serves a relay token. Each `receivedAt` is `performance.now()` at the start of the request. */
 export class RelayService {
-  private readonly requestsByLink = createMemoryRateLimit({
+  private readonly getRequestCounter = createMemoryCounters({
     name: 'requestsByLink',
     maxCount: 120,
     windowSeconds: 60,
@@ -32,7 +40,7 @@ export class RelayService {
   /** Never cached, so a revocation applies to the next request on every instance. */
   async authenticate(relayToken: string): Promise<LinkRow> {
     const link = requireLink(await this.links.findByToken(relayToken));
-    await this.requestsByLink.consume(link.id);
+    await this.getRequestCounter(link.id).consume();
     if (Date.now() - (link.lastContactAt?.getTime() ?? 0) >= CONTACT_RESOLUTION_MS) {
       this.links
         .recordContact(link.id)
@@ -42,50 +50,67 @@ export class RelayService {
   }
 
   readState(link: LinkRow, receivedAt: number): Promise<WatchState> {
-    return this.connections.useConnection(link, async (connection) => {
-      const settings = connection.getSettings(link);
-      await connection.waitForCurrentSnapshot(receivedAt + STATE_TIMEOUT_MS);
-      const state = connection.buildState(settings);
-      if (state.status === 'offline') {
-        throw await this.getConnectionError(link, connection);
-      }
-      return state;
-    });
+    return this.connections.useConnection(link, (connection) =>
+      this.readCurrentState(link, connection, receivedAt),
+    );
   }
 
   /** Rejects only when nothing was written. */
-  executeCommand(link: LinkRow, command: WatchCommand, receivedAt: number): Promise<WatchCommandReply> {
+  executeCommand(link: LinkRow, request: CommandRequest): Promise<WatchCommandReply> {
+    const { sentAt, ...watchCommand } = request.command;
     return this.connections.useConnection(link, async (connection) => {
       const settings = connection.getSettings(link);
       let linkCheckError: unknown;
-      const result = await executeWatchCommand(command, {
-        connection: connection.controller,
-        circuitSettings: settings.circuitSettings,
-        receivedAt,
-        beforeWrite: () =>
-          this.assertNotRevoked(link).catch((error: unknown) => {
+      const checkCommand = async (command: Command): Promise<void> => {
+        const commandKey = getCommandKey(command);
+        const { commandTimes } = await connection.checkQueue
+          .enqueue(async () => requireLink(await this.links.recordCommand(link.id, commandKey, sentAt)))
+          .catch((error: unknown) => {
             linkCheckError = error;
             throw error;
-          }),
+          });
+        if (commandTimes[commandKey] !== sentAt) {
+          throw new ControllerError('superseded', `${commandKey} has a command later than sentAt ${sentAt}`);
+        }
+        if (!request.isClientConnected()) {
+          throw new ControllerError('cancelled', 'The client has disconnected');
+        }
+      };
+      const result = await executeWatchCommand(watchCommand, {
+        connection: connection.controller,
+        circuitSettings: settings.circuitSettings,
+        sentAt,
+        receivedAt: request.receivedAt,
+        checkCommand,
       });
-      if (result.outcome === 'notWritten' && linkCheckError) {
+      if (result.outcome !== 'notWritten') {
+        return { ...result, state: connection.buildState(settings) };
+      }
+      if (linkCheckError) {
         throw linkCheckError;
       }
-      if (result.outcome === 'notWritten' && !connection.controller.getSnapshot()) {
-        throw await this.getConnectionError(link, connection);
-      }
-      return { ...result, state: connection.buildState(settings) };
+      return { ...result, state: await this.readCurrentState(link, connection, request.receivedAt) };
     });
   }
 
-  private async assertNotRevoked(link: LinkRow): Promise<void> {
-    requireLink(await this.links.findById(link.id));
+  private async readCurrentState(
+    link: LinkRow,
+    connection: LinkConnection,
+    receivedAt: number,
+  ): Promise<WatchState> {
+    const settings = connection.getSettings(link);
+    await connection.waitForCurrentSnapshot(receivedAt + STATE_TIMEOUT_MS);
+    const state = connection.buildState(settings);
+    if (state.status === 'offline') {
+      throw await this.getConnectionError(link, connection);
+    }
+    return state;
   }
 
   private async getConnectionError(link: LinkRow, connection: LinkConnection): Promise<ApiError> {
     const status = connection.controller.getStatus();
     if (status.phase === 'closed') {
-      await this.assertNotRevoked(link);
+      requireLink(await this.links.findById(link.id));
     }
     if (status.phase !== 'offline') {
       return toAdapterApiError('timeout');

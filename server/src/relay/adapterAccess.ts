@@ -3,6 +3,7 @@ import type { ControllerErrorCode } from '../../../shared/controller/ControllerE
 import { openRemoteScreenLogic } from '../../../shared/controller/screenlogic/openScreenLogic';
 import type { ConnectTcp, Endpoint } from '../../../shared/controller/transport';
 import { ApiError } from '../http/ApiError';
+import { limitReceiveRate } from '../net/limitReceiveRate';
 import type { Credentials } from '../watch-link/schemas';
 
 /** How the server reaches adapters. No request can supply an address. */
@@ -20,8 +21,16 @@ export type OpenAdapter = (
 ) => Promise<OpenedClient>;
 
 export function createAdapterOpener(network: AdapterNetwork): OpenAdapter {
+  const connectTcp = limitReceiveRate(network.connectTcp);
   return ({ systemName, password, adapterId }, signal) =>
-    openRemoteScreenLogic({ ...network, systemName, password, expectedAdapterId: adapterId, signal });
+    openRemoteScreenLogic({
+      ...network,
+      connectTcp,
+      systemName,
+      password,
+      expectedAdapterId: adapterId,
+      signal,
+    });
 }
 
 /** Takes only the code, because a ControllerError's message can name the pool's address. */

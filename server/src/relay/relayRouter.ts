@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { watchCommandSchema } from '../../../shared/domain/watch/watchCommand';
+import { relayCommandSchema } from '../../../shared/domain/watch/watchCommand';
 import { getBearerToken, parseInput } from '../http/request';
 import type { Services } from '../services';
 
@@ -20,8 +20,12 @@ export function createRelayRouter({ relay }: Services): Router {
 
   router.post('/relay/command', async (request, response) => {
     const link = await relay.authenticate(getBearerToken(request));
-    const command = parseInput(watchCommandSchema, request.body);
-    response.json(await relay.executeCommand(link, command, response.locals.receivedAt));
+    const reply = await relay.executeCommand(link, {
+      command: parseInput(relayCommandSchema, request.body),
+      receivedAt: response.locals.receivedAt,
+      isClientConnected: () => request.socket.writable,
+    });
+    response.json(reply);
   });
 
   return router;

@@ -1,12 +1,13 @@
-import { and, eq, notLike, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, notLike, or, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Logger } from 'pino';
 import { watchSettingsSchema, type WatchSettings } from '../../../shared/domain/watch/watchState';
+import type { AccountSession } from '../auth/AccountRepository';
 import type { Cipher } from '../crypto/Cipher';
 import { createToken, hashToken } from '../crypto/tokens';
 import type { Database } from '../db/database';
-import { watchLinks } from '../db/schema';
-import { pinnedCredentialsSchema, type PinnedCredentials } from './schemas';
+import { sessions, watchLinks } from '../db/schema';
+import { pinnedCredentialsSchema, type CreatedLink, type PinnedCredentials } from './schemas';
 
 export type LinkRow = typeof watchLinks.$inferSelect;
 type LinkIdentity = Pick<LinkRow, 'id' | 'accountId'>;
@@ -43,13 +44,16 @@ export class LinkRepository {
     return this.findOne(eq(watchLinks.accountId, accountId));
   }
 
-  /** Overwrites the account's previous link in the same statement. */
+  /**
+   * Overwrites the account's previous link. Returns undefined, and changes nothing, when `session` has ended or its
+   * account has revoked since the authentication. The lock makes a concurrent sign-out or revocation wait.
+   */
   async replaceLink(
-    accountId: string,
+    session: AccountSession,
     credentials: PinnedCredentials,
     settings: WatchSettings,
-  ): Promise<{ linkId: string; relayToken: string }> {
-    const identity = { id: randomUUID(), accountId };
+  ): Promise<CreatedLink | undefined> {
+    const identity = { id: randomUUID(), accountId: session.accountId };
     const relayToken = createToken();
     const row: LinkRow = {
       ...identity,
@@ -60,12 +64,20 @@ export class LinkRepository {
       isPasswordRejected: false,
       linkedAt: new Date(),
       lastContactAt: null,
+      commandTimes: {},
     };
-    await this.db
+    const values = Object.entries(getTableColumns(watchLinks)).map(([name, column]) =>
+      sql.param(row[name as keyof LinkRow], column),
+    );
+    const isSessionUnchanged = and(
+      eq(sessions.tokenHash, session.tokenHash),
+      eq(sessions.revocationCount, session.revocationCount),
+    );
+    const { rowCount } = await this.db
       .insert(watchLinks)
-      .values(row)
+      .select(sql`select ${sql.join(values, sql`, `)} from ${sessions} where ${isSessionUnchanged} for share`)
       .onConflictDoUpdate({ target: watchLinks.accountId, set: row });
-    return { linkId: row.id, relayToken };
+    return rowCount === 1 ? { linkId: row.id, relayToken } : undefined;
   }
 
   /** Returns false when the link no longer exists. */
@@ -87,13 +99,31 @@ export class LinkRepository {
     return rowCount === 1;
   }
 
-  /** Deletes the account's link, if `linkId` is undefined or names it. Returns the id of the deleted link. */
+  /**
+   * If `linkId` is undefined or names the account's link, cancels any `replaceLink` of an earlier request and deletes
+   * the link. Returns the id of the deleted link.
+   */
   async deleteLink(accountId: string, linkId?: string): Promise<string | undefined> {
-    const [deleted] = await this.db
-      .delete(watchLinks)
-      .where(and(eq(watchLinks.accountId, accountId), linkId ? eq(watchLinks.id, linkId) : undefined))
-      .returning({ id: watchLinks.id });
+    const isLink = and(eq(watchLinks.accountId, accountId), linkId ? eq(watchLinks.id, linkId) : undefined);
+    const isNamed = linkId ? exists(this.db.select().from(watchLinks).where(isLink)) : undefined;
+    await this.db
+      .update(sessions)
+      .set({ revocationCount: sql`${sessions.revocationCount} + 1` })
+      .where(and(eq(sessions.accountId, accountId), isNamed));
+    const [deleted] = await this.db.delete(watchLinks).where(isLink).returning({ id: watchLinks.id });
     return deleted?.id;
+  }
+
+  /** Stores `sentAt` for `commandKey` unless a later one is stored. Returns undefined when the link is revoked. */
+  async recordCommand(linkId: string, commandKey: string, sentAt: number): Promise<LinkRow | undefined> {
+    const { commandTimes } = watchLinks;
+    const latestSentAt = sql`greatest((${commandTimes} ->> ${commandKey}::text)::numeric, ${sentAt})`;
+    const [link] = await this.db
+      .update(watchLinks)
+      .set({ commandTimes: sql`${commandTimes} || jsonb_build_object(${commandKey}::text, ${latestSentAt})` })
+      .where(eq(watchLinks.id, linkId))
+      .returning();
+    return link;
   }
 
   /** Has no effect when newer credentials have been stored since `link` was read. */

@@ -1,8 +1,13 @@
+import type { AccountSession } from '../auth/AccountRepository';
 import { ApiError } from '../http/ApiError';
 import type { ConnectionPool } from '../relay/ConnectionPool';
-import type { LinkRepository } from './LinkRepository';
-import type { LoginVerifier, Requester } from './LoginVerifier';
+import type { LinkRepository, LinkRow } from './LinkRepository';
+import type { LoginVerifier } from './LoginVerifier';
 import type { CreatedLink, CreateLinkRequest, Link, UpdateLinkRequest } from './schemas';
+
+export interface Requester extends AccountSession {
+  clientNetwork: string;
+}
 
 /** What an account can do with its one link. */
 export class LinkService {
@@ -27,13 +32,18 @@ export class LinkService {
 
   /** The previous link keeps working unless the login succeeds. */
   async createLink(request: CreateLinkRequest, requester: Requester): Promise<CreatedLink> {
-    const credentials = await this.verifier.verifyLogin(
-      request.credentials,
-      request.adapterId ?? null,
-      requester,
-    );
     const previousLink = await this.links.findByAccount(requester.accountId);
-    const createdLink = await this.links.replaceLink(requester.accountId, credentials, request.settings);
+    const credentials = await this.verifier.verifyLogin({
+      credentials: request.credentials,
+      expectedAdapterId: request.adapterId ?? null,
+      email: requester.email,
+      clientNetwork: requester.clientNetwork,
+      isLinkedSystem: this.getSystemName(previousLink) === request.credentials.systemName,
+    });
+    const createdLink = await this.links.replaceLink(requester, credentials, request.settings);
+    if (!createdLink) {
+      throw new ApiError('linkCancelled', 'A revocation or a sign-out arrived during the login');
+    }
     if (previousLink) {
       this.connections.close(previousLink.id);
     }
@@ -47,9 +57,16 @@ export class LinkService {
     if (link?.id !== linkId) {
       throw createLinkNotFoundError(linkId);
     }
-    const { adapterId } = this.links.decryptCredentials(link);
+    const { adapterId, systemName } = this.links.decryptCredentials(link);
     const credentials =
-      request.credentials && (await this.verifier.verifyLogin(request.credentials, adapterId, requester));
+      request.credentials &&
+      (await this.verifier.verifyLogin({
+        credentials: request.credentials,
+        expectedAdapterId: adapterId,
+        email: requester.email,
+        clientNetwork: requester.clientNetwork,
+        isLinkedSystem: systemName === request.credentials.systemName,
+      }));
     if (!(await this.links.updateLink(link, { credentials, settings }))) {
       throw createLinkNotFoundError(linkId);
     }
@@ -60,6 +77,15 @@ export class LinkService {
     const deletedLinkId = await this.links.deleteLink(accountId, linkId);
     if (deletedLinkId) {
       this.connections.close(deletedLinkId);
+    }
+  }
+
+  /** Returns undefined for a link whose key is lost, so that its owner can still replace it. */
+  private getSystemName(link: LinkRow | undefined): string | undefined {
+    try {
+      return link && this.links.decryptCredentials(link).systemName;
+    } catch {
+      return undefined;
     }
   }
 }

@@ -1,7 +1,7 @@
 import { Router, type Request } from 'express';
 import { getBearerToken, getClientNetwork, parseInput } from '../http/request';
 import type { Services } from '../services';
-import type { Requester } from './LoginVerifier';
+import type { Requester } from './LinkService';
 import { createLinkRequestSchema, revokeQuerySchema, updateLinkRequestSchema } from './schemas';
 
 export function createLinkRouter({ accounts, linkService }: Services): Router {
@@ -9,7 +9,7 @@ export function createLinkRouter({ accounts, linkService }: Services): Router {
 
   const authenticate = async (request: Request): Promise<Requester> => ({
     clientNetwork: getClientNetwork(request),
-    accountId: await accounts.authenticate(getBearerToken(request)),
+    ...(await accounts.authenticate(getBearerToken(request))),
   });
 
   router

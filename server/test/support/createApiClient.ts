@@ -7,6 +7,8 @@ export const EMAIL = 'owner@example.com';
 export const OTHER_EMAIL = 'neighbour@example.com';
 export const LIGHTS_ON = { version: 1, type: 'setControl', controlId: String(CIRCUIT.poolLight), isOn: true };
 
+export const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
+
 export function createApiClient(http: supertest.Agent, mails: ReceivedMail[], simulator: Simulator) {
   const send = (method: 'get' | 'post' | 'put' | 'delete', path: string, token: string, body?: object) =>
     http[method](path).auth(token, { type: 'bearer' }).send(body);
@@ -32,6 +34,8 @@ export function createApiClient(http: supertest.Agent, mails: ReceivedMail[], si
     verifyCode,
     signIn,
     postLink,
+    tryPassword: (accountToken: string, password: string) =>
+      postLink(accountToken, { credentials: { ...getCredentials(), password } }),
     createLink: async (email = EMAIL, overrides = {}) => {
       const accountToken = await signIn(email);
       const { body } = await postLink(accountToken, overrides).expect(201);
@@ -45,7 +49,7 @@ export function createApiClient(http: supertest.Agent, mails: ReceivedMail[], si
     deleteAccount: (accountToken: string) => send('delete', '/account', accountToken),
     readState: (relayToken: string) => send('get', '/relay/state', relayToken),
     sendCommand: (relayToken: string, command: object = LIGHTS_ON) =>
-      send('post', '/relay/command', relayToken, command),
+      send('post', '/relay/command', relayToken, { sentAt: Date.now(), ...command }),
   };
 }
 

@@ -3,7 +3,7 @@ import { bodyKindSchema, heatModeSchema } from '../controllerState';
 import { temperatureUnitSchema } from '../temperature';
 import { WATCH_FORMAT_VERSION, watchStateSchema } from './watchState';
 
-/** No write starts later than this after the phone or the relay has received the command. */
+/** No write starts later than this after the command's `sentAt`, or after its receipt. */
 export const WATCH_COMMAND_EXPIRY_MS = 6_000;
 
 const MAX_CONTROL_ID_LENGTH = 256;
@@ -30,6 +30,11 @@ export const watchCommandSchema = z
   ])
   .meta({ id: 'WatchCommand' });
 export type WatchCommand = z.infer<typeof watchCommandSchema>;
+
+export const relayCommandSchema = watchCommandSchema
+  .and(z.object({ sentAt: z.number().meta({ description: "The watch's time, in epoch milliseconds" }) }))
+  .meta({ id: 'RelayCommand' });
+export type RelayCommand = z.infer<typeof relayCommandSchema>;
 
 export const watchCommandReplySchema = z
   .object({

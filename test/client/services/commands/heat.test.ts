@@ -74,6 +74,7 @@ describe('a Celsius controller', () => {
       {
         connection: services.connection.controller,
         circuitSettings: DEFAULT_CIRCUIT_SETTINGS,
+        sentAt: Date.now(),
         receivedAt: performance.now(),
       },
     );
