@@ -8,6 +8,7 @@ import { Panel } from './equipment/Panel';
 import { SCENARIOS, type Scenario } from './equipment/scenarios';
 import { WriteHandler } from './equipment/WriteHandler';
 import type { Fault } from './faults';
+import type { SimulatedHistory } from './history/SimulatedHistory';
 import { createAxiosAdapter } from './network/createAxiosAdapter';
 import { createDevice } from './network/createDevice';
 import { Network, type NetworkDevice } from './network/Network';
@@ -34,6 +35,8 @@ export interface SimulatorOptions extends Partial<SimulatorSettings> {
   scenario?: Scenario;
   /** When false, the controller starts without schedules and egg timers. */
   hasSchedules?: boolean;
+  /** When false, the ScreenLogic adapter has no history, and records none. */
+  hasHistory?: boolean;
   /** Another simulator's network. This one then needs its own `macAddress` and endpoints. */
   network?: Network;
 }
@@ -76,6 +79,7 @@ export class Simulator {
   constructor({
     scenario = 'easyTouch',
     hasSchedules = true,
+    hasHistory = true,
     network = new Network(),
     ...settings
   }: SimulatorOptions) {
@@ -86,6 +90,9 @@ export class Simulator {
     this.panel = new Panel(this.controller);
     if (!hasSchedules) {
       this.panel.clearSchedules();
+    }
+    if (!hasHistory) {
+      this.setHistory({ samples: {}, runs: {} });
     }
     const writeHandler = new WriteHandler(this.context, this.controller);
     const njspc = new NjspcServer(this.context, this.controller, writeHandler);
@@ -113,6 +120,11 @@ export class Simulator {
     this.scenario = scenario;
     this.dropConnections();
     this.panel.updateEquipment(SCENARIOS[scenario].createEquipment());
+  }
+
+  /** The ScreenLogic adapter serves `history` from now on, and nothing else. */
+  setHistory(history: SimulatedHistory): void {
+    this.controller.historyRecorder.fixedHistory = history;
   }
 
   setFault(fault: Fault, isActive = true): void {

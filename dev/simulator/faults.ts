@@ -32,6 +32,12 @@ export const FAULT_GROUPS = {
     dropBeforeScheduleAddResponse: 'The connection closes before the next add is answered',
     scheduleUpdateRefused: 'Adds succeed and updates are refused',
   },
+  History: {
+    slowHistory: 'History arrives after 20 s',
+    lateHistory: 'History arrives after 35 s, when clients have stopped waiting',
+    missingHistory: 'History requests are acknowledged and never answered',
+    duplicatedHistory: 'Every history record appears twice',
+  },
   njsPC: {
     njspcInitializing: 'No controller has been identified yet',
     njspcFalseReady: 'The status is "ready" before any circuit has loaded',

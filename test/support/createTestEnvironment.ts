@@ -7,6 +7,7 @@ import { launchProcess } from './launchProcess';
 import { seedStorage, type SeedOptions } from './seedStorage';
 
 export interface EnvironmentOptions extends SeedOptions {
+  /** `hasHistory` defaults to false, because past warm-ups would give the spa a heating rate. */
   simulator?: SimulatorOptions;
   device?: Partial<DeviceState>;
   /** Replaces members of the fake platform, such as `http` or `watchSession`. */
@@ -32,7 +33,7 @@ export async function createTestEnvironment(options: EnvironmentOptions) {
     jest.useFakeTimers({ now: options.now ?? START_TIME_MS });
     cleanupTasks.push(() => jest.useRealTimers());
   }
-  const simulator = createSimulator(options.simulator);
+  const simulator = createSimulator({ hasHistory: false, ...options.simulator });
   cleanupTasks.push(() => simulator.dispose());
   setControllerClock(simulator, Date.now(), options.config?.timeZone ?? TIME_ZONE);
   const platform: TestPlatform = Object.assign(

@@ -4,6 +4,8 @@ import {
   toWallClockMs,
   type WallClockTime,
 } from '../../../shared/domain/time/wallClockTime';
+import { HistoryRecorder } from '../history/HistoryRecorder';
+import type { SimulatedHistory } from '../history/SimulatedHistory';
 import type { SimulatorContext } from '../SimulatorContext';
 import { expireEggTimers, finishDelays, runSchedules } from './circuitRules';
 import type { Equipment } from './Equipment';
@@ -20,6 +22,7 @@ export type ControllerChange =
 /** Holds the equipment and the clock. It runs no periodic timer: each access simulates the time since the last. */
 export class Controller {
   adjustsForDst = true;
+  readonly historyRecorder = new HistoryRecorder();
   private readonly listeners = new Set<(change: ControllerChange) => void>();
   private simulatedUntilMs = Date.now();
   /** The wall clock minus `Date.now()`. It starts in the host's time zone. */
@@ -28,7 +31,9 @@ export class Controller {
   constructor(
     private readonly context: SimulatorContext,
     private readonly equipment: Equipment,
-  ) {}
+  ) {
+    this.historyRecorder.record(equipment, Date.now());
+  }
 
   getEquipment(): Equipment {
     const nowMs = Date.now();
@@ -47,7 +52,12 @@ export class Controller {
     mutate(this.getEquipment());
     this.equipment.schedules.sort((first, second) => first.id - second.id);
     advanceWater(this.equipment, 0);
+    this.historyRecorder.record(this.equipment, Date.now());
     this.emit({ type });
+  }
+
+  getHistory(): SimulatedHistory {
+    return this.historyRecorder.getHistory(this.getEquipment(), this.clockOffsetMs);
   }
 
   getAirTemp(): number {
@@ -93,5 +103,6 @@ export class Controller {
         runSchedules(equipment, nextWallClockMs, endMs);
       }
     }
+    this.historyRecorder.record(equipment, endMs);
   }
 }

@@ -1,12 +1,14 @@
 import { ecb } from '@noble/ciphers/aes.js';
 import type { TcpSocket } from '../../../shared/controller/transport';
 import type { ScreenLogicPath, SimulatorContext } from '../SimulatorContext';
+import { getHistoryDelayMs } from './history';
 import type { RequestHandler } from './RequestHandler';
 import {
   BadParameterError,
   buildFrame,
   MESSAGE,
   PayloadWriter,
+  PUSH_TAG,
   RequestBuffer,
   type RequestFrame,
 } from './wire';
@@ -124,6 +126,8 @@ export class AdapterSession {
       this.sendBytes(buildFrame(frame.tag, MESSAGE.unknownRequest));
     } else if (frame.messageId === MESSAGE.subscribe || frame.messageId === MESSAGE.unsubscribe) {
       this.answerSubscription(frame);
+    } else if (frame.messageId === MESSAGE.history) {
+      this.answerHistoryRequest(frame);
     } else {
       this.answerRequest(frame);
     }
@@ -166,6 +170,19 @@ export class AdapterSession {
       this.subscriberId = null;
     }
     this.respond(frame);
+  }
+
+  private answerHistoryRequest(frame: RequestFrame): void {
+    const { faults, timers } = this.context;
+    const push = buildFrame(
+      PUSH_TAG,
+      MESSAGE.historyPush,
+      this.owner.requestHandler.answerHistoryRequest(frame.payload),
+    );
+    this.respond(frame);
+    if (!faults.has('missingHistory')) {
+      timers.runAfter(getHistoryDelayMs(faults), () => this.sendBytes(push));
+    }
   }
 
   private answerRequest(frame: RequestFrame): void {

@@ -13,6 +13,7 @@ import {
   encodePumpStatus,
 } from './encodeReadings';
 import { BODY_KINDS, encodeClock, encodeConfig, encodeSchedules, encodeStatus } from './encodeState';
+import { encodeHistory } from './history';
 import { BadParameterError, MESSAGE, PayloadWriter, type PayloadReader } from './wire';
 
 const EMPTY_PAYLOAD = new Uint8Array();
@@ -46,6 +47,11 @@ export class RequestHandler {
     return write.type === 'addSchedule'
       ? new PayloadWriter().writeUint32(write.record.id).toBytes()
       : EMPTY_PAYLOAD;
+  }
+
+  /** Returns the payload of the push that follows a history request. Throws BadParameterError. */
+  answerHistoryRequest(payload: PayloadReader): Uint8Array {
+    return encodeHistory(this.controller.getHistory(), payload, this.context.faults);
   }
 
   private answerRead(messageId: number, payload: PayloadReader): Uint8Array | null {
@@ -99,7 +105,7 @@ export class RequestHandler {
       case MESSAGE.cancelDelays:
         return { type: 'cancelDelays' };
       case MESSAGE.setClock:
-        return readClockWrite(payload);
+        return { type: 'setClock', time: payload.readDateTime(), adjustsForDst: payload.readUint32() !== 0 };
       case MESSAGE.setEggTimer:
         return { type: 'setEggTimer', circuitId: this.readCircuitId(payload), minutes: payload.readUint32() };
       case MESSAGE.addSchedule:
@@ -156,20 +162,4 @@ function readBodyKind(payload: PayloadReader): BodyKind {
     throw new BadParameterError(`body ${bodyIndex} is neither 0 nor 1`);
   }
   return kind;
-}
-
-function readClockWrite(payload: PayloadReader): ControllerWrite {
-  const year = payload.readUint16();
-  const month = payload.readUint16();
-  payload.readUint16(); // The weekday is ignored.
-  const time = {
-    year,
-    month,
-    day: payload.readUint16(),
-    hour: payload.readUint16(),
-    minute: payload.readUint16(),
-    second: payload.readUint16(),
-  };
-  payload.readUint16(); // The millisecond is ignored.
-  return { type: 'setClock', time, adjustsForDst: payload.readUint32() !== 0 };
 }

@@ -6,10 +6,8 @@ import type { CancelTimer } from '../Timers';
 import { AdapterSession, type SessionOwner } from './AdapterSession';
 import { encodeStatus } from './encodeState';
 import { RequestHandler } from './RequestHandler';
-import { buildFrame, MESSAGE, PayloadWriter } from './wire';
+import { buildFrame, MESSAGE, PayloadWriter, PUSH_TAG } from './wire';
 
-/** The tag of every push but the status, which carries the subscriber id. */
-const PUSH_TAG = 32767;
 /** How often subscribers are told of changes that only time causes: temperatures, schedules, egg timers. */
 const STATUS_CHECK_INTERVAL_MS = 15_000;
 

@@ -8,7 +8,6 @@ import {
   type ScheduleRecord,
 } from '../equipment/Equipment';
 import { MAX_PUMP_COUNT } from '../equipment/pumps';
-import { getWeekdayIndex } from '../equipment/scheduleRules';
 import { getHeatStatus } from '../equipment/water';
 import type { Fault } from '../faults';
 import { PayloadWriter } from './wire';
@@ -143,9 +142,8 @@ export function encodeSchedules(records: ScheduleRecord[]): Uint8Array {
 }
 
 export function encodeClock(controller: Controller): Uint8Array {
-  const { year, month, day, hour, minute, second } = controller.getClock();
   return new PayloadWriter()
-    .writeUint16(year, month, getWeekdayIndex(controller.getWallClockMs()), day, hour, minute, second, 0)
+    .writeDateTime(controller.getWallClockMs())
     .writeUint32(Number(controller.adjustsForDst))
     .toBytes();
 }

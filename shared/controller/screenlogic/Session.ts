@@ -21,7 +21,7 @@ export interface SessionListener {
 interface Exchange {
   request: Request<unknown>;
   /** A timeout or a malformed response fails this exchange only, and leaves the connection open. */
-  isOptional: boolean;
+  isIsolated: boolean;
   timer?: ReturnType<typeof setTimeout>;
   resolveWith(frame: Frame): void;
   reject(error: ControllerError): void;
@@ -62,10 +62,15 @@ export class Session {
     return this.startExchange(request, false, (exchange) => this.enqueueRead(exchange));
   }
 
-  /** Like `read`, but resolves with null when the response is refused, malformed or missing. */
+  /** Like `read`, but a malformed or missing response leaves the connection open. */
+  readIsolated<T>(request: Request<T>): Promise<T> {
+    return this.startExchange(request, true, (exchange) => this.enqueueRead(exchange));
+  }
+
+  /** Like `readIsolated`, but resolves with null when the response is refused, malformed or missing. */
   async readOptional<T>(request: Request<T>): Promise<T | null> {
     try {
-      return await this.startExchange(request, true, (exchange) => this.enqueueRead(exchange));
+      return await this.readIsolated(request);
     } catch (error) {
       if (this.closeError) {
         throw error;
@@ -86,7 +91,7 @@ export class Session {
 
   private startExchange<T>(
     request: Request<T>,
-    isOptional: boolean,
+    isIsolated: boolean,
     start: (exchange: Exchange) => void,
   ): Promise<T> {
     if (this.closeError) {
@@ -97,7 +102,7 @@ export class Session {
     return new Promise((resolve, reject) => {
       start({
         request,
-        isOptional,
+        isIsolated,
         reject,
         resolveWith: (frame) => resolve(decodeResponseFrame(request, frame)),
       });
@@ -167,7 +172,7 @@ export class Session {
 
   private rejectExchange(exchange: Exchange, error: ControllerError): void {
     exchange.reject(error);
-    if (!exchange.isOptional && error.code !== 'requestRefused') {
+    if (!exchange.isIsolated && error.code !== 'requestRefused') {
       this.fail(error);
     }
   }

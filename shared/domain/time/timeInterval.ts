@@ -21,3 +21,21 @@ export function mergeIntervals(intervals: TimeInterval[]): TimeInterval[] {
 export function isOverlapping(first: TimeInterval, second: TimeInterval): boolean {
   return first.startMs < second.endMs && second.startMs < first.endMs;
 }
+
+export function isWithin(timeMs: number, { startMs, endMs }: TimeInterval): boolean {
+  return startMs <= timeMs && timeMs < endMs;
+}
+
+/** Returns the parts of `intervals` that lie within `range`. A reversed or empty interval has none. */
+export function clipIntervals(intervals: TimeInterval[], range: TimeInterval): TimeInterval[] {
+  return intervals
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(startMs, range.startMs),
+      endMs: Math.min(endMs, range.endMs),
+    }))
+    .filter(({ startMs, endMs }) => startMs < endMs);
+}
+
+export function sumDurationsMs(intervals: TimeInterval[]): number {
+  return intervals.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
+}

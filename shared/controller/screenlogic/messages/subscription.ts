@@ -1,4 +1,4 @@
-import type { Frame } from '../framing';
+import { HISTORY_PUSH_ID, type Frame } from '../framing';
 import { PayloadReader } from '../PayloadReader';
 import { createAcknowledgedRequest, encodeControllerPayload, type Request } from './request';
 import { decodeStatus, type Status } from './status';
@@ -6,11 +6,12 @@ import { decodeStatus, type Status } from './status';
 /** A status push carries the subscriber id as its tag, so the id lies above every request tag. */
 const MIN_SUBSCRIBER_ID = 32_768;
 
-/** History (12502, 12506), chemistry (12505), schedule write (8300) and weather (9806) notifications. */
-const IGNORED_PUSH_IDS = [12502, 12505, 12506, 8300, 9806];
+/** Chemistry (12505, 12506), schedule write (8300) and weather (9806) notifications. */
+const IGNORED_PUSH_IDS = [12505, 12506, 8300, 9806];
 
 export type Push =
   | { type: 'status'; status: Status }
+  | { type: 'history'; payload: Uint8Array }
   | { type: 'schedulesChanged' | 'eggTimerChanged' | 'ignored' }
   | { type: 'lightShowProgress'; fraction: number };
 
@@ -26,6 +27,9 @@ export function decodePush({ messageId, payload }: Frame): Push | null {
       return { type: 'status', status: decodeStatus(new PayloadReader(payload)) };
     case 12501:
       return { type: 'schedulesChanged' };
+    case HISTORY_PUSH_ID:
+      // Decoded by its reader, so that a malformed payload fails one request and not the connection.
+      return { type: 'history', payload };
     case 12503:
       return { type: 'eggTimerChanged' };
     case 12504:
