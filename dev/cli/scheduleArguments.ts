@@ -1,7 +1,9 @@
+import { eggTimerSchema, MAX_EGG_TIMER_MINUTES, type EggTimer } from '../../shared/domain/circuits/eggTimer';
 import { normalizeTypedText } from '../../shared/domain/input/typedText';
 import { WEEKDAYS, type Weekday } from '../../shared/domain/schedules/schedule';
 import { DAY_PRESETS } from '../../shared/domain/schedules/scheduleDays';
 import { UsageError } from './CliCommand';
+import { isSameKeyword } from './parseArgument';
 
 const DAY_NAMES = ['mondays', 'tuesdays', 'wednesdays', 'thursdays', 'fridays', 'saturdays', 'sundays'];
 
@@ -89,4 +91,19 @@ function parseDayIndex(name: string): number {
     throw new UsageError(`DAYS has "${name}", which is not one of ${WEEKDAYS.join(', ')}`);
   }
   return DAY_NAMES.indexOf(dayName);
+}
+
+/** Accepts "240", "240 min", "4h", "1h30", "1:30" and "never". */
+export function parseEggTimer(text = ''): EggTimer {
+  const [, hours = 0, minutes = 0] =
+    /^(?:(\d+) *(?:h|hrs?|hours?|:) *)?(?:(\d+) *(?:m|mins?|minutes?)?)?$/i.exec(normalizeTypedText(text)) ??
+    [];
+  const value = isSameKeyword('never', text) ? 'never' : Number(hours) * 60 + Number(minutes);
+  const { data: eggTimer } = eggTimerSchema.safeParse(value);
+  if (eggTimer === undefined) {
+    throw new UsageError(
+      `MINUTES must be a whole number from 1 to ${MAX_EGG_TIMER_MINUTES} or "never", not "${text}"`,
+    );
+  }
+  return eggTimer;
 }

@@ -4,6 +4,7 @@ import type { Command } from '../../shared/domain/command';
 import { bodyKindSchema, heatModeSchema, type ControllerSnapshot } from '../../shared/domain/controllerState';
 import type { CliCommand } from './CliCommand';
 import { parseChoice, parseInteger, parseTemperature } from './parseArgument';
+import { parseEggTimer } from './scheduleArguments';
 
 export const STATE_COMMANDS: CliCommand[] = [
   {
@@ -43,6 +44,19 @@ export const STATE_COMMANDS: CliCommand[] = [
       const body = parseChoice('The body', bodyKindSchema.options, bodyText);
       const heatMode = parseChoice('MODE', heatModeSchema.options, modeText);
       return (connection) => sendConfirmedCommand(connection, { type: 'setHeatMode', body, heatMode });
+    },
+  },
+  {
+    name: 'set-egg-timer',
+    parameters: ['CIRCUIT_ID', 'MINUTES|never'],
+    description: 'Set when a circuit turns itself off; 720 frees its slot',
+    parseArguments: ([idText, durationText]) => {
+      const circuitId = parseInteger('CIRCUIT_ID', idText);
+      const eggTimer = parseEggTimer(durationText);
+      return async (connection) => {
+        assertConfirmed(await connection.sendOperation({ type: 'setEggTimer', circuitId, eggTimer }));
+        return connection.getSnapshot();
+      };
     },
   },
 ];

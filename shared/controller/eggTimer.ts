@@ -1,12 +1,15 @@
+import type { EggTimer } from '../domain/circuits/eggTimer';
 import type { Schedule } from '../domain/schedules/schedule';
 
-/** Every circuit has this egg timer until the owner changes it. It occupies no schedule slot. */
-export const DEFAULT_EGG_TIMER_MINUTES = 720;
 const NEVER_STOP_MINUTES = 1620;
 
 /** Converts the controller's value to a duration, or to null when the circuit never stops. */
 export function toEggTimerMinutes(reportedMinutes: number): number | null {
   return reportedMinutes === NEVER_STOP_MINUTES || reportedMinutes === 0 ? null : reportedMinutes;
+}
+
+export function encodeEggTimer(eggTimer: EggTimer): number {
+  return eggTimer === 'never' ? NEVER_STOP_MINUTES : eggTimer;
 }
 
 export function buildEggTimerSchedule(

@@ -1,15 +1,17 @@
 import type { AdapterInfo } from '../../domain/adapter';
+import type { EggTimer } from '../../domain/circuits/eggTimer';
 import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import type { EquipmentReadings } from '../../domain/equipment';
 import type { LightShow } from '../../domain/lightShow';
-import type { ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
+import type { ScheduleDefinition, ScheduleList, WritableScheduleKind } from '../../domain/schedules/schedule';
 import { findSchedule } from '../../domain/schedules/scheduleComparison';
 import { hasFreeSlot } from '../../domain/schedules/scheduleValidation';
 import type { ControllerClock } from '../../domain/time/wallClockTime';
 import type { ControllerClient } from '../ControllerClient';
 import { ControllerError } from '../ControllerError';
 import { readClock, writeClock } from './clock';
+import { writeEggTimer } from './eggTimer';
 import { buildEquipmentReadings } from './equipment';
 import type { HttpSession } from './HttpSession';
 import type { LivenessMonitor } from './LivenessMonitor';
@@ -95,7 +97,16 @@ export class NjspcClient implements ControllerClient {
     );
   }
 
-  async addSchedule(definition: ScheduleDefinition): Promise<{ scheduleId: number; isFilled: boolean }> {
+  async addSchedule(
+    definition: ScheduleDefinition,
+    kind?: WritableScheduleKind,
+  ): Promise<{ scheduleId: number; isFilled: boolean }> {
+    if (kind === 'runOnce') {
+      throw new ControllerError(
+        'notSupportedByAdapter',
+        "njsPC does not send a run-once record's heat fields",
+      );
+    }
     const { list, options } = await this.prepareScheduleWrite();
     if (!hasFreeSlot(list)) {
       throw new ControllerError('scheduleSlotsFull', `All ${list.totalSlotCount} schedule slots are used`);
@@ -122,6 +133,10 @@ export class NjspcClient implements ControllerClient {
     await this.trackScheduleWrite(
       this.session.write('DELETE', SCHEDULE_PATH, { id: scheduleId }, anyResponseSchema),
     );
+  }
+
+  writeEggTimer(circuitId: number, eggTimer: EggTimer): Promise<void> {
+    return this.trackScheduleWrite(writeEggTimer(this.session, circuitId, eggTimer));
   }
 
   async writeClock({ time }: Pick<ControllerClock, 'time'>): Promise<void> {

@@ -100,8 +100,11 @@ export class StateReader {
     return this.config?.heatModesByBodyId.get(bodyId) ?? [];
   }
 
-  readScheduleOptions(): Promise<NjspcScheduleOptions> {
-    return this.session.read(SCHEDULE_OPTIONS_PATH, scheduleOptionsSchema);
+  /** Also updates the egg timers of later snapshots, since njsPC announces no change. */
+  async readScheduleOptions(): Promise<NjspcScheduleOptions> {
+    const options = await this.session.read(SCHEDULE_OPTIONS_PATH, scheduleOptionsSchema);
+    this.config &&= { ...this.config, eggTimers: options.eggTimers };
+    return options;
   }
 
   /** Reads the configuration when `shouldReloadConfig` is true or none is cached. */

@@ -1,3 +1,4 @@
+import { DEFAULT_EGG_TIMER_MINUTES } from '../../domain/circuits/eggTimer';
 import { isUnusedName } from '../../domain/circuits/circuitName';
 import {
   bodyKindSchema,
@@ -11,7 +12,7 @@ import {
 import type { TemperatureUnit } from '../../domain/temperature';
 import { isBodyCirculating } from '../circulation';
 import { classifyGenericCircuit } from '../classifyCircuit';
-import { DEFAULT_EGG_TIMER_MINUTES, toEggTimerMinutes } from '../eggTimer';
+import { toEggTimerMinutes } from '../eggTimer';
 import { describeHeatStatus, type HeatStatus } from '../heatStatus';
 import { STANDARD_TARGET_LIMITS, toTemperature } from '../readingRange';
 import { decodeHeatMode, hasHeatPumpOption, listHeatModes } from './heatMode';

@@ -1,6 +1,7 @@
 import type { OperationRequest } from '../../domain/writes/operationRequest';
 import type { ControllerWriter } from '../ControllerClient';
 import { createCancelDelaysSteps } from './cancelDelays';
+import { createEggTimerSteps } from './setEggTimer';
 import { createLightShowSteps } from './startLightShow';
 import type { VerifiedOperation } from './VerifiedOperation';
 
@@ -23,6 +24,8 @@ export function createOperationSteps(
   switch (request.type) {
     case 'cancelDelays':
       return createCancelDelaysSteps(operation);
+    case 'setEggTimer':
+      return createEggTimerSteps(request, operation);
     case 'startLightShow':
       return createLightShowSteps(request.lightShow, operation);
   }

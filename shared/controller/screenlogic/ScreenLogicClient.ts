@@ -1,9 +1,10 @@
 import type { AdapterCapabilities, AdapterInfo } from '../../domain/adapter';
+import type { EggTimer } from '../../domain/circuits/eggTimer';
 import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import type { EquipmentReadings } from '../../domain/equipment';
 import type { LightShow } from '../../domain/lightShow';
-import type { ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
+import type { ScheduleDefinition, ScheduleList, WritableScheduleKind } from '../../domain/schedules/schedule';
 import type { ControllerClock } from '../../domain/time/wallClockTime';
 import type { ControllerClient, ControllerEvent } from '../ControllerClient';
 import { ControllerError } from '../ControllerError';
@@ -12,9 +13,10 @@ import { CLOCK_REQUEST, createSetClockRequest } from './messages/clock';
 import { CANCEL_DELAYS_REQUEST, createCommandRequest } from './messages/command';
 import { createLightShowRequest } from './messages/lightCommand';
 import {
-  ADD_SCHEDULE_REQUEST,
+  createAddScheduleRequest,
   createDeleteScheduleRequest,
   createListSchedulesRequest,
+  createSetEggTimerRequest,
   createSetScheduleRequest,
 } from './messages/schedule';
 import type { Push } from './messages/subscription';
@@ -89,17 +91,33 @@ export class ScreenLogicClient implements ControllerClient {
     return this.session.write(createCommandRequest(command, (kind) => this.cache.getBodyCode(kind)));
   }
 
-  async addSchedule(): Promise<{ scheduleId: number; isFilled: boolean }> {
-    return { scheduleId: await this.session.write(ADD_SCHEDULE_REQUEST), isFilled: false };
+  async addSchedule(
+    _definition: ScheduleDefinition,
+    kind: WritableScheduleKind = 'recurring',
+  ): Promise<{ scheduleId: number; isFilled: boolean }> {
+    return { scheduleId: await this.session.write(createAddScheduleRequest(kind)), isFilled: false };
   }
 
-  updateSchedule(scheduleId: number, definition: ScheduleDefinition): Promise<void> {
-    const record = buildScheduleRecord(scheduleId, definition, this.cache.getInstallation().config.unit);
+  updateSchedule(
+    scheduleId: number,
+    definition: ScheduleDefinition,
+    kind: WritableScheduleKind = 'recurring',
+  ): Promise<void> {
+    const record = buildScheduleRecord(
+      scheduleId,
+      definition,
+      kind,
+      this.cache.getInstallation().config.unit,
+    );
     return this.session.write(createSetScheduleRequest(record));
   }
 
   deleteSchedule(scheduleId: number): Promise<void> {
     return this.session.write(createDeleteScheduleRequest(scheduleId));
+  }
+
+  writeEggTimer(circuitId: number, eggTimer: EggTimer): Promise<void> {
+    return this.session.write(createSetEggTimerRequest(circuitId, eggTimer));
   }
 
   writeClock({ time, adjustsForDst }: Pick<ControllerClock, 'time' | 'adjustsForDst'>): Promise<void> {

@@ -1,7 +1,13 @@
+import { DEFAULT_EGG_TIMER_MINUTES } from '../../domain/circuits/eggTimer';
 import { isBodyFunction } from '../../domain/controllerState';
-import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
+import type {
+  Schedule,
+  ScheduleDefinition,
+  ScheduleList,
+  WritableScheduleKind,
+} from '../../domain/schedules/schedule';
 import type { TemperatureUnit } from '../../domain/temperature';
-import { buildEggTimerSchedule, DEFAULT_EGG_TIMER_MINUTES } from '../eggTimer';
+import { buildEggTimerSchedule } from '../eggTimer';
 import { decodeDayMask, encodeDayMask, hasValidTiming, MONDAY_FIRST_BITS } from '../scheduleFields';
 import { decodeHeatMode, HEAT_MODE_CODES } from './heatMode';
 import type { ScheduleRecord } from './messages/schedule';
@@ -17,15 +23,13 @@ const UNCHANGED_HEAT_COMMAND = 4;
 /** A record needs a valid setpoint even when APPLY_SETPOINT_FLAG is clear. */
 const UNUSED_SETPOINTS: Record<TemperatureUnit, number> = { F: 70, C: 21 };
 
-/** A newly allocated record runs the pool daily from 08:00 to 17:00. */
-const DEFAULT_RECORD: Partial<ScheduleRecord> = {
-  circuitId: 505,
-  startMinute: 480,
-  endMinute: 1020,
-  dayMask: 0x7f,
-  flags: 0,
-  heatCommand: UNCHANGED_HEAT_COMMAND,
-};
+const DEFAULT_FIELDS = { circuitId: 505, startMinute: 480, heatCommand: UNCHANGED_HEAT_COMMAND };
+
+/** A newly allocated record runs the pool from 08:00: daily until 17:00, or once on Monday. */
+const DEFAULT_RECORDS: Partial<ScheduleRecord>[] = [
+  { ...DEFAULT_FIELDS, endMinute: 1020, dayMask: 0x7f, flags: 0 },
+  { ...DEFAULT_FIELDS, endMinute: 660, dayMask: 0x1, flags: RUN_ONCE_FLAG },
+];
 
 export function buildScheduleList(
   installation: Installation,
@@ -48,6 +52,7 @@ export function buildScheduleList(
 export function buildScheduleRecord(
   scheduleId: number,
   { circuitId, days, startMinute, endMinute, heatMode, heatSetpoint }: ScheduleDefinition,
+  kind: WritableScheduleKind,
   unit: TemperatureUnit,
 ): ScheduleRecord {
   return {
@@ -56,7 +61,7 @@ export function buildScheduleRecord(
     startMinute,
     endMinute,
     dayMask: encodeDayMask(days, MONDAY_FIRST_BITS),
-    flags: heatSetpoint === null ? 0 : APPLY_SETPOINT_FLAG,
+    flags: (kind === 'runOnce' ? RUN_ONCE_FLAG : 0) | (heatSetpoint === null ? 0 : APPLY_SETPOINT_FLAG),
     heatCommand: heatMode === null ? UNCHANGED_HEAT_COMMAND : HEAT_MODE_CODES[heatMode],
     heatSetpoint: heatSetpoint ?? UNUSED_SETPOINTS[unit],
   };
@@ -88,11 +93,11 @@ function buildSchedule(record: ScheduleRecord, isRunOnce: boolean, installation:
     isSpecial: kind !== 'recurring',
     readOnly: kind !== 'recurring',
     eggTimerMinutes: null,
-    isDefaultRecord: !isRunOnce && isDefaultRecord(record),
+    isDefaultRecord: DEFAULT_RECORDS.some((fields) => hasFields(record, fields)),
   };
 }
 
-function isDefaultRecord(record: ScheduleRecord): boolean {
-  const fieldNames = Object.keys(DEFAULT_RECORD) as (keyof ScheduleRecord)[];
-  return fieldNames.every((fieldName) => record[fieldName] === DEFAULT_RECORD[fieldName]);
+function hasFields(record: ScheduleRecord, fields: Partial<ScheduleRecord>): boolean {
+  const fieldNames = Object.keys(fields) as (keyof ScheduleRecord)[];
+  return fieldNames.every((fieldName) => record[fieldName] === fields[fieldName]);
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { eggTimerSchema } from '../circuits/eggTimer';
 import { lightShowSchema } from '../lightShow';
 
 /** One write of a value that the status does not hold. `createOperationSteps` says how each is read back. */
 export const operationRequestSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('cancelDelays') }),
   z.object({ type: z.literal('startLightShow'), lightShow: lightShowSchema }),
+  z.object({ type: z.literal('setEggTimer'), circuitId: z.int(), eggTimer: eggTimerSchema }),
 ]);
 export type OperationRequest = z.infer<typeof operationRequestSchema>;
 
@@ -14,5 +16,7 @@ export function getOperationKey(request: OperationRequest): string {
     case 'cancelDelays':
     case 'startLightShow':
       return request.type;
+    case 'setEggTimer':
+      return `eggTimer:${request.circuitId}`;
   }
 }

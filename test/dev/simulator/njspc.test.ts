@@ -106,6 +106,15 @@ it('drops a schedule from its list after a rejected update, while the controller
   expect(panel.getSchedules()).toHaveLength(3);
 });
 
+it('keeps showing the freeze protection that a circuit write without it has cleared', async () => {
+  const { http, panel, getJson } = createClient({ applyDelayMs: 0 });
+
+  await http.put('/config/circuit', { id: 6, eggTimer: 60 });
+
+  expect(panel.getCircuit(CIRCUIT.pool).hasFreezeProtection).toBe(false);
+  expect((await getJson('/config/all')).circuits[5]).toMatchObject({ id: 6, freeze: true });
+});
+
 it('refuses a new schedule when schedules and egg timers fill the slots', async () => {
   const { http, panel } = createClient();
   panel.updateEquipment({ slotCount: 4 });

@@ -1,8 +1,11 @@
+import type { EggTimer } from '../../../domain/circuits/eggTimer';
+import type { WritableScheduleKind } from '../../../domain/schedules/schedule';
+import { encodeEggTimer } from '../../eggTimer';
 import type { PayloadReader } from '../PayloadReader';
 import { createAcknowledgedRequest, encodeControllerPayload, type Request } from './request';
 
 const RECORD_LENGTH = 32;
-const KIND_CODES = { recurring: 0, runOnce: 1 } as const;
+const KIND_CODES: Record<WritableScheduleKind, number> = { recurring: 0, runOnce: 1 };
 
 export interface ScheduleRecord {
   scheduleId: number;
@@ -15,14 +18,16 @@ export interface ScheduleRecord {
   heatSetpoint: number;
 }
 
-/** Allocates a recurring record with default values. The response is its schedule id. */
-export const ADD_SCHEDULE_REQUEST: Request<number> = {
-  messageId: 12544,
-  payload: encodeControllerPayload(KIND_CODES.recurring),
-  decodeResponse: (reader) => reader.readUint32(),
-};
+/** Allocates a record with default values. The response is its schedule id. */
+export function createAddScheduleRequest(kind: WritableScheduleKind): Request<number> {
+  return {
+    messageId: 12544,
+    payload: encodeControllerPayload(KIND_CODES[kind]),
+    decodeResponse: (reader) => reader.readUint32(),
+  };
+}
 
-export function createListSchedulesRequest(kind: keyof typeof KIND_CODES): Request<ScheduleRecord[]> {
+export function createListSchedulesRequest(kind: WritableScheduleKind): Request<ScheduleRecord[]> {
   return {
     messageId: 12542,
     payload: encodeControllerPayload(KIND_CODES[kind]),
@@ -46,6 +51,10 @@ export function createSetScheduleRequest(record: ScheduleRecord): Request<void> 
 
 export function createDeleteScheduleRequest(scheduleId: number): Request<void> {
   return createAcknowledgedRequest(12546, encodeControllerPayload(scheduleId));
+}
+
+export function createSetEggTimerRequest(circuitId: number, eggTimer: EggTimer): Request<void> {
+  return createAcknowledgedRequest(12550, encodeControllerPayload(circuitId, encodeEggTimer(eggTimer)));
 }
 
 function decodeRecord(reader: PayloadReader): ScheduleRecord {
