@@ -31,7 +31,8 @@ export function CircuitAssignmentScreen({ route }: StackScreenProps<'CircuitAssi
   const state = useControllerState();
   const controls = useControls();
   const screenPadding = useScreenPadding('form');
-  const isAutomatic = useStore(stores.circuitSettings, (settings) => !getAssignedCircuitIds(settings, role));
+  const settings = useStore(stores.circuitSettings);
+  const isAutomatic = !getAssignedCircuitIds(settings, role);
   const circuits = state ? listAssignableCircuits(state) : [];
   const selectedIds = controls.find((control) => control.role === role)?.circuitIds ?? [];
 
@@ -48,20 +49,22 @@ export function CircuitAssignmentScreen({ route }: StackScreenProps<'CircuitAssi
     const { controllerId, controllerName, isOn } = item;
     const isSelected = selectedIds.includes(controllerId);
     const control = findCircuitControl(controls, controllerId);
-    const otherRole = controls.find(
+    // A circuit that is a main control shows its own alias here, not that of the role.
+    const alias = settings.controls[controllerId]?.alias;
+    const otherControl = controls.find(
       (other) => other.role !== null && other.role !== role && other.circuitIds.includes(controllerId),
-    )?.role;
+    );
     const details = [
-      control?.alias && controllerName,
+      alias && controllerName,
       t(isOn ? 'switch.on' : 'switch.off'),
-      otherRole && t('circuits:assignment.usedBy', { name: t(`controls.${otherRole}`) }),
+      otherControl && t('circuits:assignment.usedBy', { name: otherControl.name }),
     ];
     return (
       <ListGroupItem index={index} count={circuits.length}>
         <ListRow
           role="checkbox"
           aria-checked={isSelected}
-          title={control?.alias ?? controllerName}
+          title={alias ?? controllerName}
           subtitle={details.filter(Boolean).join(' · ')}
           leading={<ControlIcon category={control?.category ?? 'generic'} isActive={isSelected} />}
           trailing={

@@ -5,10 +5,13 @@ import {
   assignCircuits,
   retainMatchingSettings,
   updateControlSetting,
+  updateRoleSetting,
   type AssignableRole,
   type CircuitSettings,
   type ControlSetting,
 } from '@shared/domain/circuits/circuitSettings';
+import { buildControls } from '@shared/domain/circuits/control';
+import { separateRoleSettings } from '@shared/domain/circuits/controlRoles';
 import type { ControllerState } from '@shared/domain/controllerState';
 
 /** Edits the owner's names, visibility choices and role assignments. None of them is written to the controller. */
@@ -19,24 +22,17 @@ export class CircuitSettingsService {
   renameControl(controlId: string, text: string): void {
     const { alias, isTooLong } = parseAlias(text);
     if (!isTooLong) {
-      this.updateSettings((settings) =>
-        updateControlSetting(settings, controlId, { alias: alias ?? undefined }),
-      );
+      this.updateControl(controlId, { alias: alias ?? undefined });
     }
   }
 
   setVisibility(controlId: string, visibility: Omit<ControlSetting, 'alias'>): void {
-    this.updateSettings((settings) => updateControlSetting(settings, controlId, visibility));
+    this.updateControl(controlId, visibility);
   }
 
   /** `circuitIds` null restores automatic detection; an empty array hides the control. */
   assignCircuits(role: AssignableRole, circuitIds: number[] | null): void {
-    this.updateSettings((settings) => assignCircuits(settings, role, circuitIds));
-  }
-
-  private updateSettings(update: (settings: CircuitSettings) => CircuitSettings): void {
-    const store = this.context.stores.circuitSettings;
-    replaceIfChanged(store, update(store.getState()));
+    this.editSettings((settings) => assignCircuits(settings, role, circuitIds));
   }
 
   /** The stored adapter id reveals an adapter change, even when the app was closed before this state arrived. */
@@ -51,6 +47,30 @@ export class CircuitSettingsService {
     if (previous.adapterId !== null && previous.adapterId !== adapterId) {
       this.updateSettings((settings) => retainMatchingSettings(settings, previous.circuits, circuits));
     }
+    this.updateSettings((settings) => separateRoleSettings(settings, state));
     replaceIfChanged(knownCircuits, { adapterId, circuits });
+  }
+
+  /** A main control's setting belongs to its role, and so outlives a change of its circuits. */
+  private updateControl(controlId: string, changes: ControlSetting): void {
+    this.editSettings((settings, state) => {
+      const role = buildControls(state, settings).find((control) => control.controlId === controlId)?.role;
+      return role
+        ? updateRoleSetting(settings, role, changes)
+        : updateControlSetting(settings, controlId, changes);
+    });
+  }
+
+  /** Has no effect before the first state, when there is no control to edit. */
+  private editSettings(edit: (settings: CircuitSettings, state: ControllerState) => CircuitSettings): void {
+    const { state } = this.context.stores.stateCache.getState();
+    if (state) {
+      this.updateSettings((settings) => edit(separateRoleSettings(settings, state), state));
+    }
+  }
+
+  private updateSettings(update: (settings: CircuitSettings) => CircuitSettings): void {
+    const store = this.context.stores.circuitSettings;
+    replaceIfChanged(store, update(store.getState()));
   }
 }

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { findCircuitBody, isBodyFunction, type Circuit, type ControllerState } from '../controllerState';
 
+/** The four main controls, in Dashboard order. */
+export const CONTROL_ROLES = ['poolCirculation', 'spaMode', 'spaJets', 'poolLights'] as const;
+export type ControlRole = (typeof CONTROL_ROLES)[number];
+
+/** The roles that the protocol does not identify, so that the owner may choose their circuits. */
+export const ASSIGNABLE_ROLES = ['spaJets', 'poolLights'] as const;
+export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number];
+
 export const controlSettingSchema = z.object({
   alias: z.string().optional(),
   showOnDashboard: z.boolean().optional(),
@@ -10,23 +18,25 @@ export type ControlSetting = z.infer<typeof controlSettingSchema>;
 
 /** The owner's choices. An absent or null value selects the default. */
 export const circuitSettingsSchema = z.object({
-  /** Keyed by `Control.controlId`. */
+  /** The settings of the main controls. While it is null they are in `controls`, by controlId: see `separateRoleSettings`. */
+  roles: z.partialRecord(z.enum(CONTROL_ROLES), controlSettingSchema).nullable().default(null),
+  /** The settings of the other controls, by circuit id. */
   controls: z.record(z.string(), controlSettingSchema),
   /** An empty array hides the control. */
   spaJetsCircuitIds: z.array(z.number().int()).nullable(),
   poolLightsCircuitIds: z.array(z.number().int()).nullable(),
+  /** Has the circuits that both arrays list. The other role gets such a circuit back when this one drops it. */
+  latestAssignedRole: z.enum(ASSIGNABLE_ROLES).default('spaJets'),
 });
 export type CircuitSettings = z.infer<typeof circuitSettingsSchema>;
 
 export const DEFAULT_CIRCUIT_SETTINGS: CircuitSettings = {
+  roles: null,
   controls: {},
   spaJetsCircuitIds: null,
   poolLightsCircuitIds: null,
+  latestAssignedRole: 'spaJets',
 };
-
-/** The roles that the protocol does not identify, so that the owner may choose their circuits. */
-export const ASSIGNABLE_ROLES = ['spaJets', 'poolLights'] as const;
-export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number];
 
 export type NamedCircuit = Pick<Circuit, 'controllerId' | 'controllerName'>;
 
@@ -38,6 +48,14 @@ export function updateControlSetting(
 ): CircuitSettings {
   const setting = { ...settings.controls[controlId], ...changes };
   return { ...settings, controls: { ...settings.controls, [controlId]: setting } };
+}
+
+export function updateRoleSetting(
+  settings: CircuitSettings,
+  role: ControlRole,
+  changes: ControlSetting,
+): CircuitSettings {
+  return { ...settings, roles: { ...settings.roles, [role]: { ...settings.roles?.[role], ...changes } } };
 }
 
 /** "Spa jets" requires a spa. */
@@ -57,21 +75,13 @@ export function getAssignedCircuitIds(settings: CircuitSettings, role: Assignabl
   return settings[`${role}CircuitIds`];
 }
 
-/** Gives `role` the circuits `circuitIds`, or its default circuits for null, and removes them from the other role. */
+/** Gives `role` the circuits `circuitIds`, or its default circuits for null. */
 export function assignCircuits(
   settings: CircuitSettings,
   role: AssignableRole,
   circuitIds: number[] | null,
 ): CircuitSettings {
-  const getNextIds = (updatedRole: AssignableRole): number[] | null =>
-    updatedRole === role
-      ? circuitIds
-      : (getAssignedCircuitIds(settings, updatedRole)?.filter((id) => !circuitIds?.includes(id)) ?? null);
-  return {
-    ...settings,
-    spaJetsCircuitIds: getNextIds('spaJets'),
-    poolLightsCircuitIds: getNextIds('poolLights'),
-  };
+  return { ...settings, [`${role}CircuitIds`]: circuitIds, latestAssignedRole: role };
 }
 
 /** Keeps the settings whose circuits all have the same id and name in `previousCircuits` and `currentCircuits`. */
@@ -100,6 +110,7 @@ export function retainMatchingSettings(
     areAllMatching(controlId.split('+').map(Number)),
   );
   return {
+    ...settings,
     controls: Object.fromEntries(matchingEntries),
     spaJetsCircuitIds: retainAssignment(settings.spaJetsCircuitIds),
     poolLightsCircuitIds: retainAssignment(settings.poolLightsCircuitIds),

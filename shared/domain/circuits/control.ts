@@ -8,8 +8,8 @@ import {
   type ControllerState,
 } from '../controllerState';
 import { hasAnyWord, isFactoryName, isLightName } from './circuitName';
-import type { CircuitSettings } from './circuitSettings';
-import { assignRoles, CONTROL_ROLES, type ControlRole } from './controlRoles';
+import { CONTROL_ROLES, type CircuitSettings, type ControlRole } from './circuitSettings';
+import { assignRoles, getControlId, separateRoleSettings } from './controlRoles';
 
 export const CONTROL_CATEGORIES = [
   'pool',
@@ -56,7 +56,8 @@ const WATER_FEATURE_WORDS = [
 ];
 
 /** Lists the main controls, then one control for each other circuit. A grouped circuit also appears alone. */
-export function buildControls(state: ControllerState, settings: CircuitSettings): Control[] {
+export function buildControls(state: ControllerState, storedSettings: CircuitSettings): Control[] {
+  const settings = separateRoleSettings(storedSettings, state);
   const circuitsByRole = assignRoles(state, settings);
   const roleCircuits = Object.values(circuitsByRole).flat();
   const mainControls = CONTROL_ROLES.flatMap((role) => {
@@ -106,8 +107,8 @@ function buildControl(
   settings: CircuitSettings,
 ): Control {
   const circuitIds = circuits.map((circuit) => circuit.controllerId);
-  const controlId = circuitIds.join('+');
-  const setting = settings.controls[controlId];
+  const controlId = getControlId(circuits);
+  const setting = role ? settings.roles?.[role] : settings.controls[controlId];
   const controllerName = [...new Set(circuits.map((circuit) => circuit.controllerName))].join(', ');
   const alias = setting?.alias ?? null;
   const isSetpointSelector = state.hasDualSetpoints && (role === 'poolCirculation' || role === 'spaMode');

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { circuitSettingsSchema, type CircuitSettings } from '../circuits/circuitSettings';
+import {
+  circuitSettingsSchema,
+  CONTROL_ROLES,
+  type CircuitSettings,
+  type ControlRole,
+} from '../circuits/circuitSettings';
 import {
   buildControls,
   CONTROL_CATEGORIES,
@@ -7,7 +12,6 @@ import {
   isProtectingFromFreeze,
   type Control,
 } from '../circuits/control';
-import { CONTROL_ROLES, type ControlRole } from '../circuits/controlRoles';
 import {
   bodyKindSchema,
   hasKnownTarget,
