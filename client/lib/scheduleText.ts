@@ -1,6 +1,11 @@
 import type { NamedControl } from '@/hooks/useControls';
 import { findCircuitControl } from '@shared/domain/circuits/control';
-import type { Schedule, ScheduleDefinition, Weekday } from '@shared/domain/schedules/schedule';
+import {
+  UNKNOWN_CIRCUIT_ID,
+  type Schedule,
+  type ScheduleDefinition,
+  type Weekday,
+} from '@shared/domain/schedules/schedule';
 import { findDayPreset } from '@shared/domain/schedules/scheduleDays';
 import { endsOnNextDay, listOccurrences } from '@shared/domain/schedules/scheduleRuns';
 import { DAY_MS, WEEK_MS } from '@shared/domain/time/timeUnits';
@@ -20,7 +25,9 @@ const DAY_PERIOD_PATTERN = /\s[ap]\.?\s?m\.?$/i;
 export function getScheduledCircuitName(circuitId: number, controls: NamedControl[], t: Translate): string {
   const control = findCircuitControl(controls, circuitId);
   if (!control) {
-    return t('schedules:unknownCircuit', { circuitId });
+    return circuitId === UNKNOWN_CIRCUIT_ID
+      ? t('schedules:unreportedCircuit')
+      : t('schedules:unknownCircuit', { circuitId });
   }
   const { name } = control;
   const sameNameControls = controls.filter((other) => other.circuitIds.length === 1 && other.name === name);

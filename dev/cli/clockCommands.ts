@@ -1,4 +1,5 @@
-import { getWeekday, toWallClockMs } from '../../shared/domain/time/wallClockTime';
+import { ControllerError } from '../../shared/controller/ControllerError';
+import { getWeekday, isValidClock, toWallClockMs } from '../../shared/domain/time/wallClockTime';
 import type { CliCommand } from './CliCommand';
 
 const ISO_DATE_TIME_LENGTH = '2027-06-11T18:42:00'.length;
@@ -11,6 +12,9 @@ export const CLOCK_COMMANDS: CliCommand[] = [
     parseArguments: () => async (connection) => {
       connection.assertReady();
       const clock = await connection.read((reader) => reader.readClock());
+      if (!isValidClock(clock)) {
+        throw new ControllerError('clockNotSet', 'The controller reports an impossible date');
+      }
       const dateTime = new Date(toWallClockMs(clock.time)).toISOString().slice(0, ISO_DATE_TIME_LENGTH);
       return { dateTime, weekday: getWeekday(clock.time), ...clock };
     },

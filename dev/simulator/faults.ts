@@ -23,6 +23,7 @@ export const FAULT_GROUPS = {
     freezeProtection: 'Freeze protection runs the pool, with the air at 34 °F or below',
     valveDelay: 'The pool, spa and cleaner switch after a 30 s delay',
     coolDownDelay: 'The pool and spa switch off after a 5 min delay',
+    shortedSensor: 'The water sensor reads 255',
     spaOnlyStatus: 'The status has no pool record',
     pumpRequestRefused: 'Pump status requests are refused',
     invalidPumpReading: 'Pumps report the running state 0xFFFFFFFF',

@@ -7,6 +7,8 @@ export const CONTROLLER_ERROR_CODES = [
   'dispatcherUnreachable',
   'remoteUnreachable',
   'unsupportedSystem',
+  'njspcOnScreenLogic',
+  'njspcTooOld',
   // An open connection
   'offline',
   'timeout',
@@ -15,6 +17,7 @@ export const CONTROLLER_ERROR_CODES = [
   'requestRefused',
   'notReady',
   'controllerSilent',
+  'clockNotSet',
   'notSupportedByAdapter',
   // Commands
   'unknownCircuit',

@@ -1,6 +1,8 @@
 import type { ChemistryReading } from '../domain/equipment';
 import type { TargetLimits } from '../domain/target';
 import type { TemperatureUnit } from '../domain/temperature';
+import { isSettableYear } from '../domain/time/clockSync';
+import { fromWallClockMs, toWallClockMs, type WallClockTime } from '../domain/time/wallClockTime';
 
 type Range = readonly [minimum: number, maximum: number];
 
@@ -45,6 +47,15 @@ export function toTemperature(
 /** True for a target or limit that is possible in °F only, whatever unit the controller reports. */
 export function isFahrenheitTarget(value: number): boolean {
   return toTemperature('target', value, 'F') !== null && toTemperature('target', value, 'C') === null;
+}
+
+/** Returns `time`, or null when no controller can show it, as with month 65535 or 30 February. */
+export function toWallClockTime(time: WallClockTime): WallClockTime | null {
+  const normalized = fromWallClockMs(toWallClockMs(time));
+  const fieldNames = Object.keys(normalized) as (keyof WallClockTime)[];
+  return isSettableYear(time.year) && fieldNames.every((name) => normalized[name] === time[name])
+    ? time
+    : null;
 }
 
 /** Returns null when neither probe has a valid reading. */

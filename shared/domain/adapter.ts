@@ -6,24 +6,49 @@ export type AdapterType = z.infer<typeof adapterTypeSchema>;
 export const connectionPathSchema = z.enum(['local', 'remote']);
 export type ConnectionPath = z.infer<typeof connectionPathSchema>;
 
-export const adapterCapabilitiesSchema = z.object({
-  hasRemoteAccess: z.boolean(),
+export interface AdapterCapabilities {
+  hasRemoteAccess: boolean;
   /** False when `adapterId` is derived from the model and circuit list, which an owner can change. */
-  hasPermanentId: z.boolean(),
-  canEditSchedules: z.boolean(),
+  hasPermanentId: boolean;
   /** False when the adapter's host applies a schedule's heat fields, so they work only while it runs. */
-  runsScheduleHeatOnController: z.boolean(),
-  canSetClock: z.boolean(),
-});
-export type AdapterCapabilities = z.infer<typeof adapterCapabilitiesSchema>;
+  runsScheduleHeatOnController: boolean;
+  hasHistory: boolean;
+  canSetPumpSpeeds: boolean;
+}
 
-export const adapterInfoSchema = z.object({
-  adapterType: adapterTypeSchema,
+const CAPABILITIES: Record<AdapterType, AdapterCapabilities> = {
+  screenlogic: {
+    hasRemoteAccess: true,
+    hasPermanentId: true,
+    runsScheduleHeatOnController: true,
+    hasHistory: true,
+    canSetPumpSpeeds: true,
+  },
+  njspc: {
+    hasRemoteAccess: false,
+    hasPermanentId: false,
+    runsScheduleHeatOnController: false,
+    hasHistory: false,
+    // Its pump write replaces the pump's whole configuration.
+    canSetPumpSpeeds: false,
+  },
+};
+
+export interface AdapterInfo {
+  adapterType: AdapterType;
   /** The MAC address of a ScreenLogic adapter; a fingerprint of the model and circuit list for njsPC. */
-  adapterId: z.string(),
-  capabilities: adapterCapabilitiesSchema,
-});
-export type AdapterInfo = z.infer<typeof adapterInfoSchema>;
+  adapterId: string;
+  capabilities: AdapterCapabilities;
+}
+
+export function describeAdapter(adapterType: AdapterType, adapterId: string): AdapterInfo {
+  return { adapterType, adapterId, capabilities: CAPABILITIES[adapterType] };
+}
+
+/** Ignores stored capabilities, so that adding or removing one never invalidates a saved controller. */
+export const adapterInfoSchema = z
+  .object({ adapterType: adapterTypeSchema, adapterId: z.string() })
+  .transform(({ adapterType, adapterId }) => describeAdapter(adapterType, adapterId));
 
 export interface DiscoveredAdapter {
   adapterType: AdapterType;

@@ -2,7 +2,6 @@ import { Banner } from '@/components/Banner';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Footnote } from '@/components/Footnote';
 import { Screen } from '@/components/Screen';
-import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useDriftDescription } from '@/hooks/useDriftDescription';
 import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -20,7 +19,6 @@ export function ClockScreen(): ReactElement {
   const { clock, connection, stores } = useServices();
   const { autoSync, isSetByAdapter } = useStore(stores.clock);
   const { failure } = useStore(stores.clockActivity);
-  const canSetClock = useAdapterCapability('canSetClock');
   const isUnreachable = useIsUnreachable();
   const drift = useDriftDescription();
   const isOnTime = drift?.direction === 'none';
@@ -50,15 +48,9 @@ export function ClockScreen(): ReactElement {
         />
       )}
       <TimeZoneBanner />
-      {canSetClock ? (
-        <>
-          {isSetByAdapter && <Banner tone="neutral" icon="info" message={t('clock:adapter.setsClock')} />}
-          <AutoSyncSection />
-          {!autoSync && <ManualClockSection />}
-        </>
-      ) : (
-        <Banner tone="neutral" icon="lock" message={t('clock:adapter.cannotSet')} />
-      )}
+      {isSetByAdapter && <Banner tone="neutral" icon="info" message={t('clock:adapter.setsClock')} />}
+      <AutoSyncSection />
+      {!autoSync && <ManualClockSection />}
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import { ListSkeleton } from '@/components/ListSkeleton';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { Skeleton } from '@/components/Skeleton';
 import { RADII, SPACING } from '@/constants/theme';
-import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useCanControl } from '@/hooks/useConnection';
 import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import { useServices } from '@/hooks/useServices';
@@ -33,7 +32,7 @@ export function SchedulesHeader({ list, controllerMs }: SchedulesHeaderProps): R
   const t = useTranslate();
   const navigation = useNavigation();
   const canControl = useCanControl();
-  const canAdd = useAdapterCapability('canEditSchedules') && canControl && list !== null;
+  const canAdd = canControl && list !== null;
   const isUnreachable = useIsUnreachable();
   const hasRecurringSchedule = list?.schedules.some(({ isSpecial }) => !isSpecial) ?? false;
   const addSchedule = (): void => {

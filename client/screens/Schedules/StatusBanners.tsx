@@ -1,18 +1,16 @@
 import { Banner } from '@/components/Banner';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-/** Says why the list may be out of date or cannot be edited. */
+/** Says why the list may be out of date. */
 export function StatusBanners(): ReactElement {
   const t = useTranslate();
   const { schedules, stores } = useServices();
   const { errorCode } = useStore(stores.scheduleLoad);
   const { pendingCreate, notice } = useStore(stores.scheduleRecovery);
-  const canEditSchedules = useAdapterCapability('canEditSchedules');
   return (
     <>
       <ConnectionBanner />
@@ -36,7 +34,6 @@ export function StatusBanners(): ReactElement {
           action={{ title: t('schedules:recovery.dismiss'), onPress: () => schedules.dismissNotice() }}
         />
       )}
-      {!canEditSchedules && <Banner tone="neutral" icon="lock" message={t('schedules:readOnlyAdapter')} />}
     </>
   );
 }

@@ -12,7 +12,7 @@ import {
   type ClockOffset,
 } from '@shared/domain/time/clockOffset';
 import { getSyncTime, shouldSyncClock } from '@shared/domain/time/clockSync';
-import type { ControllerClock, WallClockTime } from '@shared/domain/time/wallClockTime';
+import { isValidClock, type ControllerClock, type WallClockTime } from '@shared/domain/time/wallClockTime';
 
 /** Measures the controller's clock at each connection, and corrects or sets it. */
 export class ClockService {
@@ -36,13 +36,10 @@ export class ClockService {
     try {
       const reading = new VerifiedOperation(this.controller);
       const clock = await reading.read((reader) => reader.readClock());
-      const { driftMs } = this.recordClock(clock);
+      const driftMs = this.recordClock(clock)?.driftMs ?? Infinity;
       // The device's zone stands in for an unknown one only in what is displayed.
       const isZoneKnown = Boolean(this.stores.config.getState().config?.timeZone);
-      const canSync =
-        isZoneKnown &&
-        reading.adapter.capabilities.canSetClock &&
-        !this.stores.clockActivity.getState().isWriting;
+      const canSync = isZoneKnown && !this.stores.clockActivity.getState().isWriting;
       if (this.stores.clock.getState().autoSync && canSync && shouldSyncClock(driftMs, clock)) {
         operation = 'sync';
         await this.writeClock(() => getSyncTime(Date.now(), this.getPoolTimeZone()));
@@ -87,10 +84,12 @@ export class ClockService {
     }
   }
 
-  private recordClock(clock: ControllerClock): ClockOffset {
-    const offset = measureClockOffset(clock, Date.now(), this.getPoolTimeZone());
+  private recordClock(clock: ControllerClock): ClockOffset | null {
+    const offset = isValidClock(clock) ? measureClockOffset(clock, Date.now(), this.getPoolTimeZone()) : null;
     this.stores.clock.setState({ offset, isSetByAdapter: clock.isSetByAdapter });
-    this.stores.clockActivity.setState({ failure: null });
+    this.stores.clockActivity.setState({
+      failure: offset ? null : { operation: 'read', errorCode: 'clockNotSet' },
+    });
     return offset;
   }
 

@@ -95,6 +95,8 @@ export interface Equipment {
   unit: TemperatureUnit;
   /** Reported as they are, in either unit. */
   targetLimits: { min: number; max: number };
+  /** The option that heats the spa whenever it is on, although its heat mode stays Off. */
+  hasManualHeat: boolean;
   airTemp: number;
   /** The water left at the sensor by the body that circulated last. */
   pipeTemp: number;

@@ -71,6 +71,7 @@ function createEasyTouch(): Equipment {
     slotCount: 12,
     unit: 'F',
     targetLimits: { min: 40, max: 104 },
+    hasManualHeat: false,
     airTemp: 71,
     pipeTemp: 79,
     bodies: [

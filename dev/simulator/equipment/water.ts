@@ -13,6 +13,7 @@ import {
 const STALE_READING_MS = 61_000;
 /** The sensor then reads the water left in the pipes, until this long after the start. */
 export const PIPE_FLUSH_MS = 120_000;
+export const SHORTED_SENSOR_READING = 255;
 /** IntelliTouch i10+3D, the only model with a pump for each body. */
 const DUAL_EQUIPMENT_CONTROLLER_TYPE = 5;
 
@@ -34,7 +35,8 @@ export function isCirculating(equipment: Equipment, body: SimulatedBody): boolea
 }
 
 function isHeatEnabled(equipment: Equipment, body: SimulatedBody): boolean {
-  return body.heatMode !== HEAT_MODE.off && isCirculating(equipment, body);
+  const isManualHeat = body.kind === 'spa' && equipment.hasManualHeat;
+  return (body.heatMode !== HEAT_MODE.off || isManualHeat) && isCirculating(equipment, body);
 }
 
 export function getHeatStatus(equipment: Equipment, body: SimulatedBody): number {

@@ -115,17 +115,14 @@ export class NjspcCommands {
         `date fields ${fields.join(', ')} do not all fit in a byte`,
       );
     }
-    const requestedTime = {
+    const time = {
       year: 2000 + Number(year),
       month: Number(month),
       day: Number(date),
       hour: Number(hour),
       minute: Number(min),
+      second: 0,
     };
-    // Defect: through a ScreenLogic adapter, the previous time is written.
-    const time = context.faults.has('njspcScreenLogicLink')
-      ? controller.getClock()
-      : { ...requestedTime, second: 0 };
     const adjustsForDst = dst === undefined ? controller.adjustsForDst : Boolean(dst);
     const previous = controller.getClock();
     await this.forwardWrite({ type: 'setClock', time, adjustsForDst });

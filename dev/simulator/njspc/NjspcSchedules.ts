@@ -16,7 +16,6 @@ import type { WriteHandler } from '../equipment/WriteHandler';
 import type { SimulatorContext } from '../SimulatorContext';
 import {
   assignEggTimerSlots,
-  describeLinkedSchedule,
   describeSchedule,
   describeScheduleOptions,
   listSlotsWithoutSchedule,
@@ -72,10 +71,7 @@ export class NjspcSchedules {
   ) {}
 
   listOptions(equipment: Equipment): object {
-    const describe = this.context.faults.has('njspcScreenLogicLink')
-      ? describeLinkedSchedule
-      : describeSchedule;
-    const schedules = this.listRecords(equipment).map((record, index) => describe(equipment, record, index));
+    const schedules = this.listRecords(equipment).map((record) => describeSchedule(equipment, record));
     return describeScheduleOptions(equipment, schedules);
   }
 

@@ -48,16 +48,6 @@ export function describeSchedule(equipment: Equipment, record: ScheduleRecord): 
   };
 }
 
-/** Defect: through a ScreenLogic adapter, records are renumbered, all repeat, and keep the Monday-first mask. */
-export function describeLinkedSchedule(
-  equipment: Equipment,
-  record: ScheduleRecord,
-  index: number,
-): NjspcSchedule {
-  const schedule = describeSchedule(equipment, record);
-  return { ...schedule, id: index + 1, scheduleDays: record.days, scheduleType: SCHEDULE_TYPE.repeat };
-}
-
 /** Returns the slots, counted from 1, that hold none of `records`. */
 export function listSlotsWithoutSchedule(equipment: Equipment, records: ScheduleRecord[]): number[] {
   const slots = Array.from({ length: equipment.slotCount }, (_, index) => index + 1);

@@ -10,7 +10,7 @@ import {
   type SimulatedCircuit,
 } from '../equipment/Equipment';
 import { listPumpIndexes, readPump } from '../equipment/pumps';
-import { getHeatStatus, hasSharedPump, isBodyOn } from '../equipment/water';
+import { getHeatStatus, hasSharedPump, isBodyOn, SHORTED_SENSOR_READING } from '../equipment/water';
 import type { Fault } from '../faults';
 import { createEnumeration, describeCircuitType, LIGHT_THEMES, listHeatModes } from './enumerations';
 
@@ -181,6 +181,7 @@ export function describeState(view: ControllerView, faults: Set<Fault>): Record<
   const identity = describeIdentity(equipment, faults);
   const bodies = equipment.bodies.filter((body) => body.kind === 'spa' || !faults.has('spaOnlyStatus'));
   const circuits = faults.has('njspcFalseReady') ? [] : equipment.circuits;
+  const sensorFault = faults.has('shortedSensor') ? { temp: SHORTED_SENSOR_READING } : {};
   const describeCircuits = (type: string): object[] =>
     circuits
       .filter((circuit) => getEquipmentType(equipment, circuit) === type)
@@ -202,7 +203,7 @@ export function describeState(view: ControllerView, faults: Set<Fault>): Record<
     temps: {
       ...initialState.temps,
       air: view.airTemp,
-      bodies: bodies.map((body) => describeBody(equipment, body)),
+      bodies: bodies.map((body) => ({ ...describeBody(equipment, body), ...sensorFault })),
     },
     equipment: {
       ...identity,

@@ -8,7 +8,7 @@ import {
   type ScheduleRecord,
 } from '../equipment/Equipment';
 import { MAX_PUMP_COUNT } from '../equipment/pumps';
-import { getHeatStatus } from '../equipment/water';
+import { getHeatStatus, SHORTED_SENSOR_READING } from '../equipment/water';
 import type { Fault } from '../faults';
 import { PayloadWriter } from './wire';
 
@@ -120,9 +120,10 @@ export function encodeStatus(controller: Controller, faults: Set<Fault>): Uint8A
     .writeUint8(faults.has('freezeProtection') ? FREEZE_PROTECTION_FLAG : 0, 0, ...delayFlags, 0, 0, 0)
     .writeUint32(airTemp, bodies.length);
   for (const body of bodies) {
+    const reading = faults.has('shortedSensor') ? SHORTED_SENSOR_READING : body.reading;
     const coolSetpoint = body.kind === 'spa' ? airTemp : POOL_COOL_SETPOINT;
     writer
-      .writeUint32(BODY_KINDS.indexOf(body.kind), body.reading, getHeatStatus(equipment, body))
+      .writeUint32(BODY_KINDS.indexOf(body.kind), reading, getHeatStatus(equipment, body))
       .writeUint32(body.targetTemp, coolSetpoint, body.heatMode);
   }
   writer.writeUint32(equipment.circuits.length);

@@ -1,4 +1,4 @@
-import type { AdapterInfo } from '../../domain/adapter';
+import { describeAdapter, type AdapterInfo } from '../../domain/adapter';
 import type { EggTimer } from '../../domain/circuits/eggTimer';
 import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
@@ -7,7 +7,7 @@ import type { LightShow } from '../../domain/lightShow';
 import type { ScheduleDefinition, ScheduleList, WritableScheduleKind } from '../../domain/schedules/schedule';
 import { findSchedule } from '../../domain/schedules/scheduleComparison';
 import { hasFreeSlot } from '../../domain/schedules/scheduleValidation';
-import type { ControllerClock } from '../../domain/time/wallClockTime';
+import type { ControllerClock, WallClockTime } from '../../domain/time/wallClockTime';
 import type { ControllerClient } from '../ControllerClient';
 import { ControllerError } from '../ControllerError';
 import { readClock, writeClock } from './clock';
@@ -35,25 +35,15 @@ interface ScheduleContext {
 /** The ControllerClient for nodejs-poolController's HTTP API. */
 export class NjspcClient implements ControllerClient {
   readonly adapter: AdapterInfo;
-  private readonly usesScreenLogic: boolean;
   private readonly recentWrites = new RecentWrites();
 
   constructor(
     private readonly session: HttpSession,
     private readonly reader: StateReader,
     private readonly liveness: LivenessMonitor,
-    { adapterId, usesScreenLogic }: Poll,
+    { adapterId }: Poll,
   ) {
-    this.usesScreenLogic = usesScreenLogic;
-    const capabilities = {
-      hasRemoteAccess: false,
-      hasPermanentId: false,
-      // Through a ScreenLogic adapter, njsPC writes wrong days and its previous time.
-      canEditSchedules: !usesScreenLogic,
-      canSetClock: !usesScreenLogic,
-      runsScheduleHeatOnController: false,
-    };
-    this.adapter = { adapterType: 'njspc', adapterId, capabilities };
+    this.adapter = describeAdapter('njspc', adapterId);
   }
 
   setEventListener(): void {
@@ -139,8 +129,7 @@ export class NjspcClient implements ControllerClient {
     return this.trackScheduleWrite(writeEggTimer(this.session, circuitId, eggTimer));
   }
 
-  async writeClock({ time }: Pick<ControllerClock, 'time'>): Promise<void> {
-    this.assertCapability('canSetClock');
+  async writeClock({ time }: { time: WallClockTime }): Promise<void> {
     await writeClock(this.session, time);
   }
 
@@ -170,14 +159,13 @@ export class NjspcClient implements ControllerClient {
   }
 
   private async readScheduleContext(): Promise<ScheduleContext> {
-    const { model = '' } = await this.reader.readLoadedState();
+    const state = await this.reader.readLoadedState();
     const options = await this.reader.readScheduleOptions();
-    return { options, list: buildScheduleList(options, model, this.usesScreenLogic) };
+    return { options, list: buildScheduleList(options, state.model ?? '', getUnit(state)) };
   }
 
   /** njsPC keeps listing a schedule write that a silent controller missed, even once it is heard again. */
   private async prepareScheduleWrite(): Promise<ScheduleContext> {
-    this.assertCapability('canEditSchedules');
     await awaitPreflight(this.reader.waitForNextMessage());
     return awaitPreflight(this.readScheduleContext());
   }
@@ -185,15 +173,6 @@ export class NjspcClient implements ControllerClient {
   /** Records a failed write too, because njsPC may have applied it. */
   private trackScheduleWrite<T>(write: Promise<T>): Promise<T> {
     return write.finally(() => this.liveness.recordScheduleWrite());
-  }
-
-  private assertCapability(capability: 'canEditSchedules' | 'canSetClock'): void {
-    if (!this.adapter.capabilities[capability]) {
-      throw new ControllerError(
-        'notSupportedByAdapter',
-        `${capability} is false for njsPC on a ScreenLogic adapter`,
-      );
-    }
   }
 }
 

@@ -23,14 +23,12 @@ const MESSAGE_TIMEOUT_MS = 3_000;
 export interface Poll {
   state: NjspcState;
   adapterId: string;
-  /** njsPC reaches the controller through a ScreenLogic adapter, not RS-485. */
-  usesScreenLogic: boolean;
 }
 
 /** Reads njsPC's state. HTTP has no connection to identify the peer, so every read checks the fingerprint. */
 export class StateReader {
   private config: NjspcConfig | null = null;
-  private firstPoll: Poll | null = null;
+  private firstAdapterId: string | null = null;
   private latestState: NjspcState | null = null;
 
   constructor(
@@ -41,12 +39,16 @@ export class StateReader {
 
   async poll(): Promise<Poll> {
     const [state, port] = await Promise.all([this.session.read('/state/all', stateSchema), this.readPort()]);
-    assertSupported(state);
-    const adapterId = identifyAdapter(state, this.firstPoll?.adapterId ?? this.expectedAdapterId);
-    const poll = { state, adapterId, usesScreenLogic: port?.usesScreenLogic ?? false };
-    this.firstPoll ??= poll;
-    if (adapterId !== this.firstPoll.adapterId || poll.usesScreenLogic !== this.firstPoll.usesScreenLogic) {
-      throw new ControllerError('connectionClosed', 'The adapter id or the capabilities changed; reconnect');
+    if (port?.usesScreenLogic) {
+      const message = 'njsPC writes to the wrong body through a ScreenLogic adapter; connect to that adapter';
+      throw new ControllerError('njspcOnScreenLogic', message);
+    }
+    const knownAdapterId = this.firstAdapterId ?? this.expectedAdapterId;
+    assertSupported(state, knownAdapterId !== null);
+    const adapterId = identifyAdapter(state, knownAdapterId);
+    this.firstAdapterId ??= adapterId;
+    if (adapterId !== this.firstAdapterId) {
+      throw new ControllerError('connectionClosed', 'The adapter id changed; reconnect');
     }
     if (isLoaded(state) && port?.isClosed) {
       throw new ControllerError('controllerSilent', "njsPC's RS-485 port is closed");
@@ -56,7 +58,7 @@ export class StateReader {
     if (!isLoaded(state)) {
       this.config = null;
     }
-    return poll;
+    return { state, adapterId };
   }
 
   /** Rejects with 'notReady' while njsPC is loading, and with 'controllerSilent' when its values are stale. */

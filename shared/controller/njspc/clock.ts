@@ -1,6 +1,7 @@
 import { isSettableYear, MAX_CLOCK_YEAR, MIN_CLOCK_YEAR } from '../../domain/time/clockSync';
 import { getWeekday, type ControllerClock, type WallClockTime } from '../../domain/time/wallClockTime';
 import { ControllerError } from '../ControllerError';
+import { toWallClockTime } from '../readingRange';
 import { SUNDAY_FIRST_BITS } from '../scheduleFields';
 import type { HttpSession } from './HttpSession';
 import { configSchema, writtenClockSchema, type NjspcState } from './responses';
@@ -16,7 +17,12 @@ export async function readClock(session: HttpSession, state: NjspcState): Promis
   const config = await session.readOptional('/config/all', configSchema);
   // writeClock never sends this flag, so a wrong default cannot change the controller's setting.
   const adjustsForDst = config?.pool?.options.adjustDST ?? true;
-  return { time, hasSeconds: false, adjustsForDst, isSetByAdapter: state.clockSource === 'server' };
+  return {
+    time: toWallClockTime(time),
+    hasSeconds: false,
+    adjustsForDst,
+    isSetByAdapter: state.clockSource === 'server',
+  };
 }
 
 /** Omits `dst` and `clockSource`, which njsPC then leaves unchanged. */

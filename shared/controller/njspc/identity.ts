@@ -8,15 +8,32 @@ const ID_PREFIX = 'njspc:';
 /** The id of a host that was still loading when it was first reached. Any fingerprint may replace it. */
 const PROVISIONAL_ADAPTER_ID = `${ID_PREFIX}loading`;
 
-export function assertSupported({ controllerType = 'unknown' }: NjspcState): void {
-  if (!SUPPORTED_TYPES.includes(controllerType) && !UNIDENTIFIED_TYPES.includes(controllerType)) {
-    const hint =
-      controllerType === 'nixie' ? '. njsPC also reports it when it hears no controller on RS-485' : '';
+/**
+ * njsPC falls back to Nixie whenever it starts without hearing the controller, so on a host that `wasSupported`
+ * that is an outage and not another system.
+ */
+export function assertSupported(state: NjspcState, wasSupported: boolean): void {
+  const { controllerType = 'unknown', appVersion } = state;
+  if (isVersionTooOld(state)) {
     throw new ControllerError(
-      'unsupportedSystem',
-      `controllerType ${controllerType} is not supported${hint}`,
+      'njspcTooOld',
+      `njsPC ${appVersion} is too old; version 7.2 or later is needed`,
     );
   }
+  if (controllerType === 'nixie') {
+    const message = 'controllerType is nixie, which njsPC also reports when it hears no controller on RS-485';
+    throw new ControllerError(wasSupported ? 'controllerSilent' : 'unsupportedSystem', message);
+  }
+  if (!SUPPORTED_TYPES.includes(controllerType) && !UNIDENTIFIED_TYPES.includes(controllerType)) {
+    throw new ControllerError('unsupportedSystem', `controllerType ${controllerType} is not supported`);
+  }
+}
+
+/** Before 7.2 njsPC has no `controllerType`, even once it has loaded the circuits. */
+function isVersionTooOld({ appVersion = '', controllerType, status, circuits }: NjspcState): boolean {
+  const [major = NaN, minor = NaN] = appVersion.split('.').map((part) => parseInt(part, 10));
+  const lacksControllerType = controllerType === undefined && status.name === 'ready' && circuits.length > 0;
+  return major < 7 || (major === 7 && minor < 2) || lacksControllerType;
 }
 
 /** On first detecting a controller, njsPC reports "ready" for a moment with no circuits. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UNKNOWN_CIRCUIT_ID } from '../../domain/schedules/schedule';
 
 /** The controller's bus has one byte for an id. Each body costs a request. */
 const MAX_RECORD_COUNT = 256;
@@ -73,6 +74,7 @@ const probeSchema = makeLenient(z.object({ level: z.number() }));
 export const stateSchema = z.object({
   status: z.object({ name: lenientString }),
   mode: enumNameSchema,
+  appVersion: lenientString,
   controllerType: lenientString,
   model: lenientString,
   time: z.string().catch(''),
@@ -102,10 +104,9 @@ export const portSchema = z
     received: makeLenient(z.object({ success: z.number() })),
   })
   .transform(({ screenlogic, isOpen, received }) => ({
-    // `isOpen` describes the RS-485 port only, and is always false beside `screenlogic`.
-    isClosed: screenlogic === undefined && !isOpen,
+    isClosed: !isOpen,
     usesScreenLogic: screenlogic !== undefined,
-    receivedCount: screenlogic === undefined ? (received?.success ?? null) : null,
+    receivedCount: received?.success ?? null,
   }));
 export type NjspcPort = z.infer<typeof portSchema>;
 
@@ -113,16 +114,18 @@ export type NjspcPort = z.infer<typeof portSchema>;
 export const heatOptionsSchema = createListSchema(z.object({ val: z.number(), name: z.string() }));
 export type NjspcHeatOptions = z.infer<typeof heatOptionsSchema>;
 
-/** A record with a missing field still occupies its slot, so only `id` and `circuit` are required. */
+const slotCircuitSchema = idSchema.catch(UNKNOWN_CIRCUIT_ID).refine((circuitId) => circuitId !== 0);
+
+/** A record with a missing field still occupies its slot, so only `id` is required. Circuit 0 is an empty slot. */
 const scheduleSchema = z.object({
   id: idSchema,
-  circuit: idSchema.positive(),
+  circuit: slotCircuitSchema,
   startTime: makeLenient(idSchema),
   endTime: makeLenient(idSchema),
   scheduleDays: idSchema.catch(0),
-  scheduleType: idSchema.catch(0),
-  startTimeType: idSchema.catch(0),
-  endTimeType: idSchema.catch(0),
+  scheduleType: lenientNumber,
+  startTimeType: lenientNumber,
+  endTimeType: lenientNumber,
   heatSource: lenientNumber,
   heatSetpoint: lenientNumber,
   changeHeatSetpoint: flagSchema,
@@ -134,7 +137,7 @@ export const scheduleOptionsSchema = z.object({
   maxSchedules: idSchema,
   schedules: createListSchema(scheduleSchema),
   eggTimers: createListSchema(
-    z.object({ id: idSchema, circuit: idSchema.positive(), runTime: idSchema }),
+    z.object({ id: idSchema, circuit: slotCircuitSchema, runTime: idSchema.catch(0) }),
   ).catch([]),
   circuits: createListSchema(z.object({ id: idSchema, equipmentType: z.enum(['circuit', 'feature']) })),
   bodies: createListSchema(z.object({ circuit: idSchema, heatSources: heatOptionsSchema })).catch([]),

@@ -4,12 +4,11 @@ import { validateTarget } from '../../domain/target';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { ControllerError } from '../ControllerError';
 import { buildEggTimerSchedule } from '../eggTimer';
-import { STANDARD_TARGET_LIMITS } from '../readingRange';
+import { STANDARD_TARGET_LIMITS, toTemperature } from '../readingRange';
 import {
   decodeDayMask,
   encodeDayMask,
   hasValidTiming,
-  MONDAY_FIRST_BITS,
   SLOT_COUNTS,
   SUNDAY_FIRST_BITS,
 } from '../scheduleFields';
@@ -25,10 +24,10 @@ const UNCHANGED_HEAT_SOURCE = 32;
 export function buildScheduleList(
   options: NjspcScheduleOptions,
   model: string,
-  usesScreenLogic: boolean,
+  unit: TemperatureUnit,
 ): ScheduleList {
   const schedules = [
-    ...options.schedules.map((record) => buildSchedule(record, options, usesScreenLogic)),
+    ...options.schedules.map((record) => buildSchedule(record, options, unit)),
     ...options.eggTimers.map(({ id, circuit, runTime }) => buildEggTimerSchedule(id, circuit, runTime)),
   ];
   // njsPC reports 12 slots for these models too.
@@ -75,7 +74,7 @@ export function buildScheduleBody(
 function buildSchedule(
   record: NjspcSchedule,
   options: NjspcScheduleOptions,
-  usesScreenLogic: boolean,
+  unit: TemperatureUnit,
 ): Schedule {
   const { startTime = NaN, endTime = NaN, scheduleDays, scheduleType } = record;
   const heatSources = options.bodies.find(({ circuit }) => circuit === record.circuit)?.heatSources;
@@ -84,26 +83,29 @@ function buildSchedule(
     heatSources && heatSource !== UNCHANGED_HEAT_SOURCE
       ? decodeHeatMode(heatSources.find(({ val }) => val === heatSource)?.name)
       : null;
+  const changesSetpoint = heatSources !== undefined && record.changeHeatSetpoint;
+  const heatSetpoint = changesSetpoint ? toTemperature('target', record.heatSetpoint, unit) : null;
   const isRepresentable =
     scheduleType === RECURRING_TYPE &&
     record.startTimeType === FIXED_TIME_TYPE &&
     record.endTimeType === FIXED_TIME_TYPE &&
     heatMode !== 'other' &&
+    (!changesSetpoint || heatSetpoint !== null) &&
     options.circuits.some(({ id }) => id === record.circuit) &&
     hasValidTiming(startTime, endTime, scheduleDays);
-  const specialKind = scheduleType === RUN_ONCE_TYPE ? 'runOnce' : 'unrecognized';
+  const isRunOnce = scheduleType === RUN_ONCE_TYPE && record.startTime !== undefined;
+  const specialKind = isRunOnce ? 'runOnce' : 'unrecognized';
   return {
     controllerScheduleId: record.id,
     circuitId: record.circuit,
-    // njsPC passes a ScreenLogic adapter's day mask through without converting it.
-    days: decodeDayMask(scheduleDays, usesScreenLogic ? MONDAY_FIRST_BITS : SUNDAY_FIRST_BITS),
+    days: decodeDayMask(scheduleDays, SUNDAY_FIRST_BITS),
     startMinute: record.startTime ?? 0,
     endMinute: record.endTime ?? 0,
     heatMode: heatMode === 'other' ? null : heatMode,
-    heatSetpoint: heatSources && record.changeHeatSetpoint ? (record.heatSetpoint ?? null) : null,
+    heatSetpoint,
     kind: isRepresentable ? 'recurring' : specialKind,
     isSpecial: !isRepresentable,
-    readOnly: !isRepresentable || usesScreenLogic,
+    readOnly: !isRepresentable,
     eggTimerMinutes: null,
     isDefaultRecord: false,
   };

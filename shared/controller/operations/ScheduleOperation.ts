@@ -22,15 +22,11 @@ const ERROR_CODES_BY_CAUSE: Record<ScheduleViolation['cause'], ControllerErrorCo
 
 /** A VerifiedOperation on the schedule list. */
 export class ScheduleOperation extends VerifiedOperation {
-  /** Throws 'notSupportedByAdapter' when the adapter cannot edit schedules. */
   constructor(
     connection: ControllerConnection,
     private readonly onList: (list: ScheduleList) => void,
   ) {
     super(connection);
-    if (!this.adapter.capabilities.canEditSchedules) {
-      throw new ControllerError('notSupportedByAdapter', 'The adapter has canEditSchedules false');
-    }
   }
 
   async listSchedules(): Promise<ScheduleList> {

@@ -1,7 +1,11 @@
 import { MINUTE_MS } from '../../domain/time/timeUnits';
-import { toWallClockMs, type ControllerClock, type WallClockTime } from '../../domain/time/wallClockTime';
+import {
+  isValidClock,
+  toWallClockMs,
+  type ValidClock,
+  type WallClockTime,
+} from '../../domain/time/wallClockTime';
 import type { ControllerConnection } from '../ControllerConnection';
-import { ControllerError } from '../ControllerError';
 import { VerifiedOperation } from './VerifiedOperation';
 
 /**
@@ -11,11 +15,8 @@ import { VerifiedOperation } from './VerifiedOperation';
 export async function setClock(
   connection: ControllerConnection,
   getTime: () => WallClockTime,
-): Promise<ControllerClock> {
+): Promise<ValidClock> {
   const operation = new VerifiedOperation(connection);
-  if (!operation.adapter.capabilities.canSetClock) {
-    throw new ControllerError('notSupportedByAdapter', 'The adapter has canSetClock false');
-  }
   return connection.keepOpenDuring(async () => {
     const { adjustsForDst } = await operation.read((reader) => reader.readClock());
     let writtenMs = 0;
@@ -28,6 +29,9 @@ export async function setClock(
     });
     return operation.waitUntil('the written time', async () => {
       const clock = await operation.read((reader) => reader.readClock());
+      if (!isValidClock(clock)) {
+        return undefined;
+      }
       const advanceMs = toWallClockMs(clock.time) - writtenMs;
       // A controller may keep its running seconds when it takes the new minute.
       const isApplied = advanceMs >= 0 && Math.abs(advanceMs - (Date.now() - writtenAt)) < MINUTE_MS;

@@ -1,11 +1,11 @@
-import type { AdapterCapabilities, AdapterInfo } from '../../domain/adapter';
+import { describeAdapter, type AdapterInfo } from '../../domain/adapter';
 import type { EggTimer } from '../../domain/circuits/eggTimer';
 import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import type { EquipmentReadings } from '../../domain/equipment';
 import type { LightShow } from '../../domain/lightShow';
 import type { ScheduleDefinition, ScheduleList, WritableScheduleKind } from '../../domain/schedules/schedule';
-import type { ControllerClock } from '../../domain/time/wallClockTime';
+import type { ControllerClock, ValidClock } from '../../domain/time/wallClockTime';
 import type { ControllerClient, ControllerEvent } from '../ControllerClient';
 import { ControllerError } from '../ControllerError';
 import { readEquipment } from './equipment';
@@ -24,14 +24,6 @@ import { buildScheduleList, buildScheduleRecord } from './schedules';
 import type { Session } from './Session';
 import { StateCache } from './StateCache';
 
-const CAPABILITIES: AdapterCapabilities = {
-  hasRemoteAccess: true,
-  hasPermanentId: true,
-  canEditSchedules: true,
-  runsScheduleHeatOnController: true,
-  canSetClock: true,
-};
-
 /** The ControllerClient for a logged-in ScreenLogic session. */
 export class ScreenLogicClient implements ControllerClient {
   readonly adapter: AdapterInfo;
@@ -42,7 +34,7 @@ export class ScreenLogicClient implements ControllerClient {
     private readonly session: Session,
     macAddress: string,
   ) {
-    this.adapter = { adapterType: 'screenlogic', adapterId: macAddress, capabilities: CAPABILITIES };
+    this.adapter = describeAdapter('screenlogic', macAddress);
     this.cache = new StateCache(session);
     session.listener = {
       onPush: (push) => this.handlePush(push),
@@ -120,7 +112,7 @@ export class ScreenLogicClient implements ControllerClient {
     return this.session.write(createSetEggTimerRequest(circuitId, eggTimer));
   }
 
-  writeClock({ time, adjustsForDst }: Pick<ControllerClock, 'time' | 'adjustsForDst'>): Promise<void> {
+  writeClock({ time, adjustsForDst }: Pick<ValidClock, 'time' | 'adjustsForDst'>): Promise<void> {
     return this.session.write(createSetClockRequest(time, adjustsForDst));
   }
 

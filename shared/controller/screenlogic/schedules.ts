@@ -8,6 +8,7 @@ import type {
 } from '../../domain/schedules/schedule';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { buildEggTimerSchedule } from '../eggTimer';
+import { toTemperature } from '../readingRange';
 import { decodeDayMask, encodeDayMask, hasValidTiming, MONDAY_FIRST_BITS } from '../scheduleFields';
 import { decodeHeatMode, HEAT_MODE_CODES } from './heatMode';
 import type { ScheduleRecord } from './messages/schedule';
@@ -74,10 +75,15 @@ function buildSchedule(record: ScheduleRecord, isRunOnce: boolean, installation:
   const isBodyCircuit = isBodyFunction(circuit?.function);
   const changesHeatMode = isBodyCircuit && heatCommand !== UNCHANGED_HEAT_COMMAND;
   const heatMode = changesHeatMode ? decodeHeatMode(heatCommand, installation.config) : null;
+  const changesSetpoint = isBodyCircuit && (flags & APPLY_SETPOINT_FLAG) !== 0;
+  const heatSetpoint = changesSetpoint
+    ? toTemperature('target', record.heatSetpoint, installation.config.unit)
+    : null;
   const isRepresentable =
     circuit !== undefined &&
     flags <= KNOWN_FLAGS &&
     heatMode !== 'other' &&
+    (!changesSetpoint || heatSetpoint !== null) &&
     hasValidTiming(startMinute, endMinute, dayMask);
   const recurringKind = isRepresentable ? 'recurring' : 'unrecognized';
   const kind = isRunOnce ? 'runOnce' : recurringKind;
@@ -88,7 +94,7 @@ function buildSchedule(record: ScheduleRecord, isRunOnce: boolean, installation:
     startMinute,
     endMinute,
     heatMode: heatMode === 'other' ? null : heatMode,
-    heatSetpoint: isBodyCircuit && (flags & APPLY_SETPOINT_FLAG) !== 0 ? record.heatSetpoint : null,
+    heatSetpoint,
     kind,
     isSpecial: kind !== 'recurring',
     readOnly: kind !== 'recurring',

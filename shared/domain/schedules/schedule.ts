@@ -5,6 +5,9 @@ export const weekdaySchema = z.enum(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', '
 export type Weekday = z.infer<typeof weekdaySchema>;
 export const WEEKDAYS = weekdaySchema.options;
 
+/** The `circuitId` of a record whose circuit the adapter does not report. No circuit has it. */
+export const UNKNOWN_CIRCUIT_ID = -1;
+
 /** The fields of a recurring schedule that a user edits. */
 export const scheduleDefinitionSchema = z.object({
   circuitId: z.number().int(),
@@ -27,7 +30,7 @@ export const scheduleSchema = scheduleDefinitionSchema.extend({
   kind: z.enum(['recurring', 'runOnce', 'eggTimer', 'unrecognized']),
   /** True for every kind but 'recurring'. */
   isSpecial: z.boolean(),
-  /** True when `isSpecial`, or when the adapter cannot edit schedules. */
+  /** Equal to `isSpecial`. */
   readOnly: z.boolean(),
   /** Set for kind 'eggTimer' unless the circuit never stops. An egg timer has no days and both minutes 0. */
   eggTimerMinutes: z.number().int().nullable(),

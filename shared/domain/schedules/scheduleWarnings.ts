@@ -3,7 +3,7 @@ import type { Control } from '../circuits/control';
 import { findBody, type ControllerState } from '../controllerState';
 import { isOverlapping, mergeIntervals, type TimeInterval } from '../time/timeInterval';
 import { DAY_MS, WEEK_MS } from '../time/timeUnits';
-import { WEEKDAYS, type Schedule, type Weekday } from './schedule';
+import { UNKNOWN_CIRCUIT_ID, WEEKDAYS, type Schedule, type Weekday } from './schedule';
 import { listOccurrences, listScheduleRuns } from './scheduleRuns';
 
 export type ScheduleWarning =
@@ -17,21 +17,30 @@ const MONDAY_MS = Date.UTC(2024, 0, 1);
 /** A variable-speed pump is often run by generic circuits such as "Pool High" or "Low Speed". */
 const PUMP_WORDS = ['pool', 'pump', 'filter', 'speed', 'filtration', 'pompe', 'bomba', 'filtro'];
 
-/** Returns no warning without a recurring schedule: such a pool may run from the pump's own timer. */
+/**
+ * Returns no warning without a recurring schedule, because such a pool may run from the pump's own timer, nor when an
+ * unrecognized record, such as one that ends at sunset, may run the circulation.
+ */
 export function listScheduleWarnings(
   schedules: Schedule[],
   controls: Control[],
   state: ControllerState,
 ): ScheduleWarning[] {
   const recurringSchedules = schedules.filter((schedule) => schedule.kind === 'recurring');
-  if (recurringSchedules.length === 0) {
+  const circulationControls = controls.filter((control) => isCirculationControl(control, state));
+  const possibleCircuitIds = [
+    UNKNOWN_CIRCUIT_ID,
+    ...circulationControls.flatMap(({ circuitIds }) => circuitIds),
+  ];
+  const hasUnknownCirculation = schedules.some(
+    ({ kind, circuitId }) => kind === 'unrecognized' && possibleCircuitIds.includes(circuitId),
+  );
+  if (recurringSchedules.length === 0 || hasUnknownCirculation) {
     return [];
   }
   const selectSchedules = (control: Control): Schedule[] =>
     recurringSchedules.filter((schedule) => control.circuitIds.includes(schedule.circuitId));
-  const circulationSchedules = controls
-    .filter((control) => isCirculationControl(control, state))
-    .flatMap(selectSchedules);
+  const circulationSchedules = circulationControls.flatMap(selectSchedules);
   const circulation = mergeIntervals(
     listScheduleRuns(circulationSchedules, { startMs: MONDAY_MS, endMs: MONDAY_MS + WEEK_MS + DAY_MS }),
   );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { fromZonedWallClockMs, getZoneOffsetMs, timeZoneSchema, toZonedWallClockMs } from './clockZone';
 import { floorToMinute } from './timeUnits';
-import { toWallClockMs, type ControllerClock } from './wallClockTime';
+import { toWallClockMs, type ValidClock } from './wallClockTime';
 
 /** How a controller's clock relates to real time, so that it can be computed without a connection. */
 export const clockOffsetSchema = z.object({
@@ -16,11 +16,7 @@ export const clockOffsetSchema = z.object({
 export type ClockOffset = z.infer<typeof clockOffsetSchema>;
 
 /** For a clock without seconds, `driftMs` is a whole number of minutes. */
-export function measureClockOffset(
-  clock: ControllerClock,
-  measuredAt: number,
-  timeZone: string,
-): ClockOffset {
+export function measureClockOffset(clock: ValidClock, measuredAt: number, timeZone: string): ClockOffset {
   const zonedMs = toZonedWallClockMs(measuredAt, timeZone);
   const driftMs = toWallClockMs(clock.time) - (clock.hasSeconds ? zonedMs : floorToMinute(zonedMs));
   return { timeZone, driftMs, measuredAt, adjustsForDst: clock.adjustsForDst };

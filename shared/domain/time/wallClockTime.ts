@@ -11,13 +11,20 @@ export interface WallClockTime {
 }
 
 export interface ControllerClock {
-  time: WallClockTime;
+  /** Null when the controller reports an impossible date. */
+  time: WallClockTime | null;
   /** False when the adapter reports whole minutes only; `time.second` is then 0. */
   hasSeconds: boolean;
   /** The controller adjusts for daylight saving time by itself. A clock write leaves this unchanged. */
   adjustsForDst: boolean;
   /** The adapter's host overwrites the clock periodically, so a written time does not last. */
   isSetByAdapter: boolean;
+}
+
+export type ValidClock = ControllerClock & { time: WallClockTime };
+
+export function isValidClock(clock: ControllerClock): clock is ValidClock {
+  return clock.time !== null;
 }
 
 /** Returns `time` as milliseconds on a zoneless axis (the fields read as UTC), for arithmetic. */

@@ -1,11 +1,18 @@
+import { describeAdapter } from '@shared/domain/adapter';
 import { startServices } from '../../support/startServices';
 import storedValues from './formatVersion1.json';
 
 /** The time at which formatVersion1.json was recorded, during a warm-up and a schedule save. */
 const RECORDED_AT_MS = Date.parse('2026-07-11T02:12:42Z');
 
+const storedConfig = storedValues['warmside.config'].state.config;
+
 /** What the value in formatVersion1.json becomes, for each store whose format has changed since. */
-const MIGRATED_STATES = {};
+const MIGRATED_STATES = {
+  config: {
+    config: { ...storedConfig, adapter: describeAdapter('screenlogic', storedConfig.adapter.adapterId) },
+  },
+};
 
 async function startWithVersion1Values() {
   const { services } = await startServices({

@@ -1,5 +1,6 @@
 import { WEEKDAYS } from '../../../domain/schedules/schedule';
 import { getWeekday, type ControllerClock, type WallClockTime } from '../../../domain/time/wallClockTime';
+import { toWallClockTime } from '../../readingRange';
 import { concatBytes, encodeUint16s, encodeUint32s } from '../payloadEncoding';
 import type { PayloadReader } from '../PayloadReader';
 import { createAcknowledgedRequest, type Request } from './request';
@@ -36,6 +37,6 @@ function decodeClock(reader: PayloadReader): ControllerClock {
   const second = reader.readUint16();
   reader.skipBytes(2); // Millisecond
   const adjustsForDst = reader.readUint32() !== 0;
-  const time = { year, month, day, hour, minute, second };
+  const time = toWallClockTime({ year, month, day, hour, minute, second });
   return { time, hasSeconds: true, adjustsForDst, isSetByAdapter: false };
 }
