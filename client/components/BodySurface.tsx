@@ -1,30 +1,31 @@
-import { GRADIENTS, RADII } from '@/constants/theme';
-import { useIsUnreachable } from '@/hooks/useIsUnreachable';
-import type { BodyKind } from '@shared/domain/controllerState';
+import { RADII, SHADOWS, type BodyPalette } from '@/constants/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 interface BodySurfaceProps {
-  kind: BodyKind;
+  palette: BodyPalette;
   children: ReactNode;
 }
 
-/** The gradient behind a body's readings. It turns grey when the controller has stopped reporting them. */
-export function BodySurface({ kind, children }: BodySurfaceProps): ReactElement {
-  const isUnreachable = useIsUnreachable();
+/** The gradient behind a body's readings. */
+export function BodySurface({ palette, children }: BodySurfaceProps): ReactElement {
   return (
-    <LinearGradient
-      colors={GRADIENTS[isUnreachable ? 'offline' : kind]}
-      start={{ x: 0.3, y: 0 }}
-      end={{ x: 0.7, y: 1 }}
-      style={styles.surface}
-    >
-      {children}
-    </LinearGradient>
+    <View style={[styles.surface, styles.shadow]}>
+      <LinearGradient
+        colors={palette.gradient}
+        start={{ x: 0.3, y: 0 }}
+        end={{ x: 0.7, y: 1 }}
+        style={[styles.surface, styles.content]}
+      >
+        {children}
+      </LinearGradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  surface: { flexGrow: 1, justifyContent: 'space-between', borderRadius: RADII.bodyCard, overflow: 'hidden' },
+  surface: { flexGrow: 1, borderRadius: RADII.bodyCard },
+  shadow: { boxShadow: SHADOWS.card },
+  content: { justifyContent: 'space-between', overflow: 'hidden' },
 });

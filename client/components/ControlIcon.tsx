@@ -28,10 +28,18 @@ interface ControlIconProps {
   category: ControlCategory;
   /** False draws the icon in grey. */
   isActive?: boolean;
+  /** Fills the container with the category's colour, for equipment that is on. */
+  isSolid?: boolean;
+  size?: 'small' | 'regular';
 }
 
-export function ControlIcon({ category, isActive = true }: ControlIconProps): ReactElement {
+export function ControlIcon({ category, isActive = true, isSolid, size }: ControlIconProps): ReactElement {
   return (
-    <IconContainer icon={CATEGORY_ICONS[category]} tone={isActive ? CATEGORY_TONES[category] : 'neutral'} />
+    <IconContainer
+      icon={CATEGORY_ICONS[category]}
+      tone={isActive ? CATEGORY_TONES[category] : 'neutral'}
+      isSolid={isSolid}
+      size={size}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { OVERLAYS, RADII, SIZES } from '@/constants/theme';
+import { RADII, SIZES, type BodyPalette } from '@/constants/theme';
 import { useHoldRepeat } from '@/hooks/useHoldRepeat';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactElement } from 'react';
@@ -10,8 +10,9 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress(): void;
-  /** 'overlay' is the large button for a gradient. */
-  variant?: 'filled' | 'accent' | 'plain' | 'overlay';
+  variant?: 'filled' | 'accent' | 'plain';
+  /** Makes it the large button of a body's card, in that card's colours. */
+  palette?: BodyPalette;
   isDisabled?: boolean;
   /** Calls `onPress` repeatedly during a long press. */
   repeatsWhileHeld?: boolean;
@@ -22,17 +23,20 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  palette,
   isDisabled = false,
   repeatsWhileHeld,
 }: IconButtonProps): ReactElement {
   const holdHandlers = useHoldRepeat(onPress, isDisabled);
   const { colors } = useTheme();
-  const { foreground, background } = {
+  const variantColors = {
     filled: { foreground: colors.onFill, background: colors.primaryFill },
     accent: { foreground: colors.primary, background: 'transparent' },
     plain: { foreground: colors.secondaryText, background: 'transparent' },
-    overlay: { foreground: colors.onFill, background: OVERLAYS.button },
   }[variant];
+  const { foreground, background } = palette
+    ? { foreground: palette.text, background: palette.button }
+    : variantColors;
   return (
     <SpringPressable
       aria-label={label}
@@ -40,9 +44,9 @@ export function IconButton({
       isDimmed={isDisabled}
       onPress={onPress}
       {...(repeatsWhileHeld ? holdHandlers : undefined)}
-      style={[styles.button, variant === 'overlay' && styles.large, { backgroundColor: background }]}
+      style={[styles.button, palette && styles.large, { backgroundColor: background }]}
     >
-      <Icon name={icon} size={variant === 'overlay' ? 28 : 22} color={foreground} />
+      <Icon name={icon} size={palette ? 28 : 22} color={foreground} />
     </SpringPressable>
   );
 }

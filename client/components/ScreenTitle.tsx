@@ -4,21 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 
 interface ScreenTitleProps {
-  title: string;
-  subtitle?: ReactNode;
+  title: ReactNode;
   accessory?: ReactNode;
 }
 
 /** The large title that opens a tab's screen. */
-export function ScreenTitle({ title, subtitle, accessory }: ScreenTitleProps): ReactElement {
+export function ScreenTitle({ title, accessory }: ScreenTitleProps): ReactElement {
   return (
     <View style={styles.container}>
-      <View style={styles.texts}>
-        <AppText role="heading" variant="largeTitle">
-          {title}
-        </AppText>
-        {subtitle}
-      </View>
+      <AppText role="heading" variant="largeTitle">
+        {title}
+      </AppText>
       {accessory ? <View>{accessory}</View> : null}
     </View>
   );
@@ -34,5 +30,4 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
     minHeight: SIZES.touchTarget,
   },
-  texts: { flexShrink: 1 },
 });

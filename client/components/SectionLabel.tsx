@@ -1,20 +1,23 @@
 import { SPACING } from '@/constants/theme';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 
 interface SectionLabelProps {
   title: string;
   detail?: string;
+  /** A text button at the end of the line. */
+  action?: ReactNode;
 }
 
-export function SectionLabel({ title, detail }: SectionLabelProps): ReactElement {
+export function SectionLabel({ title, detail, action }: SectionLabelProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, action ? styles.withAction : null]}>
       <AppText role="heading" variant="label">
         {title}
       </AppText>
       {detail ? <AppText variant="caption">{detail}</AppText> : null}
+      {action}
     </View>
   );
 }
@@ -31,4 +34,6 @@ const styles = StyleSheet.create({
     // Sits closer to its section than the screen's gap would put it.
     marginBottom: -SPACING.xs,
   },
+  // The button's touch target reaches into the gaps, so that the section does not move when it appears.
+  withAction: { alignItems: 'center', marginTop: -6, marginBottom: -18, zIndex: 1 },
 });

@@ -1,12 +1,12 @@
-import { RADII, SHADOWS } from '@/constants/theme';
+import { RADII, SHADOWS, SOLID_COLORS, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Spinner } from './Spinner';
 
-const TRACK_WIDTH = 51;
-const TRACK_HEIGHT = 31;
+const TRACK_WIDTH = 48;
+const TRACK_HEIGHT = 29;
 const TRACK_PADDING = 2;
 const THUMB_SIZE = TRACK_HEIGHT - 2 * TRACK_PADDING;
 const THUMB_TRAVEL = TRACK_WIDTH - TRACK_HEIGHT;
@@ -17,10 +17,16 @@ interface SwitchIndicatorProps {
   isPending?: boolean;
   /** Draws the track in grey while on. */
   isMuted?: boolean;
+  tone?: Tone;
 }
 
 /** Draws a switch. The enclosing tile or row handles the press and has the role. */
-export function SwitchIndicator({ isOn, isPending, isMuted }: SwitchIndicatorProps): ReactElement {
+export function SwitchIndicator({
+  isOn,
+  isPending,
+  isMuted,
+  tone = 'primary',
+}: SwitchIndicatorProps): ReactElement {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(
     () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, SLIDE_TIMING) }] }),
@@ -33,7 +39,7 @@ export function SwitchIndicator({ isOn, isPending, isMuted }: SwitchIndicatorPro
       </View>
     );
   }
-  const onColor = isMuted ? colors.secondaryText : colors.switchOnTrack;
+  const onColor = SOLID_COLORS[isMuted ? 'neutral' : tone].background;
   return (
     <View style={[styles.track, { backgroundColor: isOn ? onColor : colors.switchOffTrack }]}>
       <Animated.View style={[styles.thumb, { backgroundColor: colors.onFill }, thumbStyle]} />

@@ -1,3 +1,4 @@
+import type { Tone } from '@/constants/theme';
 import type { ReactElement } from 'react';
 import { ListRow, type RowContentProps } from './ListRow';
 import { SwitchIndicator } from './SwitchIndicator';
@@ -6,11 +7,18 @@ interface SwitchRowProps extends RowContentProps {
   isOn: boolean;
   onChange(isOn: boolean): void;
   isPending?: boolean;
+  switchTone?: Tone;
   'aria-label'?: string;
 }
 
 /** A row that is one switch. */
-export function SwitchRow({ isOn, onChange, isPending = false, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  isOn,
+  onChange,
+  isPending = false,
+  switchTone,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
   return (
     <ListRow
       role="switch"
@@ -20,7 +28,9 @@ export function SwitchRow({ isOn, onChange, isPending = false, ...rowProps }: Sw
       accessibilityHint={rowProps.subtitle}
       onPress={() => onChange(!isOn)}
       hasChevron={false}
-      trailing={<SwitchIndicator isOn={isOn} isPending={isPending} isMuted={rowProps.isDisabled} />}
+      trailing={
+        <SwitchIndicator isOn={isOn} isPending={isPending} isMuted={rowProps.isDisabled} tone={switchTone} />
+      }
       {...rowProps}
     />
   );

@@ -8,6 +8,26 @@ export interface ToneColors {
   background: string;
 }
 
+interface ThemeTone extends ToneColors {
+  /** The surface and the border of a tile that is on. */
+  activeSurface: string;
+  activeBorder: string;
+}
+
+/** The colours of a body's card. */
+export interface BodyPalette {
+  gradient: readonly [string, string];
+  text: string;
+  secondaryText: string;
+  /** The icon and the dial's knob. */
+  accent: string;
+  dialTrack: string;
+  dialValue: string;
+  /** Behind the stepper's buttons, and behind the status. */
+  button: string;
+  pill: string;
+}
+
 const LIGHT_COLORS = {
   background: '#F4F7FB',
   surface: '#FFFFFF',
@@ -22,7 +42,6 @@ const LIGHT_COLORS = {
   primaryFill: '#0A6FCB',
   /** Text and icons on `primaryFill` and on GRADIENTS. */
   onFill: '#FFFFFF',
-  switchOnTrack: '#0A7AE0',
   switchOffTrack: '#CBD5E1',
   scrim: 'rgba(10, 22, 40, 0.45)',
   tabBar: 'rgba(255, 255, 255, 0.9)',
@@ -34,20 +53,77 @@ export type ColorName = keyof typeof LIGHT_COLORS;
 export interface Theme {
   scheme: 'light' | 'dark';
   colors: Record<ColorName, string>;
-  tones: Record<Tone, ToneColors>;
+  tones: Record<Tone, ThemeTone>;
+  /** The pale cards of bodies that are not circulating. */
+  idleBodies: Record<'pool' | 'spa', BodyPalette>;
 }
+
+const LIGHT_IDLE_BODY = {
+  text: '#0F172A',
+  secondaryText: '#56657A',
+  dialTrack: 'rgba(15, 23, 42, 0.09)',
+  dialValue: 'rgba(15, 23, 42, 0.2)',
+  button: 'rgba(15, 23, 42, 0.08)',
+  pill: 'rgba(15, 23, 42, 0.06)',
+};
+
+const DARK_IDLE_BODY = {
+  text: '#F8FAFC',
+  secondaryText: '#9FB0C7',
+  dialTrack: 'rgba(255, 255, 255, 0.1)',
+  dialValue: 'rgba(255, 255, 255, 0.3)',
+  button: 'rgba(255, 255, 255, 0.1)',
+  pill: 'rgba(0, 0, 0, 0.22)',
+};
+
+/** Brown and olive tints look muddy in the dark, so every tile that is on gets this navy. */
+const DARK_ACTIVE_SURFACE = '#22385A';
 
 export const LIGHT_THEME: Theme = {
   scheme: 'light',
   colors: LIGHT_COLORS,
   tones: {
-    primary: { foreground: '#0860B3', background: '#E3F0FC' },
-    heat: { foreground: '#B8400A', background: '#FFEEDF' },
-    success: { foreground: '#087A55', background: '#DDF6EC' },
-    light: { foreground: '#8A5A00', background: '#FFF3D1' },
-    water: { foreground: '#0B7480', background: '#DAF4F6' },
-    danger: { foreground: '#C62828', background: '#FDEAEA' },
-    neutral: { foreground: '#56657A', background: '#EBEFF5' },
+    primary: {
+      foreground: '#0860B3',
+      background: '#E3F0FC',
+      activeSurface: '#E3F0FC',
+      activeBorder: '#8DBDEB',
+    },
+    heat: { foreground: '#B8400A', background: '#FFEEDF', activeSurface: '#FFEEDF', activeBorder: '#EFA77C' },
+    success: {
+      foreground: '#087A55',
+      background: '#DDF6EC',
+      activeSurface: '#DDF6EC',
+      activeBorder: '#7FD3B4',
+    },
+    light: {
+      foreground: '#8A5A00',
+      background: '#FFF3D1',
+      activeSurface: '#FFF3D1',
+      activeBorder: '#F7D36B',
+    },
+    water: {
+      foreground: '#0B7480',
+      background: '#DAF4F6',
+      activeSurface: '#DAF4F6',
+      activeBorder: '#7FCBD2',
+    },
+    danger: {
+      foreground: '#C62828',
+      background: '#FDEAEA',
+      activeSurface: '#FDEAEA',
+      activeBorder: '#EDA0A0',
+    },
+    neutral: {
+      foreground: '#56657A',
+      background: '#EBEFF5',
+      activeSurface: '#EBEFF5',
+      activeBorder: '#C3CDDB',
+    },
+  },
+  idleBodies: {
+    pool: { ...LIGHT_IDLE_BODY, gradient: ['#FFFFFF', '#E3F0FC'], accent: '#0A6FCB' },
+    spa: { ...LIGHT_IDLE_BODY, gradient: ['#FFFFFF', '#FFEEDF'], accent: '#B8400A' },
   },
 };
 
@@ -65,20 +141,58 @@ export const DARK_THEME: Theme = {
     danger: '#FF8A80',
     primaryFill: '#0A6FCB',
     onFill: '#FFFFFF',
-    switchOnTrack: '#0A7AE0',
     switchOffTrack: '#3F5069',
     scrim: 'rgba(0, 0, 0, 0.6)',
     tabBar: 'rgba(21, 36, 59, 0.9)',
     raisedChip: 'rgba(0, 0, 0, 0.3)',
   },
   tones: {
-    primary: { foreground: '#5AB0FF', background: '#14375C' },
-    heat: { foreground: '#FFA866', background: '#43281A' },
-    success: { foreground: '#4ADEA8', background: '#113B36' },
-    light: { foreground: '#FFD166', background: '#3D341B' },
-    water: { foreground: '#5FDDE6', background: '#123C48' },
-    danger: { foreground: '#FF8A80', background: '#45212B' },
-    neutral: { foreground: '#9FB0C7', background: '#1F314D' },
+    primary: {
+      foreground: '#5AB0FF',
+      background: '#14375C',
+      activeSurface: DARK_ACTIVE_SURFACE,
+      activeBorder: '#2699F5',
+    },
+    heat: {
+      foreground: '#FFA866',
+      background: '#43281A',
+      activeSurface: DARK_ACTIVE_SURFACE,
+      activeBorder: '#E0500C',
+    },
+    success: {
+      foreground: '#4ADEA8',
+      background: '#113B36',
+      activeSurface: DARK_ACTIVE_SURFACE,
+      activeBorder: '#1FB981',
+    },
+    light: {
+      foreground: '#FFD166',
+      background: '#3D341B',
+      activeSurface: DARK_ACTIVE_SURFACE,
+      activeBorder: '#F5B301',
+    },
+    water: {
+      foreground: '#5FDDE6',
+      background: '#123C48',
+      activeSurface: DARK_ACTIVE_SURFACE,
+      activeBorder: '#1499A6',
+    },
+    danger: {
+      foreground: '#FF8A80',
+      background: '#45212B',
+      activeSurface: DARK_ACTIVE_SURFACE,
+      activeBorder: '#E5484D',
+    },
+    neutral: {
+      foreground: '#9FB0C7',
+      background: '#1F314D',
+      activeSurface: DARK_ACTIVE_SURFACE,
+      activeBorder: '#56657A',
+    },
+  },
+  idleBodies: {
+    pool: { ...DARK_IDLE_BODY, gradient: ['#15243B', '#14375C'], accent: '#5AB0FF' },
+    spa: { ...DARK_IDLE_BODY, gradient: ['#15243B', '#35283A'], accent: '#FFA866' },
   },
 };
 
@@ -90,16 +204,40 @@ export const GRADIENTS = {
   welcome: ['#0A6FCB', '#0B3568', '#0A1628'],
 } as const;
 
+const SATURATED_BODY = {
+  text: '#FFFFFF',
+  secondaryText: '#FFFFFF',
+  accent: '#FFFFFF',
+  dialTrack: 'rgba(255, 255, 255, 0.22)',
+  dialValue: 'rgba(255, 255, 255, 0.82)',
+  button: 'rgba(255, 255, 255, 0.2)',
+  pill: 'rgba(20, 10, 30, 0.26)',
+};
+
+/** The cards of a body that circulates, and of any body without live values. The same in both themes. */
+export const SATURATED_BODIES: Record<'pool' | 'spa' | 'offline', BodyPalette> = {
+  pool: { ...SATURATED_BODY, gradient: GRADIENTS.pool },
+  spa: { ...SATURATED_BODY, gradient: GRADIENTS.spa },
+  offline: { ...SATURATED_BODY, gradient: GRADIENTS.offline },
+};
+
+/** The icon container and the switch of equipment that is on, the same in both themes. */
+export const SOLID_COLORS: Record<Tone, ToneColors> = {
+  primary: { foreground: '#FFFFFF', background: '#0A7AE0' },
+  heat: { foreground: '#FFFFFF', background: '#D14A0B' },
+  success: { foreground: '#FFFFFF', background: '#0E9468' },
+  light: { foreground: '#3D2A00', background: '#F5B301' },
+  water: { foreground: '#FFFFFF', background: '#0E8F9C' },
+  danger: { foreground: '#FFFFFF', background: '#D93036' },
+  neutral: { foreground: '#FFFFFF', background: '#718198' },
+};
+
 /** The fill of the spa's warm-up bar. It carries no text. */
 export const WARM_UP_GRADIENT = ['#FF9F3D', '#E0500C'] as const;
 
 /** Shapes drawn over GRADIENTS. */
 export const OVERLAYS = {
   wave: 'rgba(20, 10, 30, 0.13)',
-  pill: 'rgba(20, 10, 30, 0.26)',
-  button: 'rgba(255, 255, 255, 0.2)',
-  dialTrack: 'rgba(255, 255, 255, 0.22)',
-  dialValue: 'rgba(255, 255, 255, 0.82)',
   bubble: 'rgba(95, 221, 230, 0.18)',
   bubbleBorder: 'rgba(95, 221, 230, 0.32)',
 } as const;

@@ -1,9 +1,9 @@
+import { useCurrentMinute } from './useControllerTime';
 import { useFormatters } from './useFormatters';
-import { useNow } from './useNow';
 
 /** Returns a function that formats a time, with its date unless it is today. Renders again each minute. */
 export function useFormatTimestamp(): (epochMs: number) => string {
   const formatters = useFormatters();
-  const nowMs = useNow();
+  const nowMs = useCurrentMinute();
   return (epochMs) => formatters.formatTimestamp(epochMs, nowMs);
 }

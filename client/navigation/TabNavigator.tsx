@@ -30,6 +30,8 @@ export function TabNavigator(): ReactElement {
       screenOptions={({ route }) => ({
         ...tabBarOptions,
         headerShown: false,
+        // A tab that is not selected renders nothing until it is selected again.
+        freezeOnBlur: true,
         title: t(`routes.${route.name}`),
         // The library's default label on iOS appends "tab, 1 of 4" in English only.
         tabBarAccessibilityLabel: t(`routes.${route.name}`),

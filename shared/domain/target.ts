@@ -69,6 +69,18 @@ export function listTargetOptions(
   return options;
 }
 
+/** Returns the selectable target that is nearest to `temperature`. Both are in the controller's unit. */
+export function findNearestTarget(
+  body: TargetLimits,
+  temperature: number,
+  controllerUnit: TemperatureUnit,
+  displayUnit: TemperatureUnit,
+): number | null {
+  const getDistance = ({ targetTemp }: TargetOption): number => Math.abs(targetTemp - temperature);
+  const options = listTargetOptions(body, controllerUnit, displayUnit);
+  return options.sort((first, second) => getDistance(first) - getDistance(second))[0]?.targetTemp ?? null;
+}
+
 /** Returns the target one step above (1) or below (-1) `targetTemp` in the controller's unit, or null at a limit. */
 export function stepTarget(
   body: BodyTarget,

@@ -1,6 +1,7 @@
 import { applyPendingCommands } from '@shared/domain/command';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState';
+import { HistoryRow } from './HistoryRow';
 import { ReminderChip } from './ReminderChip';
 import { Screen } from '@/components/Screen';
 import { SpaReadinessCard } from '@/components/SpaReadinessCard';
@@ -57,9 +58,10 @@ export function BodyDetailScreen({ navigation, route }: StackScreenProps<'BodyDe
       {spa?.isCirculating && !isUnreachable ? (
         <SpaReadinessCard spa={spa} controllerUnit={state.controllerUnits} />
       ) : null}
+      {spa && canHeatSpa(spa) ? <ReadyNotificationSection /> : null}
       <HeatModeSection body={body} hasHeatPump={state.hasHeatPump} />
       {bodyControl ? <BodySwitch control={bodyControl} /> : null}
-      {spa && canHeatSpa(spa) ? <ReadyNotificationSection /> : null}
+      <HistoryRow />
       {kind === 'spa' ? <ReminderChip /> : null}
     </Screen>
   );

@@ -20,9 +20,8 @@ interface HeatModeOptionProps {
 export function HeatModeOption(props: HeatModeOptionProps): ReactElement {
   const { name, icon, tone, isSelected, isPending, isDisabled, onSelect } = props;
   const { colors, tones } = useTheme();
-  const { foreground, background } = isSelected
-    ? tones[tone]
-    : { foreground: colors.text, background: colors.surface };
+  const foreground = isSelected ? tones[tone].foreground : colors.text;
+  const background = isSelected ? tones[tone].activeSurface : colors.surface;
   return (
     <SpringPressable
       role="radio"

@@ -4,16 +4,14 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Spinner } from '@/components/Spinner';
 import { Waves } from '@/components/Waves';
-import { OVERLAYS, RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useValueAnnouncement } from '@/hooks/useAnnouncement';
+import { useBodyPalette } from '@/hooks/useBodyPalette';
 import { useBodyStatus } from '@/hooks/useBodyStatus';
 import { useCanControl, useIsCommandPending } from '@/hooks/useConnection';
 import { useDisplayUnit } from '@/hooks/useDisplayUnit';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
-import { useSpaReadiness } from '@/hooks/useSpaReadiness';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
-import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { playSelectionHaptic } from '@/lib/haptics';
 import type { Body } from '@shared/domain/controllerState';
@@ -22,9 +20,10 @@ import { type TemperatureUnit } from '@shared/domain/temperature';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TargetDial } from './TargetDial';
+import { useTargetDrag } from './useTargetDrag';
 
 /** Larger text would run into the dial's arc. */
-const DIAL_TEXT_PROPS = { color: 'onFill', isCentered: true, maxFontSizeMultiplier: 1.2 } as const;
+const DIAL_TEXT_PROPS = { isCentered: true, maxFontSizeMultiplier: 1.2 } as const;
 
 interface TargetCardProps {
   /** Includes the pending target. */
@@ -35,17 +34,16 @@ interface TargetCardProps {
 export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElement {
   const t = useTranslate();
   const { commands } = useServices();
-  const { colors } = useTheme();
+  const palette = useBodyPalette(body);
+  const { draggedTemp, ...dragHandlers } = useTargetDrag(body, controllerUnit);
   const formatTemperature = useTemperatureFormatter();
-  const formatters = useFormatters();
   const status = useBodyStatus(body);
-  const readiness = useSpaReadiness();
   const canControl = useCanControl();
   const isPending = useIsCommandPending('setTarget', body.kind);
   const displayUnit = useDisplayUnit(controllerUnit);
 
-  const target = formatTemperature(body.targetTemp);
-  const targetLabel = t('dashboard:body.target', { temperature: target });
+  const targetTemp = draggedTemp ?? body.targetTemp;
+  const targetLabel = t('dashboard:body.target', { temperature: formatTemperature(body.targetTemp) });
   useValueAnnouncement(targetLabel);
   const waterTemp = body.currentTemp ?? body.lastTemp;
   const isWaterTempLive = canControl && body.currentTemp !== null;
@@ -56,15 +54,12 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
           temperature: formatTemperature(waterTemp),
         });
 
-  const statusText =
-    body.kind === 'spa' && readiness?.phase === 'warming'
-      ? t('spa:heatingFor', { duration: formatters.formatDuration(readiness.remainingMinutes, 'short') })
-      : status.text;
+  const textProps = { ...DIAL_TEXT_PROPS, style: { color: palette.text } };
 
   const renderStepButton = (direction: 1 | -1): ReactElement => (
     <IconButton
       repeatsWhileHeld
-      variant="overlay"
+      palette={palette}
       icon={direction === 1 ? 'plus' : 'minus'}
       label={t(direction === 1 ? 'dashboard:detail.raiseTarget' : 'dashboard:detail.lowerTarget')}
       isDisabled={!canControl || stepTarget(body, direction, controllerUnit, displayUnit) === null}
@@ -76,7 +71,7 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
   );
   return (
     <View>
-      <BodySurface kind={body.kind}>
+      <BodySurface palette={palette}>
         <View
           accessible
           role="group"
@@ -86,29 +81,32 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
         >
           <TargetDial
             {...getTargetLimits(body, controllerUnit)}
-            targetTemp={body.targetTemp}
+            {...dragHandlers}
+            palette={palette}
+            isDisabled={!canControl}
+            targetTemp={targetTemp}
             currentTemp={body.currentTemp}
           >
-            <AppText variant="secondaryStrong" {...DIAL_TEXT_PROPS}>
+            <AppText variant="secondaryStrong" {...textProps}>
               {t('dashboard:detail.target')}
             </AppText>
-            <AppText variant="display" {...DIAL_TEXT_PROPS}>
-              {target}
+            <AppText variant="display" {...textProps}>
+              {formatTemperature(targetTemp)}
             </AppText>
-            <AppText variant="bodyStrong" {...DIAL_TEXT_PROPS}>
+            <AppText variant="bodyStrong" {...textProps}>
               {reading}
             </AppText>
           </TargetDial>
         </View>
         <View>
-          <Waves isMoving={status.isWaterMoving} />
+          {body.isCirculating ? <Waves isMoving={status.isWaterMoving} /> : null}
           <View style={styles.stepper}>
             {renderStepButton(-1)}
-            <View style={styles.status}>
-              {isPending ? <Spinner color={colors.onFill} /> : null}
-              {status.icon && !isPending ? <Icon name={status.icon} size={16} color={colors.onFill} /> : null}
-              <AppText variant="captionStrong" color="onFill" isCentered>
-                {isPending ? t('dashboard:detail.sending') : statusText}
+            <View style={[styles.status, { backgroundColor: palette.pill }]}>
+              {isPending ? <Spinner color={palette.text} /> : null}
+              {status.icon && !isPending ? <Icon name={status.icon} size={16} color={palette.text} /> : null}
+              <AppText variant="captionStrong" isCentered style={{ color: palette.text }}>
+                {isPending ? t('dashboard:detail.sending') : status.text}
               </AppText>
             </View>
             {renderStepButton(1)}
@@ -120,15 +118,14 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  dial: { paddingVertical: SPACING.xl },
+  dial: { paddingVertical: SPACING.sm, zIndex: 1 },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xs,
     padding: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xl,
+    paddingTop: 0,
   },
   status: {
     flexDirection: 'row',
@@ -138,6 +135,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADII.button,
-    backgroundColor: OVERLAYS.pill,
   },
 });

@@ -1,81 +1,91 @@
-import { OVERLAYS } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { RADII, SHADOWS, type BodyPalette } from '@/constants/theme';
+import type { TargetLimits } from '@shared/domain/target';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { DIAL_HEIGHT, DIAL_WIDTH, getArcPath, getArcPoint, getDraggedFraction } from './dialGeometry';
 
-const WIDTH = 248;
-const HEIGHT = 214;
-const CENTER = WIDTH / 2;
-const RADIUS = 112;
-const STROKE_WIDTH = 14;
-const MARKER_RADIUS = 11;
+const STROKE_PROPS = { fill: 'none', strokeWidth: 14, strokeLinecap: 'round' } as const;
+const KNOB_SIZE = 30;
+const KNOB_TOUCH_SIZE = 56;
 
-/** Degrees clockwise from the positive x axis: the arc starts at the bottom left and opens downwards. */
-const START_ANGLE = 135;
-const SWEEP_ANGLE = 270;
-
-interface TargetDialProps {
-  minTarget: number;
-  maxTarget: number;
+interface TargetDialProps extends TargetLimits {
   targetTemp: number | null;
   currentTemp: number | null;
+  palette: BodyPalette;
+  isDisabled: boolean;
+  /** `temperature` is not rounded. */
+  onDrag(temperature: number): void;
+  /** `isReleased` is false when the system cancelled the touch. */
+  onDragEnd(isReleased: boolean): void;
   children: ReactNode;
 }
 
-/** A gauge that fills up to the water's temperature and marks the target. `children` go in its middle. */
-export function TargetDial({
-  minTarget,
-  maxTarget,
-  targetTemp,
-  currentTemp,
-  children,
-}: TargetDialProps): ReactElement {
-  const { colors } = useTheme();
+/** A gauge that fills up to the water's temperature, with a knob at the target. `children` go in its middle. */
+export function TargetDial(props: TargetDialProps): ReactElement {
+  const { minTarget, maxTarget, targetTemp, currentTemp, palette, isDisabled, onDrag, onDragEnd } = props;
   const toFraction = (temperature: number): number =>
     Math.min(1, Math.max(0, (temperature - minTarget) / Math.max(1, maxTarget - minTarget)));
-  const marker = targetTemp === null ? null : getArcPoint(toFraction(targetTemp));
-  const strokeProps = { fill: 'none', strokeWidth: STROKE_WIDTH, strokeLinecap: 'round' } as const;
+  const targetFraction = toFraction(targetTemp ?? minTarget);
+  const knob = getArcPoint(targetFraction);
+
+  const drag = useSharedValue({ origin: knob, fraction: targetFraction });
+  const pan = Gesture.Pan()
+    .withTestId('targetKnob')
+    .enabled(!isDisabled)
+    .runOnJS(true)
+    // The knob takes the touch before the screen can scroll.
+    .minDistance(1)
+    .onStart(() => drag.set({ origin: knob, fraction: targetFraction }))
+    .onUpdate(({ translationX, translationY }) => {
+      const { origin, fraction: previousFraction } = drag.get();
+      const finger = { x: origin.x + translationX, y: origin.y + translationY };
+      const fraction = getDraggedFraction(finger, previousFraction);
+      drag.set({ origin, fraction });
+      onDrag(minTarget + fraction * (maxTarget - minTarget));
+    })
+    .onEnd((_event, isReleased) => onDragEnd(isReleased));
+
   return (
     <View style={styles.dial}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={WIDTH} height={HEIGHT}>
-          <Path d={getArcPath(1)} stroke={OVERLAYS.dialTrack} {...strokeProps} />
+        <Svg width={DIAL_WIDTH} height={DIAL_HEIGHT}>
+          <Path d={getArcPath(1)} stroke={palette.dialTrack} {...STROKE_PROPS} />
           {currentTemp === null ? null : (
-            <Path d={getArcPath(toFraction(currentTemp))} stroke={OVERLAYS.dialValue} {...strokeProps} />
-          )}
-          {marker && (
-            <>
-              <Circle cx={marker.x} cy={marker.y} r={MARKER_RADIUS + 1} fill={OVERLAYS.pill} />
-              <Circle cx={marker.x} cy={marker.y} r={MARKER_RADIUS} fill={colors.onFill} />
-            </>
+            <Path d={getArcPath(toFraction(currentTemp))} stroke={palette.dialValue} {...STROKE_PROPS} />
           )}
         </Svg>
       </View>
-      {children}
+      {props.children}
+      {targetTemp === null ? null : (
+        <GestureDetector gesture={pan}>
+          <View testID="targetKnob" style={[styles.knobTouchArea, { left: knob.x, top: knob.y }]}>
+            <View style={[styles.knob, { backgroundColor: palette.accent }]} />
+          </View>
+        </GestureDetector>
+      )}
     </View>
   );
-}
-
-function getArcPoint(fraction: number): { x: number; y: number } {
-  const radians = ((START_ANGLE + SWEEP_ANGLE * fraction) * Math.PI) / 180;
-  return { x: CENTER + RADIUS * Math.cos(radians), y: CENTER + RADIUS * Math.sin(radians) };
-}
-
-function getArcPath(fraction: number): string {
-  const start = getArcPoint(0);
-  const end = getArcPoint(fraction);
-  const largeArcFlag = SWEEP_ANGLE * fraction > 180 ? 1 : 0;
-  return `M${start.x} ${start.y}A${RADIUS} ${RADIUS} 0 ${largeArcFlag} 1 ${end.x} ${end.y}`;
 }
 
 const styles = StyleSheet.create({
   dial: {
     alignSelf: 'center',
     justifyContent: 'center',
-    width: WIDTH,
-    minHeight: HEIGHT,
-    paddingTop: WIDTH - HEIGHT - STROKE_WIDTH,
-    paddingHorizontal: 2 * STROKE_WIDTH + MARKER_RADIUS,
+    width: DIAL_WIDTH,
+    minHeight: DIAL_HEIGHT,
+    paddingTop: DIAL_WIDTH - DIAL_HEIGHT - STROKE_PROPS.strokeWidth,
+    paddingHorizontal: 40,
   },
+  knobTouchArea: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: KNOB_TOUCH_SIZE,
+    height: KNOB_TOUCH_SIZE,
+    margin: -KNOB_TOUCH_SIZE / 2,
+  },
+  knob: { width: KNOB_SIZE, height: KNOB_SIZE, borderRadius: RADII.full, boxShadow: SHADOWS.thumb },
 });

@@ -4,10 +4,10 @@ import { Icon, type IconName } from '@/components/Icon';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Waves } from '@/components/Waves';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useBodyPalette } from '@/hooks/useBodyPalette';
 import { useBodyStatus } from '@/hooks/useBodyStatus';
 import { useIsNarrowLayout } from '@/hooks/useLayout';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
-import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getHeatModeName } from '@/lib/displayNames';
 import { useNavigation } from '@react-navigation/native';
@@ -18,8 +18,8 @@ import { StyleSheet, View } from 'react-native';
 
 const NO_READING = '—';
 
-/** The width of the widest reading, such as "104°", in multiples of its font size. */
-const READING_WIDTH_EM = 2.3;
+/** The most that a character of a reading takes, on average, in multiples of its font size. */
+const CHARACTER_WIDTH_EM = 0.62;
 
 interface BodyCardProps {
   body: Body;
@@ -36,56 +36,72 @@ export const BodyCard = memo(function BodyCard({
 }: BodyCardProps): ReactElement {
   const t = useTranslate();
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const palette = useBodyPalette(body);
   const formatTemperature = useTemperatureFormatter();
   const status = useBodyStatus(body);
   const isNarrow = useIsNarrowLayout();
   const [readingWidth, setReadingWidth] = useState(Infinity);
 
   const reading = body.currentTemp === null ? null : formatTemperature(body.currentTemp);
-  const caption =
-    !body.isCirculating && body.lastTemp !== null
-      ? t('dashboard:body.lastReading', { temperature: formatTemperature(body.lastTemp) })
-      : status.text;
+  const lastTemp = body.isCirculating ? null : body.lastTemp;
+  const lastReading =
+    lastTemp === null ? null : t('dashboard:body.lastReading', { temperature: formatTemperature(lastTemp) });
+  const caption = status.text;
   const target = t('dashboard:body.target', { temperature: formatTemperature(body.targetTemp) });
   const heatMode =
     body.heatMode === 'off' ? t('dashboard:body.heatOff') : getHeatModeName(body.heatMode, hasHeatPump, t);
-  const fontSize = Math.min(TYPOGRAPHY.display.fontSize, readingWidth / READING_WIDTH_EM);
+  const fontSize = Math.min(TYPOGRAPHY.display.fontSize, readingWidth / ((reading ?? NO_READING).length * CHARACTER_WIDTH_EM));
+  const textStyle = { color: palette.text };
+  const secondaryTextStyle = { color: palette.secondaryText };
   return (
     <SpringPressable
-      aria-label={[name, reading, caption, target, heatMode].filter(Boolean).join(', ')}
+      aria-label={[name, reading, lastReading, caption, target, heatMode].filter(Boolean).join(', ')}
       accessibilityHint={t('dashboard:body.openHint')}
       onPress={() => navigation.navigate('BodyDetail', { body: body.kind })}
       style={styles.card}
     >
-      <BodySurface kind={body.kind}>
+      <BodySurface palette={palette}>
         <View style={[styles.readings, isNarrow && styles.narrowReadings]}>
           <View style={styles.row}>
-            <Icon name={icon} size={22} color={colors.onFill} />
-            <AppText variant="headline" color="onFill" style={styles.name}>
+            <Icon name={icon} size={22} color={palette.accent} />
+            <AppText variant="headline" style={[styles.name, textStyle]}>
               {name}
             </AppText>
-            <Icon name="chevron-right" size={18} color={colors.onFill} />
+            <Icon name="chevron-right" size={18} color={palette.secondaryText} />
           </View>
           <View onLayout={({ nativeEvent }) => setReadingWidth(nativeEvent.layout.width || Infinity)}>
-            <AppText variant="display" color="onFill" style={{ fontSize }}>
-              {reading ?? NO_READING}
-            </AppText>
+            {lastReading ? (
+              <>
+                <AppText variant="largeTitle" style={[styles.dash, secondaryTextStyle]}>
+                  {NO_READING}
+                </AppText>
+                <AppText variant="title" style={textStyle}>
+                  {lastReading}
+                </AppText>
+              </>
+            ) : (
+              <AppText
+                variant="display"
+                style={[{ fontSize }, reading ? textStyle : [styles.dash, secondaryTextStyle]]}
+              >
+                {reading ?? NO_READING}
+              </AppText>
+            )}
           </View>
           <View style={styles.row}>
-            {status.icon ? <Icon name={status.icon} size={16} color={colors.onFill} /> : null}
-            <AppText variant="captionStrong" color="onFill">
+            {status.icon ? <Icon name={status.icon} size={16} color={palette.text} /> : null}
+            <AppText variant={body.isCirculating ? 'captionStrong' : 'caption'} style={secondaryTextStyle}>
               {caption}
             </AppText>
           </View>
         </View>
         <View>
-          <Waves isMoving={status.isWaterMoving} />
+          {body.isCirculating ? <Waves isMoving={status.isWaterMoving} /> : null}
           <View style={[styles.settings, isNarrow && styles.narrowSettings]}>
-            <AppText variant="cardTitle" color="onFill">
+            <AppText variant="cardTitle" style={textStyle}>
               {target}
             </AppText>
-            <AppText variant="caption" color="onFill">
+            <AppText variant="caption" style={secondaryTextStyle}>
               {heatMode}
             </AppText>
           </View>
@@ -97,10 +113,11 @@ export const BodyCard = memo(function BodyCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  readings: { padding: SPACING.lg, paddingBottom: SPACING.xl, gap: SPACING.xxs },
+  readings: { paddingHorizontal: SPACING.lg, paddingTop: 14, paddingBottom: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flex: 1, marginRight: -SPACING.sm },
-  settings: { padding: SPACING.lg, paddingTop: SPACING.xs, paddingRight: SPACING.xs },
+  dash: { fontWeight: '300' },
+  settings: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingBottom: 14 },
   narrowReadings: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   narrowSettings: { paddingLeft: SPACING.md },
 });

@@ -1,11 +1,12 @@
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { ControlIcon } from '@/components/ControlIcon';
+import { CATEGORY_TONES, ControlIcon } from '@/components/ControlIcon';
 import { SpringPressable } from '@/components/SpringPressable';
 import { SwitchIndicator } from '@/components/SwitchIndicator';
 import { DISABLED_OPACITY, SPACING } from '@/constants/theme';
 import type { NamedControl } from '@/hooks/useControls';
 import { useControlSwitch } from '@/hooks/useControlSwitch';
+import { useTheme } from '@/hooks/useTheme';
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +29,9 @@ export const ControlTile = memo(function ControlTile({
   hasLightShows,
 }: ControlTileProps): ReactElement {
   const { isOn, isPending, isDisabled, statusText, toggle } = useControlSwitch(control, caption);
+  const tone = CATEGORY_TONES[control.category];
+  const { activeSurface, activeBorder } = useTheme().tones[tone];
+  const isRunning = isOn && !isDisabled;
   return (
     <View style={styles.fill}>
       <SpringPressable
@@ -40,16 +44,24 @@ export const ControlTile = memo(function ControlTile({
         onPress={toggle}
         style={styles.fill}
       >
-        <Card style={[styles.fill, styles.card]}>
+        <Card
+          style={[
+            styles.fill,
+            styles.card,
+            isRunning && { backgroundColor: activeSurface, borderColor: activeBorder },
+          ]}
+        >
           <View style={[styles.indicators, isDisabled && styles.disabled]}>
-            <ControlIcon category={control.category} isActive={isOn && !isDisabled} />
-            <SwitchIndicator isOn={isOn} isPending={isPending} isMuted={isDisabled} />
+            <ControlIcon category={control.category} size="small" isActive={isRunning} isSolid={isRunning} />
+            <SwitchIndicator isOn={isOn} isPending={isPending} isMuted={isDisabled} tone={tone} />
           </View>
           <View style={hasLightShows && styles.besideButton}>
             <AppText variant="cardTitle" color={isDisabled ? 'secondaryText' : 'text'}>
               {control.name}
             </AppText>
-            <AppText variant="caption">{statusText}</AppText>
+            <AppText variant="caption" tone={isRunning ? tone : undefined}>
+              {statusText}
+            </AppText>
           </View>
         </Card>
       </SpringPressable>
@@ -64,12 +76,12 @@ export const ControlTile = memo(function ControlTile({
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  card: { padding: 14 },
+  card: { padding: 11, borderWidth: 1.5, borderColor: 'transparent' },
   indicators: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: SPACING.sm,
+    marginBottom: 6,
   },
   besideButton: { paddingRight: 28 },
   button: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },

@@ -9,8 +9,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DashboardColumns } from './DashboardColumns';
 
-const BODY_CARD_HEIGHT = 206;
-const TILE_HEIGHT = 114;
+const BODY_CARD_HEIGHT = 190;
+const TILE_HEIGHT = 100;
 
 /** Stands in for the readings before the first state: a skeleton while connecting, an explanation afterwards. */
 export function DashboardLoadingState(): ReactElement {

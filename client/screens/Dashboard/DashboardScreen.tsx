@@ -10,9 +10,9 @@ import type { ReactElement } from 'react';
 import { BodyCards } from './BodyCards';
 import { ControlsSection } from './ControlsSection';
 import { DashboardColumns } from './DashboardColumns';
+import { DashboardEntries } from './DashboardEntries';
 import { DashboardHeader } from './DashboardHeader';
 import { DashboardLoadingState } from './DashboardLoadingState';
-import { EquipmentEntry } from './EquipmentEntry';
 import { FreezeBanner } from './FreezeBanner';
 import { SpaSection } from './SpaSection';
 import { UpNextSection } from './UpNextSection';
@@ -34,17 +34,13 @@ export function DashboardScreen(): ReactElement {
         <DashboardColumns
           water={
             <>
+              <DashboardEntries state={state} />
               <BodyCards state={state} controls={controls} />
               {spa && spaMode ? <SpaSection state={state} spa={spa} spaMode={spaMode} /> : null}
             </>
           }
           controls={<ControlsSection state={state} {...forecasts} />}
-          details={
-            <>
-              <UpNextSection {...forecasts} />
-              <EquipmentEntry state={state} />
-            </>
-          }
+          details={<UpNextSection {...forecasts} />}
         />
       ) : (
         <DashboardLoadingState />

@@ -2,7 +2,7 @@ import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentMinute } from '@/hooks/useControllerTime';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { LocalLink } from '@/stores/watchAccessStore';
 import type { ReactElement } from 'react';
@@ -13,7 +13,7 @@ import { useWatchSetupHint } from './useWatchSetupHint';
 export function WatchRow({ link, query }: { link: LocalLink; query: ServerLinkQuery }): ReactElement {
   const t = useTranslate();
   const formatters = useFormatters();
-  const nowMs = useNow();
+  const nowMs = useCurrentMinute();
   const setupHint = useWatchSetupHint();
 
   const describeContact = (): string => {

@@ -1,4 +1,4 @@
-import { DARK_THEME, GRADIENTS, LIGHT_THEME } from '@/constants/theme';
+import { DARK_THEME, GRADIENTS, LIGHT_THEME, SOLID_COLORS } from '@/constants/theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;
@@ -16,7 +16,7 @@ function getContrast(firstColor, secondColor) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-describe.each([LIGHT_THEME, DARK_THEME])('$scheme theme', ({ colors, tones }) => {
+describe.each([LIGHT_THEME, DARK_THEME])('$scheme theme', ({ colors, tones, idleBodies }) => {
   const textPairs = [
     ...['text', 'secondaryText'].flatMap((text) =>
       ['background', 'surface', 'mutedSurface', 'raisedSurface'].map((surface) => [text, surface]),
@@ -30,15 +30,30 @@ describe.each([LIGHT_THEME, DARK_THEME])('$scheme theme', ({ colors, tones }) =>
   });
 
   it.each(Object.entries(tones))('keeps the %s tone legible on its tint and on surfaces', (_name, tone) => {
-    const contrasts = [tone.background, colors.surface, colors.background].map((background) =>
-      getContrast(tone.foreground, background),
+    const contrasts = [tone.background, tone.activeSurface, colors.surface, colors.background].map(
+      (background) => getContrast(tone.foreground, background),
     );
 
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
   it('keeps a switch that is on distinct from its card', () => {
-    expect(getContrast(colors.switchOnTrack, colors.surface)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST);
+    expect(getContrast(SOLID_COLORS.primary.background, colors.surface)).toBeGreaterThanOrEqual(
+      MIN_GRAPHIC_CONTRAST,
+    );
+  });
+
+  it.each(Object.entries(SOLID_COLORS))(
+    'keeps the icon distinct from a solid %s container',
+    (_name, solid) => {
+      expect(getContrast(solid.foreground, solid.background)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST);
+    },
+  );
+
+  it.each(Object.entries(idleBodies))('keeps text legible across an idle %s card', (_name, palette) => {
+    const contrasts = palette.gradient.map((stop) => getContrast(palette.secondaryText, stop));
+
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
   it.each(Object.entries(GRADIENTS))('keeps text legible across the %s gradient', (_name, stops) => {
