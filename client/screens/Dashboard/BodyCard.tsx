@@ -50,7 +50,10 @@ export const BodyCard = memo(function BodyCard({
   const target = t('dashboard:body.target', { temperature: formatTemperature(body.targetTemp) });
   const heatMode =
     body.heatMode === 'off' ? t('dashboard:body.heatOff') : getHeatModeName(body.heatMode, hasHeatPump, t);
-  const fontSize = Math.min(TYPOGRAPHY.display.fontSize, readingWidth / ((reading ?? NO_READING).length * CHARACTER_WIDTH_EM));
+  const fontSize = Math.min(
+    TYPOGRAPHY.display.fontSize,
+    readingWidth / ((reading ?? NO_READING).length * CHARACTER_WIDTH_EM),
+  );
   const textStyle = { color: palette.text };
   const secondaryTextStyle = { color: palette.secondaryText };
   return (

@@ -22,7 +22,11 @@ export function EntryButton({ title, icon, warning, onPress }: EntryButtonProps)
     <SpringPressable
       aria-label={warning ? `${title}, ${warning.text}` : title}
       onPress={onPress}
-      style={[styles.button, isNarrow && styles.narrow, { backgroundColor: warning ? tones.heat.background : colors.surface }]}
+      style={[
+        styles.button,
+        isNarrow && styles.narrow,
+        { backgroundColor: warning ? tones.heat.background : colors.surface },
+      ]}
     >
       <Icon name={warning?.icon ?? icon} color={warning ? tones.heat.foreground : colors.primary} />
       <AppText variant={isNarrow ? 'captionStrong' : 'cardTitle'} tone={warning ? 'heat' : undefined}>

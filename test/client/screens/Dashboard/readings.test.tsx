@@ -9,7 +9,7 @@ it('shows the temperature, activity, target and heat mode of a circulating body'
   await renderConnectedApp();
 
   expect(
-    screen.getByRole('button', { name: /^Pool, 79°, (Heating|Circulating), Target 82°, Solar preferred$/ }),
+    screen.getByRole('button', { name: /^Pool, 79°, (Solar heating|Heater on|Circulating), Target 82°, Solar preferred$/ }),
   ).toBeOnTheScreen();
 });
 
