@@ -19,7 +19,7 @@ test('list and editor', async ({ page, simulator, openConnectedApp, saveScreensh
   simulator.panel.setCircuit(CIRCUIT.fountain, true);
   await openConnectedApp();
   await openTab(page, 'Schedules');
-  await expect(page.getByText('6 of 12 slots used')).toBeVisible();
+  await expect(page.getByText('7 of 12 slots used')).toBeVisible();
   await saveScreenshots('schedules', { variants: ALL_VARIANTS, isFullHeight: true });
 
   await pressButton(page, /^Spa Mode, 9:30/);
@@ -65,7 +65,7 @@ test('before the first list', async ({ page, simulator, openApp, saveScreenshots
 test('failed load and interrupted save', async ({ page, openConnectedApp, saveScreenshots }) => {
   await openConnectedApp();
   await openTab(page, 'Schedules');
-  await expect(page.getByText('4 of 12 slots used')).toBeVisible();
+  await expect(page.getByText('5 of 12 slots used')).toBeVisible();
   await page.evaluate("warmside.stores.scheduleRecovery.setState({ notice: 'needsReview' })");
   await page.evaluate("warmside.stores.scheduleLoad.setState({ errorCode: 'requestRefused' })");
   await saveScreenshots('schedules-error');

@@ -85,8 +85,8 @@ describe('node-screenlogic', () => {
     const { val: slot } = await unit.schedule.addNewScheduleEventAsync(0);
     await unit.schedule.setScheduleEventByIdAsync(slot, CIRCUIT.aux3 - 499, 600, 660, DAY.sun, 0, 4, 70);
 
-    expect(server.simulator.panel.getSchedules()[3]).toMatchObject({
-      id: 703,
+    expect(server.simulator.panel.getSchedules()[4]).toMatchObject({
+      id: 704,
       circuitId: CIRCUIT.aux3,
       startMinute: 600,
       days: DAY.sun,

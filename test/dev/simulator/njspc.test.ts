@@ -95,8 +95,12 @@ it('drops a schedule from its list after a rejected update, while the controller
 
   await expect(http.put('/config/schedule', { id: 1, circuit: 77 })).rejects.toMatchObject({ status: 400 });
 
-  expect((await getJson('/config/options/schedules')).schedules).toMatchObject([{ id: 2 }, { id: 3 }]);
-  expect(panel.getSchedules()).toHaveLength(3);
+  expect((await getJson('/config/options/schedules')).schedules).toMatchObject([
+    { id: 2 },
+    { id: 3 },
+    { id: 4 },
+  ]);
+  expect(panel.getSchedules()).toHaveLength(4);
 });
 
 it('keeps showing the freeze protection that a circuit write without it has cleared', async () => {

@@ -4,15 +4,18 @@ import { LIGHT_RECORD, startEmptyController } from './scheduleScenario';
 
 const getSchedules = (services) => services.stores.schedules.getState().list?.schedules;
 
-it.each(ADAPTERS)('loads three schedules and an egg timer at connect through %s', async (_, config) => {
-  const { services } = await startServices({ config });
+it.each(ADAPTERS)(
+  'loads schedules, a run-once record and an egg timer at connect through %s',
+  async (_, config) => {
+    const { services } = await startServices({ config });
 
-  expect(
-    getSchedules(services)
-      .map(({ kind }) => kind)
-      .sort(),
-  ).toEqual(['eggTimer', 'recurring', 'recurring', 'recurring']);
-});
+    expect(
+      getSchedules(services)
+        .map(({ kind }) => kind)
+        .sort(),
+    ).toEqual(['eggTimer', 'recurring', 'recurring', 'recurring', 'runOnce']);
+  },
+);
 
 it('loads a schedule that was added at the panel', async () => {
   const { services, simulator } = await startEmptyController();
@@ -32,7 +35,7 @@ it('loads when synchronizing ends', async () => {
   simulator.clearFault('synchronizing');
   await advanceTimers(5_000);
 
-  expect(getSchedules(services)).toHaveLength(4);
+  expect(getSchedules(services)).toHaveLength(5);
 });
 
 it('keeps the list while the controller synchronizes', async () => {
@@ -42,7 +45,7 @@ it('keeps the list while the controller synchronizes', async () => {
   void services.schedules.refresh();
   await advanceTimers(5_000);
 
-  expect(getSchedules(services)).toHaveLength(4);
+  expect(getSchedules(services)).toHaveLength(5);
 });
 
 it('does not write the storage for an unchanged list', async () => {
@@ -62,7 +65,7 @@ it('keeps the identity of unchanged schedules when another one changes', async (
   simulator.panel.deleteSchedule(701);
   await advanceTimers(1_000);
 
-  expect(getSchedules(services)).toHaveLength(3);
+  expect(getSchedules(services)).toHaveLength(4);
   expect(getSchedules(services)[0]).toBe(firstSchedule);
 });
 
@@ -70,5 +73,5 @@ it('has the cached list after an offline launch', async () => {
   const { simulator, relaunch } = await startServices();
   simulator.setFault('unplugged');
 
-  expect(getSchedules(await relaunch())).toHaveLength(4);
+  expect(getSchedules(await relaunch())).toHaveLength(5);
 });
