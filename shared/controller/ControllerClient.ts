@@ -4,7 +4,7 @@ import type { Command } from '../domain/command';
 import type { ControllerSnapshot } from '../domain/controllerState';
 import type { EquipmentReadings } from '../domain/equipment';
 import type { LightShow } from '../domain/lightShow';
-import type { ScheduleDefinition, ScheduleList, WritableScheduleKind } from '../domain/schedules/schedule';
+import type { ScheduleDefinition, ScheduleList } from '../domain/schedules/schedule';
 import type { ControllerClock, WallClockTime } from '../domain/time/wallClockTime';
 import type { ControllerError } from './ControllerError';
 
@@ -35,17 +35,10 @@ export interface ControllerWriter {
   writeCommand(command: Command): Promise<void>;
   /**
    * Allocates a schedule slot. When `isFilled` is false the slot holds the adapter's default record, which is
-   * a live schedule, until `updateSchedule` replaces it. Not idempotent. `kind` defaults to 'recurring'.
+   * a live schedule, until `updateSchedule` replaces it. Not idempotent.
    */
-  addSchedule(
-    definition: ScheduleDefinition,
-    kind?: WritableScheduleKind,
-  ): Promise<{ scheduleId: number; isFilled: boolean }>;
-  updateSchedule(
-    scheduleId: number,
-    definition: ScheduleDefinition,
-    kind?: WritableScheduleKind,
-  ): Promise<void>;
+  addSchedule(definition: ScheduleDefinition): Promise<{ scheduleId: number; isFilled: boolean }>;
+  updateSchedule(scheduleId: number, definition: ScheduleDefinition): Promise<void>;
   deleteSchedule(scheduleId: number): Promise<void>;
   /** The adapter does not check that a slot is free. */
   writeEggTimer(circuitId: number, eggTimer: EggTimer): Promise<void>;

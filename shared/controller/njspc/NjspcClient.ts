@@ -4,7 +4,7 @@ import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import type { EquipmentReadings } from '../../domain/equipment';
 import type { LightShow } from '../../domain/lightShow';
-import type { ScheduleDefinition, ScheduleList, WritableScheduleKind } from '../../domain/schedules/schedule';
+import type { ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
 import { findSchedule } from '../../domain/schedules/scheduleComparison';
 import { hasFreeSlot } from '../../domain/schedules/scheduleValidation';
 import type { ControllerClock, WallClockTime } from '../../domain/time/wallClockTime';
@@ -87,11 +87,8 @@ export class NjspcClient implements ControllerClient {
     );
   }
 
-  async addSchedule(
-    definition: ScheduleDefinition,
-    kind?: WritableScheduleKind,
-  ): Promise<{ scheduleId: number; isFilled: boolean }> {
-    if (kind === 'runOnce') {
+  async addSchedule(definition: ScheduleDefinition): Promise<{ scheduleId: number; isFilled: boolean }> {
+    if (definition.kind === 'runOnce') {
       throw new ControllerError(
         'notSupportedByAdapter',
         "njsPC does not send a run-once record's heat fields",

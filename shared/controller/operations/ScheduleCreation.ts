@@ -83,7 +83,8 @@ export class ScheduleCreation {
 
   /** Returns false when the slot cannot be filled. */
   private async refillWhenDue(scheduleId: number): Promise<boolean> {
-    if (this.firstFillAt !== null && Date.now() - this.firstFillAt >= FILL_TIMEOUT_MS) {
+    const { fillBefore = Infinity } = this.pendingCreate.request;
+    if (Date.now() >= Math.min(fillBefore, (this.firstFillAt ?? Infinity) + FILL_TIMEOUT_MS)) {
       return false;
     }
     try {

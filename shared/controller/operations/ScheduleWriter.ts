@@ -72,10 +72,17 @@ export class ScheduleWriter {
         return;
       }
       assertUnchanged(shownRecord, record);
-      await operation.write((writer) => writer.deleteSchedule(scheduleId));
-      await operation.waitUntil(`the deletion of scheduleId ${scheduleId}`, async () =>
-        findSchedule(await operation.listSchedules(), scheduleId) ? undefined : true,
-      );
+      await this.writeDelete(operation, scheduleId);
+    });
+  }
+
+  /** Deletes the record that `findRecord` selects from the current list, if any, even when it is read-only. */
+  deleteOwnRecord(findRecord: (list: ScheduleList) => Schedule | undefined): Promise<void> {
+    return this.runOperation(async (operation) => {
+      const record = findRecord(await operation.listSchedules());
+      if (record) {
+        await this.writeDelete(operation, record.controllerScheduleId);
+      }
     });
   }
 
@@ -149,6 +156,13 @@ export class ScheduleWriter {
       const record = findSchedule(await operation.listSchedules(), scheduleId);
       return record && isDefinitionApplied(record, definition, previousRecord) ? record : undefined;
     });
+  }
+
+  private async writeDelete(operation: ScheduleOperation, scheduleId: number): Promise<void> {
+    await operation.write((writer) => writer.deleteSchedule(scheduleId));
+    await operation.waitUntil(`the deletion of scheduleId ${scheduleId}`, async () =>
+      findSchedule(await operation.listSchedules(), scheduleId) ? undefined : true,
+    );
   }
 
   private assertFreeCircuitProgram(list: ScheduleList, circuitId: number): void {

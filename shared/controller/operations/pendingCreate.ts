@@ -8,7 +8,11 @@ export const pendingCreateSchema = z.object({
   adapterId: z.string(),
   /** Identifies the form that requested it. */
   draftId: z.string(),
-  request: z.object({ definition: scheduleDefinitionSchema, unit: temperatureUnitSchema }),
+  request: z.object({
+    definition: scheduleDefinitionSchema,
+    unit: temperatureUnitSchema,
+    fillBefore: z.number().optional(),
+  }),
   /** The ids that were listed before the add. */
   existingIds: z.array(z.number().int()),
   /** Epoch milliseconds. */
@@ -48,7 +52,8 @@ export function inspectSlot(pendingCreate: PendingCreate, list: ScheduleList): S
   if (!record) {
     return { content: 'absent' };
   }
-  return record.isDefaultRecord && otherRecords.length === 0
+  const hasRequestedKind = record.kind === (request.definition.kind ?? 'recurring');
+  return record.isDefaultRecord && hasRequestedKind && otherRecords.length === 0
     ? { content: 'defaultRecord', scheduleId: record.controllerScheduleId }
     : { content: 'foreign' };
 }

@@ -4,7 +4,7 @@ import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import type { EquipmentReadings } from '../../domain/equipment';
 import type { LightShow } from '../../domain/lightShow';
-import type { ScheduleDefinition, ScheduleList, WritableScheduleKind } from '../../domain/schedules/schedule';
+import type { ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
 import type { ControllerClock, ValidClock } from '../../domain/time/wallClockTime';
 import type { ControllerClient, ControllerEvent } from '../ControllerClient';
 import { ControllerError } from '../ControllerError';
@@ -83,24 +83,15 @@ export class ScreenLogicClient implements ControllerClient {
     return this.session.write(createCommandRequest(command, (kind) => this.cache.getBodyCode(kind)));
   }
 
-  async addSchedule(
-    _definition: ScheduleDefinition,
-    kind: WritableScheduleKind = 'recurring',
-  ): Promise<{ scheduleId: number; isFilled: boolean }> {
-    return { scheduleId: await this.session.write(createAddScheduleRequest(kind)), isFilled: false };
+  async addSchedule({ kind }: ScheduleDefinition): Promise<{ scheduleId: number; isFilled: boolean }> {
+    return {
+      scheduleId: await this.session.write(createAddScheduleRequest(kind === 'runOnce' ? kind : 'recurring')),
+      isFilled: false,
+    };
   }
 
-  updateSchedule(
-    scheduleId: number,
-    definition: ScheduleDefinition,
-    kind: WritableScheduleKind = 'recurring',
-  ): Promise<void> {
-    const record = buildScheduleRecord(
-      scheduleId,
-      definition,
-      kind,
-      this.cache.getInstallation().config.unit,
-    );
+  updateSchedule(scheduleId: number, definition: ScheduleDefinition): Promise<void> {
+    const record = buildScheduleRecord(scheduleId, definition, this.cache.getInstallation().config.unit);
     return this.session.write(createSetScheduleRequest(record));
   }
 

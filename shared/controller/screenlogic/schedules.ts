@@ -1,11 +1,6 @@
 import { DEFAULT_EGG_TIMER_MINUTES } from '../../domain/circuits/eggTimer';
 import { isBodyFunction } from '../../domain/controllerState';
-import type {
-  Schedule,
-  ScheduleDefinition,
-  ScheduleList,
-  WritableScheduleKind,
-} from '../../domain/schedules/schedule';
+import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { buildEggTimerSchedule } from '../eggTimer';
 import { toTemperature } from '../readingRange';
@@ -52,8 +47,7 @@ export function buildScheduleList(
 
 export function buildScheduleRecord(
   scheduleId: number,
-  { circuitId, days, startMinute, endMinute, heatMode, heatSetpoint }: ScheduleDefinition,
-  kind: WritableScheduleKind,
+  { kind, circuitId, days, startMinute, endMinute, heatMode, heatSetpoint }: ScheduleDefinition,
   unit: TemperatureUnit,
 ): ScheduleRecord {
   return {

@@ -8,8 +8,13 @@ export const WEEKDAYS = weekdaySchema.options;
 /** The `circuitId` of a record whose circuit the adapter does not report. No circuit has it. */
 export const UNKNOWN_CIRCUIT_ID = -1;
 
-/** The fields of a recurring schedule that a user edits. */
+/** 'unrecognized' is a record that the app cannot represent. */
+const scheduleKindSchema = z.enum(['recurring', 'runOnce', 'eggTimer', 'unrecognized']);
+
+/** The fields of a schedule that the app writes. */
 export const scheduleDefinitionSchema = z.object({
+  /** Defaults to 'recurring'. Only the spa plan writes another kind, 'runOnce'. */
+  kind: scheduleKindSchema.optional(),
   circuitId: z.number().int(),
   /** Start weekdays, Monday first. */
   days: z.array(weekdaySchema),
@@ -26,8 +31,7 @@ export type ScheduleDefinition = z.infer<typeof scheduleDefinitionSchema>;
 export const scheduleSchema = scheduleDefinitionSchema.extend({
   /** A ScreenLogic egg timer has no schedule id and uses its circuit id, which never collides with one. */
   controllerScheduleId: z.number().int(),
-  /** 'unrecognized' is a record that the app cannot represent. */
-  kind: z.enum(['recurring', 'runOnce', 'eggTimer', 'unrecognized']),
+  kind: scheduleKindSchema,
   /** True for every kind but 'recurring'. */
   isSpecial: z.boolean(),
   /** Equal to `isSpecial`. */
@@ -40,8 +44,6 @@ export const scheduleSchema = scheduleDefinitionSchema.extend({
   runDayMs: z.number().optional(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
-
-export type WritableScheduleKind = Extract<Schedule['kind'], 'recurring' | 'runOnce'>;
 
 export const scheduleListSchema = z.object({
   /** Each entry occupies one slot. */

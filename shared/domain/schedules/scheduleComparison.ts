@@ -5,7 +5,7 @@ export function findSchedule(list: ScheduleList, scheduleId: number): Schedule |
   return list.schedules.find((schedule) => schedule.controllerScheduleId === scheduleId);
 }
 
-/** True when `record` is a recurring schedule with exactly the fields of `definition`. */
+/** True when `record` has exactly the fields of `definition`. */
 export function hasDefinition(record: Schedule, definition: ScheduleDefinition): boolean {
   return isDefinitionApplied(record, definition, record);
 }
@@ -23,7 +23,7 @@ export function isDefinitionApplied(
     record[field] === definition[field] ||
     (definition[field] === null && (previous?.[field] ?? null) === null);
   return (
-    record.kind === 'recurring' &&
+    record.kind === (definition.kind ?? 'recurring') &&
     record.circuitId === definition.circuitId &&
     record.startMinute === definition.startMinute &&
     record.endMinute === definition.endMinute &&

@@ -10,6 +10,8 @@ import type { ScheduleDefinition, ScheduleList } from './schedule';
 export interface ScheduleRequest {
   definition: ScheduleDefinition;
   unit: TemperatureUnit;
+  /** Epoch milliseconds. A slot that is still unfilled then is deleted. */
+  fillBefore?: number;
 }
 
 export interface ScheduleViolation {

@@ -1,11 +1,10 @@
 import type { EggTimer } from '../../../domain/circuits/eggTimer';
-import type { WritableScheduleKind } from '../../../domain/schedules/schedule';
 import { encodeEggTimer } from '../../eggTimer';
 import type { PayloadReader } from '../PayloadReader';
 import { createAcknowledgedRequest, encodeControllerPayload, type Request } from './request';
 
 const RECORD_LENGTH = 32;
-const KIND_CODES: Record<WritableScheduleKind, number> = { recurring: 0, runOnce: 1 };
+const KIND_CODES = { recurring: 0, runOnce: 1 } as const;
 
 export interface ScheduleRecord {
   scheduleId: number;
@@ -19,7 +18,7 @@ export interface ScheduleRecord {
 }
 
 /** Allocates a record with default values. The response is its schedule id. */
-export function createAddScheduleRequest(kind: WritableScheduleKind): Request<number> {
+export function createAddScheduleRequest(kind: keyof typeof KIND_CODES): Request<number> {
   return {
     messageId: 12544,
     payload: encodeControllerPayload(KIND_CODES[kind]),
@@ -27,7 +26,7 @@ export function createAddScheduleRequest(kind: WritableScheduleKind): Request<nu
   };
 }
 
-export function createListSchedulesRequest(kind: WritableScheduleKind): Request<ScheduleRecord[]> {
+export function createListSchedulesRequest(kind: keyof typeof KIND_CODES): Request<ScheduleRecord[]> {
   return {
     messageId: 12542,
     payload: encodeControllerPayload(KIND_CODES[kind]),

@@ -18,7 +18,7 @@ describe.each(DRIVERS)('$adapterType', ({ getId, openDriver }) => {
 
     const { schedules, totalSlotCount } = await runUntilSettled(client.listSchedules());
 
-    expect([schedules.length, totalSlotCount]).toEqual([4, 12]);
+    expect([schedules.length, totalSlotCount]).toEqual([5, 12]);
     expect(schedules.at(-1)).toMatchObject({
       kind: 'eggTimer',
       circuitId: getId('jets'),
@@ -52,6 +52,17 @@ describe.each(DRIVERS)('$adapterType', ({ getId, openDriver }) => {
     expect(await listSchedules()).toMatchObject([
       { ...definition, ...values, controllerScheduleId, kind: 'recurring' },
     ]);
+  });
+
+  it('writes a run-once record only where its heat fields reach the controller', async () => {
+    const { client, createSchedule, listSchedules } = await openDriver({ hasSchedules: false });
+    const runOnce: ScheduleDefinition = { ...definition, kind: 'runOnce', days: ['Sat'] };
+
+    await createSchedule(runOnce).catch(() => undefined);
+
+    expect(await listSchedules()).toMatchObject(
+      client.adapter.adapterType === 'screenlogic' ? [runOnce] : [],
+    );
   });
 
   it('writes the days that the controller runs', async () => {
