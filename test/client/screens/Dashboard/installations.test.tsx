@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CIRCUIT, HEAT_MODE } from '../../../../dev/simulator/createSimulator';
-import { ADAPTERS, NJSPC_CONFIG } from '../../../support/adapters';
+import { ADAPTERS } from '../../../support/adapters';
+import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers, renderApp, renderConnectedApp } from '../../../support/renderApp';
 
 it.each(ADAPTERS)(
