@@ -1,14 +1,15 @@
-import { RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
 import type { ToastOptions } from '@/lib/toast';
 import isEqual from 'fast-deep-equal';
-import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
-import { AppText } from './AppText';
-import { IconContainer } from './IconContainer';
+import { createStore, useStore } from 'zustand';
+import { ToastCard } from './ToastCard';
+import { WriteReportCards } from './WriteReportCards';
 
 /** Counted from the latest toast of the stack. */
 const VISIBILITY_MS = 6_000;
@@ -18,19 +19,31 @@ const HEADER_HEIGHT = 56;
 
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
+const mountedHostIds = createStore<string[]>(() => []);
+
 interface ToastStack {
   toasts: ToastOptions[];
   /** A dismissed stack keeps its toasts while it slides away. */
   isDismissed: boolean;
 }
 
+/** A sheet mounts a host of its own, and only the latest host draws anything. */
+export function ToastHost(): ReactElement | null {
+  return useIsLatestHost() ? <ToastLayer /> : null;
+}
+
 /**
- * Displays the toasts of `showToast`, which reaches the host that was mounted last. The library replaces its one
- * toast on each call, so the host draws a stack in it: a later failure must not hide an earlier one.
+ * Displays the write reports, and below them the toasts of `showToast`.
+ * The library replaces its one toast on each call, so the host draws a stack in it.
  */
-export function ToastHost(): ReactElement {
+function ToastLayer(): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const hasWriteRecords = useStore(
+    useServices().stores.writes,
+    ({ records }) => Object.keys(records).length > 0,
+  );
+  const [reportsHeight, setReportsHeight] = useState(0);
   const [stack, setStack] = useState<ToastStack>({ toasts: [], isDismissed: true });
   const addToast = ({ props: toast }: ToastShowParams): void =>
     setStack(({ toasts, isDismissed }) => ({
@@ -40,49 +53,41 @@ export function ToastHost(): ReactElement {
   const renderStack = ({ hide }: ToastConfigParams<unknown>): ReactElement => (
     <View aria-hidden={stack.isDismissed} style={styles.stack}>
       {stack.toasts.map((toast, index) => (
-        <ToastCard key={index} {...toast} onPress={() => hide()} />
+        <ToastCard key={index} {...toast} onClose={() => hide()} />
       ))}
     </View>
   );
+  const top = insets.top + HEADER_HEIGHT;
   return (
-    <Toast
-      config={{ error: renderStack, success: renderStack }}
-      topOffset={insets.top + HEADER_HEIGHT}
-      visibilityTime={VISIBILITY_MS}
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      onShow={addToast}
-      onHide={() => setStack(({ toasts }) => ({ toasts, isDismissed: true }))}
-    />
+    <>
+      <View
+        onLayout={({ nativeEvent }) => setReportsHeight(nativeEvent.layout.height)}
+        style={[styles.stack, styles.reports, { top }]}
+      >
+        {hasWriteRecords ? <WriteReportCards /> : null}
+      </View>
+      <Toast
+        config={{ error: renderStack, unknown: renderStack, success: renderStack }}
+        topOffset={reportsHeight > 0 ? top + reportsHeight + SPACING.sm : top}
+        visibilityTime={VISIBILITY_MS}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        onShow={addToast}
+        onHide={() => setStack(({ toasts }) => ({ toasts, isDismissed: true }))}
+      />
+    </>
   );
 }
 
-function ToastCard({ type, title, message, onPress }: ToastOptions & { onPress(): void }): ReactElement {
-  const { colors } = useTheme();
-  const isError = type === 'error';
-  return (
-    <Pressable
-      role="alert"
-      onPress={onPress}
-      style={[styles.card, { backgroundColor: colors.raisedSurface }]}
-    >
-      <IconContainer icon={isError ? 'alert-triangle' : 'check'} tone={isError ? 'heat' : 'success'} />
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {message ? <AppText variant="secondary">{message}</AppText> : null}
-      </View>
-    </Pressable>
-  );
+function useIsLatestHost(): boolean {
+  const id = useId();
+  useEffect(() => {
+    mountedHostIds.setState((ids) => [...ids, id], true);
+    return () => mountedHostIds.setState((ids) => ids.filter((other) => other !== id), true);
+  }, [id]);
+  return useStore(mountedHostIds, (ids) => ids.at(-1) === id);
 }
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.sm, width: '92%', maxWidth: SIZES.formMaxWidth },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    borderRadius: RADII.card,
-    boxShadow: SHADOWS.floating,
-  },
-  texts: { flex: 1 },
+  reports: { position: 'absolute', alignSelf: 'center', pointerEvents: 'box-none' },
 });

@@ -1,7 +1,11 @@
 import { playToggleHaptic } from '@/lib/haptics';
+import type { WriteRecords } from '@/stores/writesStore';
 import { isPausedForSpa } from '@shared/domain/circuits/circulation';
-import type { Control } from '@shared/domain/circuits/control';
-import type { PendingCommand } from '@shared/domain/command';
+import { buildSwitchCommands, type Control } from '@shared/domain/circuits/control';
+import { mayBeDelayed } from '@shared/domain/circuits/delays';
+import { getCommandKey, type PendingCommand } from '@shared/domain/command';
+import type { ControllerState } from '@shared/domain/controllerState';
+import { isSwitchOff } from '@shared/domain/writes/write';
 import { useStore } from 'zustand';
 import { useCanControl, useConnection } from './useConnection';
 import type { NamedControl } from './useControls';
@@ -34,9 +38,11 @@ export function useControlSwitch(control: NamedControl, caption?: string): Contr
     stores.stateCache,
     ({ state }) => state !== null && isPausedForSpa(control, state),
   );
-  const isRequestedOn = pendingStatus ? ['turningOn', 'waitingOn'].includes(pendingStatus) : control.isOn;
 
   const toggle = async (): Promise<void> => {
+    const isRequestedOn = pendingStatus
+      ? ['turningOn', 'waitingOn'].includes(pendingStatus)
+      : isHeadingOn(control, stores.stateCache.getState().state, stores.writes.getState().records);
     if (!isRequestedOn || (await confirmSwitchOff(control))) {
       playToggleHaptic();
       await commands.switchControl(control, !isRequestedOn);
@@ -63,6 +69,20 @@ export function useControlSwitch(control: NamedControl, caption?: string): Contr
     statusText: getStatusText(),
     toggle: () => void toggle(),
   };
+}
+
+/**
+ * No status says in which direction a delay ends. The app's unconfirmed write does, also after a relaunch; without
+ * one the delay counts as a start, so that a tap switches off.
+ */
+function isHeadingOn(control: Control, state: ControllerState | null, records: WriteRecords): boolean {
+  if (!state || !control.circuitIds.some((circuitId) => mayBeDelayed(state, circuitId))) {
+    return control.isOn === true;
+  }
+  const request = buildSwitchCommands(control, false)
+    .map((command) => records[getCommandKey(command)])
+    .find((record) => record?.status === 'unknown');
+  return request ? !isSwitchOff(request.write) : control.isDelayed || control.isOn === true;
 }
 
 function getPendingStatus(control: Control, pendingCommands: PendingCommand[]): PendingStatus | null {

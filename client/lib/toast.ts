@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export interface ToastOptions {
-  type: 'error' | 'success';
+  type: 'error' | 'unknown' | 'success';
   title: string;
   message?: string;
 }

@@ -1,15 +1,19 @@
-import type { CommandOptions, CommandResult } from '@shared/controller/CommandQueue';
-import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { waitWithTimeout } from '@shared/async/timeout';
+import type { ControllerConnection } from '@shared/controller/ControllerConnection';
+import type { WriteOptions } from '@shared/controller/WriteQueue';
+import type { WriteResult } from '@shared/controller/writeResult';
 import { buildSwitchCommands, type Control } from '@shared/domain/circuits/control';
 import { applyPendingCommands, type Command } from '@shared/domain/command';
 import { findBody, type BodyKind, type HeatMode } from '@shared/domain/controllerState';
 import { stepTarget } from '@shared/domain/target';
 import { resolveDisplayUnit } from '@shared/domain/temperature';
+import { isCommand, type Action, type QueuedWrite } from '@shared/domain/writes/action';
+import type { OperationRequest } from '@shared/domain/writes/operationRequest';
 import type { CommandOrigin, ServiceContext } from './ServiceContext';
+import type { WriteTracker } from './writes/WriteTracker';
 
 /** Stepper taps closer together than this produce one write. */
-const TARGET_DEBOUNCE_MS = 600;
+export const STEPPER_DEBOUNCE_MS = 600;
 
 /** A notifier or a storage that does not answer delays a write by this long, and does not prevent it. */
 const PREPARATION_TIMEOUT_MS = 3_000;
@@ -17,39 +21,41 @@ const PREPARATION_TIMEOUT_MS = 3_000;
 interface CommandListener {
   /** `command` is pending, and its write waits for the result. */
   onBeforeWrite(command: Command): Promise<void>;
-  onResult(command: Command, result: CommandResult, origin: CommandOrigin): void;
+  onResult(command: Command, result: WriteResult, origin: CommandOrigin): void;
 }
 
-/** The one way in which the app sends a Command. */
+/** The one way in which the app queues a write. No method rejects: `tracker` reports each outcome. */
 export class CommandService {
   constructor(
     private readonly context: ServiceContext,
     private readonly controller: ControllerConnection,
+    private readonly tracker: WriteTracker,
     private readonly listener: CommandListener,
   ) {}
 
-  /** Never rejects. `options.beforeWrite` runs after `listener.onBeforeWrite`, immediately before the write. */
-  async sendCommand(
-    command: Command,
-    origin: CommandOrigin,
-    options: CommandOptions = {},
-  ): Promise<CommandResult> {
-    const beforeWrite = async (): Promise<void> => {
-      await waitWithTimeout(this.listener.onBeforeWrite(command), PREPARATION_TIMEOUT_MS);
-      await options.beforeWrite?.();
-    };
-    const result = await this.controller.sendCommand(command, { ...options, beforeWrite });
-    this.listener.onResult(command, result, origin);
-    return result;
+  /** `options.beforeWrite` runs after `listener.onBeforeWrite`, immediately before the write. */
+  sendCommand(command: Command, origin: CommandOrigin, options?: WriteOptions): Promise<WriteResult> {
+    return this.sendWrite(command, origin, options);
   }
 
-  switchControl(control: Control, isOn: boolean): Promise<CommandResult[]> {
-    return Promise.all(
-      buildSwitchCommands(control, isOn).map((command) => this.sendCommand(command, 'control')),
-    );
+  sendOperation(request: OperationRequest, options?: WriteOptions): Promise<WriteResult> {
+    return this.sendWrite(request, 'control', options);
   }
 
-  setHeatMode(body: BodyKind, heatMode: HeatMode): Promise<CommandResult> {
+  /** Returns the result of each of `action.writes`, in their order. */
+  sendAction(action: Action, origin: CommandOrigin): Promise<WriteResult>[] {
+    action.writes.forEach((write) => this.tracker.recordQueued(write));
+    return this.controller
+      .sendAction(action, (write) => ({ beforeWrite: () => this.prepareWrite(write) }))
+      .map((result, index) => this.reportResult(action.writes[index]!, result, origin));
+  }
+
+  switchControl(control: Control, isOn: boolean): Promise<WriteResult[]> {
+    const writes = buildSwitchCommands(control, isOn);
+    return Promise.all(this.sendAction({ writes, onFailure: 'continue' }, 'control'));
+  }
+
+  setHeatMode(body: BodyKind, heatMode: HeatMode): Promise<WriteResult> {
     return this.sendCommand({ type: 'setHeatMode', body, heatMode }, 'control');
   }
 
@@ -71,7 +77,44 @@ export class CommandService {
     );
     if (targetTemp !== null) {
       const command: Command = { type: 'setTarget', body: bodyKind, targetTemp, unit };
-      await this.sendCommand(command, 'control', { debounceMs: TARGET_DEBOUNCE_MS });
+      await this.sendCommand(command, 'control', { debounceMs: STEPPER_DEBOUNCE_MS });
     }
+  }
+
+  private sendWrite(write: QueuedWrite, origin: CommandOrigin, options?: WriteOptions): Promise<WriteResult> {
+    if (origin !== 'watch') {
+      this.tracker.recordQueued(write);
+    }
+    const beforeWrite = async (): Promise<void> => {
+      await this.prepareWrite(write);
+      await options?.beforeWrite?.();
+    };
+    const result = isCommand(write)
+      ? this.controller.sendCommand(write, { ...options, beforeWrite })
+      : this.controller.sendOperation(write, { ...options, beforeWrite });
+    return this.reportResult(write, result, origin);
+  }
+
+  private prepareWrite(write: QueuedWrite): Promise<void> {
+    const storeAndNotify = async (): Promise<void> => {
+      await Promise.all([
+        this.tracker.recordSending(write),
+        isCommand(write) && this.listener.onBeforeWrite(write),
+      ]);
+    };
+    return waitWithTimeout(storeAndNotify(), PREPARATION_TIMEOUT_MS);
+  }
+
+  private async reportResult(
+    write: QueuedWrite,
+    pendingResult: Promise<WriteResult>,
+    origin: CommandOrigin,
+  ): Promise<WriteResult> {
+    const result = await pendingResult;
+    this.tracker.recordResult(write, result);
+    if (isCommand(write)) {
+      this.listener.onResult(write, result, origin);
+    }
+    return result;
   }
 }

@@ -1,17 +1,16 @@
 import { createSecrets, type Secrets } from '@/stores/createSecrets';
 import { createStores, type Stores } from '@/stores/createStores';
 import { Persistence } from '@/stores/Persistence';
-import type { CommandResult } from '@shared/controller/CommandQueue';
-import type { Command } from '@shared/domain/command';
+import type { Write } from '@shared/domain/writes/write';
 import { EventEmitter } from 'eventemitter3';
 import type { Platform } from './Platform';
 
-/** 'control' is a tap on one control. The other origins report their own failures. */
+/** 'control' is a tap on one control. The watch reports its own outcomes. */
 export type CommandOrigin = 'control' | 'sequence' | 'watch';
 
 /** What the screens report as it happens. No service listens to these. */
 export interface AppEvents {
-  commandSettled: [command: Command, result: CommandResult, origin: CommandOrigin];
+  writeConfirmed: [write: Write];
   storageWriteFailed: [];
   notificationTapped: [];
 }

@@ -1,7 +1,7 @@
 import { addLogEntry } from '@/stores/connectionLogStore';
 import { replaceIfChanged } from '@/stores/replaceIfChanged';
-import type { CommandResult } from '@shared/controller/CommandQueue';
 import type { ConnectionStatus } from '@shared/controller/ReconnectingClient';
+import type { WriteResult } from '@shared/controller/writeResult';
 import { recordCircuitStarts } from '@shared/domain/circuits/circuitStarts';
 import type { Command } from '@shared/domain/command';
 import type { ControllerSnapshot } from '@shared/domain/controllerState';
@@ -25,6 +25,7 @@ import { SpaReadinessService } from './spa/SpaReadinessService';
 import { SpaSequenceService } from './spa/SpaSequenceService';
 import { WatchBridge } from './watch/WatchBridge';
 import { WatchAccessService } from './watchAccess/WatchAccessService';
+import { WriteTracker } from './writes/WriteTracker';
 
 /** What the screens use: they read `stores` and call the services. */
 export interface Services extends Pick<ServiceContext, 'stores' | 'events'> {
@@ -33,6 +34,7 @@ export interface Services extends Pick<ServiceContext, 'stores' | 'events'> {
   locale: LocaleService;
   connection: ConnectionService;
   commands: CommandService;
+  writeTracker: WriteTracker;
   setup: SetupService;
   circuitSettings: CircuitSettingsService;
   schedules: ScheduleService;
@@ -58,7 +60,8 @@ export function createServices(platform: Platform): Services {
   const locale = new LocaleService(context);
   const connection = new ConnectionService(context);
   const { controller } = connection;
-  const commands = new CommandService(context, controller, {
+  const writeTracker = new WriteTracker(context);
+  const commands = new CommandService(context, controller, writeTracker, {
     onBeforeWrite: handleBeforeWrite,
     onResult: handleCommandResult,
   });
@@ -72,10 +75,10 @@ export function createServices(platform: Platform): Services {
   const permission = new NotificationPermissionMonitor(context);
   const reminders = new ReminderService(context, { controller, locale, permission, clock });
   const spaReadiness = new SpaReadinessService(stores);
-  const spaSequence = new SpaSequenceService(context, commands);
+  const spaSequence = new SpaSequenceService(stores, commands);
   const readyNotification = new ReadyNotificationService(context, { locale, permission });
-  const lightShows = new LightShowService(stores, controller);
-  const equipment = new EquipmentService(context, controller);
+  const lightShows = new LightShowService(stores, commands);
+  const equipment = new EquipmentService(context, controller, commands, writeTracker);
   const watchAccess = new WatchAccessService(context, locale);
   const watchBridge = new WatchBridge(context, { controller, commands, locale, watchAccess });
 
@@ -88,6 +91,7 @@ export function createServices(platform: Platform): Services {
     }
     void runIsolated(
       () => locale.applySettings(),
+      () => writeTracker.closeInterruptedWrites(),
       subscribeToSources,
       () => connection.applyAppState(),
       () => permission.readPermission(),
@@ -140,7 +144,7 @@ export function createServices(platform: Platform): Services {
   function handleAppState(isForeground: boolean): void {
     void runIsolated(
       () => locale.applySettings(),
-      () => spaSequence.interruptSequence(),
+      () => !isForeground && writeTracker.pauseReports(),
       () => connection.applyAppState(),
       () => isForeground && permission.readPermission(),
       () => reminders.updateNotifications(),
@@ -158,7 +162,7 @@ export function createServices(platform: Platform): Services {
   function handleConnectionStatus(status: ConnectionStatus): void {
     void runIsolated(
       () => connection.handleStatus(status),
-      () => spaSequence.interruptSequence(),
+      () => status.phase === 'offline' && writeTracker.resumeReports(),
     );
   }
 
@@ -171,6 +175,7 @@ export function createServices(platform: Platform): Services {
       () => observation && !wasReady && handleReady(),
       () => observation && handleObservation(observation),
       () => reminders.handleSnapshot(),
+      () => writeTracker.resumeReports(),
     );
   }
 
@@ -188,6 +193,7 @@ export function createServices(platform: Platform): Services {
     const { state } = observation;
     const { circuitStarts } = stores;
     return runIsolated(
+      () => writeTracker.handleReading({ state }),
       () => circuitSettings.recordCircuits(state),
       () => replaceIfChanged(circuitStarts, recordCircuitStarts(circuitStarts.getState(), observation)),
       () => spaSequence.handleState(state),
@@ -204,11 +210,10 @@ export function createServices(platform: Platform): Services {
     );
   }
 
-  function handleCommandResult(command: Command, result: CommandResult, origin: CommandOrigin): void {
+  function handleCommandResult(command: Command, result: WriteResult, origin: CommandOrigin): void {
     void runIsolated(
       () => reminders.handleCommandResult(result),
       () => spaSequence.handleCommandResult(command, result, origin),
-      () => events.emit('commandSettled', command, result, origin),
     );
   }
 
@@ -259,6 +264,7 @@ export function createServices(platform: Platform): Services {
     locale,
     connection,
     commands,
+    writeTracker,
     setup,
     circuitSettings,
     schedules,

@@ -20,6 +20,7 @@ import { STATE_CACHE_STORE } from './stateCacheStore';
 import { STORAGE_STATUS_STORE } from './storageStatusStore';
 import { WATCH_ACCESS_STORE, WATCH_SYNC_STORE } from './watchAccessStore';
 import { WATCH_PAIRING_STORE } from './watchPairingStore';
+import { WRITE_REPORTING_STORE, WRITES_STORE } from './writesStore';
 
 /** A persisted store's key here equals its `name`. */
 const DEFINITIONS = {
@@ -53,6 +54,8 @@ const DEFINITIONS = {
   watchAccess: WATCH_ACCESS_STORE,
   watchPairing: WATCH_PAIRING_STORE,
   watchSync: WATCH_SYNC_STORE,
+  writeReporting: WRITE_REPORTING_STORE,
+  writes: WRITES_STORE,
 };
 
 export type Stores = {

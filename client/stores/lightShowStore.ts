@@ -1,4 +1,3 @@
-import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import { lightShowSchema, type LightShow } from '@shared/domain/lightShow';
 import { z } from 'zod';
 import type { PersistedStoreDefinition, StoreDefinition } from './StoreDefinition';
@@ -13,12 +12,11 @@ export const LIGHT_SHOW_STORE: PersistedStoreDefinition<{ lastChosen: LightShow 
 };
 
 interface LightShowActivity {
-  /** `progress` is 0..1. */
-  change: { lightShow: LightShow; progress: number } | null;
-  errorCode: ControllerErrorCode | null;
+  /** `progress` is 0..1, and null until the adapter reports it. */
+  change: { lightShow: LightShow; progress: number | null } | null;
 }
 
 export const LIGHT_SHOW_ACTIVITY_STORE: StoreDefinition<LightShowActivity> = {
   scope: 'adapter',
-  initialState: { change: null, errorCode: null },
+  initialState: { change: null },
 };

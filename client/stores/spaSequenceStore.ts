@@ -1,4 +1,3 @@
-import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import { heatOverrideSchema, type HeatOverride } from '@shared/domain/spa/spaHeatOverride';
 import type { SpaSequenceKind, SpaStep } from '@shared/domain/spa/spaSequence';
 import { z } from 'zod';
@@ -12,13 +11,12 @@ export const SPA_HEAT_OVERRIDE_STORE: PersistedStoreDefinition<{ override: HeatO
   initialState: { override: null },
 };
 
-export interface SpaSequenceState {
+interface SpaSequenceState {
+  /** `step` is the first one that is still pending. */
   running: { kind: SpaSequenceKind; step: SpaStep } | null;
-  /** The step at which the latest run stopped, until it is dismissed or nothing remains to be done. */
-  failure: { kind: SpaSequenceKind; step: SpaStep; errorCode: ControllerErrorCode } | null;
 }
 
 export const SPA_SEQUENCE_STORE: StoreDefinition<SpaSequenceState> = {
   scope: 'adapter',
-  initialState: { running: null, failure: null },
+  initialState: { running: null },
 };

@@ -12,10 +12,6 @@ import { ControllerError } from './ControllerError';
 import type { PendingWrite } from './PendingWrite';
 import type { QueueOptions, WriteQueue, WriteSteps } from './WriteQueue';
 
-export { CONFIRMATION_TIMEOUT_MS } from './PendingWrite';
-export type { WriteOptions as CommandOptions } from './WriteQueue';
-export type { WriteResult as CommandResult } from './writeResult';
-
 /** The controller has applied an earlier write, or ignored it, by this long after a later one. */
 const APPLY_TIMEOUT_MS = 3_000;
 

@@ -13,6 +13,7 @@ export interface AdapterCapabilities {
   /** False when the adapter's host applies a schedule's heat fields, so they work only while it runs. */
   runsScheduleHeatOnController: boolean;
   hasHistory: boolean;
+  reportsLightShowProgress: boolean;
   canSetPumpSpeeds: boolean;
 }
 
@@ -22,6 +23,7 @@ const CAPABILITIES: Record<AdapterType, AdapterCapabilities> = {
     hasPermanentId: true,
     runsScheduleHeatOnController: true,
     hasHistory: true,
+    reportsLightShowProgress: true,
     canSetPumpSpeeds: true,
   },
   njspc: {
@@ -29,6 +31,7 @@ const CAPABILITIES: Record<AdapterType, AdapterCapabilities> = {
     hasPermanentId: false,
     runsScheduleHeatOnController: false,
     hasHistory: false,
+    reportsLightShowProgress: false,
     // Its pump write replaces the pump's whole configuration.
     canSetPumpSpeeds: false,
   },

@@ -1,20 +1,30 @@
+import { z } from 'zod';
 import { mayBeDelayed } from './circuits/delays';
 import {
+  bodyKindSchema,
   findBody,
   findCircuit,
+  heatModeSchema,
   type Body,
   type BodyKind,
   type ControllerState,
   type HeatMode,
 } from './controllerState';
 import { validateTarget } from './target';
-import type { TemperatureUnit } from './temperature';
+import { temperatureUnitSchema } from './temperature';
 
 /** A command carries an absolute value, never a toggle or a step. */
-export type Command =
-  | { type: 'setCircuit'; circuitId: number; isOn: boolean }
-  | { type: 'setTarget'; body: BodyKind; targetTemp: number; unit: TemperatureUnit }
-  | { type: 'setHeatMode'; body: BodyKind; heatMode: HeatMode };
+export const commandSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('setCircuit'), circuitId: z.number().int(), isOn: z.boolean() }),
+  z.object({
+    type: z.literal('setTarget'),
+    body: bodyKindSchema,
+    targetTemp: z.number(),
+    unit: temperatureUnitSchema,
+  }),
+  z.object({ type: z.literal('setHeatMode'), body: bodyKindSchema, heatMode: heatModeSchema }),
+]);
+export type Command = z.infer<typeof commandSchema>;
 
 export interface PendingCommand {
   command: Command;
@@ -65,18 +75,29 @@ export function applyPendingCommands(body: Body, pendingCommands: PendingCommand
 
 /** Returns the reason why `command` must not be written to a controller in `state`, or null. */
 export function validateCommand(command: Command, state: ControllerState): CommandViolation | null {
-  if (command.type === 'setCircuit') {
-    return findCircuit(state, command.circuitId)
-      ? null
-      : { code: 'unknownCircuit', message: `circuitId ${command.circuitId} is not on this controller` };
+  switch (command.type) {
+    case 'setCircuit':
+      return findCircuit(state, command.circuitId)
+        ? null
+        : { code: 'unknownCircuit', message: `circuitId ${command.circuitId} is not on this controller` };
+    case 'setTarget':
+      return validateForBody(command.body, state, (body) =>
+        validateTarget(command, body, state.controllerUnits),
+      );
+    case 'setHeatMode':
+      return validateForBody(command.body, state, (body) => validateHeatMode(command.heatMode, body));
   }
-  const body = findBody(state, command.body);
-  if (!body) {
-    return { code: 'unknownBody', message: `body ${command.body} is not on this controller` };
-  }
-  return command.type === 'setTarget'
-    ? validateTarget(command, body, state.controllerUnits)
-    : validateHeatMode(command.heatMode, body);
+}
+
+function validateForBody(
+  kind: BodyKind,
+  state: ControllerState,
+  validateValue: (body: Body) => CommandViolation | null,
+): CommandViolation | null {
+  const body = findBody(state, kind);
+  return body
+    ? validateValue(body)
+    : { code: 'unknownBody', message: `body ${kind} is not on this controller` };
 }
 
 export function validateHeatMode(heatMode: HeatMode, body: Body): CommandViolation | null {

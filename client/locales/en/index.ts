@@ -13,6 +13,7 @@ import setup from './setup.json';
 import spa from './spa.json';
 import timing from './timing.json';
 import watchAccess from './watchAccess.json';
+import writes from './writes.json';
 
 export const en = {
   circuits,
@@ -30,4 +31,5 @@ export const en = {
   spa,
   timing,
   watchAccess,
+  writes,
 };

@@ -1,10 +1,9 @@
 import { applyPendingCommands } from '@shared/domain/command';
-import { Banner } from '@/components/Banner';
 import { Button, type ButtonAction } from '@/components/Button';
 import { SpaReadinessCard } from '@/components/SpaReadinessCard';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useConnection } from '@/hooks/useConnection';
+import { useCanControl, useConnection } from '@/hooks/useConnection';
 import type { NamedControl } from '@/hooks/useControls';
 import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import { useServices } from '@/hooks/useServices';
@@ -26,13 +25,14 @@ interface SpaSectionProps {
 }
 
 /** The buttons that run the 'warmUp' and 'finish' sequences, and the spa's readiness while `spaMode` is on. */
-export function SpaSection({ state, spa, spaMode }: SpaSectionProps): ReactElement {
+export function SpaSection({ state, spa, spaMode }: SpaSectionProps): ReactElement | null {
   const t = useTranslate();
   const navigation = useNavigation();
-  const { spaSequence, stores } = useServices();
+  const { stores } = useServices();
   const formatTemperature = useTemperatureFormatter();
   const isUnreachable = useIsUnreachable();
-  const { running, failure, canRun, run } = useSpaSequence(spaMode);
+  const canControl = useCanControl();
+  const { running, isDelayed, startSequence } = useSpaSequence(spaMode);
   const hasHeatOverride = useStore(stores.spaHeatOverride, ({ override }) => override?.isApplied === true);
   const targetTemp = useConnection(({ pendingCommands }) =>
     getWarmUpTarget(applyPendingCommands(spa, pendingCommands), state),
@@ -42,45 +42,33 @@ export function SpaSection({ state, spa, spaMode }: SpaSectionProps): ReactEleme
   const buildAction = (kind: SpaSequenceKind, title: string): ButtonAction => ({
     title: running?.kind === kind ? running.text : title,
     isLoading: running?.kind === kind,
-    isDisabled: !canRun,
-    onPress: () => run(kind),
+    isDisabled: !canControl,
+    onPress: () => startSequence(kind),
   });
   const warmUp = buildAction('warmUp', t('spa:warmUp', { temperature: formatTemperature(targetTemp) }));
   const finishButton = (
     <Button variant="text" style={styles.finish} {...buildAction('finish', t('spa:finish'))} />
   );
-  const isWarmUpOffered = running
-    ? running.kind === 'warmUp'
-    : canHeatSpa(spa) && (!spaMode.isOn || spa.heatMode === 'off');
+  const canWarm = canHeatSpa(spa) && (isDelayed || (!running && (!spaMode.isOn || spa.heatMode === 'off')));
+  const isWarmUpOffered = running?.kind === 'warmUp' || canWarm;
   // With the spa off, "Done" still has to restore a heat mode that a warm-up changed.
-  const isFinishOffered = running ? running.kind === 'finish' : hasHeatOverride;
+  const isFinishOffered = running?.kind === 'finish' || isDelayed || (!running && hasHeatOverride);
+  if (isUnreachable) {
+    return null;
+  }
   return (
     <>
-      {failure ? (
-        <Banner
-          isAnnounced
-          tone="danger"
-          icon="alert-circle"
-          title={t(`spa:failed.${failure.step.name}`, { name: spaMode.name })}
-          message={t(`errors:${failure.errorCode}`)}
-          action={{ title: t('actions.close'), onPress: () => spaSequence.dismissFailure() }}
-        />
-      ) : null}
-      {isUnreachable ? null : (
-        <>
-          {isWarmUpOffered ? <Button variant="tinted" tone="heat" icon="material:fire" {...warmUp} /> : null}
-          {spaMode.isOn ? (
-            <SpaReadinessCard
-              spa={spa}
-              controllerUnit={state.controllerUnits}
-              onPress={() => navigation.navigate('BodyDetail', { body: 'spa' })}
-            >
-              {finishButton}
-            </SpaReadinessCard>
-          ) : (
-            isFinishOffered && finishButton
-          )}
-        </>
+      {isWarmUpOffered ? <Button variant="tinted" tone="heat" icon="material:fire" {...warmUp} /> : null}
+      {spaMode.isOn ? (
+        <SpaReadinessCard
+          spa={spa}
+          controllerUnit={state.controllerUnits}
+          onPress={() => navigation.navigate('BodyDetail', { body: 'spa' })}
+        >
+          {finishButton}
+        </SpaReadinessCard>
+      ) : (
+        isFinishOffered && finishButton
       )}
     </>
   );

@@ -3,19 +3,17 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useConfirm } from '@/hooks/useConfirm';
+import { usePendingWrite } from '@/hooks/usePendingWrite';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { playErrorHaptic } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
-import { toControllerError } from '@shared/controller/ControllerError';
 import type { DelayKind } from '@shared/domain/equipment';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 export function DelaysSection({ delays }: { delays: DelayKind[] }): ReactElement {
   const t = useTranslate();
   const confirm = useConfirm();
   const { equipment } = useServices();
-  const [isCancelling, setIsCancelling] = useState(false);
+  const isCancelling = usePendingWrite('cancelDelays') !== undefined;
 
   const cancelDelays = async (): Promise<void> => {
     const isConfirmed = await confirm({
@@ -25,18 +23,9 @@ export function DelaysSection({ delays }: { delays: DelayKind[] }): ReactElement
       cancelLabel: t('equipment:delays.keep'),
       isDestructive: true,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    setIsCancelling(true);
-    try {
+    if (isConfirmed) {
       await equipment.cancelDelays();
-    } catch (error) {
-      playErrorHaptic();
-      const { code } = toControllerError(error, 'protocolError');
-      showToast({ type: 'error', title: t('equipment:delays.failed'), message: t(`errors:${code}`) });
     }
-    setIsCancelling(false);
   };
 
   return (

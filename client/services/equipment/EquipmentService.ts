@@ -1,14 +1,12 @@
+import type { CommandService } from '@/services/CommandService';
 import type { Unsubscribe } from '@/services/Platform';
 import type { ServiceContext } from '@/services/ServiceContext';
+import type { WriteTracker } from '@/services/writes/WriteTracker';
 import { replaceIfChanged } from '@/stores/replaceIfChanged';
-import { CONFIRMATION_TIMEOUT_MS } from '@shared/controller/CommandQueue';
 import { POLL_INTERVAL_MS, type ControllerConnection } from '@shared/controller/ControllerConnection';
-import { ControllerError, toControllerError } from '@shared/controller/ControllerError';
+import { toControllerError } from '@shared/controller/ControllerError';
 import { StatusPoller } from '@shared/controller/StatusPoller';
-import { sleep } from '@shared/async/timeout';
 import { omitUnreadDevices } from '@shared/domain/equipmentRules';
-
-const CONFIRMATION_POLL_INTERVAL_MS = 1_000;
 
 /** Reads the pumps, the chlorinator, the chemistry and the delays, but only for a screen that shows them. */
 export class EquipmentService {
@@ -17,6 +15,8 @@ export class EquipmentService {
   constructor(
     private readonly context: ServiceContext,
     private readonly controller: ControllerConnection,
+    private readonly commands: CommandService,
+    private readonly writeTracker: WriteTracker,
   ) {}
 
   /** Polls until the returned function is called, and pauses in the background. */
@@ -39,6 +39,7 @@ export class EquipmentService {
     }
     try {
       const readings = await this.controller.read((reader) => reader.readEquipment());
+      this.writeTracker.handleReading({ equipment: readings });
       replaceIfChanged(this.context.stores.equipment, {
         readings: omitUnreadDevices(readings),
         errorCode: null,
@@ -51,17 +52,8 @@ export class EquipmentService {
     }
   }
 
-  /** Resolves when the controller reports no delay, or when polling stops. Rejects with a ControllerError. */
   async cancelDelays(): Promise<void> {
-    await this.controller.write((writer) => writer.cancelDelays());
-    const deadline = Date.now() + CONFIRMATION_TIMEOUT_MS;
-    while (Date.now() < deadline) {
-      await sleep(CONFIRMATION_POLL_INTERVAL_MS);
-      await this.refresh();
-      if (!this.poller || this.context.stores.equipment.getState().readings?.activeDelays.length === 0) {
-        return;
-      }
-    }
-    throw new ControllerError('notConfirmed', `A delay was still active after ${CONFIRMATION_TIMEOUT_MS} ms`);
+    await this.commands.sendOperation({ type: 'cancelDelays' });
+    await this.refresh();
   }
 }

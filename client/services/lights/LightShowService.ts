@@ -1,68 +1,56 @@
+import type { CommandService } from '@/services/CommandService';
 import type { Stores } from '@/stores/createStores';
-import type { ControllerConnection } from '@shared/controller/ControllerConnection';
-import { toControllerError, type ControllerErrorCode } from '@shared/controller/ControllerError';
 import type { LightShow } from '@shared/domain/lightShow';
-import { getLightShowProgress } from '@shared/domain/lightShowRules';
 
-const PROGRESS_INTERVAL_MS = 500;
+/** A change takes 15 to 20 s. It is taken to be over this long after the latest sign of it. */
+const CHANGE_TIMEOUT_MS = 18_000;
 
 /** Starts a colour or a show, and tracks the change that the lights go through. */
 export class LightShowService {
-  private progressTimer: ReturnType<typeof setInterval> | undefined;
-  private reportedFraction: number | null = null;
+  private changeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly stores: Stores,
-    private readonly controller: ControllerConnection,
+    private readonly commands: CommandService,
   ) {}
 
-  handleProgress(fraction: number): void {
-    // An end that no progress precedes belongs to the previous change.
-    if (fraction < 1 || this.reportedFraction !== null) {
-      this.reportedFraction = fraction;
-    }
-  }
-
-  stopProgress(): void {
-    clearInterval(this.progressTimer);
-  }
-
-  /**
-   * Has no effect during a change, because the controller selects a show by cycling the lights' power.
-   * Never rejects: `lightShowActivity` reports a failure.
-   */
+  /** Has no effect during a change, because the controller selects a show by cycling the lights' power. */
   async startLightShow(lightShow: LightShow): Promise<void> {
     if (this.stores.lightShowActivity.getState().change) {
       return;
     }
-    this.reportedFraction = null;
-    this.stores.lightShowActivity.setState({ change: { lightShow, progress: 0 }, errorCode: null });
-    try {
-      await this.controller.write((writer) => writer.startLightShow(lightShow));
-    } catch (error) {
-      this.endChange(toControllerError(error, 'protocolError').code);
-      return;
-    }
-    this.stores.lightShow.setState({ lastChosen: lightShow });
-    const startedAt = Date.now();
-    this.progressTimer = setInterval(() => this.updateProgress(lightShow, startedAt), PROGRESS_INTERVAL_MS);
-  }
-
-  dismissError(): void {
-    this.stores.lightShowActivity.setState({ errorCode: null });
-  }
-
-  private updateProgress(lightShow: LightShow, startedAt: number): void {
-    const progress = getLightShowProgress(Date.now() - startedAt, this.reportedFraction);
-    if (progress < 1) {
-      this.stores.lightShowActivity.setState({ change: { lightShow, progress } });
+    this.stores.lightShowActivity.setState({ change: { lightShow, progress: null } });
+    const { outcome } = await this.commands.sendOperation({ type: 'startLightShow', lightShow });
+    if (outcome === 'confirmed') {
+      this.stores.lightShow.setState({ lastChosen: lightShow });
+      this.restartChangeTimer();
     } else {
-      this.endChange(null);
+      this.endChange();
     }
   }
 
-  private endChange(errorCode: ControllerErrorCode | null): void {
+  handleProgress(fraction: number): void {
+    const { change } = this.stores.lightShowActivity.getState();
+    if (change && fraction < 1) {
+      this.stores.lightShowActivity.setState({ change: { ...change, progress: fraction } });
+      this.restartChangeTimer();
+    } else if (change?.progress != null) {
+      // An end that no progress precedes belongs to the previous change.
+      this.endChange();
+    }
+  }
+
+  stopProgress(): void {
+    clearTimeout(this.changeTimer);
+  }
+
+  private restartChangeTimer(): void {
     this.stopProgress();
-    this.stores.lightShowActivity.setState({ change: null, errorCode });
+    this.changeTimer = setTimeout(() => this.endChange(), CHANGE_TIMEOUT_MS);
+  }
+
+  private endChange(): void {
+    this.stopProgress();
+    this.stores.lightShowActivity.setState({ change: null });
   }
 }

@@ -4,7 +4,7 @@ import type { NotificationPermissionMonitor } from '@/services/notifications/Not
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { Stores } from '@/stores/createStores';
 import { selectIsPermissionMissing } from '@/stores/notificationStore';
-import type { CommandResult } from '@shared/controller/CommandQueue';
+import type { WriteResult } from '@shared/controller/writeResult';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { getElapsedMs } from '@shared/async/timeout';
 import type { Command } from '@shared/domain/command';
@@ -88,7 +88,7 @@ export class ReminderService {
     this.applyObservation();
   }
 
-  handleCommandResult({ outcome }: CommandResult): void {
+  handleCommandResult({ outcome }: WriteResult): void {
     // An unconfirmed command may have taken effect, which an old status cannot show.
     if (outcome !== 'unconfirmed' || getElapsedMs(this.lastStatusAt) <= MAX_STATUS_AGE_MS) {
       this.applyObservation();

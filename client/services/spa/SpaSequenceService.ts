@@ -1,113 +1,117 @@
-import type { SpaSequenceState } from '@/stores/spaSequenceStore';
+import type { CommandService } from '@/services/CommandService';
+import type { CommandOrigin } from '@/services/ServiceContext';
+import type { Stores } from '@/stores/createStores';
+import { replaceIfChanged } from '@/stores/replaceIfChanged';
+import type { WriteResult } from '@shared/controller/writeResult';
 import type { Command } from '@shared/domain/command';
 import type { ControllerState } from '@shared/domain/controllerState';
-import type { CommandService } from '@/services/CommandService';
-import type { CommandOrigin, ServiceContext } from '@/services/ServiceContext';
-import { replaceIfChanged } from '@/stores/replaceIfChanged';
-import type { CommandResult } from '@shared/controller/CommandQueue';
-import { ControllerError } from '@shared/controller/ControllerError';
 import { findSpa } from '@shared/domain/spa/spa';
 import { updateHeatOverride } from '@shared/domain/spa/spaHeatOverride';
-import { planSpaSequence, type SpaSequenceKind, type SpaStep } from '@shared/domain/spa/spaSequence';
-import isEqual from 'fast-deep-equal';
+import {
+  planFinish,
+  planSwitchOff,
+  planWarmUp,
+  type SpaSequenceInput,
+  type SpaSequenceKind,
+  type SpaStep,
+  type WarmUpChoices,
+} from '@shared/domain/spa/spaSequence';
 
-/** No step is written later than this after the tap. */
-const SEQUENCE_TIMEOUT_MS = 20_000;
-
-/** Runs "Warm the spa" and "Done with the spa", one confirmed step at a time. */
+/** Runs "Warm the spa", "Done with the spa" and "Turn off". Each resolves with the results of its writes. */
 export class SpaSequenceService {
-  /** The app has left the foreground or lost its connection since the run started. */
-  private isInterrupted = false;
+  /** The steps of the latest run. A later run supersedes the writes that it shares with an earlier one. */
+  private latestSteps: SpaStep[] = [];
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly stores: Stores,
     private readonly commands: CommandService,
   ) {}
 
-  interruptSequence(): void {
-    this.isInterrupted = true;
+  /** Has no effect during another warm-up. */
+  async warmSpa(choices?: WarmUpChoices): Promise<WriteResult[]> {
+    if (this.stores.spaSequence.getState().running?.kind === 'warmUp') {
+      return [];
+    }
+    const steps = this.planSteps((input) => planWarmUp(input, choices));
+    const heatWrite = steps.find(({ name }) => name === 'enableHeat')?.write;
+    if (heatWrite?.type === 'setHeatMode') {
+      const override = { heatMode: heatWrite.heatMode, requestedAt: Date.now(), isApplied: false };
+      this.stores.spaHeatOverride.setState({ override });
+    }
+    return this.sendSteps('warmUp', steps);
   }
 
-  handleCommandResult(command: Command, { outcome }: CommandResult, origin: CommandOrigin): void {
-    const isSpaHeatMode = command.type === 'setHeatMode' && command.body === 'spa';
-    if (isSpaHeatMode && origin !== 'sequence' && outcome === 'confirmed') {
-      replaceIfChanged(this.context.stores.spaHeatOverride, { override: null });
+  /** `keepsSpaMode` leaves the water circulating, for freeze protection. */
+  finishSpa({ keepsSpaMode = false } = {}): Promise<WriteResult[]> {
+    return this.sendSteps(
+      'finish',
+      this.planSteps((input) => planFinish(input, keepsSpaMode)),
+    );
+  }
+
+  /** When `circuitIds` includes Spa Mode, the spa ends as with `finishSpa`. */
+  switchOffCircuits(circuitIds: number[]): Promise<WriteResult[]> {
+    const steps = this.planSteps((input) => planSwitchOff(input, circuitIds));
+    const writes = steps.map(({ write }) => write);
+    return steps.some(({ name }) => name === 'stopSpa')
+      ? this.sendSteps('finish', steps)
+      : Promise.all(this.commands.sendAction({ writes, onFailure: 'continue' }, 'sequence'));
+  }
+
+  /** A heat mode that the owner has chosen is the owner's, even when it equals that of the warm-up. */
+  handleCommandResult(command: Command, { outcome }: WriteResult, origin: CommandOrigin): void {
+    if (isSpaHeatMode(command) && origin !== 'sequence' && outcome === 'confirmed') {
+      replaceIfChanged(this.stores.spaHeatOverride, { override: null });
     }
   }
 
-  /** Has no effect during another run. Never rejects: the spaSequence store reports a failure. */
-  async runSequence(kind: SpaSequenceKind): Promise<void> {
-    if (this.context.stores.spaSequence.getState().running) {
+  handleState(state: ControllerState): void {
+    const { spaHeatOverride, connection } = this.stores;
+    // Between two pending heat modes, the status shows one that nobody has chosen.
+    if (connection.getState().pendingCommands.some(({ command }) => isSpaHeatMode(command))) {
       return;
     }
-    this.isInterrupted = false;
-    const deadline = Date.now() + SEQUENCE_TIMEOUT_MS;
-    const steps = this.planSteps(kind);
-    let failure: SpaSequenceState['failure'] = null;
-    for (const step of steps) {
-      // The owner can change the heat mode or a circuit while an earlier step is pending.
-      if (!this.planSteps(kind).some((plannedStep) => isEqual(plannedStep, step))) {
-        continue;
-      }
-      this.context.stores.spaSequence.setState({ running: { kind, step }, failure: null });
-      const result = await this.sendStep(step, deadline);
-      if (result.outcome !== 'confirmed') {
-        const errorCode = result.error.code;
-        // Closing the app after the last write leaves nothing undone.
-        const isComplete =
-          step === steps.at(-1) && result.outcome === 'unconfirmed' && errorCode === 'cancelled';
-        failure = isComplete || errorCode === 'superseded' ? null : { kind, step, errorCode };
-        break;
-      }
-    }
-    this.context.stores.spaSequence.setState({ running: null, failure });
+    const { override } = spaHeatOverride.getState();
+    const spa = findSpa(state);
+    replaceIfChanged(spaHeatOverride, {
+      override: override && spa && updateHeatOverride(override, spa.heatMode, Date.now()),
+    });
   }
 
-  dismissFailure(): void {
-    this.context.stores.spaSequence.setState({ failure: null });
-  }
-
-  private planSteps(kind: SpaSequenceKind): SpaStep[] {
-    const { stateCache, circuitSettings, connection } = this.context.stores;
+  private planSteps(plan: (input: SpaSequenceInput) => SpaStep[]): SpaStep[] {
+    const { stateCache, circuitSettings, connection, spaHeatOverride } = this.stores;
     const { state } = stateCache.getState();
     if (!state) {
       return [];
     }
-    return planSpaSequence(kind, {
+    return plan({
       state,
       settings: circuitSettings.getState(),
       pendingCommands: connection.getState().pendingCommands,
-      enabledHeatMode: this.context.stores.spaHeatOverride.getState().override?.heatMode ?? null,
+      enabledHeatMode: spaHeatOverride.getState().override?.heatMode ?? null,
     });
   }
 
-  private sendStep({ name, command }: SpaStep, deadline: number): Promise<CommandResult> {
-    const beforeWrite = async (): Promise<void> => {
-      if (name === 'enableHeat' && command.type === 'setHeatMode') {
-        const override = { heatMode: command.heatMode, requestedAt: Date.now(), isApplied: false };
-        this.context.stores.spaHeatOverride.setState({ override });
-        // 'storageWriteFailed' reports a rejection, and the override still holds until the app closes.
-        await this.context.persistence.flush().catch(() => undefined);
-      }
-      if (this.isInterrupted) {
-        throw new ControllerError('cancelled', `The sequence was interrupted before step ${name}`);
-      }
-      if (Date.now() > deadline) {
-        throw new ControllerError('expired', `Step ${name} was not due within ${SEQUENCE_TIMEOUT_MS} ms`);
+  /** Queues every step at once, and publishes the first one that is still pending. */
+  private async sendSteps(kind: SpaSequenceKind, steps: SpaStep[]): Promise<WriteResult[]> {
+    const onFailure = kind === 'warmUp' ? 'cancelRest' : 'continue';
+    const writes = steps.map(({ write }) => write);
+    const results = this.commands.sendAction({ writes, onFailure }, 'sequence');
+    const publishStep = (step: SpaStep | null): void => {
+      if (this.latestSteps === steps) {
+        this.stores.spaSequence.setState({ running: step && { kind, step } });
       }
     };
-    return this.commands.sendCommand(command, 'sequence', { beforeWrite });
-  }
-
-  handleState(state: ControllerState): void {
-    const { override } = this.context.stores.spaHeatOverride.getState();
-    const spa = findSpa(state);
-    replaceIfChanged(this.context.stores.spaHeatOverride, {
-      override: override && spa && updateHeatOverride(override, spa.heatMode, Date.now()),
-    });
-    const { failure } = this.context.stores.spaSequence.getState();
-    if (failure && this.planSteps(failure.kind).length === 0) {
-      this.dismissFailure();
+    this.latestSteps = steps;
+    for (const [index, step] of steps.entries()) {
+      publishStep(step);
+      await results[index];
     }
+    publishStep(null);
+    return Promise.all(results);
   }
+}
+
+function isSpaHeatMode(command: Command): boolean {
+  return command.type === 'setHeatMode' && command.body === 'spa';
 }

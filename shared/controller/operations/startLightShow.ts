@@ -21,7 +21,9 @@ export function createLightShowSteps(
       isAcknowledged = true;
     },
     isApplied: async () =>
-      adapter.adapterType === 'screenlogic' ? connection.lightShowProgressAt > sentAt : isAcknowledged,
+      adapter.capabilities.reportsLightShowProgress
+        ? connection.lightShowProgressAt > sentAt
+        : isAcknowledged,
     timeoutMs: CONFIRMATION_TIMEOUT_MS,
   };
 }

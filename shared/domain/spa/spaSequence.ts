@@ -1,15 +1,26 @@
 import type { CircuitSettings } from '../circuits/circuitSettings';
 import { assignRoles } from '../circuits/controlRoles';
-import { applyPendingCommands, type Command, type PendingCommand } from '../command';
+import { mayBeDelayed } from '../circuits/delays';
+import type { EggTimer } from '../circuits/eggTimer';
+import { applyPendingCommands, type PendingCommand } from '../command';
 import { findCircuit, type Body, type ControllerState, type HeatMode } from '../controllerState';
 import { clampTarget } from '../target';
+import type { QueuedWrite } from '../writes/action';
 import { findSpa, type Spa } from './spa';
 
 export type SpaSequenceKind = 'warmUp' | 'finish';
 
 export interface SpaStep {
-  name: 'lowerTarget' | 'enableHeat' | 'startSpa' | 'stopJets' | 'restoreHeat' | 'stopSpa';
-  command: Command;
+  name:
+    | 'setEggTimer'
+    | 'setTarget'
+    | 'enableHeat'
+    | 'startSpa'
+    | 'stopSpa'
+    | 'restoreHeat'
+    | 'stopJets'
+    | 'stopCircuit';
+  write: QueuedWrite;
 }
 
 export interface SpaSequenceInput {
@@ -18,6 +29,13 @@ export interface SpaSequenceInput {
   pendingCommands: PendingCommand[];
   /** The mode to which a warm-up changed the spa from Off, or null when the mode is the owner's. */
   enabledHeatMode: HeatMode | null;
+}
+
+/** What the owner has chosen for this warm-up. The controller keeps its own value for an absent field. */
+export interface WarmUpChoices {
+  eggTimer?: EggTimer;
+  /** In controller units. */
+  targetTemp?: number;
 }
 
 /** In order of preference. An installation without a heater offers only the solar modes. */
@@ -32,44 +50,68 @@ export function getWarmUpTarget(spa: Body, state: ControllerState): number {
   return clampTarget(spa, state.controllerUnits);
 }
 
-/**
- * Lists the steps that still have to run, in order. Spa Mode is always last: a valve or cool-down delay can postpone
- * its confirmation by minutes, and no other step may wait for that.
- */
-export function planSpaSequence(kind: SpaSequenceKind, input: SpaSequenceInput): SpaStep[] {
+/** Spa Mode comes last, so that the spa never runs with another timer, target or heat mode than the requested one. */
+export function planWarmUp(
+  input: SpaSequenceInput,
+  { eggTimer, targetTemp: chosenTarget }: WarmUpChoices = {},
+): SpaStep[] {
   const spa = findSpa(input.state);
   if (!spa) {
     return [];
   }
-  return kind === 'warmUp' ? planWarmUp(spa, input) : planFinish(spa, input);
-}
-
-function planWarmUp(spa: Spa, input: SpaSequenceInput): SpaStep[] {
+  const { circuitId } = spa;
   const steps: SpaStep[] = [];
-  const unit = input.state.controllerUnits;
+  if (eggTimer !== undefined) {
+    steps.push({ name: 'setEggTimer', write: { type: 'setEggTimer', circuitId, eggTimer } });
+  }
   const requestedSpa = applyPendingCommands(spa, input.pendingCommands);
-  if (spa.targetTemp !== getWarmUpTarget(spa, input.state)) {
-    const targetTemp = getWarmUpTarget(requestedSpa, input.state);
-    steps.push({ name: 'lowerTarget', command: { type: 'setTarget', body: 'spa', targetTemp, unit } });
+  const targetTemp = chosenTarget ?? getWarmUpTarget(requestedSpa, input.state);
+  if (spa.targetTemp !== targetTemp || requestedSpa.targetTemp !== targetTemp) {
+    const unit = input.state.controllerUnits;
+    steps.push({ name: 'setTarget', write: { type: 'setTarget', body: 'spa', targetTemp, unit } });
   }
   const heatMode = findWarmUpHeatMode(spa);
   if (requestedSpa.heatMode === 'off' && heatMode) {
-    steps.push({ name: 'enableHeat', command: { type: 'setHeatMode', body: 'spa', heatMode } });
+    steps.push({ name: 'enableHeat', write: { type: 'setHeatMode', body: 'spa', heatMode } });
   }
-  return [...steps, ...planSwitch('startSpa', spa.circuitId, true, input)];
+  return [...steps, ...planSwitch('startSpa', circuitId, true, input)];
 }
 
-function planFinish(spa: Spa, input: SpaSequenceInput): SpaStep[] {
-  const steps = assignRoles(input.state, input.settings).spaJets.flatMap(({ controllerId }) =>
-    planSwitch('stopJets', controllerId, false, input),
-  );
-  if (applyPendingCommands(spa, input.pendingCommands).heatMode === input.enabledHeatMode) {
-    steps.push({ name: 'restoreHeat', command: { type: 'setHeatMode', body: 'spa', heatMode: 'off' } });
+/** Spa Mode comes first, because that one write stops the heater. */
+export function planFinish(input: SpaSequenceInput, keepsSpaMode = false): SpaStep[] {
+  const spa = findSpa(input.state);
+  if (!spa) {
+    return [];
   }
-  return [...steps, ...planSwitch('stopSpa', spa.circuitId, false, input)];
+  const jets = assignRoles(input.state, input.settings).spaJets;
+  return [
+    ...(keepsSpaMode ? [] : planSwitch('stopSpa', spa.circuitId, false, input)),
+    ...planHeatRestore(spa, input),
+    ...jets.flatMap(({ controllerId }) => planSwitch('stopJets', controllerId, false, input)),
+  ];
 }
 
-/** Returns no step when the circuit is at `isOn` and no pending command can change that. */
+/** When `circuitIds` includes Spa Mode, the spa ends first, in the order of `planFinish`. */
+export function planSwitchOff(input: SpaSequenceInput, circuitIds: number[]): SpaStep[] {
+  const spa = findSpa(input.state);
+  const spaSteps =
+    spa && circuitIds.includes(spa.circuitId)
+      ? [...planSwitch('stopSpa', spa.circuitId, false, input), ...planHeatRestore(spa, input)]
+      : [];
+  const otherIds = [...new Set(circuitIds)].filter((circuitId) => circuitId !== spa?.circuitId);
+  return [
+    ...spaSteps,
+    ...otherIds.flatMap((circuitId) => planSwitch('stopCircuit', circuitId, false, input)),
+  ];
+}
+
+function planHeatRestore(spa: Spa, { pendingCommands, enabledHeatMode }: SpaSequenceInput): SpaStep[] {
+  return applyPendingCommands(spa, pendingCommands).heatMode === enabledHeatMode
+    ? [{ name: 'restoreHeat', write: { type: 'setHeatMode', body: 'spa', heatMode: 'off' } }]
+    : [];
+}
+
+/** Returns no step when the circuit is at `isOn`, and neither a pending command nor a delay can change that. */
 function planSwitch(
   name: SpaStep['name'],
   circuitId: number,
@@ -80,8 +122,9 @@ function planSwitch(
     ({ command }) =>
       command.type === 'setCircuit' && command.circuitId === circuitId && command.isOn !== isOn,
   );
-  const isNeeded = isReversalPending || findCircuit(state, circuitId)?.isOn !== isOn;
-  return isNeeded ? [{ name, command: { type: 'setCircuit', circuitId, isOn } }] : [];
+  const mayChange = isReversalPending || mayBeDelayed(state, circuitId);
+  const isNeeded = mayChange || findCircuit(state, circuitId)?.isOn !== isOn;
+  return isNeeded ? [{ name, write: { type: 'setCircuit', circuitId, isOn } }] : [];
 }
 
 function findWarmUpHeatMode(spa: Spa): HeatMode | undefined {

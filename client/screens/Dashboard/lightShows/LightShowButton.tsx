@@ -3,7 +3,6 @@ import { SpringPressable } from '@/components/SpringPressable';
 import { COLOR_RING_GRADIENT } from '@/constants/lightShowColors';
 import { RADII, SIZES } from '@/constants/theme';
 import { useCanControl } from '@/hooks/useConnection';
-import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -17,13 +16,8 @@ const RING_WIDTH = 2.5;
 export function LightShowButton(): ReactElement {
   const t = useTranslate();
   const { colors } = useTheme();
-  const { lightShows } = useServices();
   const canControl = useCanControl();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const closeSheet = (): void => {
-    setIsSheetVisible(false);
-    lightShows.dismissError();
-  };
   return (
     <>
       <SpringPressable
@@ -44,7 +38,7 @@ export function LightShowButton(): ReactElement {
           </View>
         </LinearGradient>
       </SpringPressable>
-      <LightShowSheet isVisible={isSheetVisible} onClose={closeSheet} />
+      <LightShowSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { Icon } from '@/components/Icon';
 import { SpringPressable } from '@/components/SpringPressable';
 import { LIGHT_SHOW_GRADIENTS } from '@/constants/lightShowColors';
 import { RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useCanControl } from '@/hooks/useConnection';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -26,7 +27,8 @@ export function LightShowOption({ lightShow, shape }: LightShowOptionProps): Rea
   const { colors } = useTheme();
   const { lightShows, stores } = useServices();
   const canControl = useCanControl();
-  const isLastChosen = useStore(stores.lightShow, ({ lastChosen }) => lastChosen === lightShow);
+  const canConfirm = useAdapterCapability('reportsLightShowProgress');
+  const isLastChosen = useStore(stores.lightShow, ({ lastChosen }) => canConfirm && lastChosen === lightShow);
   const changingShow = useStore(stores.lightShowActivity, ({ change }) => change?.lightShow);
   const name = t(`lights:names.${lightShow}`);
   const isDisabled = !canControl || changingShow !== undefined;

@@ -3,8 +3,10 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { COLOR_RING_GRADIENT } from '@/constants/lightShowColors';
+import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useValueAnnouncement } from '@/hooks/useAnnouncement';
 import { useConnection } from '@/hooks/useConnection';
+import { usePendingWrite } from '@/hooks/usePendingWrite';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
@@ -16,12 +18,23 @@ export function LightShowStatus(): ReactElement {
   const t = useTranslate();
   const { stores } = useServices();
   const { lastChosen } = useStore(stores.lightShow);
-  const { change, errorCode } = useStore(stores.lightShowActivity);
+  const { change } = useStore(stores.lightShowActivity);
   const controllerStatus = useConnection((connection) => connection.controllerStatus);
-  const idleTitle = lastChosen
-    ? t('lights:lastChosenName', { name: t(`lights:names.${lastChosen}`) })
-    : t('lights:idleTitle');
-  const title = change ? t('lights:changing', { name: t(`lights:names.${change.lightShow}`) }) : idleTitle;
+  const canConfirm = useAdapterCapability('reportsLightShowProgress');
+  const isSending = usePendingWrite('startLightShow') !== undefined;
+  const progress = change?.progress ?? null;
+
+  const getTitle = (): string => {
+    if (change && (progress !== null || isSending)) {
+      const name = t(`lights:names.${change.lightShow}`);
+      return t(progress === null ? 'lights:sending' : 'lights:changing', { name });
+    }
+    if (!lastChosen) {
+      return t('lights:idleTitle');
+    }
+    return t(canConfirm ? 'lights:lastChosenName' : 'lights:sent', { name: t(`lights:names.${lastChosen}`) });
+  };
+  const title = getTitle();
   useValueAnnouncement(title);
   return (
     <>
@@ -32,21 +45,12 @@ export function LightShowStatus(): ReactElement {
           message={t(controllerStatus ? 'errors:notReady' : 'errors:offline')}
         />
       )}
-      {errorCode ? (
-        <Banner
-          isAnnounced
-          tone="danger"
-          icon="alert-circle"
-          title={t('lights:failed')}
-          message={t(`errors:${errorCode}`)}
-        />
-      ) : null}
       <ListGroup>
         <View>
           <ListRow icon="material:palette" tone="light" title={title} subtitle={t('lights:changeHint')} />
-          {change ? (
-            <ProgressBar label={title} progress={change.progress} gradient={COLOR_RING_GRADIENT} />
-          ) : null}
+          {progress === null ? null : (
+            <ProgressBar label={title} progress={progress} gradient={COLOR_RING_GRADIENT} />
+          )}
         </View>
       </ListGroup>
     </>

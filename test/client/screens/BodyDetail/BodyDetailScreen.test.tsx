@@ -66,7 +66,7 @@ describe('target', () => {
     await act(async () => simulator.dropConnections());
     await advanceTimers(1_000);
 
-    expect(screen.getByText('Change not sent: Spa')).toBeOnTheScreen();
+    expect(screen.getByText('Change not sent: Spa target')).toBeOnTheScreen();
   });
 });
 

@@ -111,7 +111,7 @@ it('reports a cancellation that has no effect', async () => {
   await nativeUi.answerDialog('Cancel delays');
   await advanceTimers(9_000);
 
-  expect(screen.getByText("Couldn't cancel the delays")).toBeOnTheScreen();
+  expect(screen.getByText('A delay is still active.')).toBeOnTheScreen();
 });
 
 it('reads nothing from the Dashboard', async () => {

@@ -1,73 +1,79 @@
 import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
 import { updateHeatOverride } from '@shared/domain/spa/spaHeatOverride';
-import { planSpaSequence } from '@shared/domain/spa/spaSequence';
+import { planFinish, planSwitchOff, planWarmUp } from '@shared/domain/spa/spaSequence';
 import { buildBody, buildState, JETS_ID, SPA_ID, updateCircuit } from '../stateExamples';
 
-function planSteps(kind, { spa = {}, onIds = [], stateChanges = {}, ...input } = {}) {
+function planSteps(plan, { spa = {}, onIds = [], stateChanges = {}, ...input } = {}) {
   const offState = buildState({ bodies: [buildBody('pool'), buildBody('spa', spa)], ...stateChanges });
   const state = onIds.reduce((previous, id) => updateCircuit(previous, id, { isOn: true }), offState);
   const defaults = { settings: DEFAULT_CIRCUIT_SETTINGS, pendingCommands: [], enabledHeatMode: null };
-  return planSpaSequence(kind, { state, ...defaults, ...input });
+  return plan({ state, ...defaults, ...input });
 }
 
-const listStepNames = (kind, options) => planSteps(kind, options).map(({ name }) => name);
+const listStepNames = (plan, options) => planSteps(plan, options).map(({ name }) => name);
 const buildPendingMode = (heatMode) => [
   { command: { type: 'setHeatMode', body: 'spa', heatMode }, stage: 'written' },
 ];
 
 describe('warm-up', () => {
   it('turns on the heater, then Spa Mode, when the heat mode is Off', () => {
-    expect(planSteps('warmUp', { spa: { heatMode: 'off' } }).map(({ command }) => command)).toEqual([
+    expect(planSteps(planWarmUp, { spa: { heatMode: 'off' } }).map(({ write }) => write)).toEqual([
       { type: 'setHeatMode', body: 'spa', heatMode: 'heater' },
       { type: 'setCircuit', circuitId: SPA_ID, isOn: true },
     ]);
   });
 
   it.each(['heater', 'solar', 'solarPreferred', 'other'])('keeps heat mode %s', (heatMode) => {
-    expect(listStepNames('warmUp', { spa: { heatMode } })).toEqual(['startSpa']);
+    expect(listStepNames(planWarmUp, { spa: { heatMode } })).toEqual(['startSpa']);
   });
 
   it('keeps a heat mode that the owner has just requested', () => {
     const options = { spa: { heatMode: 'off' }, pendingCommands: buildPendingMode('solar') };
 
-    expect(listStepNames('warmUp', options)).toEqual(['startSpa']);
+    expect(listStepNames(planWarmUp, options)).toEqual(['startSpa']);
   });
 
   it('uses solar where no heater is installed', () => {
-    const [step] = planSteps('warmUp', { spa: { heatMode: 'off', supportedHeatModes: ['off', 'solar'] } });
+    const [step] = planSteps(planWarmUp, { spa: { heatMode: 'off', supportedHeatModes: ['off', 'solar'] } });
 
-    expect(step.command.heatMode).toBe('solar');
+    expect(step.write.heatMode).toBe('solar');
   });
 
   it('first lowers a target above 104 °F', () => {
-    const [step] = planSteps('warmUp', { spa: { targetTemp: 106, maxTarget: 106 } });
+    const [step] = planSteps(planWarmUp, { spa: { targetTemp: 106, maxTarget: 106 } });
 
-    expect(step.command).toEqual({ type: 'setTarget', body: 'spa', targetTemp: 104, unit: 'F' });
+    expect(step.write).toEqual({ type: 'setTarget', body: 'spa', targetTemp: 104, unit: 'F' });
   });
 
   it.each([
     ['a pool-only system', { bodies: [buildBody('pool')] }],
     ['dual setpoints', { hasDualSetpoints: true }],
   ])('has no step with %s', (_, stateChanges) => {
-    expect(planSteps('warmUp', { stateChanges })).toEqual([]);
+    expect(planSteps(planWarmUp, { stateChanges })).toEqual([]);
   });
 });
 
 describe('finish', () => {
-  it('stops the jets, restores the heat mode and stops Spa Mode last', () => {
+  it('stops Spa Mode, restores the heat mode, then stops the jets', () => {
     const options = { onIds: [SPA_ID, JETS_ID], enabledHeatMode: 'heater' };
 
-    expect(listStepNames('finish', options)).toEqual(['stopJets', 'restoreHeat', 'stopSpa']);
+    expect(listStepNames(planFinish, options)).toEqual(['stopSpa', 'restoreHeat', 'stopJets']);
+  });
+
+  it('can keep Spa Mode', () => {
+    const options = { onIds: [SPA_ID, JETS_ID], enabledHeatMode: 'heater' };
+
+    expect(listStepNames((input) => planFinish(input, true), options)).toEqual(['restoreHeat', 'stopJets']);
   });
 
   it("keeps the owner's heat mode", () => {
-    expect(listStepNames('finish', { onIds: [SPA_ID] })).toEqual(['stopSpa']);
+    expect(listStepNames(planFinish, { onIds: [SPA_ID] })).toEqual(['stopSpa']);
   });
 
   it('keeps a heat mode that replaced the one from the warm-up', () => {
     const options = { spa: { heatMode: 'other' }, onIds: [SPA_ID], enabledHeatMode: 'heater' };
 
-    expect(listStepNames('finish', options)).toEqual(['stopSpa']);
+    expect(listStepNames(planFinish, options)).toEqual(['stopSpa']);
   });
 
   it('stops jets that are still turning on', () => {
@@ -75,7 +81,21 @@ describe('finish', () => {
       { command: { type: 'setCircuit', circuitId: JETS_ID, isOn: true }, stage: 'written' },
     ];
 
-    expect(listStepNames('finish', { onIds: [SPA_ID], pendingCommands })).toEqual(['stopJets', 'stopSpa']);
+    expect(listStepNames(planFinish, { onIds: [SPA_ID], pendingCommands })).toEqual(['stopSpa', 'stopJets']);
+  });
+});
+
+describe('switching circuits off', () => {
+  const options = { onIds: [SPA_ID, JETS_ID], enabledHeatMode: 'heater' };
+
+  it('ends the spa first when it is among them', () => {
+    const plan = (input) => planSwitchOff(input, [JETS_ID, SPA_ID]);
+
+    expect(listStepNames(plan, options)).toEqual(['stopSpa', 'restoreHeat', 'stopCircuit']);
+  });
+
+  it("leaves the spa's heat alone otherwise", () => {
+    expect(listStepNames((input) => planSwitchOff(input, [JETS_ID]), options)).toEqual(['stopCircuit']);
   });
 });
 
