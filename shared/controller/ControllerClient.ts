@@ -3,8 +3,10 @@ import type { EggTimer } from '../domain/circuits/eggTimer';
 import type { Command } from '../domain/command';
 import type { ControllerSnapshot } from '../domain/controllerState';
 import type { EquipmentReadings } from '../domain/equipment';
+import type { HistoryRecords } from '../domain/history/history';
 import type { LightShow } from '../domain/lightShow';
 import type { ScheduleDefinition, ScheduleList } from '../domain/schedules/schedule';
+import type { TimeInterval } from '../domain/time/timeInterval';
 import type { ControllerClock, WallClockTime } from '../domain/time/wallClockTime';
 import type { ControllerError } from './ControllerError';
 
@@ -25,6 +27,8 @@ export interface ControllerReader {
   readClock(): Promise<ControllerClock>;
   /** A refused or invalid reading becomes null; it neither rejects nor closes the connection. */
   readEquipment(): Promise<EquipmentReadings>;
+  /** `range` is up to a week of wall-clock time. Takes up to 30 s, and a failure leaves the connection open. */
+  readHistory(range: TimeInterval): Promise<HistoryRecords>;
 }
 
 /**

@@ -11,11 +11,12 @@ import {
   type SimulatedSample,
 } from './SimulatedHistory';
 
-// Temperatures are generated in °F. Each day depends only on its date, so every run gives the same records.
+// Temperatures are generated in °F. They depend only on the date, so every run gives the same records.
 
 const DAY_COUNT = 35;
 const SAMPLING_INTERVAL_MS = 10 * MINUTE_MS;
 const SPA_TARGET = 102;
+const LAST_SPA_READING = 84;
 const SPA_SAMPLE_STEP = 2;
 /** Monday is 0. */
 const SPA_WEEKDAYS = [1, 5];
@@ -24,13 +25,12 @@ const LIGHT_WEEKDAYS = [1, 4, 5];
 /** Returns five weeks of a summer routine that end at the wall-clock time `endMs`. */
 export function generateHistory(equipment: Equipment, endMs: number): SimulatedHistory {
   const firstDayMs = floorToDay(endMs) - DAY_COUNT * DAY_MS;
+  const dayStarts = Array.from({ length: DAY_COUNT + 1 }, (_, index) => firstDayMs + index * DAY_MS);
   const spaRate = findSimulatedBody(equipment, 'spa')?.heatingRateFPerHour;
-  const parts = Array.from({ length: DAY_COUNT + 1 }, (_, index) => firstDayMs + index * DAY_MS).flatMap(
-    (dayMs) => [
-      generatePoolDay(dayMs, hasEquipmentFlag(equipment, EQUIPMENT_FLAG.solar)),
-      ...(spaRate && SPA_WEEKDAYS.includes(getWeekdayIndex(dayMs)) ? [generateSpaRun(dayMs, spaRate)] : []),
-    ],
-  );
+  const parts = [
+    ...dayStarts.map((dayMs) => generatePoolDay(dayMs, hasEquipmentFlag(equipment, EQUIPMENT_FLAG.solar))),
+    ...(spaRate ? generateSpaRuns(dayStarts, endMs, spaRate) : []),
+  ];
   const { samples, runs } = selectHistory(concatHistories(parts), firstDayMs, endMs);
   return buildHistory(
     (list) =>
@@ -87,8 +87,20 @@ function generatePoolDay(dayMs: number, hasSolar: boolean): SimulatedHistory {
   };
 }
 
+/** Two evenings a week, and a last short run without heat, which leaves the reading that the scenarios start with. */
+function generateSpaRuns(dayStarts: number[], endMs: number, rateFPerHour: number): SimulatedHistory[] {
+  const lastOffMs = floorToDay(endMs - 8 * HOUR_MS) + 8 * HOUR_MS;
+  const lastOnMs = lastOffMs - 15 * MINUTE_MS;
+  return [
+    ...dayStarts
+      .filter((dayMs) => dayMs < floorToDay(lastOnMs) && SPA_WEEKDAYS.includes(getWeekdayIndex(dayMs)))
+      .map((dayMs) => generateSpaEvening(dayMs, rateFPerHour)),
+    { samples: { spa: [[lastOnMs + MINUTE_MS, LAST_SPA_READING]] }, runs: { spa: [[lastOnMs, lastOffMs]] } },
+  ];
+}
+
 /** A warm-up at 7:30 PM, then three short heater cycles that hold the target. */
-function generateSpaRun(dayMs: number, rateFPerHour: number): SimulatedHistory {
+function generateSpaEvening(dayMs: number, rateFPerHour: number): SimulatedHistory {
   const onMs = dayMs + 19.5 * HOUR_MS;
   const startTemp = SPA_SAMPLE_STEP * Math.round(getPoolTemp(dayMs + 17 * HOUR_MS) / SPA_SAMPLE_STEP);
   const stepCount = (SPA_TARGET - startTemp) / SPA_SAMPLE_STEP;

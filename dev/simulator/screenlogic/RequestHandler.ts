@@ -13,7 +13,7 @@ import {
   encodePumpStatus,
 } from './encodeReadings';
 import { BODY_KINDS, encodeClock, encodeConfig, encodeSchedules, encodeStatus } from './encodeState';
-import { encodeHistory } from './history';
+import { encodeHistory, selectRequestedHistory } from './history';
 import { BadParameterError, MESSAGE, PayloadWriter, type PayloadReader } from './wire';
 
 const EMPTY_PAYLOAD = new Uint8Array();
@@ -51,7 +51,7 @@ export class RequestHandler {
 
   /** Returns the payload of the push that follows a history request. Throws BadParameterError. */
   answerHistoryRequest(payload: PayloadReader): Uint8Array {
-    return encodeHistory(this.controller.getHistory(), payload, this.context.faults);
+    return encodeHistory(selectRequestedHistory(this.controller.getHistory(), payload, this.context.faults));
   }
 
   private answerRead(messageId: number, payload: PayloadReader): Uint8Array | null {

@@ -19,19 +19,20 @@ export function getHistoryDelayMs(faults: Set<Fault>): number {
   return faults.has('slowHistory') ? SLOW_HISTORY_DELAY_MS : 0;
 }
 
-/** Encodes the part of `history` that `request` asks for. Throws BadParameterError. */
-export function encodeHistory(
+/** Returns the part of `history` that `request` asks for. Throws BadParameterError. */
+export function selectRequestedHistory(
   history: SimulatedHistory,
   request: PayloadReader,
   faults: Set<Fault>,
-): Uint8Array {
+): SimulatedHistory {
   request.readUint32(); // Controller index
   const firstMs = toWallClockMs(request.readDateTime());
   const lastMs = toWallClockMs(request.readDateTime());
   const selection = selectHistory(history, firstMs, lastMs);
-  const { samples, runs } = faults.has('duplicatedHistory')
-    ? concatHistories([selection, selection])
-    : selection;
+  return faults.has('duplicatedHistory') ? concatHistories([selection, selection]) : selection;
+}
+
+export function encodeHistory({ samples, runs }: SimulatedHistory): Uint8Array {
   const writer = new PayloadWriter();
   for (const records of SAMPLE_LISTS.map((list) => samples[list] ?? [])) {
     writer.writeUint32(records.length);

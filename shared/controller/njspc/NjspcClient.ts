@@ -81,6 +81,10 @@ export class NjspcClient implements ControllerClient {
     return buildEquipmentReadings((await this.reader.poll()).state);
   }
 
+  readHistory(): Promise<never> {
+    return Promise.reject(new ControllerError('notSupportedByAdapter', 'njsPC keeps no history'));
+  }
+
   async writeCommand(command: Command): Promise<void> {
     await this.recentWrites.trackWrite(command, this.reader.getLatestState(), () =>
       writeCommand(this.session, this.reader, command),

@@ -3,12 +3,15 @@ import type { EggTimer } from '../../domain/circuits/eggTimer';
 import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import type { EquipmentReadings } from '../../domain/equipment';
+import type { HistoryRecords } from '../../domain/history/history';
 import type { LightShow } from '../../domain/lightShow';
 import type { ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
+import type { TimeInterval } from '../../domain/time/timeInterval';
 import type { ControllerClock, ValidClock } from '../../domain/time/wallClockTime';
 import type { ControllerClient, ControllerEvent } from '../ControllerClient';
 import { ControllerError } from '../ControllerError';
 import { readEquipment } from './equipment';
+import { HistoryReader } from './HistoryReader';
 import { CLOCK_REQUEST, createSetClockRequest } from './messages/clock';
 import { CANCEL_DELAYS_REQUEST, createCommandRequest } from './messages/command';
 import { createLightShowRequest } from './messages/lightCommand';
@@ -28,6 +31,7 @@ import { StateCache } from './StateCache';
 export class ScreenLogicClient implements ControllerClient {
   readonly adapter: AdapterInfo;
   private readonly cache: StateCache;
+  private readonly historyReader: HistoryReader;
   private listener: ((event: ControllerEvent) => void) | null = null;
 
   constructor(
@@ -36,9 +40,13 @@ export class ScreenLogicClient implements ControllerClient {
   ) {
     this.adapter = describeAdapter('screenlogic', macAddress);
     this.cache = new StateCache(session);
+    this.historyReader = new HistoryReader(session, () => this.cache.getInstallation().config.unit);
     session.listener = {
       onPush: (push) => this.handlePush(push),
-      onFailure: (error) => this.listener?.({ type: 'closed', error }),
+      onFailure: (error) => {
+        this.historyReader.rejectPendingRead(error);
+        this.listener?.({ type: 'closed', error });
+      },
     };
   }
 
@@ -48,6 +56,9 @@ export class ScreenLogicClient implements ControllerClient {
 
   close(): void {
     this.session.close();
+    this.historyReader.rejectPendingRead(
+      new ControllerError('connectionClosed', 'The client closed the connection'),
+    );
   }
 
   readSnapshot(): Promise<ControllerSnapshot> {
@@ -77,6 +88,10 @@ export class ScreenLogicClient implements ControllerClient {
 
   readEquipment(): Promise<EquipmentReadings> {
     return readEquipment(this.session, this.cache.getInstallation());
+  }
+
+  readHistory(range: TimeInterval): Promise<HistoryRecords> {
+    return this.historyReader.read(range);
   }
 
   writeCommand(command: Command): Promise<void> {
@@ -120,6 +135,9 @@ export class ScreenLogicClient implements ControllerClient {
       case 'status':
         this.cache.setStatus(push.status);
         this.emitSnapshot();
+        break;
+      case 'history':
+        this.historyReader.handleResponse(push.payload);
         break;
       case 'eggTimerChanged':
         this.cache.invalidateConfig();
