@@ -18,6 +18,8 @@ interface BannerProps {
   tone?: Tone;
   title?: string;
   message?: string;
+  /** A second paragraph, for what to do about `message`. */
+  advice?: string;
   action?: ButtonAction;
   secondaryAction?: ButtonAction;
   /** Reads the text to a screen reader when it appears or changes. */
@@ -29,6 +31,7 @@ export function Banner({
   tone = 'neutral',
   title,
   message,
+  advice,
   action,
   secondaryAction,
   isAnnounced,
@@ -36,7 +39,7 @@ export function Banner({
   const { foreground, background } = useTheme().tones[tone];
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowLayout();
-  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
+  useAnnouncement(isAnnounced ? [title, message, advice].filter(Boolean).join('. ') : null);
 
   const actions = [action, secondaryAction].filter((item) => item !== undefined);
   const isInline =
@@ -54,11 +57,11 @@ export function Banner({
               {title}
             </AppText>
           ) : null}
-          {message ? (
-            <AppText variant="secondary" tone={tone}>
-              {message}
+          {[message, advice].filter(Boolean).map((paragraph) => (
+            <AppText key={paragraph} variant="secondary" tone={tone}>
+              {paragraph}
             </AppText>
-          ) : null}
+          ))}
         </View>
         {isInline ? null : (
           <View style={styles.actions}>

@@ -2,18 +2,13 @@ import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useFormatTimestamp } from '@/hooks/useFormatTimestamp';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
+import { getConnectionAdvice } from '@/lib/connectionAdvice';
+import { listPaths } from '@/services/connection/selectPath';
 import { useNavigation } from '@react-navigation/native';
 import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from './Banner';
-
-/** Errors that a change in Connection setup resolves. */
-const SETUP_ERROR_CODES: ControllerErrorCode[] = [
-  'adapterMismatch',
-  'passwordRejected',
-  'remoteNotConfigured',
-];
 
 export function ConnectionErrorBanner({ errorCode }: { errorCode: ControllerErrorCode }): ReactElement {
   const t = useTranslate();
@@ -21,6 +16,7 @@ export function ConnectionErrorBanner({ errorCode }: { errorCode: ControllerErro
   const { connection, stores } = useServices();
   const formatTimestamp = useFormatTimestamp();
   const fetchedAt = useStore(stores.stateCache, (cache) => cache.fetchedAt);
+  const config = useStore(stores.config, (state) => state.config);
   const hasPermanentId = useAdapterCapability('hasPermanentId');
 
   const retry = { title: t('actions.retry'), onPress: () => void connection.refresh() };
@@ -35,7 +31,7 @@ export function ConnectionErrorBanner({ errorCode }: { errorCode: ControllerErro
         tone="danger"
         icon="slash"
         title={t('errors:unsupportedSystem')}
-        message={t('connection.unsupportedMessage')}
+        message={t('setup:advice.unsupportedSystem')}
         action={openSetup}
       />
     );
@@ -52,7 +48,8 @@ export function ConnectionErrorBanner({ errorCode }: { errorCode: ControllerErro
       />
     );
   }
-  const needsSetup = fetchedAt === null || SETUP_ERROR_CODES.includes(errorCode);
+  const systemName = config && listPaths(config).includes('remote') ? config.systemName : '';
+  const advice = getConnectionAdvice(errorCode, { systemName, adapter: config?.adapter ?? null }, t);
   return (
     <Banner
       isAnnounced
@@ -63,9 +60,10 @@ export function ConnectionErrorBanner({ errorCode }: { errorCode: ControllerErro
           ? t('connection.notConnected')
           : t('connection.lastUpdated', { time: formatTimestamp(fetchedAt) })
       }
-      message={t(`errors:${errorCode}`)}
+      message={t(errorCode === 'remoteUnreachable' ? 'setup:notAnswering' : `errors:${errorCode}`)}
+      advice={advice}
       action={retry}
-      secondaryAction={needsSetup ? openSetup : undefined}
+      secondaryAction={openSetup}
     />
   );
 }

@@ -28,6 +28,10 @@ export class ConnectionLifetime {
     return this.cancelDrainTimeout !== null;
   }
 
+  hasRunningTask(): boolean {
+    return this.runningTaskCount > 0;
+  }
+
   start(): void {
     this.isStarted = true;
     this.open();

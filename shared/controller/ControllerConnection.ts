@@ -137,6 +137,13 @@ export class ControllerConnection {
     }
   }
 
+  /** Like `reconnect`, but has no effect while that would interrupt a write or a `keepOpenDuring` task. */
+  reconnectIfIdle(): void {
+    if (!this.writeQueue.needsConnection() && !this.lifetime.hasRunningTask()) {
+      this.reconnect();
+    }
+  }
+
   /** Opens the connection if it is closed, and keeps it open until `task` settles, even after `stop()`. */
   keepOpenDuring<T>(task: () => Promise<T>): Promise<T> {
     return this.lifetime.keepOpenDuring(task);

@@ -3,6 +3,7 @@ export const CONTROLLER_ERROR_CODES = [
   'adapterNotFound',
   'adapterMismatch',
   'passwordRejected',
+  'passwordMissing',
   'remoteNotConfigured',
   'dispatcherUnreachable',
   'remoteUnreachable',
@@ -40,6 +41,8 @@ export const CONTROLLER_ERROR_CODES = [
 ] as const;
 
 export type ControllerErrorCode = (typeof CONTROLLER_ERROR_CODES)[number];
+
+export const PASSWORD_ERROR_CODES: ControllerErrorCode[] = ['passwordRejected', 'passwordMissing'];
 
 const AMBIGUOUS_WRITE_ERROR_CODES: ControllerErrorCode[] = ['timeout', 'connectionClosed', 'protocolError'];
 

@@ -22,7 +22,15 @@ export function openLocalAdapter(options: LocalAdapterOptions): Promise<OpenedCl
   }
 }
 
-/** Runs `open` on `port`, and on njsPC's port too when `port` is the default and nothing is found there. */
+/** Returns the default port of the other adapter type, or null when `port` is the default of neither. */
+export function getFallbackPort(port: number): number | null {
+  if (port === SCREENLOGIC_PORT) {
+    return NJSPC_PORT;
+  }
+  return port === NJSPC_PORT ? SCREENLOGIC_PORT : null;
+}
+
+/** Runs `open` on `port`, and on its fallback port when nothing is found there. */
 export async function openWithPortFallback<T>(
   port: number,
   open: (port: number) => Promise<T>,
@@ -30,9 +38,10 @@ export async function openWithPortFallback<T>(
   try {
     return { ...(await open(port)), port };
   } catch (error) {
-    if (port !== SCREENLOGIC_PORT || toControllerError(error, 'offline').code !== 'adapterNotFound') {
+    const fallbackPort = getFallbackPort(port);
+    if (fallbackPort === null || toControllerError(error, 'offline').code !== 'adapterNotFound') {
       throw error;
     }
-    return { ...(await open(NJSPC_PORT)), port: NJSPC_PORT };
+    return { ...(await open(fallbackPort)), port: fallbackPort };
   }
 }

@@ -38,12 +38,19 @@ export function ConnectionForm({ savedSettings, isPasswordUnreadable }: Connecti
     fillFromAdapter,
   } = useConnectionForm(savedSettings);
   const { value: mode, onChange: setMode } = useController({ control: form.control, name: 'mode' }).field;
-  const { isDirty, errors } = form.formState;
+  const { isDirty, dirtyFields, errors } = form.formState;
   const savedHasRemoteAccess = useAdapterCapability('hasRemoteAccess');
+  const mayBeOtherAdapter = Boolean(dirtyFields.localHost || dirtyFields.systemName);
   const hasRemoteAccess =
-    findSuccess(test.results)?.adapter.capabilities.hasRemoteAccess ?? savedHasRemoteAccess;
+    findSuccess(test.results)?.adapter.capabilities.hasRemoteAccess ??
+    (mayBeOtherAdapter || savedHasRemoteAccess);
 
-  usePreventRemove(isDirty && saveStatus !== 'saved', async ({ data }) => {
+  usePreventRemove(saveStatus === 'storing' || (isDirty && saveStatus !== 'saved'), async ({ data }) => {
+    if (saveStatus === 'storing') {
+      return;
+    }
+    // A save that went on behind the question would store what the user discards.
+    test.reset();
     const shouldDiscard = await confirm({
       title: t('setup:discard.title'),
       message: t('setup:discard.message'),
@@ -67,7 +74,7 @@ export function ConnectionForm({ savedSettings, isPasswordUnreadable }: Connecti
     }
   }, [saveStatus, navigation, routeKey]);
 
-  const isSaving = saveStatus === 'saving' || saveStatus === 'saved';
+  const isSaving = saveStatus !== 'idle' && saveStatus !== 'failed';
   const buttons = (
     <Grid columnCount={2}>
       <Button
@@ -99,7 +106,11 @@ export function ConnectionForm({ savedSettings, isPasswordUnreadable }: Connecti
           />
         )}
         {mode !== 'local' && <RemoteSection isOptional={mode === 'auto'} />}
-        <TestResults results={test.results} activePath={test.activePath} />
+        <TestResults
+          results={test.results}
+          activePath={test.activePath}
+          isAddressEdited={Boolean(dirtyFields.localHost)}
+        />
         {mode !== 'local' && !hasRemoteAccess && (
           <Banner
             tone="primary"

@@ -40,7 +40,9 @@ export function LocalSection({
         <AddressFields />
         {hasPasswordField && <PasswordField />}
         <ListRow
-          title={t(isSearching ? 'setup:discovery.searching' : 'setup:discovery.find')}
+          title={t('setup:discovery.find')}
+          value={isSearching ? t('setup:discovery.searching') : undefined}
+          aria-label={t('setup:discovery.find')}
           titleColor="primary"
           leading={isSearching ? <Spinner /> : <Icon name="search" color={colors.primary} />}
           hasChevron={false}

@@ -2,10 +2,9 @@ import { Banner } from '@/components/Banner';
 import { LocalNetworkBanner } from '@/components/LocalNetworkBanner';
 import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useTranslate } from '@/hooks/useTranslate';
+import { getConnectionAdvice } from '@/lib/connectionAdvice';
 import type { Translate } from '@/lib/i18n';
 import type { PathResult } from '@/services/setup/testConnection';
-import type { ControllerErrorCode } from '@shared/controller/ControllerError';
-import type { ConnectionPath } from '@shared/domain/adapter';
 import { findBody, type ControllerSnapshot, type ControllerState } from '@shared/domain/controllerState';
 import type { ReactElement } from 'react';
 
@@ -13,10 +12,15 @@ interface ResultBannerProps {
   result: PathResult;
   /** The other path has connected, so a mismatch on this one is a conflict rather than a change of adapter. */
   hasOtherConnection: boolean;
+  isAddressEdited: boolean;
 }
 
 /** The result of testing one path, and what to do about a failure. */
-export function ResultBanner({ result, hasOtherConnection }: ResultBannerProps): ReactElement {
+export function ResultBanner({
+  result,
+  hasOtherConnection,
+  isAddressEdited,
+}: ResultBannerProps): ReactElement {
   const t = useTranslate();
   const hasPermanentId = useAdapterCapability('hasPermanentId');
   switch (result.outcome) {
@@ -38,7 +42,7 @@ export function ResultBanner({ result, hasOtherConnection }: ResultBannerProps):
       return <LocalNetworkBanner />;
     case 'adapterMismatch': {
       // Without a permanent id, adding or removing a circuit also changes the identity.
-      const mayBeSameAdapter = !hasPermanentId && result.path === 'local' && !hasOtherConnection;
+      const mayBeSameAdapter = !hasPermanentId && result.path === 'local' && !isAddressEdited;
       const advice = hasOtherConnection ? 'conflictAdvice' : 'saveAdvice';
       return (
         <Banner
@@ -50,16 +54,31 @@ export function ResultBanner({ result, hasOtherConnection }: ResultBannerProps):
         />
       );
     }
-    default:
+    default: {
+      const { path, outcome, settings, expectedAdapter } = result;
+      if (outcome === 'passwordMissing' && hasOtherConnection) {
+        return (
+          <Banner
+            tone="primary"
+            icon="key"
+            title={t('setup:passwordHint.title')}
+            message={t('setup:passwordHint.message')}
+            isAnnounced
+          />
+        );
+      }
+      const systemName = path === 'remote' ? settings.systemName : '';
+      const advice = getConnectionAdvice(outcome, { systemName, adapter: expectedAdapter }, t);
       return (
         <Banner
           tone="danger"
           icon="alert-circle"
-          title={t(`errors:${result.outcome}`)}
-          message={getAdvice(result.outcome, result.path, t)}
+          title={t(`errors:${outcome}`)}
+          message={advice}
           isAnnounced
         />
       );
+    }
   }
 }
 
@@ -76,20 +95,4 @@ function getBodiesKey(state: ControllerState): 'poolAndSpa' | 'pool' | 'spa' | '
     return findBody(state, 'spa') ? 'spa' : 'none';
   }
   return findBody(state, 'spa') && !state.hasDualSetpoints ? 'poolAndSpa' : 'pool';
-}
-
-function getAdvice(code: ControllerErrorCode, path: ConnectionPath, t: Translate): string {
-  switch (code) {
-    case 'passwordRejected':
-      return t(path === 'local' ? 'setup:advice.passwordRequired' : 'setup:advice.passwordRejected');
-    case 'unsupportedSystem':
-      return t('connection.unsupportedMessage');
-    case 'adapterNotFound':
-    case 'remoteNotConfigured':
-    case 'dispatcherUnreachable':
-    case 'remoteUnreachable':
-      return t(`setup:advice.${code}`);
-    default:
-      return t('setup:advice.other');
-  }
 }

@@ -5,8 +5,9 @@ import {
   type ConnectionFormValues,
   type TextFieldName,
 } from '@/services/setup/connectionForm';
-import { findSuccess, type ConnectionSettings } from '@/services/setup/testConnection';
+import { findFailure, findSuccess, type ConnectionSettings } from '@/services/setup/testConnection';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { PASSWORD_ERROR_CODES } from '@shared/controller/ControllerError';
 import type { DiscoveredAdapter } from '@shared/domain/adapter';
 import { parseSystemName } from '@shared/domain/input/systemName';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -42,14 +43,16 @@ export function useConnectionForm(savedSettings: ConnectionSettings): Connection
 
   const test = useConnectionTest((results) => {
     const success = findSuccess(results);
-    if (success?.localPort) {
-      fillField('localPort', String(success.localPort));
+    if (success?.path === 'local') {
+      fillField('localPort', String(success.settings.localPort));
+      fillField('systemName', success.settings.systemName);
     }
-    if (results.some(({ path, outcome }) => path === 'local' && outcome === 'passwordRejected')) {
+    const localOutcome = findFailure(results, 'local')?.outcome;
+    if (PASSWORD_ERROR_CODES.some((code) => code === localOutcome)) {
       setIsLocalPasswordRequired(true);
     }
   });
-  const discovery = useDiscovery();
+  const discovery = useDiscovery(savedSettings.mode !== 'remote' && savedSettings.localHost === '');
   const { status: saveStatus, save } = useSaveConnection(test);
 
   // A result describes the values that were tested, so an edit cancels it. Only user input has the type 'change'.
@@ -86,9 +89,7 @@ export function useConnectionForm(savedSettings: ConnectionSettings): Connection
     fillField('localHost', host);
     fillField('localPort', String(port));
     const systemName = parseSystemName(name ?? '');
-    if (systemName.isValid) {
-      fillField('systemName', systemName.value);
-    }
+    fillField('systemName', systemName.isValid ? systemName.value : '');
     void form.trigger();
   };
 
@@ -98,10 +99,7 @@ export function useConnectionForm(savedSettings: ConnectionSettings): Connection
     discovery,
     saveStatus,
     isLocalPasswordRequired,
-    startTest: () =>
-      submitForm((settings) =>
-        test.run(settings, { expectedAdapterId: setup.getSavedAdapterId(), scope: 'allPaths' }),
-      ),
+    startTest: () => submitForm((settings) => test.run(settings, setup.getSavedAdapter())),
     startSave: () => submitForm(save),
     fillFromAdapter,
   };

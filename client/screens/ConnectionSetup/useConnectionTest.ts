@@ -1,7 +1,7 @@
 import { useServices } from '@/hooks/useServices';
 import { listPaths } from '@/services/connection/selectPath';
-import type { ConnectionSettings, PathResult, TestOptions } from '@/services/setup/testConnection';
-import type { ConnectionPath } from '@shared/domain/adapter';
+import type { ConnectionSettings, PathResult } from '@/services/setup/testConnection';
+import type { AdapterInfo, ConnectionPath } from '@shared/domain/adapter';
 import { useEffect, useRef, useState } from 'react';
 
 interface TestState {
@@ -12,10 +12,7 @@ interface TestState {
 
 export interface ConnectionTest extends TestState {
   /** Resolves with null when `reset`, a later test or unmounting has cancelled this one. */
-  run(
-    settings: ConnectionSettings,
-    options: Pick<TestOptions, 'expectedAdapterId' | 'scope'>,
-  ): Promise<PathResult[] | null>;
+  run(settings: ConnectionSettings, expectedAdapter: AdapterInfo | null): Promise<PathResult[] | null>;
   /** Cancels a running test and clears the results. */
   reset(): void;
 }
@@ -33,7 +30,7 @@ export function useConnectionTest(onResults: (results: PathResult[]) => void): C
     runningTest.current?.abort();
     setState(IDLE_STATE);
   };
-  const run: ConnectionTest['run'] = async (settings, options) => {
+  const run: ConnectionTest['run'] = async (settings, expectedAdapter) => {
     runningTest.current?.abort();
     runningTest.current = new AbortController();
     const { signal } = runningTest.current;
@@ -45,7 +42,7 @@ export function useConnectionTest(onResults: (results: PathResult[]) => void): C
       }
     };
     onProgress([]);
-    const results = await setup.testConnection(settings, { ...options, onProgress, signal });
+    const results = await setup.testConnection(settings, { expectedAdapter, onProgress, signal });
     if (signal.aborted) {
       return null;
     }

@@ -1,6 +1,6 @@
 import { useServices } from '@/hooks/useServices';
 import type { DiscoveredAdapter } from '@shared/domain/adapter';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 interface DiscoveryState {
   /** 'denied': nothing answered, and the local network permission is denied. */
@@ -16,11 +16,10 @@ export interface Discovery extends DiscoveryState {
 
 const IDLE_STATE: DiscoveryState = { phase: 'idle', adapters: [] };
 
-export function useDiscovery(): Discovery {
+export function useDiscovery(searchesOnMount: boolean): Discovery {
   const { setup } = useServices();
   const [state, setState] = useState(IDLE_STATE);
   const runningSearch = useRef<AbortController | null>(null);
-  useEffect(() => () => runningSearch.current?.abort(), []);
 
   const search = async (): Promise<void> => {
     runningSearch.current?.abort();
@@ -44,5 +43,10 @@ export function useDiscovery(): Discovery {
     runningSearch.current?.abort();
     setState(IDLE_STATE);
   };
+  const handleMount = useEffectEvent(() => searchesOnMount && void search());
+  useEffect(() => {
+    handleMount();
+    return () => runningSearch.current?.abort();
+  }, []);
   return { ...state, search, reset };
 }

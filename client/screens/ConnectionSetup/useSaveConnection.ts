@@ -2,12 +2,13 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useRevokeBeforeReset } from '@/hooks/useRevokeBeforeReset';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { chooseSaveAction } from '@/services/setup/chooseSaveAction';
+import { chooseSaveAction, type SaveQuestion } from '@/services/setup/chooseSaveAction';
 import { findSuccess, type ConnectionSettings, type PathResult } from '@/services/setup/testConnection';
 import { useState } from 'react';
 import type { ConnectionTest } from './useConnectionTest';
 
-export type SaveStatus = 'idle' | 'saving' | 'saved' | 'failed';
+/** 'testing' includes the questions, and ends when the test is reset. 'storing' cannot be cancelled. */
+export type SaveStatus = 'idle' | 'testing' | 'storing' | 'saved' | 'failed';
 
 interface SaveConnection {
   status: SaveStatus;
@@ -22,7 +23,7 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
   const revokeBeforeReset = useRevokeBeforeReset();
   const [status, setStatus] = useState<SaveStatus>('idle');
 
-  const askUser = (question: 'adapterChange' | 'unreachable'): Promise<boolean> =>
+  const askUser = (question: SaveQuestion): Promise<boolean> =>
     confirm({
       title: t(`setup:${question}.title`),
       message: t(`setup:${question}.message`),
@@ -36,11 +37,15 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
     results: PathResult[],
     isAdapterChange: boolean,
   ): Promise<SaveStatus> => {
+    setStatus('storing');
     if (isAdapterChange && !(await revokeBeforeReset())) {
       return 'idle';
     }
-    const { localPort = settings.localPort, adapter = null } = findSuccess(results) ?? {};
-    await setup.saveSettings({ ...settings, localPort }, { adapter, isAdapterChange });
+    const success = findSuccess(results);
+    await setup.saveSettings(success?.settings ?? settings, {
+      adapter: success?.adapter ?? null,
+      isAdapterChange,
+    });
     return 'saved';
   };
 
@@ -48,28 +53,29 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
     settings: ConnectionSettings,
     isAdapterChange: boolean,
   ): Promise<SaveStatus> => {
-    const expectedAdapterId = isAdapterChange ? null : setup.getSavedAdapterId();
-    const results = await test.run(settings, { expectedAdapterId, scope: 'firstConnection' });
+    const results = await test.run(settings, isAdapterChange ? null : setup.getSavedAdapter());
     if (!results) {
       return 'idle';
     }
     const { config } = stores.config.getState();
     const isAddressEdited =
       settings.localHost !== config?.localHost || settings.localPort !== config.localPort;
-    switch (chooseSaveAction(results, isAddressEdited)) {
+    const action = chooseSaveAction(results, isAddressEdited);
+    switch (action) {
       case 'save':
         return storeSettings(settings, results, isAdapterChange);
-      case 'confirmAdapterChange':
-        return (await askUser('adapterChange')) ? testAndStore(settings, true) : 'idle';
-      case 'confirmUnreachable':
-        return (await askUser('unreachable')) ? storeSettings(settings, results, isAdapterChange) : 'idle';
+      case 'adapterChange':
+        return (await askUser(action)) ? testAndStore(settings, true) : 'idle';
+      case 'unreachable':
+      case 'remoteUnchecked':
+        return (await askUser(action)) ? storeSettings(settings, results, isAdapterChange) : 'idle';
       case 'refuse':
         return 'idle';
     }
   };
 
   const save = async (settings: ConnectionSettings): Promise<void> => {
-    setStatus('saving');
+    setStatus('testing');
     setStatus(await testAndStore(settings, false).catch((): SaveStatus => 'failed'));
   };
   return { status, save };

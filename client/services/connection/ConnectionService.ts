@@ -3,12 +3,15 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { updateConfig } from '@/stores/configStore';
 import { cacheState } from '@/stores/stateCacheStore';
 import { ControllerConnection } from '@shared/controller/ControllerConnection';
-import type { ControllerError } from '@shared/controller/ControllerError';
+import { PASSWORD_ERROR_CODES, type ControllerError } from '@shared/controller/ControllerError';
 import type { ConnectionStatus } from '@shared/controller/ReconnectingClient';
+import type { ConnectionPath } from '@shared/domain/adapter';
 import type { ControllerSnapshot, ControllerState } from '@shared/domain/controllerState';
 import type { StateObservation } from '@shared/domain/observation';
 import { ConfiguredClientOpener } from './ConfiguredClientOpener';
 import { listPaths } from './selectPath';
+
+const LOCAL_RETRY_INTERVAL_MS = 60_000;
 
 /** Keeps the app's one connection open while a controller is configured and the app is in the foreground. */
 export class ConnectionService {
@@ -17,20 +20,23 @@ export class ConnectionService {
   private readonly reconfigurationQueue = new SerialQueue();
   /** Epoch milliseconds. The state cache's `fetchedAt` is exact only to the minute. */
   private lastStateAt: number | null = null;
+  private localRetryTimer: ReturnType<typeof setInterval> | undefined;
+  private localProbe: AbortController | null = null;
 
   constructor(private readonly context: ServiceContext) {
-    this.opener = new ConfiguredClientOpener(context, () => this.reconnectIfIdle());
+    this.opener = new ConfiguredClientOpener(context, () => this.controller.reconnectIfIdle());
     this.controller = new ControllerConnection({
       openClient: (signal) => this.opener.openClient(signal),
       shouldRetry: (error) => this.shouldRetry(error),
     });
   }
 
-  /** Reads the state again, or when offline tries every path at once. Resolves when that has ended. */
+  /** Reads the state again and tries the local path, or when offline tries every path. Resolves when that has ended. */
   async refresh(): Promise<void> {
     if (this.controller.getStatus().phase === 'connected') {
       // A failed read starts a reconnection, whose result the connection store reports.
       await this.controller.reloadSnapshot().catch(() => undefined);
+      await this.returnToLocalPath();
     } else {
       updateConfig(this.context.stores.config, { rejectedPaths: [] });
       this.reconnect();
@@ -70,9 +76,16 @@ export class ConnectionService {
     this.controller.reconnect();
   }
 
-  private reconnectIfIdle(): void {
-    if (this.context.stores.connection.getState().pendingCommands.length === 0) {
-      this.controller.reconnect();
+  /** The remote connection stays in use until the adapter has answered locally. */
+  private async returnToLocalPath(): Promise<void> {
+    if (!isConnectedOn(this.controller.getStatus(), 'remote')) {
+      return;
+    }
+    this.localProbe?.abort();
+    this.localProbe = new AbortController();
+    const { signal } = this.localProbe;
+    if ((await this.opener.probeLocalPath(signal)) && !signal.aborted) {
+      this.controller.reconnectIfIdle();
     }
   }
 
@@ -80,13 +93,17 @@ export class ConnectionService {
     const { config } = this.context.stores.config.getState();
     const hasUsablePath =
       config !== null && listPaths(config).some((path) => !config.rejectedPaths.includes(path));
-    return hasUsablePath && error.code !== 'unsupportedSystem';
+    return PASSWORD_ERROR_CODES.includes(error.code) ? hasUsablePath : error.code !== 'unsupportedSystem';
   }
 
   handleStatus(status: ConnectionStatus): void {
     const controllerStatus = this.controller.getSnapshot()?.status ?? null;
     this.context.stores.connection.setState({ status, controllerStatus });
-    if (status.phase === 'connecting') {
+    clearInterval(this.localRetryTimer);
+    this.localProbe?.abort();
+    if (isConnectedOn(status, 'remote')) {
+      this.localRetryTimer = setInterval(() => void this.returnToLocalPath(), LOCAL_RETRY_INTERVAL_MS);
+    } else if (status.phase === 'connecting') {
       void this.checkLocalNetworkPermission();
     } else if (status.phase === 'closed') {
       this.opener.cancelRediscovery();
@@ -119,8 +136,11 @@ export class ConnectionService {
     const { config } = stores.config.getState();
     const usesLocalPath = config !== null && listPaths(config).includes('local');
     const isDenied = usesLocalPath && (await platform.checkLocalNetworkPermission()) === 'denied';
-    const status = this.controller.getStatus();
-    const isConnectedLocally = status.phase === 'connected' && status.path === 'local';
+    const isConnectedLocally = isConnectedOn(this.controller.getStatus(), 'local');
     stores.connection.setState({ isLocalNetworkDenied: isDenied && !isConnectedLocally });
   }
+}
+
+function isConnectedOn(status: ConnectionStatus, path: ConnectionPath): boolean {
+  return status.phase === 'connected' && status.path === path;
 }

@@ -1,8 +1,12 @@
 import type { ServiceContext } from '@/services/ServiceContext';
+import { getFallbackPort } from '@shared/controller/openLocalAdapter';
 import type { Endpoint } from '@shared/controller/transport';
 import type { DiscoveredAdapter } from '@shared/domain/adapter';
+import { NJSPC_PORT, SCREENLOGIC_PORT } from '@shared/domain/input/address';
 import { discoverAdapters } from './discoverAdapters';
 import { openPath, type PathSettings } from './openPath';
+
+const DEFAULT_PORTS = { screenlogic: SCREENLOGIC_PORT, njspc: NJSPC_PORT };
 
 /**
  * Returns the address at which `pathSettings.adapter` answers now, or null. A candidate must present the saved adapter id
@@ -11,13 +15,10 @@ import { openPath, type PathSettings } from './openPath';
 export async function findMovedAdapter(
   context: ServiceContext,
   pathSettings: PathSettings,
-  signal: AbortSignal,
+  { searchesNetwork, signal }: { searchesNetwork: boolean; signal: AbortSignal },
 ): Promise<Endpoint | null> {
-  const discoveredAdapters: DiscoveredAdapter[] = [];
-  await discoverAdapters(context.platform, (adapter) => discoveredAdapters.push(adapter), signal);
-  const candidates = discoveredAdapters
-    .filter(({ adapterType }) => adapterType === pathSettings.adapter?.adapterType)
-    .filter(({ host, port }) => host !== pathSettings.localHost || port !== pathSettings.localPort);
+  const discoveredEndpoints = searchesNetwork ? await discoverEndpoints(context, pathSettings, signal) : [];
+  const candidates = [...listFallbackEndpoints(pathSettings), ...discoveredEndpoints];
   for (const { host, port } of candidates) {
     const candidateSettings = { ...pathSettings, localHost: host, localPort: port };
     const opened = await openPath(context, 'local', candidateSettings, signal).catch(() => null);
@@ -27,4 +28,24 @@ export async function findMovedAdapter(
     }
   }
   return null;
+}
+
+/** Settings that were saved without a connection can hold the default port of the other adapter type. */
+function listFallbackEndpoints({ localHost, localPort, adapter }: PathSettings): Endpoint[] {
+  const port = getFallbackPort(localPort);
+  const isPlausible = !adapter?.adapterType || port === DEFAULT_PORTS[adapter.adapterType];
+  return port !== null && isPlausible ? [{ host: localHost, port }] : [];
+}
+
+async function discoverEndpoints(
+  { platform }: ServiceContext,
+  { localHost, localPort, adapter }: PathSettings,
+  signal: AbortSignal,
+): Promise<Endpoint[]> {
+  const discoveredAdapters: DiscoveredAdapter[] = [];
+  // A search that cannot open its socket has the same consequence as one that finds nothing.
+  await discoverAdapters(platform, (found) => discoveredAdapters.push(found), signal).catch(() => undefined);
+  return discoveredAdapters
+    .filter(({ adapterType }) => adapterType === adapter?.adapterType)
+    .filter(({ host, port }) => host !== localHost || port !== localPort);
 }

@@ -2,7 +2,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import type { ControllerConfig } from '@/stores/configStore';
 import { addLogEntry, type AttemptLogEntry } from '@/stores/connectionLogStore';
 import type { OpenedClient } from '@shared/controller/ControllerClient';
-import { toControllerError } from '@shared/controller/ControllerError';
+import { ControllerError, toControllerError } from '@shared/controller/ControllerError';
 import { openLocalAdapter } from '@shared/controller/openLocalAdapter';
 import type { OpenedPath } from '@shared/controller/ReconnectingClient';
 import { openRemoteScreenLogic } from '@shared/controller/screenlogic/openScreenLogic';
@@ -10,6 +10,8 @@ import type { AdapterType, ConnectionPath } from '@shared/domain/adapter';
 
 export interface PathSettings extends Pick<ControllerConfig, 'localHost' | 'localPort' | 'systemName'> {
   password: string;
+  /** These paths do not receive `password`. They are still tried, so that a failure has its present cause. */
+  rejectedPaths: ConnectionPath[];
   /** Null accepts any adapter. A null `adapterType` is detected. */
   adapter: { adapterType: AdapterType | null; adapterId: string } | null;
 }
@@ -37,22 +39,41 @@ export async function openPath(
     logResult('connected');
     return { ...opened, path };
   } catch (thrown) {
-    const error = toControllerError(thrown, 'offline');
+    const error = toPathError(thrown, pathSettings);
     logResult(error.code);
     throw error;
   }
 }
 
+function toPathError(thrown: unknown, { password }: PathSettings): ControllerError {
+  const error = toControllerError(thrown, 'offline');
+  return error.code === 'passwordRejected' && password === ''
+    ? new ControllerError('passwordMissing', 'The adapter requires a password, and password is empty')
+    : error;
+}
+
 function openClient(
   { platform: { connectTcp, dispatcher, http } }: ServiceContext,
   path: ConnectionPath,
-  { localHost, localPort, systemName, password, adapter }: PathSettings,
+  { localHost, localPort, systemName, password, rejectedPaths, adapter }: PathSettings,
   signal: AbortSignal,
 ): Promise<OpenedClient> {
-  const options = { connectTcp, password, expectedAdapterId: adapter?.adapterId ?? null, signal };
+  const options = { connectTcp, expectedAdapterId: adapter?.adapterId ?? null, signal };
+  const isRejected = rejectedPaths.includes(path);
   if (path === 'remote') {
-    return openRemoteScreenLogic({ ...options, dispatcher, systemName });
+    return openRemoteScreenLogic({
+      ...options,
+      dispatcher,
+      systemName,
+      password: isRejected ? null : password,
+    });
   }
-  const endpoint = { host: localHost, port: localPort };
-  return openLocalAdapter({ ...options, http, endpoint, adapterType: adapter?.adapterType ?? null });
+  return openLocalAdapter({
+    ...options,
+    http,
+    endpoint: { host: localHost, port: localPort },
+    adapterType: adapter?.adapterType ?? null,
+    // On its own subnet an adapter accepts a login without a password.
+    password: isRejected ? '' : password,
+  });
 }

@@ -1,6 +1,7 @@
 import type { ControllerConfig } from '@/stores/configStore';
 import {
   ControllerError,
+  PASSWORD_ERROR_CODES,
   toControllerError,
   type ControllerErrorCode,
 } from '@shared/controller/ControllerError';
@@ -11,7 +12,7 @@ import type { ConnectionPath } from '@shared/domain/adapter';
 type OpenPath = (path: ConnectionPath, signal: AbortSignal) => Promise<OpenedPath>;
 
 /** Errors that only the user can resolve, most important first. */
-const ACTIONABLE_ERROR_CODES: ControllerErrorCode[] = ['unsupportedSystem', 'passwordRejected'];
+const ACTIONABLE_ERROR_CODES: ControllerErrorCode[] = ['unsupportedSystem', ...PASSWORD_ERROR_CODES];
 
 /** Lists the paths that `config` allows and has set up, local first. */
 export function listPaths(
@@ -28,7 +29,7 @@ export function listPaths(
   return paths;
 }
 
-/** Tries each path after the previous one has failed. Reports the first path's error. */
+/** Tries each path after the previous one has failed. */
 export async function openInOrder(
   paths: ConnectionPath[],
   openPath: OpenPath,
@@ -50,7 +51,7 @@ export async function openInOrder(
   throw selectError(errors);
 }
 
-/** Starts all paths at once and keeps the first that connects. Reports the last path's error. */
+/** Starts all paths at once and keeps the first that connects. */
 export async function openConcurrently(
   paths: ConnectionPath[],
   openPath: OpenPath,
@@ -68,16 +69,19 @@ export async function openConcurrently(
   } catch {
     // React Native's AggregateError lists the errors as they occurred, not in the order of `paths`.
     const errors = await Promise.all(attempts.map((attempt) => attempt.catch((error: unknown) => error)));
-    throw selectError(errors.map((error) => toControllerError(error, 'offline')).reverse());
+    throw selectError(errors.map((error) => toControllerError(error, 'offline')));
   } finally {
     removeAbortListener();
     race.abort();
   }
 }
 
+/** Away from home the local path always gives 'adapterNotFound', so any other error says more. */
 function selectError(errors: ControllerError[]): ControllerError {
   const actionableErrors = ACTIONABLE_ERROR_CODES.flatMap((code) =>
     errors.filter((error) => error.code === code),
   );
-  return actionableErrors[0] ?? errors[0] ?? new ControllerError('offline', 'The config enables no path');
+  const specificErrors = errors.filter((error) => error.code !== 'adapterNotFound');
+  const [error] = [...actionableErrors, ...specificErrors, ...errors];
+  return error ?? new ControllerError('offline', 'The config enables no path');
 }

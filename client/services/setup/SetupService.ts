@@ -34,8 +34,8 @@ export class SetupService {
   }
 
   /** Returns null until a first connection has identified the adapter. */
-  getSavedAdapterId(): string | null {
-    return this.context.stores.config.getState().config?.adapter?.adapterId ?? null;
+  getSavedAdapter(): AdapterInfo | null {
+    return this.context.stores.config.getState().config?.adapter ?? null;
   }
 
   /** Resolves with the local network permission when the search has ended. Never rejects. */

@@ -1,22 +1,53 @@
-import { findSuccess, type PathResult } from './testConnection';
+import { isForeignSystemName } from '@shared/domain/input/systemName';
+import { findFailure, findSuccess, type PathFailure, type PathResult } from './testConnection';
 
-export type SaveAction = 'save' | 'confirmAdapterChange' | 'confirmUnreachable' | 'refuse';
+/** The key of a question in the namespace 'setup'. */
+export type SaveQuestion = 'adapterChange' | 'unreachable' | 'remoteUnchecked';
+export type SaveAction = 'save' | 'refuse' | SaveQuestion;
+
+const PERMANENT_OUTCOMES: PathFailure['outcome'][] = [
+  'adapterMismatch',
+  'passwordRejected',
+  'unsupportedSystem',
+  'njspcOnScreenLogic',
+  'njspcTooOld',
+];
 
 /**
  * Decides what Save does after a test of the settings has given `results`.
  * `isAddressEdited` is true when the local address differs from the saved one.
  */
 export function chooseSaveAction(results: PathResult[], isAddressEdited: boolean): SaveAction {
-  const outcomes = results.map((result) => result.outcome);
-  if (findSuccess(results)) {
-    // The system name still leads to the saved adapter, so a new address of another one would never be used.
-    return isAddressEdited && outcomes.includes('adapterMismatch') ? 'refuse' : 'save';
+  switch (findSuccess(results)?.path) {
+    case 'local':
+      return chooseAfterLocalSuccess(findFailure(results, 'remote'));
+    case 'remote': {
+      // The system name still leads to the saved adapter, so a new address of another one would never be used.
+      const hasOtherAdapter = findFailure(results, 'local')?.outcome === 'adapterMismatch';
+      return isAddressEdited && hasOtherAdapter ? 'refuse' : 'save';
+    }
+    case undefined:
+      return chooseWithoutConnection(results.filter((result) => result.outcome !== 'connected'));
   }
-  if (outcomes.includes('adapterMismatch')) {
-    return 'confirmAdapterChange';
+}
+
+function chooseAfterLocalSuccess(remoteFailure: PathFailure | undefined): SaveAction {
+  if (!remoteFailure || remoteFailure.outcome === 'passwordMissing') {
+    return 'save';
   }
-  // Unlike an unreachable adapter, neither of these resolves itself later.
-  const isPermanentFailure =
-    outcomes.includes('unsupportedSystem') || outcomes.every((outcome) => outcome === 'passwordRejected');
-  return isPermanentFailure ? 'refuse' : 'confirmUnreachable';
+  return isPermanent(remoteFailure) ? 'refuse' : 'remoteUnchecked';
+}
+
+function chooseWithoutConnection(failures: PathFailure[]): SaveAction {
+  if (failures.some(({ outcome }) => outcome === 'adapterMismatch')) {
+    return 'adapterChange';
+  }
+  const needsPassword = failures.every(({ outcome }) => outcome === 'passwordMissing');
+  return needsPassword || failures.some(isPermanent) ? 'refuse' : 'unreachable';
+}
+
+/** Unlike an unreachable adapter, such a failure does not resolve itself later. */
+function isPermanent({ path, outcome, settings, expectedAdapter }: PathFailure): boolean {
+  const hasForeignName = path === 'remote' && isForeignSystemName(settings.systemName, expectedAdapter);
+  return hasForeignName || PERMANENT_OUTCOMES.includes(outcome);
 }

@@ -1,4 +1,4 @@
-import { openPath, type PathSettings } from '@/services/connection/openPath';
+import { openPath } from '@/services/connection/openPath';
 import { listPaths } from '@/services/connection/selectPath';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { ControllerConfig } from '@/stores/configStore';
@@ -7,6 +7,7 @@ import { openWithPortFallback } from '@shared/controller/openLocalAdapter';
 import type { OpenedPath } from '@shared/controller/ReconnectingClient';
 import type { AdapterInfo, ConnectionPath } from '@shared/domain/adapter';
 import type { ControllerSnapshot } from '@shared/domain/controllerState';
+import { getSystemName } from '@shared/domain/input/systemName';
 
 /** The normalised content of the Connection setup form. */
 export type ConnectionSettings = Pick<ControllerConfig, 'mode' | 'localHost' | 'localPort' | 'systemName'> & {
@@ -18,12 +19,18 @@ export interface PathSuccess {
   outcome: 'connected';
   adapter: AdapterInfo;
   snapshot: ControllerSnapshot;
-  /** On the local path, the port that answered, which after a fallback is not the one given. */
-  localPort: number | undefined;
+  /** The tested settings, with the port and the system name of the adapter that answered. */
+  settings: ConnectionSettings;
 }
 
-export interface PathFailure {
+interface PathTest {
   path: ConnectionPath;
+  settings: ConnectionSettings;
+  /** The adapter that `path` must lead to, when one is known. */
+  expectedAdapter: AdapterInfo | null;
+}
+
+export interface PathFailure extends PathTest {
   outcome: ControllerErrorCode | 'localNetworkDenied';
 }
 
@@ -31,9 +38,7 @@ export type PathResult = PathSuccess | PathFailure;
 
 export interface TestOptions {
   /** Any other adapter gives 'adapterMismatch' and receives no password. Null accepts any adapter. */
-  expectedAdapterId: string | null;
-  /** 'firstConnection' skips the remote path when the local one connects. */
-  scope: 'allPaths' | 'firstConnection';
+  expectedAdapter: AdapterInfo | null;
   /** Called after each path with the results so far. */
   onProgress(results: PathResult[]): void;
   signal: AbortSignal;
@@ -43,58 +48,64 @@ export function findSuccess(results: PathResult[]): PathSuccess | undefined {
   return results.find((result) => result.outcome === 'connected');
 }
 
+export function findFailure(results: PathResult[], path: ConnectionPath): PathFailure | undefined {
+  return results.filter((result) => result.outcome !== 'connected').find((result) => result.path === path);
+}
+
 /** Tries the paths that `settings` enables, local first, and closes each connection again. Never rejects. */
 export async function testConnection(
   context: ServiceContext,
   settings: ConnectionSettings,
-  { expectedAdapterId, scope, onProgress, signal }: TestOptions,
+  { expectedAdapter, onProgress, signal }: TestOptions,
 ): Promise<PathResult[]> {
   let results: PathResult[] = [];
   for (const path of listPaths({ ...settings, adapter: null })) {
-    const localAdapter = findSuccess(results)?.adapter;
-    const isUnneeded =
-      localAdapter && (scope === 'firstConnection' || !localAdapter.capabilities.hasRemoteAccess);
-    if (signal.aborted || isUnneeded) {
+    // Both paths must lead to the same adapter.
+    const localSuccess = findSuccess(results);
+    const test: PathTest = {
+      path,
+      settings: localSuccess?.settings ?? settings,
+      expectedAdapter: localSuccess?.adapter ?? expectedAdapter,
+    };
+    if (signal.aborted || localSuccess?.settings.systemName === '') {
       break;
     }
-    // Both paths must lead to the same adapter.
-    const adapterId = localAdapter?.adapterId ?? expectedAdapterId;
-    const pathSettings = {
-      ...settings,
-      adapter: adapterId === null ? null : { adapterId, adapterType: null },
-    };
-    const result = await (path === 'local'
-      ? testLocalPath(context, pathSettings, signal)
-      : toPathResult(path, openPath(context, path, pathSettings, signal)));
-    results = [...results, result];
+    results = [...results, await testPath(context, test, signal)];
     onProgress(results);
   }
   return results;
 }
 
-async function testLocalPath(
-  context: ServiceContext,
-  pathSettings: PathSettings,
-  signal: AbortSignal,
-): Promise<PathResult> {
+async function testPath(context: ServiceContext, test: PathTest, signal: AbortSignal): Promise<PathResult> {
+  const { path, settings, expectedAdapter } = test;
   // The first check shows the iOS prompt, which blocks local packets until the user answers.
-  const permission = await context.platform.checkLocalNetworkPermission();
+  const isDenied = path === 'local' && (await context.platform.checkLocalNetworkPermission()) === 'denied';
+  const adapter = expectedAdapter && { adapterId: expectedAdapter.adapterId, adapterType: null };
   const openPort = (localPort: number): Promise<OpenedPath> =>
-    openPath(context, 'local', { ...pathSettings, localPort }, signal);
-  const result = await toPathResult('local', openWithPortFallback(pathSettings.localPort, openPort));
-  const isDenied = result.outcome === 'adapterNotFound' && permission === 'denied';
-  return isDenied ? { path: 'local', outcome: 'localNetworkDenied' } : result;
+    openPath(context, path, { ...settings, localPort, adapter, rejectedPaths: [] }, signal);
+  try {
+    // Only the local path gives 'adapterNotFound', so the remote one is tried once.
+    const { client, snapshot, port } = await openWithPortFallback(settings.localPort, openPort);
+    client.close();
+    const { config: savedConfig } = context.stores.config.getState();
+    const adaptedSettings = adaptRemoteFields({ ...settings, localPort: port }, client.adapter, savedConfig);
+    return { path, outcome: 'connected', adapter: client.adapter, snapshot, settings: adaptedSettings };
+  } catch (thrown) {
+    const { code } = toControllerError(thrown, 'offline');
+    return { ...test, outcome: code === 'adapterNotFound' && isDenied ? 'localNetworkDenied' : code };
+  }
 }
 
-async function toPathResult(
-  path: ConnectionPath,
-  attempt: Promise<OpenedPath & { port?: number }>,
-): Promise<PathResult> {
-  try {
-    const { client, snapshot, port } = await attempt;
-    client.close();
-    return { path, outcome: 'connected', adapter: client.adapter, snapshot, localPort: port };
-  } catch (thrown) {
-    return { path, outcome: toControllerError(thrown, 'offline').code };
+/** The remote fields must not outlive the adapter that they were saved for. */
+function adaptRemoteFields(
+  settings: ConnectionSettings,
+  adapter: AdapterInfo,
+  savedConfig: ControllerConfig | null,
+): ConnectionSettings {
+  if (!adapter.capabilities.hasRemoteAccess) {
+    return { ...settings, systemName: '', password: '' };
   }
+  const isNewAdapter = adapter.adapterId !== savedConfig?.adapter?.adapterId;
+  const hasSavedName = settings.systemName !== '' && settings.systemName === savedConfig?.systemName;
+  return isNewAdapter && hasSavedName ? { ...settings, systemName: getSystemName(adapter) } : settings;
 }

@@ -14,8 +14,8 @@ const RETRY_PREAMBLE_DELAY_MS = 250;
 export interface HandshakeOptions {
   connectTcp: ConnectTcp;
   endpoint: Endpoint;
-  /** Empty when none is saved. */
-  password: string;
+  /** Empty when none is saved. Null sends no login: an adapter that answers gives 'passwordRejected'. */
+  password: string | null;
   /** Null accepts any adapter. */
   expectedAdapterId: string | null;
   signal: AbortSignal;
@@ -95,6 +95,9 @@ async function logIn(
       'adapterMismatch',
       'The MAC address of the adapter differs from expectedAdapterId',
     );
+  }
+  if (password === null) {
+    throw new ControllerError('passwordRejected', 'The adapter answers, and password is null');
   }
   await session.write(createLoginRequest(createPasswordBlock(password, macAddress)));
   const client = new ScreenLogicClient(session, macAddress);

@@ -1,3 +1,4 @@
+import type { AdapterInfo } from '../adapter';
 import type { ParseResult } from './parseResult';
 import { normalizeTypedText } from './typedText';
 
@@ -26,4 +27,13 @@ export function parseSystemName(text: string): ParseResult<string, SystemNameErr
     return { isValid: false, error: 'systemNameLength' };
   }
   return { isValid: true, value: `Pentair: ${digits.slice(0, 2)}-${digits.slice(2, 4)}-${digits.slice(4)}` };
+}
+
+/** A system name ends with the last three octets of the MAC address. Empty for an adapter that has none. */
+export function getSystemName({ adapterType, adapterId }: AdapterInfo): string {
+  return adapterType === 'screenlogic' ? `Pentair: ${adapterId.slice(-'01-23-45'.length).toUpperCase()}` : '';
+}
+
+export function isForeignSystemName(systemName: string, adapter: AdapterInfo | null): boolean {
+  return adapter !== null && systemName !== '' && systemName !== getSystemName(adapter);
 }

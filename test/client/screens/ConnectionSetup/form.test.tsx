@@ -128,6 +128,22 @@ describe('Test', () => {
 });
 
 describe('Find on network', () => {
+  it('starts by itself in a first setup', async () => {
+    await renderConnectionSetup();
+
+    await advanceTimers(SEARCH_DURATION_MS);
+
+    expect(screen.getByText('192.168.1.50:80')).toBeOnTheScreen();
+  });
+
+  it('does not start by itself when an address is saved', async () => {
+    await renderConnectionSetup({ config: {} });
+
+    await advanceTimers(SEARCH_DURATION_MS);
+
+    expect(screen.queryByText('192.168.1.50:80')).toBeNull();
+  });
+
   it("lists one adapter despite another product's reply and a truncated datagram", async () => {
     const { simulator, user } = await renderConnectionSetup();
     await pressButton(user, 'Find on network');

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSimulator, type Simulator } from '../../../../dev/simulator/createSimulator';
 import { renderConnectionSetup } from '../../../support/renderConnectionSetup';
 import { advanceTimers } from '../../../support/renderApp';
-import { fillField } from '../../../support/userActions';
+import { fillField, pressButton } from '../../../support/userActions';
 
 const ADDRESS = 'Adapter IP address';
 const OTHER_ADAPTER = { macAddress: '00-C0-33-AA-BB-CC', localEndpoint: { host: '192.168.1.77', port: 80 } };
@@ -27,6 +27,32 @@ it('saves an unreachable address after a question', async () => {
   await advanceTimers(4_000);
 
   expect(screen.getByLabelText('Connection: Offline')).toBeOnTheScreen();
+});
+
+it("connects later to nodejs-poolController's address that was saved with port 80", async () => {
+  const { simulator, nativeUi, pressSave } = await renderConnectionSetup();
+  simulator.setFault('localUnreachable');
+  await fillField(ADDRESS, '192.168.1.60');
+  await pressSave();
+  await nativeUi.answerDialog('Save anyway');
+
+  simulator.clearFault('localUnreachable');
+  await advanceTimers(90_000);
+
+  expect(screen.getByLabelText('Connection: Local')).toBeOnTheScreen();
+});
+
+it('abandons a slow save when the user goes back and discards', async () => {
+  const { services, user, nativeUi } = await renderConnectionSetup(LOCAL_CONFIG);
+  await fillField(ADDRESS, '192.168.1.99');
+  await pressButton(user, 'Save', 1_000);
+
+  await goBack();
+  await advanceTimers(20_000);
+  await nativeUi.answerDialog('Discard');
+
+  expect(nativeUi.dialog).toBeNull();
+  expect(services.stores.config.getState().config?.localHost).toBe('192.168.1.50');
 });
 
 it('does not save an unsupported system', async () => {

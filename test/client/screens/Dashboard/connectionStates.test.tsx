@@ -95,7 +95,7 @@ it('shows freeze protection with a signed air temperature', async () => {
   });
 
   expect(screen.getByText('Freeze protection is on')).toBeOnTheScreen();
-  expect(screen.getByText('Air −3°')).toBeOnTheScreen();
+  expect(screen.getByText('−3° outside')).toBeOnTheScreen();
 });
 
 it('offers no control for an unsupported system', async () => {
@@ -131,6 +131,15 @@ it('leads to Connection setup when the password is rejected', async () => {
   await user.press(screen.getByRole('button', { name: 'Check connection' }));
 
   expect(screen.getByLabelText('Remote password')).toBeOnTheScreen();
+});
+
+it("names a saved system name that is not the adapter's", async () => {
+  const { simulator } = await renderConnectedApp({ config: { systemName: 'Pentair: 01-23-46' } });
+
+  await act(async () => simulator.setFault('localUnreachable'));
+  await advanceTimers(LOCAL_TIMEOUT_MS);
+
+  expect(screen.getByText(/is “Pentair: 01-23-45”, not “Pentair: 01-23-46”/)).toBeOnTheScreen();
 });
 
 it('reports another adapter at the address as not found', async () => {

@@ -31,7 +31,7 @@ describe('Automatic mode on Wi-Fi', () => {
 
     await advanceTimers(13_000);
 
-    expect(getConnectionSummary(services)).toBe('adapterNotFound');
+    expect(getConnectionSummary(services)).toBe('remoteUnreachable');
   });
 
   it('logs each attempt with its path, duration and result', async () => {

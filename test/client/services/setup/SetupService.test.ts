@@ -91,12 +91,12 @@ describe('saveSettings', () => {
 
   it('keeps the saved identity for an address that did not answer', async () => {
     const { services } = await startServices();
-    const adapterId = services.setup.getSavedAdapterId();
+    const adapter = services.setup.getSavedAdapter();
 
     await services.setup.saveSettings({ ...LOCAL_SETTINGS, localHost: '192.168.1.99' }, SAME_ADAPTER);
 
-    expect(adapterId).not.toBeNull();
-    expect(services.setup.getSavedAdapterId()).toBe(adapterId);
+    expect(adapter).not.toBeNull();
+    expect(services.setup.getSavedAdapter()).toEqual(adapter);
   });
 
   it('discards the identity and the cached state on a change of adapter', async () => {
@@ -105,7 +105,7 @@ describe('saveSettings', () => {
 
     await services.setup.saveSettings(settings, { adapter: null, isAdapterChange: true });
 
-    expect(services.setup.getSavedAdapterId()).toBeNull();
+    expect(services.setup.getSavedAdapter()).toBeNull();
     expect(services.stores.stateCache.getState().state).toBeNull();
   });
 });

@@ -1,6 +1,6 @@
 import { chooseSaveAction } from '@/services/setup/chooseSaveAction';
 import { DEFAULT_SETTINGS } from '@/services/setup/connectionForm';
-import type { ConnectionSettings, PathFailure, TestOptions } from '@/services/setup/testConnection';
+import type { ConnectionSettings, PathFailure } from '@/services/setup/testConnection';
 import type { Services } from '@/services/createServices';
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import { TEST_LOGIN } from '../../../../dev/simulator/testLogin';
@@ -12,16 +12,11 @@ const BOTH_PATHS = {
   password: TEST_LOGIN.password,
 };
 
-async function listOutcomes(
-  { setup }: Services,
-  settings: Partial<ConnectionSettings>,
-  scope: TestOptions['scope'] = 'allPaths',
-) {
+async function listOutcomes({ setup }: Services, settings: Partial<ConnectionSettings>) {
   const results = setup.testConnection(
     { ...DEFAULT_SETTINGS, ...settings },
     {
-      expectedAdapterId: setup.getSavedAdapterId(),
-      scope,
+      expectedAdapter: setup.getSavedAdapter(),
       onProgress: () => undefined,
       signal: new AbortController().signal,
     },
@@ -35,12 +30,6 @@ it('tests both paths and leaves no socket open', async () => {
 
   expect(await listOutcomes(services, BOTH_PATHS)).toEqual(['local connected', 'remote connected']);
   expect(simulator.network.openSocketCount).toBe(0);
-});
-
-it('skips the remote path with the scope firstConnection', async () => {
-  const { services } = await startServices({ config: null });
-
-  expect(await listOutcomes(services, BOTH_PATHS, 'firstConnection')).toEqual(['local connected']);
 });
 
 it('skips the remote path of an adapter without remote access', async () => {
@@ -75,15 +64,17 @@ it('reports localNetworkDenied instead of adapterNotFound while local network ac
 });
 
 it.each<[PathFailure['outcome'], PathFailure['outcome'], string]>([
-  ['adapterNotFound', 'remoteUnreachable', 'confirmUnreachable'],
-  ['adapterNotFound', 'passwordRejected', 'confirmUnreachable'],
-  ['adapterMismatch', 'remoteUnreachable', 'confirmAdapterChange'],
+  ['adapterNotFound', 'remoteUnreachable', 'unreachable'],
+  ['adapterNotFound', 'passwordMissing', 'unreachable'],
+  ['adapterNotFound', 'passwordRejected', 'refuse'],
+  ['adapterMismatch', 'remoteUnreachable', 'adapterChange'],
+  ['passwordMissing', 'passwordMissing', 'refuse'],
   ['passwordRejected', 'passwordRejected', 'refuse'],
   ['unsupportedSystem', 'remoteUnreachable', 'refuse'],
 ])('after local %s and remote %s, the save action is %s', (localOutcome, remoteOutcome, expectedAction) => {
   const results: PathFailure[] = [
-    { path: 'local', outcome: localOutcome },
-    { path: 'remote', outcome: remoteOutcome },
+    { path: 'local', outcome: localOutcome, settings: DEFAULT_SETTINGS, expectedAdapter: null },
+    { path: 'remote', outcome: remoteOutcome, settings: DEFAULT_SETTINGS, expectedAdapter: null },
   ];
 
   expect(chooseSaveAction(results, false)).toBe(expectedAction);
