@@ -3,7 +3,6 @@ import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import { parseAlias } from '@shared/domain/circuits/alias';
 import {
   assignCircuits,
-  retainMatchingSettings,
   updateControlSetting,
   updateRoleSetting,
   type AssignableRole,
@@ -12,6 +11,7 @@ import {
 } from '@shared/domain/circuits/circuitSettings';
 import { buildControls } from '@shared/domain/circuits/control';
 import { separateRoleSettings } from '@shared/domain/circuits/controlRoles';
+import { describeInstallation, transferSettings } from '@shared/domain/circuits/transferSettings';
 import type { ControllerState } from '@shared/domain/controllerState';
 
 /** Edits the owner's names, visibility choices and role assignments. None of them is written to the controller. */
@@ -39,16 +39,13 @@ export class CircuitSettingsService {
   recordCircuits(state: ControllerState): void {
     const { config, knownCircuits } = this.context.stores;
     const adapterId = config.getState().config?.adapter?.adapterId ?? null;
-    const circuits = state.circuits.map(({ controllerId, controllerName }) => ({
-      controllerId,
-      controllerName,
-    }));
+    const installation = describeInstallation(state);
     const previous = knownCircuits.getState();
     if (previous.adapterId !== null && previous.adapterId !== adapterId) {
-      this.updateSettings((settings) => retainMatchingSettings(settings, previous.circuits, circuits));
+      this.updateSettings((settings) => transferSettings(settings, previous, installation));
     }
     this.updateSettings((settings) => separateRoleSettings(settings, state));
-    replaceIfChanged(knownCircuits, { adapterId, circuits });
+    replaceIfChanged(knownCircuits, { adapterId, ...installation });
   }
 
   /** A main control's setting belongs to its role, and so outlives a change of its circuits. */

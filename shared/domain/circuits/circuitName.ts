@@ -1,5 +1,5 @@
 /** Splits `name` into lower-case words without diacritics: "Lumière-2" gives ["lumiere", "2"]. */
-function splitWords(name: string): string[] {
+export function splitWords(name: string): string[] {
   return (
     name
       .normalize('NFD')

@@ -38,8 +38,6 @@ export const DEFAULT_CIRCUIT_SETTINGS: CircuitSettings = {
   latestAssignedRole: 'spaJets',
 };
 
-export type NamedCircuit = Pick<Circuit, 'controllerId' | 'controllerName'>;
-
 /** An undefined value in `changes` restores its default. */
 export function updateControlSetting(
   settings: CircuitSettings,
@@ -82,37 +80,4 @@ export function assignCircuits(
   circuitIds: number[] | null,
 ): CircuitSettings {
   return { ...settings, [`${role}CircuitIds`]: circuitIds, latestAssignedRole: role };
-}
-
-/** Keeps the settings whose circuits all have the same id and name in `previousCircuits` and `currentCircuits`. */
-export function retainMatchingSettings(
-  settings: CircuitSettings,
-  previousCircuits: NamedCircuit[],
-  currentCircuits: NamedCircuit[],
-): CircuitSettings {
-  const matchingIds = currentCircuits
-    .filter(({ controllerId, controllerName }) =>
-      previousCircuits.some(
-        (previous) => previous.controllerId === controllerId && previous.controllerName === controllerName,
-      ),
-    )
-    .map((circuit) => circuit.controllerId);
-  const areAllMatching = (circuitIds: number[]): boolean =>
-    circuitIds.every((id) => matchingIds.includes(id));
-  const retainAssignment = (circuitIds: number[] | null): number[] | null => {
-    // An empty assignment excludes every circuit, so it holds only while every circuit matches.
-    const comparedIds = circuitIds?.length
-      ? circuitIds
-      : currentCircuits.map((circuit) => circuit.controllerId);
-    return areAllMatching(comparedIds) ? circuitIds : null;
-  };
-  const matchingEntries = Object.entries(settings.controls).filter(([controlId]) =>
-    areAllMatching(controlId.split('+').map(Number)),
-  );
-  return {
-    ...settings,
-    controls: Object.fromEntries(matchingEntries),
-    spaJetsCircuitIds: retainAssignment(settings.spaJetsCircuitIds),
-    poolLightsCircuitIds: retainAssignment(settings.poolLightsCircuitIds),
-  };
 }

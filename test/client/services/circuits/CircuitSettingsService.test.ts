@@ -1,6 +1,8 @@
 import { buildControls, findCircuitControl } from '@shared/domain/circuits/control';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
+import { CIRCUIT_ID_OFFSET } from '../../../../dev/simulator/equipment/Equipment';
 import { resaveSettings } from '../../../support/resaveSettings';
+import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers, startServices } from '../../../support/startServices';
 
 function getName({ stores }, circuitId) {
@@ -48,7 +50,7 @@ it('keeps the previous alias when the new one is too long', async () => {
   expect(getName(services, CIRCUIT.aux3)).toBe('Waterfall');
 });
 
-it('keeps only matching aliases when the app restarts before the new adapter answers', async () => {
+it('keeps no alias for another pool, even when the app restarts before the new adapter answers', async () => {
   const { services, simulator, relaunch } = await startWithAliases();
   simulator.setFault('unplugged');
   await resaveSettings(services, { password: simulator.settings.password, isAdapterChange: true });
@@ -60,5 +62,17 @@ it('keeps only matching aliases when the app restarts before the new adapter ans
   const nextServices = await relaunch();
 
   expect(getName(nextServices, CIRCUIT.aux3)).toBe('Slide');
-  expect(getName(nextServices, CIRCUIT.fountain)).toBe('Frog 🐸');
+  expect(getName(nextServices, CIRCUIT.fountain)).toBe('Fountain');
+});
+
+it('keeps the aliases of the same pool through an adapter of the other type', async () => {
+  const { services } = await startWithAliases();
+
+  await services.setup.saveSettings(
+    { ...NJSPC_CONFIG, password: '' },
+    { adapter: null, isAdapterChange: true },
+  );
+  await advanceTimers(0);
+
+  expect(getName(services, CIRCUIT.aux3 - CIRCUIT_ID_OFFSET)).toBe('Waterfall');
 });
