@@ -17,5 +17,5 @@ export const LIGHT_SHOW_GRADIENTS: Record<LightShow, Gradient> = {
   royal: ['#1B2FC7', '#6A1FC9', '#0C8F7A'],
 };
 
-/** The ring of the button that opens the light shows. */
-export const COLOR_RING_GRADIENT = LIGHT_SHOW_GRADIENTS.party;
+/** The button that opens the light shows, behind its white icon, and the bar of a change. */
+export const LIGHT_SHOW_ACCENT_GRADIENT: Gradient = ['#14B8A6', '#1766E8'];

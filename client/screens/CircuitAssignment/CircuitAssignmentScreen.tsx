@@ -1,10 +1,9 @@
 import { Banner } from '@/components/Banner';
+import { CheckboxRow } from '@/components/CheckboxRow';
 import { ControlIcon } from '@/components/ControlIcon';
 import { Footnote } from '@/components/Footnote';
-import { Icon } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
 import { ListGroupItem } from '@/components/ListGroupItem';
-import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SwitchRow } from '@/components/SwitchRow';
 import { SPACING } from '@/constants/theme';
@@ -12,9 +11,7 @@ import { useControllerState } from '@/hooks/useControllerState';
 import { useControls } from '@/hooks/useControls';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { useServices } from '@/hooks/useServices';
-import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import { playSelectionHaptic } from '@/lib/haptics';
 import type { StackScreenProps } from '@/navigation/routes';
 import { getAssignedCircuitIds, listAssignableCircuits } from '@shared/domain/circuits/circuitSettings';
 import { findCircuitControl } from '@shared/domain/circuits/control';
@@ -26,7 +23,6 @@ import { useStore } from 'zustand';
 export function CircuitAssignmentScreen({ route }: StackScreenProps<'CircuitAssignment'>): ReactElement {
   const { role } = route.params;
   const t = useTranslate();
-  const { colors } = useTheme();
   const { circuitSettings, stores } = useServices();
   const state = useControllerState();
   const controls = useControls();
@@ -38,7 +34,6 @@ export function CircuitAssignmentScreen({ route }: StackScreenProps<'CircuitAssi
 
   const toggleCircuit = (circuitId: number): void => {
     const otherIds = selectedIds.filter((id) => id !== circuitId);
-    playSelectionHaptic();
     circuitSettings.assignCircuits(
       role,
       selectedIds.includes(circuitId) ? otherIds : [...otherIds, circuitId],
@@ -61,21 +56,12 @@ export function CircuitAssignmentScreen({ route }: StackScreenProps<'CircuitAssi
     ];
     return (
       <ListGroupItem index={index} count={circuits.length}>
-        <ListRow
-          role="checkbox"
-          aria-checked={isSelected}
+        <CheckboxRow
+          isChecked={isSelected}
           title={alias ?? controllerName}
           subtitle={details.filter(Boolean).join(' · ')}
           leading={<ControlIcon category={control?.category ?? 'generic'} isActive={isSelected} />}
-          trailing={
-            <Icon
-              name={isSelected ? 'material:check-circle' : 'material:checkbox-blank-circle-outline'}
-              size={24}
-              color={isSelected ? colors.primary : colors.secondaryText}
-            />
-          }
-          hasChevron={false}
-          onPress={() => toggleCircuit(controllerId)}
+          onToggle={() => toggleCircuit(controllerId)}
         />
       </ListGroupItem>
     );

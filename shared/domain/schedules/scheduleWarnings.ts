@@ -1,4 +1,4 @@
-import { hasAnyWord } from '../circuits/circuitName';
+import { isPoolCirculation } from '../circuits/circulation';
 import type { Control } from '../circuits/control';
 import { findBody, type ControllerState } from '../controllerState';
 import { isOverlapping, mergeIntervals, type TimeInterval } from '../time/timeInterval';
@@ -14,9 +14,6 @@ export type ScheduleWarning =
 /** Recurring schedules repeat weekly, so any week that begins on a Monday gives the same warnings. */
 const MONDAY_MS = Date.UTC(2024, 0, 1);
 
-/** A variable-speed pump is often run by generic circuits such as "Pool High" or "Low Speed". */
-const PUMP_WORDS = ['pool', 'pump', 'filter', 'speed', 'filtration', 'pompe', 'bomba', 'filtro'];
-
 /**
  * Returns no warning without a recurring schedule, because such a pool may run from the pump's own timer, nor when an
  * unrecognized record, such as one that ends at sunset, may run the circulation.
@@ -27,7 +24,10 @@ export function listScheduleWarnings(
   state: ControllerState,
 ): ScheduleWarning[] {
   const recurringSchedules = schedules.filter((schedule) => schedule.kind === 'recurring');
-  const circulationControls = controls.filter((control) => isCirculationControl(control, state));
+  const circulationControls = controls.filter(
+    (control) =>
+      isPoolCirculation(control, state) || (control.category === 'spa' && !findBody(state, 'pool')),
+  );
   const possibleCircuitIds = [
     UNKNOWN_CIRCUIT_ID,
     ...circulationControls.flatMap(({ circuitIds }) => circuitIds),
@@ -61,20 +61,6 @@ export function listScheduleWarnings(
     });
   const warnings: ScheduleWarning[] = [{ type: 'noCirculation', days: idleDays }, ...cleanerWarnings];
   return warnings.filter(({ days }) => days.length > 0);
-}
-
-function isCirculationControl(control: Control, state: ControllerState): boolean {
-  switch (control.category) {
-    case 'pool':
-      return true;
-    case 'spa':
-      return state.hasDualSetpoints || !findBody(state, 'pool');
-    default:
-      return (
-        control.category === 'generic' &&
-        hasAnyWord(`${control.alias ?? ''} ${control.controllerName}`, PUMP_WORDS)
-      );
-  }
 }
 
 function filterDays(predicate: (day: TimeInterval) => boolean): Weekday[] {

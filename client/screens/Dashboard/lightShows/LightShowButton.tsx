@@ -1,17 +1,16 @@
 import { Icon } from '@/components/Icon';
 import { SpringPressable } from '@/components/SpringPressable';
-import { COLOR_RING_GRADIENT } from '@/constants/lightShowColors';
+import { LIGHT_SHOW_ACCENT_GRADIENT } from '@/constants/lightShowColors';
 import { RADII, SIZES } from '@/constants/theme';
 import { useCanControl } from '@/hooks/useConnection';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LightShowSheet } from './LightShowSheet';
 
-const RING_SIZE = 30;
-const RING_WIDTH = 2.5;
+const DISC_SIZE = 30;
 
 export function LightShowButton(): ReactElement {
   const t = useTranslate();
@@ -28,14 +27,12 @@ export function LightShowButton(): ReactElement {
         style={styles.button}
       >
         <LinearGradient
-          colors={COLOR_RING_GRADIENT}
+          colors={LIGHT_SHOW_ACCENT_GRADIENT}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 1 }}
-          style={styles.ring}
+          style={styles.disc}
         >
-          <View style={[styles.center, { backgroundColor: colors.surface }]}>
-            <Icon name="material:palette" size={16} color={colors.text} />
-          </View>
+          <Icon name="material:palette" size={16} color={colors.onFill} />
         </LinearGradient>
       </SpringPressable>
       <LightShowSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
@@ -50,6 +47,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  ring: { width: RING_SIZE, height: RING_SIZE, padding: RING_WIDTH, borderRadius: RADII.full },
-  center: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
 });

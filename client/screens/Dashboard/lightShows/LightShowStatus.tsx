@@ -2,7 +2,7 @@ import { Banner } from '@/components/Banner';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
-import { COLOR_RING_GRADIENT } from '@/constants/lightShowColors';
+import { LIGHT_SHOW_ACCENT_GRADIENT } from '@/constants/lightShowColors';
 import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useValueAnnouncement } from '@/hooks/useAnnouncement';
 import { useConnection } from '@/hooks/useConnection';
@@ -49,7 +49,7 @@ export function LightShowStatus(): ReactElement {
         <View>
           <ListRow icon="material:palette" tone="light" title={title} subtitle={t('lights:changeHint')} />
           {progress === null ? null : (
-            <ProgressBar label={title} progress={progress} gradient={COLOR_RING_GRADIENT} />
+            <ProgressBar label={title} progress={progress} gradient={LIGHT_SHOW_ACCENT_GRADIENT} />
           )}
         </View>
       </ListGroup>
