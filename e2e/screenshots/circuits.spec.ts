@@ -14,6 +14,9 @@ test('list, alias and assignment', async ({ page, simulator, openConnectedApp, s
   await page.getByRole('textbox', { name: 'Name' }).fill('Waterfall');
   await saveScreenshots('circuits-expanded', { variants: ALL_VARIANTS, isFullHeight: true });
 
+  await page.getByRole('textbox', { name: 'Name' }).fill('Fountain');
+  await saveScreenshots('circuits-alias-duplicate');
+
   await page.getByRole('textbox', { name: 'Name' }).fill('Waterfall by the big rocks');
   await saveScreenshots('circuits-alias-too-long', { isFullHeight: true });
 

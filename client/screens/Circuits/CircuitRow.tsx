@@ -1,34 +1,33 @@
-import { ControlIcon } from '@/components/ControlIcon';
-import { Icon } from '@/components/Icon';
+import { CATEGORY_TONES, ControlIcon } from '@/components/ControlIcon';
 import { ListGroupItem } from '@/components/ListGroupItem';
 import { ListRow } from '@/components/ListRow';
-import { SwitchButton } from './SwitchButton';
 import { SPACING } from '@/constants/theme';
 import type { NamedControl } from '@/hooks/useControls';
 import { useControlSwitch } from '@/hooks/useControlSwitch';
+import { useIsLargeText } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useServices';
-import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AliasField } from './AliasField';
 import { CircuitOptions } from './CircuitOptions';
+import { SwitchButton } from './SwitchButton';
 
-const VISIBILITY_ICON_SIZE = 16;
-
-interface CircuitRowProps {
+export interface CircuitRowProps {
+  rowKey: string;
   control: NamedControl;
   index: number;
   rowCount: number;
   isExpanded: boolean;
   unsavedText: string | undefined;
-  onToggleExpanded(key: string): void;
-  onUnsavedTextChange(controlId: string, text: string | undefined): void;
+  onToggleExpanded(rowKey: string): void;
+  onUnsavedTextChange(rowKey: string, text: string | undefined): void;
 }
 
 /** Compares its props by value, because a change to one circuit rebuilds every control. */
 export const CircuitRow = memo(function CircuitRow({
+  rowKey,
   control,
   index,
   rowCount,
@@ -38,55 +37,43 @@ export const CircuitRow = memo(function CircuitRow({
   onUnsavedTextChange,
 }: CircuitRowProps): ReactElement {
   const t = useTranslate();
-  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { watchBridge } = useServices();
   const { isOn, isPending, isDisabled, statusText, toggle } = useControlSwitch(control);
-  const isOnWatch = control.showOnWatch && watchBridge.isSupported;
+  const isRunning = isOn && !isDisabled;
+  const placement = getPlacement(control.showOnDashboard, control.showOnWatch && watchBridge.isSupported);
   const detail =
     control.name === control.controllerName ? statusText : `${control.controllerName} · ${statusText}`;
-  const subtitle = unsavedText !== undefined && !isExpanded ? t('circuits:alias.unsaved') : detail;
-  const labelParts = [
-    control.name,
-    subtitle,
-    control.showOnDashboard && t('circuits:row.onDashboard'),
-    isOnWatch && t('circuits:row.onWatch'),
+  const lines = [
+    unsavedText !== undefined && !isExpanded ? t('circuits:alias.unsaved') : detail,
+    t(`circuits:placement.${placement}`),
   ];
-  const visibilityIcons = (
-    <View style={styles.visibilityIcons}>
-      {control.showOnDashboard && (
-        <Icon name="home" size={VISIBILITY_ICON_SIZE} color={colors.secondaryText} />
-      )}
-      {isOnWatch && <Icon name="watch" size={VISIBILITY_ICON_SIZE} color={colors.secondaryText} />}
-    </View>
-  );
 
   return (
     <ListGroupItem index={index} count={rowCount}>
-      <View style={styles.header}>
-        <View style={styles.summary}>
+      <View style={!isLargeText && styles.header}>
+        <View style={!isLargeText && styles.summary}>
           <ListRow
             title={control.name}
-            subtitle={subtitle}
-            leading={<ControlIcon category={control.category} isActive={isOn && !isDisabled} />}
-            trailing={isExpanded ? undefined : visibilityIcons}
-            hasChevron={!isExpanded}
-            onPress={() => onToggleExpanded(control.role ?? control.controlId)}
-            aria-label={labelParts.filter(Boolean).join(', ')}
+            subtitle={lines.join('\n')}
+            leading={<ControlIcon category={control.category} isActive={isRunning} isSolid={isRunning} />}
+            hasChevron={false}
+            onPress={() => onToggleExpanded(rowKey)}
+            aria-label={[control.name, ...lines].join(', ')}
             aria-expanded={isExpanded}
             accessibilityHint={t('circuits:row.expandHint')}
           />
         </View>
-        {isExpanded && (
-          <View style={styles.switch}>
-            <SwitchButton
-              label={control.name}
-              isOn={isOn}
-              isPending={isPending}
-              isDisabled={isDisabled}
-              onChange={toggle}
-            />
-          </View>
-        )}
+        <View style={isLargeText ? styles.stackedSwitch : styles.switch}>
+          <SwitchButton
+            label={control.name}
+            isOn={isOn}
+            tone={CATEGORY_TONES[control.category]}
+            isPending={isPending}
+            isDisabled={isDisabled}
+            onChange={toggle}
+          />
+        </View>
       </View>
       {isExpanded && (
         <>
@@ -94,7 +81,7 @@ export const CircuitRow = memo(function CircuitRow({
             <AliasField
               control={control}
               unsavedText={unsavedText}
-              onUnsavedTextChange={onUnsavedTextChange}
+              onUnsavedTextChange={(text) => onUnsavedTextChange(rowKey, text)}
             />
           </View>
           <CircuitOptions control={control} />
@@ -104,10 +91,17 @@ export const CircuitRow = memo(function CircuitRow({
   );
 }, isEqual);
 
+function getPlacement(isOnDashboard: boolean, isOnWatch: boolean): 'both' | 'dashboard' | 'watch' | 'none' {
+  if (isOnDashboard) {
+    return isOnWatch ? 'both' : 'dashboard';
+  }
+  return isOnWatch ? 'watch' : 'none';
+}
+
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1 },
   switch: { paddingRight: SPACING.lg },
-  visibilityIcons: { flexDirection: 'row', gap: SPACING.sm },
+  stackedSwitch: { alignItems: 'flex-end', paddingRight: SPACING.lg, paddingBottom: SPACING.sm },
   aliasField: { paddingHorizontal: SPACING.lg },
 });

@@ -1,4 +1,4 @@
-import { SIZES } from '@/constants/theme';
+import { SIZES, type Tone } from '@/constants/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SpringPressable } from '@/components/SpringPressable';
@@ -7,6 +7,7 @@ import { SwitchIndicator } from '@/components/SwitchIndicator';
 interface SwitchButtonProps {
   label: string;
   isOn: boolean;
+  tone: Tone;
   onChange(isOn: boolean): void;
   isPending?: boolean;
   isDisabled?: boolean;
@@ -16,6 +17,7 @@ interface SwitchButtonProps {
 export function SwitchButton({
   label,
   isOn,
+  tone,
   onChange,
   isPending,
   isDisabled,
@@ -31,7 +33,7 @@ export function SwitchButton({
       onPress={() => onChange(!isOn)}
       style={styles.button}
     >
-      <SwitchIndicator isOn={isOn} isPending={isPending} isMuted={isDisabled} />
+      <SwitchIndicator isOn={isOn} tone={tone} isPending={isPending} isMuted={isDisabled} />
     </SpringPressable>
   );
 }

@@ -35,3 +35,7 @@ export function parseAlias(text: string): ParsedAlias {
   const isTooLong = characterCount > MAX_ALIAS_LENGTH || alias.length > MAX_ALIAS_CODE_UNIT_COUNT;
   return { alias, characterCount, isTooLong };
 }
+
+export function isSameName(firstName: string, secondName: string): boolean {
+  return firstName.toLowerCase() === secondName.toLowerCase();
+}
