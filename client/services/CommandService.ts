@@ -45,9 +45,8 @@ export class CommandService {
   /** Returns the result of each of `action.writes`, in their order. */
   sendAction(action: Action, origin: CommandOrigin): Promise<WriteResult>[] {
     action.writes.forEach((write) => this.tracker.recordQueued(write));
-    return this.controller
-      .sendAction(action, (write) => ({ beforeWrite: () => this.prepareWrite(write) }))
-      .map((result, index) => this.reportResult(action.writes[index]!, result, origin));
+    const results = this.controller.sendAction(action, (write) => this.prepareWrite(write));
+    return [...results].map(([write, result]) => this.reportResult(write, result, origin));
   }
 
   switchControl(control: Control, isOn: boolean): Promise<WriteResult[]> {

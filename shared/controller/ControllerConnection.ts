@@ -179,13 +179,16 @@ export class ControllerConnection {
   }
 
   /** Returns the result of each of `action.writes`, in their order. None rejects. */
-  sendAction(action: Action, getOptions?: (write: QueuedWrite) => WriteOptions): Promise<WriteResult>[] {
-    const pendingWrites: PendingWrite[] = [];
+  sendAction(
+    action: Action,
+    beforeWrite: (write: QueuedWrite) => Promise<void>,
+  ): Map<QueuedWrite, Promise<WriteResult>> {
+    const added = new Map<QueuedWrite, PendingWrite>();
     for (const write of action.writes) {
-      const prerequisites = action.onFailure === 'cancelRest' ? [...pendingWrites] : [];
-      pendingWrites.push(this.addWrite(write, { ...getOptions?.(write), prerequisites }));
+      const prerequisites = action.onFailure === 'cancelRest' ? [...added.values()] : [];
+      added.set(write, this.addWrite(write, { prerequisites, beforeWrite: () => beforeWrite(write) }));
     }
-    return pendingWrites.map(({ result }) => result);
+    return new Map([...added].map(([write, { result }]) => [write, result]));
   }
 
   /** Rejects with 'offline' without a connection. */

@@ -2,7 +2,7 @@ import { createServices } from '@/services/createServices';
 import type { Platform } from '@/services/Platform';
 import type { TcpSocket } from '@shared/controller/transport';
 
-/** Starts the app's services on `platform`. After `forceQuit` they reach no storage, notifier or TCP socket. */
+/** Starts the app's services on `platform`. After `forceQuit` they reach no storage, notifier or adapter. */
 export function launchProcess(platform: Platform) {
   let isRunning = true;
   const sockets: TcpSocket[] = [];
@@ -18,6 +18,10 @@ export function launchProcess(platform: Platform) {
     storage: guardMethods(platform.storage),
     secureStorage: guardMethods(platform.secureStorage),
     notifier: guardMethods(platform.notifier),
+    http: new Proxy(platform.http, {
+      get: (http, name) =>
+        !isRunning && name === 'request' ? createPendingPromise : Reflect.get(http, name),
+    }),
     checkLocalNetworkPermission: () => platform.checkLocalNetworkPermission(),
     async connectTcp(...connectArguments) {
       const socket = await (isRunning ? platform.connectTcp(...connectArguments) : createPendingPromise());

@@ -61,13 +61,13 @@ export class ConnectionService {
     }
   }
 
-  /** Opens the connection in the foreground, and closes it in the background or without a config. */
+  /** Opens the connection in the foreground, and closes it, after its writes, in the background or without a config. */
   applyAppState(): void {
     const { platform, stores } = this.context;
     if (platform.appState.isForeground() && stores.config.getState().config) {
       this.controller.start();
     } else {
-      this.controller.stop();
+      this.controller.stopAfterWrites();
     }
   }
 
