@@ -57,6 +57,20 @@ export function describeWrite(write: Write, context: WriteTextContext): WriteTex
         unchanged: t('writes:eggTimer.unchanged', { name }),
       };
     }
+    case 'setChlorinator':
+      return {
+        name: t('equipment:chlorinator.name'),
+        confirmed: t('equipment:chlorinator.confirmed'),
+        unchanged: t('equipment:chlorinator.unchanged'),
+      };
+    case 'setPumpSpeed': {
+      const name = getCircuitName(write.change.preset.circuitId, context);
+      return {
+        name: t('equipment:preset.name', { name }),
+        confirmed: t('equipment:preset.confirmed', { name }),
+        unchanged: t('equipment:preset.unchanged', { name }),
+      };
+    }
     case 'createSchedule':
       return {
         ...describeScheduleWrite('save', write.definition.circuitId, context),

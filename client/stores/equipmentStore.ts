@@ -1,5 +1,5 @@
 import type { ControllerErrorCode } from '@shared/controller/ControllerError';
-import type { EquipmentReadings } from '@shared/domain/equipment';
+import type { EquipmentReadings } from '@shared/domain/equipment/equipmentReadings';
 import type { StoreDefinition } from './StoreDefinition';
 
 /** Both are null until the first read has ended. */

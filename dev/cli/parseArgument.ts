@@ -10,6 +10,21 @@ export function parseInteger(parameter: string, text = ''): number {
   return Number(digits);
 }
 
+/** Accepts "2400", "2,400" and "2400 rpm". `unit` is null when `text` names none of `units`. */
+export function parseQuantity(
+  parameter: string,
+  text = '',
+  units: string[],
+): { value: number; unit: string | null } {
+  const [, digits = '', unitText = ''] =
+    /^(\d{1,3}(?:[, ]\d{3})+|\d{1,9}) *(\D*)$/.exec(normalizeTypedText(text)) ?? [];
+  const unit = units.find((candidate) => isSameKeyword(candidate, unitText)) ?? null;
+  if (digits === '' || (unit === null && unitText !== '')) {
+    throw new UsageError(`${parameter} must be a whole number, not "${text}"`);
+  }
+  return { value: Number(digits.replace(/\D/g, '')), unit };
+}
+
 /** Accepts "102", "102.0", "102F", "39 °C" and "102 degrees". `unit` is null when `text` names none. */
 export function parseTemperature(text = ''): { targetTemp: number; unit: TemperatureUnit | null } {
   // Normalization turns the ordinal indicator, which is often typed for a degree sign, into "o".

@@ -26,7 +26,7 @@ import {
 import { TEST_LOGIN } from './testLogin';
 import { Timers } from './Timers';
 
-export { DAY, EQUIPMENT_FLAG, HEAT_MODE, SCHEDULE_FLAG } from './equipment/Equipment';
+export { ALARM_FLAG, DAY, EQUIPMENT_FLAG, HEAT_MODE, SCHEDULE_FLAG } from './equipment/Equipment';
 export { CIRCUIT, type Scenario } from './equipment/scenarios';
 export type { Fault } from './faults';
 export { MESSAGE } from './screenlogic/wire';

@@ -2,7 +2,10 @@ import type { AdapterInfo } from '../domain/adapter';
 import type { EggTimer } from '../domain/circuits/eggTimer';
 import type { Command } from '../domain/command';
 import type { ControllerSnapshot } from '../domain/controllerState';
-import type { EquipmentReadings } from '../domain/equipment';
+import type { ChemistryAlarm } from '../domain/equipment/chemistry';
+import type { ChlorinatorSettings } from '../domain/equipment/chlorinator';
+import type { EquipmentReadings } from '../domain/equipment/equipmentReadings';
+import type { PumpUnit } from '../domain/equipment/pump';
 import type { HistoryRecords } from '../domain/history/history';
 import type { LightShow } from '../domain/lightShow';
 import type { ScheduleDefinition, ScheduleList } from '../domain/schedules/schedule';
@@ -27,8 +30,19 @@ export interface ControllerReader {
   readClock(): Promise<ControllerClock>;
   /** A refused or invalid reading becomes null; it neither rejects nor closes the connection. */
   readEquipment(): Promise<EquipmentReadings>;
+  /** The alarms of `readEquipment`, in one request. */
+  readChemistryAlarms(): Promise<ChemistryAlarm[]>;
+  /** Rejects with 'equipmentNotInstalled', or with 'notReady' when a value is unknown. */
+  readChlorinatorSettings(): Promise<ChlorinatorSettings>;
   /** `range` is up to a week of wall-clock time. Takes up to 30 s, and a failure leaves the connection open. */
   readHistory(range: TimeInterval): Promise<HistoryRecords>;
+}
+
+export interface PumpPresetWrite {
+  pumpNumber: number;
+  presetIndex: number;
+  value: number;
+  unit: PumpUnit;
 }
 
 /**
@@ -50,6 +64,8 @@ export interface ControllerWriter {
   writeClock(clock: { time: WallClockTime; adjustsForDst: boolean }): Promise<void>;
   startLightShow(lightShow: LightShow): Promise<void>;
   cancelDelays(): Promise<void>;
+  writeChlorinator(settings: ChlorinatorSettings): Promise<void>;
+  writePumpPreset(preset: PumpPresetWrite): Promise<void>;
 }
 
 /** One open connection to an adapter. Every method rejects with a ControllerError, within a bounded time. */

@@ -31,6 +31,10 @@ export const CONTROLLER_ERROR_CODES = [
   'cancelled',
   'expired',
   'notConfirmed',
+  // Equipment
+  'equipmentNotInstalled',
+  'valueOutOfRange',
+  'presetChanged',
   // Schedules
   'invalidSchedule',
   'scheduleSlotsFull',

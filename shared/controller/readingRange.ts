@@ -1,4 +1,5 @@
-import type { ChemistryReading } from '../domain/equipment';
+import type { ChemistryReading } from '../domain/equipment/chemistry';
+import { MAX_OUTPUT_PERCENT, MAX_SUPER_CHLORINATION_HOURS } from '../domain/equipment/chlorinator';
 import type { TargetLimits } from '../domain/target';
 import type { TemperatureUnit } from '../domain/temperature';
 import { isSettableYear } from '../domain/time/clockSync';
@@ -25,7 +26,8 @@ const READING_RANGES = {
   powerWatts: [0, 10_000],
   flowGpm: [0, 254],
   saltPpm: [1, 12_750],
-  outputPercent: [0, 100],
+  outputPercent: [0, MAX_OUTPUT_PERCENT],
+  superChlorinationHours: [0, MAX_SUPER_CHLORINATION_HOURS],
   ph: [0.01, 14],
   orpMillivolts: [1, 2_000],
 } as const;

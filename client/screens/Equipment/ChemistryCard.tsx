@@ -3,13 +3,12 @@ import { CHART_COLORS, RADII } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { ChemistryReading } from '@shared/domain/equipment';
 import {
-  classifyChemistry,
+  classifyLevel,
   getRangePosition,
   USUAL_RANGES,
-  type ChemistryQuantity,
-} from '@shared/domain/equipmentRules';
+  type ChemistryReading,
+} from '@shared/domain/equipment/chemistry';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeviceCard } from './DeviceCard';
@@ -25,7 +24,7 @@ const LEVEL_APPEARANCES = {
 } as const;
 
 interface ChemistryCardProps {
-  quantity: ChemistryQuantity;
+  quantity: keyof ChemistryReading;
   reading: ChemistryReading;
 }
 
@@ -37,7 +36,7 @@ export function ChemistryCard({ quantity, reading }: ChemistryCardProps): ReactE
   if (value === null) {
     return null;
   }
-  const level = classifyChemistry(quantity, value);
+  const level = classifyLevel(quantity, value);
   const range = t('equipment:chemistry.range', {
     minimum: formatters.formatNumber(USUAL_RANGES[quantity].minimum),
     maximum: formatters.formatNumber(USUAL_RANGES[quantity].maximum),

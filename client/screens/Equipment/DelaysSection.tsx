@@ -6,7 +6,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { usePendingWrite } from '@/hooks/usePendingWrite';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { DelayKind } from '@shared/domain/equipment';
+import type { DelayKind } from '@shared/domain/equipment/equipmentReadings';
 import type { ReactElement } from 'react';
 
 export function DelaysSection({ delays }: { delays: DelayKind[] }): ReactElement {

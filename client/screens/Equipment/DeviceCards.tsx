@@ -1,6 +1,7 @@
 import { Badge } from '@/components/Badge';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { ChlorinatorReading, PumpReading } from '@shared/domain/equipment';
+import type { ChlorinatorReading } from '@shared/domain/equipment/chlorinator';
+import type { PumpReading } from '@shared/domain/equipment/pump';
 import type { ReactElement } from 'react';
 import { DeviceCard } from './DeviceCard';
 import { ReadingList } from './ReadingList';

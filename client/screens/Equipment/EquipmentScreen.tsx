@@ -9,7 +9,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useFocusEffect } from '@react-navigation/native';
-import { hasAnyReading } from '@shared/domain/equipmentRules';
+import { hasAnyReading } from '@shared/domain/equipment/equipmentReadings';
 import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ChemistryCard } from './ChemistryCard';

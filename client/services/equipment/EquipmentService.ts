@@ -6,7 +6,7 @@ import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import { POLL_INTERVAL_MS, type ControllerConnection } from '@shared/controller/ControllerConnection';
 import { toControllerError } from '@shared/controller/ControllerError';
 import { StatusPoller } from '@shared/controller/StatusPoller';
-import { omitUnreadDevices } from '@shared/domain/equipmentRules';
+import { omitUnreadDevices } from '@shared/domain/equipment/equipmentReadings';
 
 /** Reads the pumps, the chlorinator, the chemistry and the delays, but only for a screen that shows them. */
 export class EquipmentService {

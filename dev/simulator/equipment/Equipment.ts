@@ -30,6 +30,16 @@ export const EQUIPMENT_FLAG = {
   firstPump: 0x10,
   intelliChem: 0x8000,
 } as const;
+export const ALARM_FLAG = {
+  noFlow: 0x01,
+  phHigh: 0x02,
+  phLow: 0x04,
+  orpHigh: 0x08,
+  orpLow: 0x10,
+  phTankEmpty: 0x20,
+  orpTankEmpty: 0x40,
+  probeFault: 0x80,
+} as const;
 export const DAY = { mon: 1, tue: 2, wed: 4, thu: 8, fri: 16, sat: 32, sun: 64, all: 127 } as const;
 export const SCHEDULE_FLAG = { runOnce: 0x1, applySetpoint: 0x2 } as const;
 
@@ -84,6 +94,13 @@ export interface ScheduleRecord {
   heatSetpoint: number;
 }
 
+export interface SimulatedPreset {
+  /** A circuit id minus CIRCUIT_ID_OFFSET, or a condition from 128. */
+  deviceId: number;
+  value: number;
+  unit: 'rpm' | 'gpm';
+}
+
 export interface Equipment {
   controllerType: number;
   hardwareType: number;
@@ -103,7 +120,16 @@ export interface Equipment {
   bodies: SimulatedBody[];
   circuits: SimulatedCircuit[];
   schedules: ScheduleRecord[];
-  chlorinator: { saltPpm: number; poolOutputPercent: number; spaOutputPercent: number };
+  chlorinator: {
+    saltPpm: number;
+    poolOutputPercent: number;
+    spaOutputPercent: number;
+    superChlorinationEndsAtMs: number;
+  };
+  /** By pump index, then by preset index. */
+  pumpPresets: SimulatedPreset[][];
+  /** A mask of ALARM_FLAG values. */
+  alarmFlags: number;
   chemistry: { ph: number; orpMillivolts: number };
   /** The latest light command. */
   lightCommand: number | null;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../shared/domain/time/timeUnits';
 import type { SimulatorContext, WritePath } from '../SimulatorContext';
 import type { CancelTimer } from '../Timers';
 import { finishDelays, getSwitchDelay, listColorLights, switchCircuit } from './circuitRules';
@@ -78,6 +79,16 @@ export class WriteHandler {
             eggTimerMinutes: write.minutes,
           });
         }, 'eggTimers');
+      case 'setChlorinator':
+        return controller.update(({ chlorinator }) => {
+          chlorinator.poolOutputPercent = write.poolOutputPercent;
+          chlorinator.spaOutputPercent = write.spaOutputPercent;
+          chlorinator.superChlorinationEndsAtMs = write.isSuper ? Date.now() + write.hours * HOUR_MS : 0;
+        });
+      case 'setPumpPreset':
+        return controller.update(({ pumpPresets }) => {
+          assignIfPresent(pumpPresets[write.pumpIndex]?.[write.presetIndex], write.speed);
+        });
       case 'addSchedule':
       case 'setSchedule':
         this.pendingScheduleIds.delete(write.record.id);

@@ -1,7 +1,15 @@
-import { EQUIPMENT_FLAG, hasEquipmentFlag, type Equipment } from './Equipment';
-import { isCirculating } from './water';
+import {
+  CIRCUIT_ID_OFFSET,
+  EQUIPMENT_FLAG,
+  findSimulatedCircuit,
+  hasEquipmentFlag,
+  type Equipment,
+} from './Equipment';
 
 export const MAX_PUMP_COUNT = 8;
+
+/** Flow is proportional to speed, and power to its cube. */
+const REFERENCE = { rpm: 2350, watts: 860, gallonsPerMinute: 48 };
 
 export interface PumpReading {
   isRunning: boolean;
@@ -10,20 +18,22 @@ export interface PumpReading {
   gallonsPerMinute: number;
 }
 
-const STOPPED: PumpReading = { isRunning: false, watts: 0, rpm: 0, gallonsPerMinute: 0 };
-const READING_BY_BODY = {
-  pool: { isRunning: true, watts: 860, rpm: 2350, gallonsPerMinute: 48 },
-  spa: { isRunning: true, watts: 1640, rpm: 2950, gallonsPerMinute: 66 },
-};
-
 export function listPumpIndexes(equipment: Equipment): number[] {
   return Array.from({ length: MAX_PUMP_COUNT }, (_, pumpIndex) => pumpIndex).filter((pumpIndex) =>
     hasEquipmentFlag(equipment, EQUIPMENT_FLAG.firstPump << pumpIndex),
   );
 }
 
-/** Pump 0 is the filter pump; the others never run. */
+/** A pump runs at the highest preset whose circuit is on. Presets for conditions have no effect. */
 export function readPump(equipment: Equipment, pumpIndex: number): PumpReading {
-  const body = equipment.bodies.find((candidate) => isCirculating(equipment, candidate));
-  return pumpIndex === 0 && body ? READING_BY_BODY[body.kind] : STOPPED;
+  const speedRatios = (equipment.pumpPresets[pumpIndex] ?? [])
+    .filter(({ deviceId }) => findSimulatedCircuit(equipment, deviceId + CIRCUIT_ID_OFFSET)?.isOn)
+    .map(({ value, unit }) => value / (unit === 'rpm' ? REFERENCE.rpm : REFERENCE.gallonsPerMinute));
+  const speedRatio = Math.max(0, ...speedRatios);
+  return {
+    isRunning: speedRatio > 0,
+    watts: Math.round(REFERENCE.watts * speedRatio ** 3),
+    rpm: Math.round(REFERENCE.rpm * speedRatio),
+    gallonsPerMinute: Math.round(REFERENCE.gallonsPerMinute * speedRatio),
+  };
 }

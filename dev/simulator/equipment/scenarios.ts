@@ -1,5 +1,6 @@
 import {
   CIRCUIT_FUNCTION,
+  CIRCUIT_ID_OFFSET,
   CIRCUIT_INTERFACE,
   DAY,
   DEFAULT_EGG_TIMER_MINUTES,
@@ -24,6 +25,8 @@ export const CIRCUIT = {
   spaLight: 506,
   fountain: 507,
 } as const;
+
+const FREEZE_DEVICE_ID = 132;
 
 const EXTRA_CIRCUIT_NAMES = [
   'Deck Jets',
@@ -139,7 +142,16 @@ function createEasyTouch(): Equipment {
         flags: SCHEDULE_FLAG.runOnce,
       }),
     ],
-    chlorinator: { saltPpm: 3200, poolOutputPercent: 50, spaOutputPercent: 10 },
+    chlorinator: { saltPpm: 3200, poolOutputPercent: 50, spaOutputPercent: 10, superChlorinationEndsAtMs: 0 },
+    pumpPresets: [
+      [
+        { deviceId: CIRCUIT.pool - CIRCUIT_ID_OFFSET, value: 2350, unit: 'rpm' },
+        { deviceId: CIRCUIT.spa - CIRCUIT_ID_OFFSET, value: 2950, unit: 'rpm' },
+        { deviceId: CIRCUIT.fountain - CIRCUIT_ID_OFFSET, value: 55, unit: 'gpm' },
+        { deviceId: FREEZE_DEVICE_ID, value: 1000, unit: 'rpm' },
+      ],
+    ],
+    alarmFlags: 0,
     chemistry: { ph: 7.5, orpMillivolts: 720 },
     lightCommand: null,
   };
@@ -181,6 +193,9 @@ function createPoolOnly(): Equipment {
     modelName: 'EasyTouch2 8P',
     bodies: base.bodies.filter((body) => body.kind === 'pool'),
     circuits: base.circuits.filter((circuit) => !spaCircuitIds.includes(circuit.id)),
+    pumpPresets: base.pumpPresets.map((presets) =>
+      presets.filter(({ deviceId }) => !spaCircuitIds.includes(deviceId + CIRCUIT_ID_OFFSET)),
+    ),
   };
 }
 

@@ -9,8 +9,10 @@ import {
 } from '../equipment/Equipment';
 import { createCircuit } from '../equipment/scenarios';
 import { hasSharedPump, isBodyOn } from '../equipment/water';
+import { getSuperChlorinationHours } from '../equipment/waterCare';
 import type { WriteHandler } from '../equipment/WriteHandler';
 import type { SimulatorContext } from '../SimulatorContext';
+import { CHLORINATOR_ID, describeChlorinator } from './describeReadings';
 import {
   BODY_IDS,
   describeBody,
@@ -33,6 +35,8 @@ const MAX_BYTE_VALUE = 255;
 export class NjspcCommands {
   /** The clock that njsPC reports minus the controller's. */
   reportedClockErrorMs = 0;
+  /** The hours that the latest super-chlorination began with. */
+  private superChlorHours = 8;
   private isBodyWriteInFlight = false;
 
   constructor(
@@ -99,6 +103,29 @@ export class NjspcCommands {
     }
     await this.forwardWrite({ type: 'lightCommand', command: entry.command });
     return describeLightGroup(this.controller.getEquipment());
+  }
+
+  async setChlorinator({
+    id,
+    poolSetpoint,
+    spaSetpoint,
+    superChlor,
+    superChlorHours,
+  }: RequestBody): Promise<object> {
+    if (id !== CHLORINATOR_ID) {
+      throw new NjspcError('InvalidEquipmentId', `chlorinator id ${String(id)} would add a chlorinator`);
+    }
+    const equipment = this.controller.getEquipment();
+    // Defect: a request without hours restarts a running super-chlorination.
+    this.superChlorHours = Number(superChlorHours ?? this.superChlorHours);
+    await this.forwardWrite({
+      type: 'setChlorinator',
+      poolOutputPercent: Number(poolSetpoint ?? equipment.chlorinator.poolOutputPercent),
+      spaOutputPercent: Number(spaSetpoint ?? equipment.chlorinator.spaOutputPercent),
+      isSuper: Boolean(superChlor ?? getSuperChlorinationHours(equipment) > 0),
+      hours: this.superChlorHours,
+    });
+    return describeChlorinator(equipment);
   }
 
   async cancelDelay(): Promise<object> {

@@ -123,6 +123,8 @@ export class NjspcServer {
         return this.commands.setSetpoint(body);
       case 'PUT /state/body/heatMode':
         return this.commands.setHeatMode(body);
+      case 'PUT /state/chlorinator':
+        return this.commands.setChlorinator(body);
       case 'PUT /state/cancelDelay':
         return this.commands.cancelDelay();
       case 'PUT /config/dateTime':

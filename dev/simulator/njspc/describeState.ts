@@ -9,9 +9,9 @@ import {
   type SimulatedBody,
   type SimulatedCircuit,
 } from '../equipment/Equipment';
-import { listPumpIndexes, readPump } from '../equipment/pumps';
 import { getHeatStatus, hasSharedPump, isBodyOn, SHORTED_SENSOR_READING } from '../equipment/water';
 import type { Fault } from '../faults';
+import { describeReadings } from './describeReadings';
 import { createEnumeration, describeCircuitType, LIGHT_THEMES, listHeatModes } from './enumerations';
 
 export const LIGHT_GROUP_ID = 192;
@@ -110,33 +110,6 @@ export function describeDelays(equipment: Equipment): { delay: object; delays: o
   return {
     delay,
     delays: [{ id: 1, type: delay.name, message: `${delay.desc} in progress`, canCancel: true }],
-  };
-}
-
-function describeReadings(equipment: Equipment, faults: Set<Fault>): object {
-  const status = createEnumeration(0, 'ok');
-  const { saltPpm, poolOutputPercent, spaOutputPercent } = equipment.chlorinator;
-  const chlorinator = {
-    id: 1,
-    name: 'IntelliChlor',
-    isActive: true,
-    status,
-    saltLevel: saltPpm,
-    poolSetpoint: poolOutputPercent,
-    spaSetpoint: spaOutputPercent,
-    superChlor: false,
-  };
-  return {
-    pumps: listPumpIndexes(equipment).map((pumpIndex) => {
-      const { isRunning, rpm, watts, gallonsPerMinute } = readPump(equipment, pumpIndex);
-      const values = { command: isRunning ? 10 : 4, rpm, watts, flow: gallonsPerMinute };
-      const identity = { id: pumpIndex + 1, name: 'IntelliFlo VSF', type: createEnumeration(64, 'vsf') };
-      return { ...identity, isActive: true, status, ...(faults.has('invalidPumpReading') ? {} : values) };
-    }),
-    chlorinators: hasEquipmentFlag(equipment, EQUIPMENT_FLAG.chlorinator) ? [chlorinator] : [],
-    chemControllers: hasEquipmentFlag(equipment, EQUIPMENT_FLAG.intelliChem)
-      ? [{ id: 1, ph: { level: equipment.chemistry.ph }, orp: { level: equipment.chemistry.orpMillivolts } }]
-      : [],
   };
 }
 

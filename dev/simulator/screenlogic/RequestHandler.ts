@@ -108,6 +108,21 @@ export class RequestHandler {
         return { type: 'setClock', time: payload.readDateTime(), adjustsForDst: payload.readUint32() !== 0 };
       case MESSAGE.setEggTimer:
         return { type: 'setEggTimer', circuitId: this.readCircuitId(payload), minutes: payload.readUint32() };
+      case MESSAGE.setChlorinator:
+        return {
+          type: 'setChlorinator',
+          poolOutputPercent: payload.readUint32(),
+          spaOutputPercent: payload.readUint32(),
+          isSuper: payload.readUint32() !== 0,
+          hours: payload.readUint32(),
+        };
+      case MESSAGE.setPumpPreset:
+        return {
+          type: 'setPumpPreset',
+          pumpIndex: payload.readUint32(),
+          presetIndex: payload.readUint32(),
+          speed: { value: payload.readUint32(), unit: payload.readUint32() === 1 ? 'rpm' : 'gpm' },
+        };
       case MESSAGE.addSchedule:
         return { type: 'addSchedule', record: this.createUnfilledRecord(payload.readUint32()) };
       case MESSAGE.setSchedule:

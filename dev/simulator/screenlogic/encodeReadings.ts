@@ -1,12 +1,21 @@
-import { CIRCUIT_ID_OFFSET, EQUIPMENT_FLAG, hasEquipmentFlag, type Equipment } from '../equipment/Equipment';
+import {
+  EQUIPMENT_FLAG,
+  hasEquipmentFlag,
+  type Equipment,
+  type SimulatedPreset,
+} from '../equipment/Equipment';
 import { listPumpIndexes, readPump } from '../equipment/pumps';
+import { getAlarmFlags, getSuperChlorinationHours } from '../equipment/waterCare';
 import { SALT_PPM_PER_UNIT } from './encodeState';
 import { PayloadWriter } from './wire';
 
 const PUMP_TYPE = { none: 0, variableSpeedAndFlow: 3 };
 const INVALID_RUNNING_STATE = 0xffffffff;
 const PUMP_PRESET_COUNT = 8;
-const PRESET_RPM = 2350;
+const UNUSED_PRESET: SimulatedPreset = { deviceId: 0, value: 30, unit: 'gpm' };
+/** Captures have this bit set in the chlorinator's flags, with or without super-chlorination. */
+const CHLORINATOR_FLAGS = 0x80;
+const ALARM_FLAGS_INDEX = 33;
 const CHEMISTRY_LENGTH = 42;
 const CHEMISTRY_SETPOINTS = { ph: 7.5, orpMillivolts: 700 };
 /** The byte counts of the twelve arrays in the equipment config. */
@@ -31,8 +40,8 @@ export function encodePumpStatus(
       255,
     );
   for (let presetIndex = 0; presetIndex < PUMP_PRESET_COUNT; presetIndex += 1) {
-    const body = equipment.bodies[presetIndex];
-    writer.writeUint32(body ? body.circuitId - CIRCUIT_ID_OFFSET : 0, PRESET_RPM, 1);
+    const { deviceId, value, unit } = equipment.pumpPresets[pumpIndex]?.[presetIndex] ?? UNUSED_PRESET;
+    writer.writeUint32(deviceId, value, Number(unit === 'rpm'));
   }
   return writer.toBytes();
 }
@@ -42,6 +51,7 @@ export function encodeChlorinatorStatus(equipment: Equipment): Uint8Array {
     return new PayloadWriter().writeUint32(0, 0, 0, 0, 0, 0, 0).toBytes();
   }
   const { poolOutputPercent, spaOutputPercent, saltPpm } = equipment.chlorinator;
+  const hours = getSuperChlorinationHours(equipment);
   const isProducing = readPump(equipment, 0).isRunning;
   return new PayloadWriter()
     .writeUint32(
@@ -50,8 +60,8 @@ export function encodeChlorinatorStatus(equipment: Equipment): Uint8Array {
       poolOutputPercent,
       spaOutputPercent,
       saltPpm / SALT_PPM_PER_UNIT,
-      0,
-      0,
+      CHLORINATOR_FLAGS | Number(hours > 0),
+      hours,
     )
     .toBytes();
 }
@@ -65,6 +75,7 @@ export function encodeChemistry(equipment: Equipment): Uint8Array {
     ]);
     // These four u16, from content offset 1, are the protocol's only big-endian fields.
     values.forEach((value, index) => new DataView(content.buffer).setUint16(1 + index * 2, value, false));
+    content[ALARM_FLAGS_INDEX] = getAlarmFlags(equipment);
   }
   return new PayloadWriter().writeByteArray(content).toBytes();
 }

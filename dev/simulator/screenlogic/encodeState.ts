@@ -97,7 +97,7 @@ function writeChemistrySummary(writer: PayloadWriter, equipment: Equipment): voi
       saltUnits,
       tankLevel,
       tankLevel,
-      0,
+      Number(equipment.alarmFlags !== 0),
     );
   } else {
     writer.writeUint32(0, 0, 0, saltUnits, 0, 0, 0);

@@ -33,8 +33,10 @@ export const MESSAGE = {
   lightCommand: 12556,
   equipmentConfig: 12566,
   chlorinatorStatus: 12572,
+  setChlorinator: 12576,
   cancelDelays: 12580,
   pumpStatus: 12584,
+  setPumpPreset: 12586,
   chemistry: 12592,
   lookup: 18003,
 } as const;

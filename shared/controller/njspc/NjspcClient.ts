@@ -2,17 +2,20 @@ import { describeAdapter, type AdapterInfo } from '../../domain/adapter';
 import type { EggTimer } from '../../domain/circuits/eggTimer';
 import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
-import type { EquipmentReadings } from '../../domain/equipment';
+import type { ChemistryAlarm } from '../../domain/equipment/chemistry';
+import type { ChlorinatorSettings } from '../../domain/equipment/chlorinator';
+import type { EquipmentReadings } from '../../domain/equipment/equipmentReadings';
 import type { LightShow } from '../../domain/lightShow';
 import type { ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
 import { findSchedule } from '../../domain/schedules/scheduleComparison';
 import { hasFreeSlot } from '../../domain/schedules/scheduleValidation';
 import type { ControllerClock, WallClockTime } from '../../domain/time/wallClockTime';
+import { toChlorinatorSettings } from '../chlorinatorStatus';
 import type { ControllerClient } from '../ControllerClient';
 import { ControllerError } from '../ControllerError';
 import { readClock, writeClock } from './clock';
 import { writeEggTimer } from './eggTimer';
-import { buildEquipmentReadings } from './equipment';
+import { buildChlorinatorBody, buildEquipmentReadings, getChlorinatorStatus } from './equipment';
 import type { HttpSession } from './HttpSession';
 import type { LivenessMonitor } from './LivenessMonitor';
 import { RecentWrites } from './RecentWrites';
@@ -78,7 +81,17 @@ export class NjspcClient implements ControllerClient {
   }
 
   async readEquipment(): Promise<EquipmentReadings> {
-    return buildEquipmentReadings((await this.reader.poll()).state);
+    const { state } = await this.reader.poll();
+    const snapshot = await this.reader.buildSnapshot(state, false);
+    return buildEquipmentReadings(state, snapshot.status === 'ready' ? snapshot.bodies : []);
+  }
+
+  async readChemistryAlarms(): Promise<ChemistryAlarm[]> {
+    return (await this.readEquipment()).chemistryAlarms;
+  }
+
+  async readChlorinatorSettings(): Promise<ChlorinatorSettings> {
+    return toChlorinatorSettings(getChlorinatorStatus(await this.reader.readLoadedState()));
   }
 
   readHistory(): Promise<never> {
@@ -151,6 +164,15 @@ export class NjspcClient implements ControllerClient {
 
   async cancelDelays(): Promise<void> {
     await this.session.write('PUT', '/state/cancelDelay', {}, anyResponseSchema);
+  }
+
+  async writeChlorinator(settings: ChlorinatorSettings): Promise<void> {
+    const body = buildChlorinatorBody(settings, this.reader.getLatestState());
+    await this.session.write('PUT', '/state/chlorinator', body, anyResponseSchema);
+  }
+
+  async writePumpPreset(): Promise<void> {
+    throw new ControllerError('notSupportedByAdapter', 'canSetPumpSpeeds is false for njsPC');
   }
 
   private async pollSnapshot(shouldReloadConfig: boolean): Promise<ControllerSnapshot> {

@@ -51,6 +51,14 @@ const circuitSchema = z.object({
 });
 export type NjspcCircuit = z.infer<typeof circuitSchema>;
 
+const pumpPresetSchema = z.object({
+  id: idSchema,
+  circuit: z.object({ id: idSchema }),
+  units: z.object({ name: z.enum(['rpm', 'gpm']) }),
+  speed: lenientNumber,
+  flow: lenientNumber,
+});
+
 const pumpSchema = z.object({
   id: idSchema,
   name: lenientString,
@@ -58,17 +66,27 @@ const pumpSchema = z.object({
   rpm: lenientNumber,
   watts: lenientNumber,
   flow: lenientNumber,
+  circuits: createListSchema(pumpPresetSchema).catch([]),
 });
 export type NjspcPump = z.infer<typeof pumpSchema>;
 
 const chlorinatorSchema = z.object({
+  id: makeLenient(idSchema),
   saltLevel: lenientNumber,
   poolSetpoint: lenientNumber,
   spaSetpoint: lenientNumber,
-  superChlor: flagSchema,
+  superChlor: lenientBoolean,
+  /** Seconds. */
+  superChlorRemaining: lenientNumber,
 });
 
 const probeSchema = makeLenient(z.object({ level: z.number() }));
+
+const chemControllerSchema = z.object({
+  ph: probeSchema,
+  orp: probeSchema,
+  alarms: z.record(z.string(), enumNameSchema).catch({}),
+});
 
 /** GET /state/all. The required keys are those that njsPC sends even while it initializes. */
 export const stateSchema = z.object({
@@ -92,7 +110,7 @@ export const stateSchema = z.object({
   lightGroups: createListSchema(z.object({ id: idSchema })).catch([]),
   pumps: createListSchema(pumpSchema).catch([]),
   chlorinators: createListSchema(chlorinatorSchema).catch([]),
-  chemControllers: createListSchema(z.object({ ph: probeSchema, orp: probeSchema })).catch([]),
+  chemControllers: createListSchema(chemControllerSchema).catch([]),
 });
 export type NjspcState = z.infer<typeof stateSchema>;
 

@@ -15,6 +15,7 @@ import { classifyGenericCircuit } from '../classifyCircuit';
 import { toEggTimerMinutes } from '../eggTimer';
 import { describeHeatStatus, type HeatStatus } from '../heatStatus';
 import { STANDARD_TARGET_LIMITS, toTemperature } from '../readingRange';
+import { listChemistryAlarms } from './equipment';
 import { decodeHeatMode, hasHeatPumpOption, listHeatModes } from './heatMode';
 import type {
   NjspcBody,
@@ -76,16 +77,17 @@ export function buildSnapshot(state: NjspcState, config: NjspcConfig): Controlle
   const circuits = [...state.circuits, ...state.features].flatMap(
     (circuit) => buildCircuit(circuit, config) ?? [],
   );
+  const bodies = bodyKindSchema.options.flatMap((kind) => buildBody(kind, state, circuits, config) ?? []);
   return {
     status: 'ready',
     model,
     controllerUnits: getUnit(state),
     airTemp: decodeAirTemp(state),
-    bodies: bodyKindSchema.options.flatMap((kind) => buildBody(kind, state, circuits, config) ?? []),
+    bodies,
     circuits,
     isFreezeProtectionOn: state.freeze === true,
     unattributedDelay: DELAYS.get(state.delay) ?? null,
-    hasChemistryAlarm: false,
+    hasChemistryAlarm: listChemistryAlarms(state, bodies).length > 0,
     hasHeatPump: [...config.heatModesByBodyId.values()].some(hasHeatPumpOption),
     hasDualSetpoints: /^IntelliTouch .*S$/.test(model),
     hasSharedEquipment: state.equipment?.shared ?? false,

@@ -2,6 +2,8 @@ import type { OperationRequest } from '../../domain/writes/operationRequest';
 import type { ControllerWriter } from '../ControllerClient';
 import { createCancelDelaysSteps } from './cancelDelays';
 import { createEggTimerSteps } from './setEggTimer';
+import { createChlorinatorSteps } from './setChlorinator';
+import { createPumpSpeedSteps } from './setPumpSpeed';
 import { createLightShowSteps } from './startLightShow';
 import type { VerifiedOperation } from './VerifiedOperation';
 
@@ -26,6 +28,10 @@ export function createOperationSteps(
       return createCancelDelaysSteps(operation);
     case 'setEggTimer':
       return createEggTimerSteps(request, operation);
+    case 'setChlorinator':
+      return createChlorinatorSteps(request.change, operation);
+    case 'setPumpSpeed':
+      return createPumpSpeedSteps(request.change, operation);
     case 'startLightShow':
       return createLightShowSteps(request.lightShow, operation);
   }

@@ -2,19 +2,25 @@ import { describeAdapter, type AdapterInfo } from '../../domain/adapter';
 import type { EggTimer } from '../../domain/circuits/eggTimer';
 import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
-import type { EquipmentReadings } from '../../domain/equipment';
+import type { ChemistryAlarm } from '../../domain/equipment/chemistry';
+import type { ChlorinatorSettings } from '../../domain/equipment/chlorinator';
+import type { EquipmentReadings } from '../../domain/equipment/equipmentReadings';
 import type { HistoryRecords } from '../../domain/history/history';
 import type { LightShow } from '../../domain/lightShow';
 import type { ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
 import type { TimeInterval } from '../../domain/time/timeInterval';
 import type { ControllerClock, ValidClock } from '../../domain/time/wallClockTime';
-import type { ControllerClient, ControllerEvent } from '../ControllerClient';
+import { toChlorinatorSettings } from '../chlorinatorStatus';
+import type { ControllerClient, ControllerEvent, PumpPresetWrite } from '../ControllerClient';
 import { ControllerError } from '../ControllerError';
-import { readEquipment } from './equipment';
+import { decodeAlarms, readChlorinatorStatus, readEquipment } from './equipment';
+import { ALARM_FLAGS_REQUEST } from './messages/chemistry';
+import { createSetChlorinatorRequest } from './messages/chlorinator';
 import { HistoryReader } from './HistoryReader';
 import { CLOCK_REQUEST, createSetClockRequest } from './messages/clock';
 import { CANCEL_DELAYS_REQUEST, createCommandRequest } from './messages/command';
 import { createLightShowRequest } from './messages/lightCommand';
+import { createSetPresetRequest } from './messages/pump';
 import {
   createAddScheduleRequest,
   createDeleteScheduleRequest,
@@ -94,6 +100,14 @@ export class ScreenLogicClient implements ControllerClient {
     return this.historyReader.read(range);
   }
 
+  async readChemistryAlarms(): Promise<ChemistryAlarm[]> {
+    return decodeAlarms(await this.session.readOptional(ALARM_FLAGS_REQUEST), this.cache.getSnapshot());
+  }
+
+  async readChlorinatorSettings(): Promise<ChlorinatorSettings> {
+    return toChlorinatorSettings(await readChlorinatorStatus(this.session, this.cache.getInstallation()));
+  }
+
   writeCommand(command: Command): Promise<void> {
     return this.session.write(createCommandRequest(command, (kind) => this.cache.getBodyCode(kind)));
   }
@@ -128,6 +142,14 @@ export class ScreenLogicClient implements ControllerClient {
 
   cancelDelays(): Promise<void> {
     return this.session.write(CANCEL_DELAYS_REQUEST);
+  }
+
+  writeChlorinator(settings: ChlorinatorSettings): Promise<void> {
+    return this.session.write(createSetChlorinatorRequest(settings));
+  }
+
+  writePumpPreset(preset: PumpPresetWrite): Promise<void> {
+    return this.session.write(createSetPresetRequest(preset));
   }
 
   private handlePush(push: Push): void {

@@ -1,11 +1,15 @@
-import type { ChlorinatorReading, EquipmentReadings } from '../../domain/equipment';
+import type { ControllerSnapshot } from '../../domain/controllerState';
+import { listActiveAlarms, type ChemistryAlarm } from '../../domain/equipment/chemistry';
+import type { EquipmentReadings } from '../../domain/equipment/equipmentReadings';
+import { toChlorinatorReading, type ChlorinatorStatus } from '../chlorinatorStatus';
 import { buildChemistryReading } from '../readingRange';
-import { CHLORINATOR_STATUS_REQUEST } from './messages/chlorinatorStatus';
+import { ALARM_FLAGS, ALARM_FLAGS_REQUEST } from './messages/chemistry';
+import { CHLORINATOR_STATUS_REQUEST } from './messages/chlorinator';
 import { hasEquipment, listPumpIndexes } from './messages/controllerConfig';
-import { createPumpStatusRequest } from './messages/pumpStatus';
+import { createPumpStatusRequest } from './messages/pump';
 import { STATUS_REQUEST } from './messages/status';
 import type { Session } from './Session';
-import { hasSpa, type Installation } from './snapshot';
+import { buildSnapshot, hasSpa, type Installation } from './snapshot';
 
 const DELAY_KINDS = ['pool', 'spa', 'cleaner'] as const;
 
@@ -15,29 +19,41 @@ export async function readEquipment(
   installation: Installation,
 ): Promise<EquipmentReadings> {
   const { config } = installation;
+  const hasChemistry = hasEquipment(config, 'intelliChem');
   const pumpIndexes = listPumpIndexes(config);
-  const [status, chlorinator, pumps] = await Promise.all([
+  const [status, chlorinator, alarmFlags, pumps] = await Promise.all([
     session.readOptional(STATUS_REQUEST),
-    readChlorinator(session, installation),
+    readChlorinatorStatus(session, installation),
+    hasChemistry ? session.readOptional(ALARM_FLAGS_REQUEST) : null,
     Promise.all(pumpIndexes.map((pumpIndex) => session.readOptional(createPumpStatusRequest(pumpIndex)))),
   ]);
   const isReady = status?.state === 'ready';
-  const hasChemistry = isReady && hasEquipment(config, 'intelliChem');
   return {
     pumps: pumps.filter((pump) => pump !== null),
-    chlorinator,
-    chemistry: hasChemistry ? buildChemistryReading(status.ph, status.orpMillivolts) : null,
+    chlorinator: chlorinator && toChlorinatorReading(chlorinator, hasSpa(installation)),
+    chemistry: isReady && hasChemistry ? buildChemistryReading(status.ph, status.orpMillivolts) : null,
+    chemistryAlarms: decodeAlarms(alarmFlags, status && buildSnapshot(installation, status)),
     activeDelays: isReady ? DELAY_KINDS.filter((kind) => status.delays[kind]) : [],
   };
 }
 
-async function readChlorinator(
+export async function readChlorinatorStatus(
   session: Session,
-  installation: Installation,
-): Promise<ChlorinatorReading | null> {
-  if (!hasEquipment(installation.config, 'chlorinator')) {
-    return null;
+  { config }: Installation,
+): Promise<ChlorinatorStatus | null> {
+  return hasEquipment(config, 'chlorinator') ? session.readOptional(CHLORINATOR_STATUS_REQUEST) : null;
+}
+
+/** `alarmFlags` is null when the adapter has refused the request. */
+export function decodeAlarms(
+  alarmFlags: number | null,
+  snapshot: ControllerSnapshot | null,
+): ChemistryAlarm[] {
+  if (snapshot?.status !== 'ready') {
+    return [];
   }
-  const reading = await session.readOptional(CHLORINATOR_STATUS_REQUEST);
-  return reading && !hasSpa(installation) ? { ...reading, spaOutputPercent: null } : reading;
+  if (alarmFlags === null) {
+    return snapshot.hasChemistryAlarm ? ['unidentified'] : [];
+  }
+  return listActiveAlarms((alarm) => (alarmFlags & ALARM_FLAGS[alarm]) !== 0, snapshot.bodies);
 }

@@ -3,7 +3,9 @@ import { hasActiveDelay } from '../circuits/delays';
 import { getListedEggTimer } from '../circuits/eggTimer';
 import { commandSchema, getCommandKey, isCommandApplied, isCommandDelayed } from '../command';
 import type { ControllerState } from '../controllerState';
-import type { EquipmentReadings } from '../equipment';
+import { isChlorinatorChangeApplied } from '../equipment/chlorinator';
+import type { EquipmentReadings } from '../equipment/equipmentReadings';
+import { isPumpSpeedApplied } from '../equipment/pump';
 import { scheduleDefinitionSchema, scheduleSchema, type ScheduleList } from '../schedules/schedule';
 import { findSchedule, hasDefinition, isDefinitionApplied } from '../schedules/scheduleComparison';
 import { isCommand } from './action';
@@ -51,7 +53,7 @@ export function getScheduleKey(id: number | string): string {
 
 /** Returns whether the controller holds the value of `write`, or undefined when `reading` does not tell. */
 export function isWriteApplied(write: Write, reading: Reading): boolean | undefined {
-  const { state, scheduleList } = reading;
+  const { state, scheduleList, equipment } = reading;
   switch (write.type) {
     case 'setCircuit':
     case 'setTarget':
@@ -64,6 +66,12 @@ export function isWriteApplied(write: Write, reading: Reading): boolean | undefi
       return undefined;
     case 'setEggTimer':
       return scheduleList && getListedEggTimer(scheduleList, write.circuitId) === write.eggTimer;
+    case 'setChlorinator':
+      return equipment?.chlorinator
+        ? isChlorinatorChangeApplied(write.change, equipment.chlorinator)
+        : undefined;
+    case 'setPumpSpeed':
+      return equipment && isPumpSpeedApplied(write.change, equipment.pumps);
     case 'createSchedule':
       return scheduleList?.schedules.some((record) => isDefinitionApplied(record, write.definition, null));
     case 'updateSchedule':

@@ -112,6 +112,39 @@ describe('node-screenlogic and the driver', () => {
 
   afterEach(() => client.close());
 
+  it('read the chlorinator settings that the driver wrote', async () => {
+    await client.writeChlorinator({
+      poolOutputPercent: 65,
+      spaOutputPercent: 4,
+      isSuperChlorinating: true,
+      superChlorinationHours: 12,
+    });
+
+    expect(await unit.chlor.getIntellichlorConfigAsync()).toMatchObject({
+      poolSetPoint: 65,
+      spaSetPoint: 4,
+      flags: 0x81,
+      superChlorTimer: 12,
+    });
+  });
+
+  it('read the preset that the driver wrote', async () => {
+    await client.writePumpPreset({ pumpNumber: 1, presetIndex: 2, value: 40, unit: 'gpm' });
+
+    const { pumpCircuits } = await unit.pump.getPumpStatusAsync(1);
+
+    expect(pumpCircuits[2]).toEqual({ circuitId: CIRCUIT.fountain - 499, speed: 40, isRPMs: false });
+  });
+
+  it('write the same bytes for a preset', async () => {
+    await client.writePumpPreset({ pumpNumber: 1, presetIndex: 1, value: 3100, unit: 'rpm' });
+    await unit.pump.setPumpSpeedAsync(1, 1, 3100, true);
+
+    const [driverWrite, independentWrite] = server.simulator.log.writes;
+
+    expect(driverWrite).toEqual({ ...independentWrite, timeMs: driverWrite.timeMs });
+  });
+
   it.each(['easyTouch', 'intelliTouch', 'celsius'] as const)('read the same %s state', async (scenario) => {
     server.simulator.panel.updateEquipment(SCENARIOS[scenario].createEquipment());
     const config = await unit.equipment.getControllerConfigAsync();

@@ -1,4 +1,4 @@
-import { MESSAGE } from '../../../../dev/simulator/createSimulator';
+import { ALARM_FLAG, MESSAGE } from '../../../../dev/simulator/createSimulator';
 import { PayloadWriter } from '../../../../dev/simulator/screenlogic/wire';
 import { reloadState, runUntilSettled } from '../driverHarness';
 import { dropResponse, openInterceptedClient, refuseRequest, replacePayload } from './interceptFrames';
@@ -20,14 +20,24 @@ it.each([
 
 it('hides an invalid running state and an unmeasured flow', async () => {
   const { client, replaceResponse } = await openInterceptedClient();
-  const payload = new PayloadWriter().writeUint32(2, 0xffffffff, 735, 2300, 0, 255, 255).toBytes();
+  const payload = new PayloadWriter()
+    .writeUint32(2, 0xffffffff, 735, 2300, 0, 255, 255, ...Array(24).fill(0))
+    .toBytes();
   replaceResponse(
     MESSAGE.pumpStatus,
     replacePayload(() => payload),
   );
 
   expect((await runUntilSettled(client.readEquipment())).pumps).toEqual([
-    { pumpNumber: 1, name: null, isRunning: null, powerWatts: 735, speedRpm: 2300, flowGpm: null },
+    {
+      pumpNumber: 1,
+      name: null,
+      isRunning: null,
+      powerWatts: 735,
+      speedRpm: 2300,
+      flowGpm: null,
+      presets: [],
+    },
   ]);
 });
 
@@ -45,6 +55,21 @@ it('requests nothing for equipment whose flag is clear', async () => {
 
   const readings = await runUntilSettled(client.readEquipment());
 
-  expect(readings).toEqual({ pumps: [], chlorinator: null, chemistry: null, activeDelays: [] });
+  expect(readings).toEqual({
+    pumps: [],
+    chlorinator: null,
+    chemistry: null,
+    chemistryAlarms: [],
+    activeDelays: [],
+  });
   expect([...simulator.log.requestCounts.keys()]).not.toContain(MESSAGE.pumpStatus);
+});
+
+it('reports an unidentified alarm when its details are refused', async () => {
+  const { simulator, client, replaceResponse } = await openInterceptedClient();
+  replaceResponse(MESSAGE.chemistry, refuseRequest);
+  simulator.panel.updateEquipment({ alarmFlags: ALARM_FLAG.phHigh });
+  await reloadState(client);
+
+  expect(await runUntilSettled(client.readChemistryAlarms())).toEqual(['unidentified']);
 });

@@ -1,10 +1,11 @@
 import { encodeFrame, FrameDecoder, type Frame } from '@shared/controller/screenlogic/framing';
-import { CHLORINATOR_STATUS_REQUEST } from '@shared/controller/screenlogic/messages/chlorinatorStatus';
+import { ALARM_FLAGS_REQUEST } from '@shared/controller/screenlogic/messages/chemistry';
+import { CHLORINATOR_STATUS_REQUEST } from '@shared/controller/screenlogic/messages/chlorinator';
 import { CLOCK_REQUEST } from '@shared/controller/screenlogic/messages/clock';
 import { CONFIG_REQUEST } from '@shared/controller/screenlogic/messages/controllerConfig';
 import { createLookupRequest } from '@shared/controller/screenlogic/messages/dispatcherLookup';
 import { CHALLENGE_REQUEST } from '@shared/controller/screenlogic/messages/login';
-import { createPumpStatusRequest } from '@shared/controller/screenlogic/messages/pumpStatus';
+import { createPumpStatusRequest } from '@shared/controller/screenlogic/messages/pump';
 import type { Request } from '@shared/controller/screenlogic/messages/request';
 import { createListSchedulesRequest } from '@shared/controller/screenlogic/messages/schedule';
 import { STATUS_REQUEST } from '@shared/controller/screenlogic/messages/status';
@@ -75,6 +76,7 @@ it.each(['utf8', 'utf16'] as const)('reads any %s string and the field after it'
 it.each([
   CHALLENGE_REQUEST,
   CHLORINATOR_STATUS_REQUEST,
+  ALARM_FLAGS_REQUEST,
   CLOCK_REQUEST,
   CONFIG_REQUEST,
   STATUS_REQUEST,

@@ -1,4 +1,6 @@
-import { classifyChemistry, getRangePosition, omitUnreadDevices } from '@shared/domain/equipmentRules';
+import { classifyLevel, getRangePosition } from '@shared/domain/equipment/chemistry';
+import { stepOutputPercent } from '@shared/domain/equipment/chlorinator';
+import { omitUnreadDevices } from '@shared/domain/equipment/equipmentReadings';
 
 it.each([
   ['ph', 7.19, 'low'],
@@ -7,8 +9,10 @@ it.each([
   ['ph', 7.81, 'high'],
   ['orpMillivolts', 649, 'low'],
   ['orpMillivolts', 801, 'high'],
+  ['saltPpm', 2850, 'low'],
+  ['saltPpm', 4200, 'usual'],
 ])('classifies %s %d as %s', (quantity, value, expected) => {
-  expect(classifyChemistry(quantity, value)).toBe(expected);
+  expect(classifyLevel(quantity, value)).toBe(expected);
 });
 
 it.each([
@@ -27,6 +31,7 @@ it('omits a device without any valid value, and keeps one whose values are 0', (
     speedRpm: null,
     powerWatts: null,
     flowGpm: null,
+    presets: [],
   };
   const stoppedPump = { ...unreadPump, pumpNumber: 2, speedRpm: 0 };
   const chlorinator = {
@@ -44,4 +49,16 @@ it('omits a device without any valid value, and keeps one whose values are 0', (
   });
 
   expect(readings).toMatchObject({ pumps: [stoppedPump], chlorinator: null });
+});
+
+it.each([
+  [0, -1, null],
+  [10, 1, 11],
+  [20, 1, 25],
+  [25, -1, 20],
+  [52, 1, 55],
+  [52, -1, 50],
+  [100, 1, null],
+])('steps an output of %i percent by %i to %s', (percent, direction, expected) => {
+  expect(stepOutputPercent(percent, direction)).toBe(expected);
 });
