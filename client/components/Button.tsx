@@ -11,6 +11,8 @@ type ButtonVariant = 'primary' | 'tinted' | 'destructive' | 'text';
 
 export interface ButtonAction {
   title: string;
+  /** The full name of an action whose `title` is abbreviated. */
+  'aria-label'?: string;
   onPress(): void;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
@@ -55,12 +57,13 @@ export function Button({
 
 export function getActionProps({
   title,
+  'aria-label': label = title,
   onPress,
   isLoading = false,
   isDisabled = false,
 }: ButtonAction): SpringPressableProps {
   return {
-    'aria-label': title,
+    'aria-label': label,
     'aria-busy': isLoading,
     disabled: isDisabled || isLoading,
     isDimmed: isDisabled && !isLoading,

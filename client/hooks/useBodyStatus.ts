@@ -6,6 +6,7 @@ import { useCanControl } from './useConnection';
 import { useFormatTimestamp } from './useFormatTimestamp';
 import { useServices } from './useServices';
 import { useTranslate } from './useTranslate';
+import { useWaterReading } from './useWaterReading';
 
 const ACTIVITY_ICONS = {
   circulating: 'material:pump',
@@ -31,6 +32,7 @@ export function useBodyStatus(body: Body): BodyStatus {
   const { stateCache } = useServices().stores;
   const cachedAt = useStore(stateCache, ({ fetchedAt }) => (isLive ? null : fetchedAt));
   const hasHeatPump = useStore(stateCache, ({ state }) => state?.hasHeatPump ?? false);
+  const { isMeasuring } = useWaterReading(body);
   const activity = getBodyActivity(body, { hasHeatPump });
   if (activity === 'idle' || activity === 'unknown') {
     return { text: t(`dashboard:body.activity.${activity}`), icon: null, isWaterMoving: false };
@@ -42,7 +44,9 @@ export function useBodyStatus(body: Body): BodyStatus {
       isWaterMoving: false,
     };
   }
-  return hasSensorFault(body)
-    ? { text: t('dashboard:body.checkSensor'), icon: 'alert-triangle', isWaterMoving: true }
-    : { text: t(`dashboard:body.activity.${activity}`), icon: ACTIVITY_ICONS[activity], isWaterMoving: true };
+  if (hasSensorFault(body)) {
+    return { text: t('dashboard:body.checkSensor'), icon: 'alert-triangle', isWaterMoving: true };
+  }
+  const text = t(isMeasuring ? 'spaReady:measuring' : `dashboard:body.activity.${activity}`);
+  return { text, icon: ACTIVITY_ICONS[activity], isWaterMoving: true };
 }

@@ -23,6 +23,7 @@ import { SetupService } from './setup/SetupService';
 import { ReadyNotificationService } from './spa/ReadyNotificationService';
 import { SpaReadinessService } from './spa/SpaReadinessService';
 import { SpaSequenceService } from './spa/SpaSequenceService';
+import { WaterService } from './water/WaterService';
 import { WatchBridge } from './watch/WatchBridge';
 import { WatchAccessService } from './watchAccess/WatchAccessService';
 import { WriteTracker } from './writes/WriteTracker';
@@ -41,6 +42,8 @@ export interface Services extends Pick<ServiceContext, 'stores' | 'events'> {
   clock: ClockService;
   notificationPermission: NotificationPermissionMonitor;
   reminders: ReminderService;
+  water: WaterService;
+  spaReadiness: SpaReadinessService;
   spaSequence: SpaSequenceService;
   readyNotification: ReadyNotificationService;
   lightShows: LightShowService;
@@ -74,7 +77,8 @@ export function createServices(platform: Platform): Services {
   const clock = new ClockService(context, controller);
   const permission = new NotificationPermissionMonitor(context);
   const reminders = new ReminderService(context, { controller, locale, permission, clock });
-  const spaReadiness = new SpaReadinessService(stores);
+  const water = new WaterService(stores);
+  const spaReadiness = new SpaReadinessService(stores, { water, clock });
   const spaSequence = new SpaSequenceService(stores, commands);
   const readyNotification = new ReadyNotificationService(context, { locale, permission });
   const lightShows = new LightShowService(stores, commands);
@@ -130,9 +134,7 @@ export function createServices(platform: Platform): Services {
       ],
       () => reminders.updateNotifications(),
     );
-    callOnChange([stores.spaReadyNotification, notificationPermission, stores.locale], () =>
-      readyNotification.updateNotification(),
-    );
+    callOnChange([notificationPermission, stores.locale], () => readyNotification.updateNotification());
     // A new password has no event of its own, but the config is saved with it.
     callOnChange([config, preferences, stores.circuitSettings], () => watchAccess.requestSync());
     callOnChange(
@@ -174,6 +176,7 @@ export function createServices(platform: Platform): Services {
       () => connection.handleSnapshot(snapshot),
       () => observation && !wasReady && handleReady(),
       () => observation && handleObservation(observation),
+      () => snapshot.status === 'service' && handleServiceMode(),
       () => reminders.handleSnapshot(),
       () => writeTracker.resumeReports(),
     );
@@ -197,23 +200,38 @@ export function createServices(platform: Platform): Services {
       () => circuitSettings.recordCircuits(state),
       () => replaceIfChanged(circuitStarts, recordCircuitStarts(circuitStarts.getState(), observation)),
       () => spaSequence.handleState(state),
+      () => water.handleObservation(observation),
       () => spaReadiness.handleObservation(observation),
-      () => readyNotification.updateFireTime(state),
+      () => readyNotification.updateFireTime(),
+    );
+  }
+
+  /** The panel has taken over, so the app no longer knows whether the spa warms. */
+  function handleServiceMode(): Promise<void> {
+    return runIsolated(
+      () => spaReadiness.clearReadiness(),
+      () => readyNotification.clearFireTime(),
     );
   }
 
   /** The write waits for these, so that closing the app right after a tap leaves the right notifications. */
   function handleBeforeWrite(command: Command): Promise<void> {
-    return runIsolated(
-      () => reminders.armBeforeWrite(command),
-      () => readyNotification.updateFireTime(controller.getReadyState()),
-    );
+    return runIsolated(() => reminders.armBeforeWrite(command), updateReadyTime);
   }
 
   function handleCommandResult(command: Command, result: WriteResult, origin: CommandOrigin): void {
     void runIsolated(
       () => reminders.handleCommandResult(result),
       () => spaSequence.handleCommandResult(command, result, origin),
+      () => result.outcome === 'notWritten' && spaReadiness.isAffectedBy(command) && updateReadyTime(),
+    );
+  }
+
+  /** The pending commands have changed since the latest status. */
+  function updateReadyTime(): Promise<void> {
+    return runIsolated(
+      () => spaReadiness.applyPendingCommands(),
+      () => readyNotification.updateFireTime(),
     );
   }
 
@@ -271,6 +289,8 @@ export function createServices(platform: Platform): Services {
     clock,
     notificationPermission: permission,
     reminders,
+    water,
+    spaReadiness,
     spaSequence,
     readyNotification,
     lightShows,

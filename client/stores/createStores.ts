@@ -15,14 +15,20 @@ import { PREFERENCES_STORE } from './preferencesStore';
 import { REMINDERS_STORE } from './remindersStore';
 import { SCHEDULES_STORE, SCHEDULE_LOAD_STORE, SCHEDULE_RECOVERY_STORE } from './scheduleStore';
 import { SPA_HEAT_OVERRIDE_STORE, SPA_SEQUENCE_STORE } from './spaSequenceStore';
-import { SPA_HISTORY_STORE, SPA_READINESS_STORE, SPA_READY_NOTIFICATION_STORE } from './spaStore';
+import {
+  SPA_HEATING_STORE,
+  SPA_READINESS_STORE,
+  SPA_READY_NOTIFICATION_STORE,
+  SPA_READY_TIME_STORE,
+} from './spaStore';
 import { STATE_CACHE_STORE } from './stateCacheStore';
 import { STORAGE_STATUS_STORE } from './storageStatusStore';
 import { WATCH_ACCESS_STORE, WATCH_SYNC_STORE } from './watchAccessStore';
 import { WATCH_PAIRING_STORE } from './watchPairingStore';
+import { WATER_STORE } from './waterStore';
 import { WRITE_REPORTING_STORE, WRITES_STORE } from './writesStore';
 
-/** A persisted store's key here equals its `name`. */
+/** A persisted store's key here equals its `name`, unless it was renamed after a release. */
 const DEFINITIONS = {
   circuitSettings: CIRCUIT_SETTINGS_STORE,
   circuitStarts: CIRCUIT_STARTS_STORE,
@@ -44,16 +50,18 @@ const DEFINITIONS = {
   scheduleRecovery: SCHEDULE_RECOVERY_STORE,
   schedules: SCHEDULES_STORE,
   spaHeatOverride: SPA_HEAT_OVERRIDE_STORE,
-  spaHistory: SPA_HISTORY_STORE,
+  spaHeating: SPA_HEATING_STORE,
   spaReadiness: SPA_READINESS_STORE,
   spaReadyNotification: SPA_READY_NOTIFICATION_STORE,
   spaReadyScheduling: SCHEDULING_STATUS_STORE,
+  spaReadyTime: SPA_READY_TIME_STORE,
   spaSequence: SPA_SEQUENCE_STORE,
   stateCache: STATE_CACHE_STORE,
   storageStatus: STORAGE_STATUS_STORE,
   watchAccess: WATCH_ACCESS_STORE,
   watchPairing: WATCH_PAIRING_STORE,
   watchSync: WATCH_SYNC_STORE,
+  water: WATER_STORE,
   writeReporting: WRITE_REPORTING_STORE,
   writes: WRITES_STORE,
 };

@@ -1,26 +1,42 @@
-import { EMPTY_SPA_HISTORY, spaHistorySchema, type SpaHistory } from '@shared/domain/spa/spaHistory';
+import { NO_SPA_HEATING, spaHeatingSchema, type SpaHeating } from '@shared/domain/spa/spaHeating';
 import type { SpaReadiness } from '@shared/domain/spa/spaReadiness';
+import type { SpaStop } from '@shared/domain/spa/spaStop';
 import { z } from 'zod';
 import type { PersistedStoreDefinition, StoreDefinition } from './StoreDefinition';
 
-export const SPA_HISTORY_STORE: PersistedStoreDefinition<SpaHistory> = {
+export const SPA_HEATING_STORE: PersistedStoreDefinition<SpaHeating> = {
+  // Release 1.0.0 stored the rates under this name.
   name: 'spaHistory',
   scope: 'adapter',
   version: 1,
-  schema: spaHistorySchema,
-  initialState: EMPTY_SPA_HISTORY,
+  schema: spaHeatingSchema,
+  initialState: NO_SPA_HEATING,
 };
 
-export const SPA_READY_NOTIFICATION_STORE: PersistedStoreDefinition<{ isEnabled: boolean }> = {
+/** Both describe the latest live state, and are null without one. */
+export const SPA_READINESS_STORE: StoreDefinition<{ readiness: SpaReadiness | null; stop: SpaStop | null }> =
+  {
+    scope: 'adapter',
+    initialState: { readiness: null, stop: null },
+  };
+
+/** `hasChosen`: the owner has answered the offer or used the switch. */
+export const SPA_READY_NOTIFICATION_STORE: PersistedStoreDefinition<{
+  isEnabled: boolean;
+  hasChosen: boolean;
+}> = {
   name: 'spaReadyNotification',
   scope: 'app',
   version: 1,
-  schema: z.object({ isEnabled: z.boolean() }),
-  initialState: { isEnabled: false },
+  schema: z.object({ isEnabled: z.boolean(), hasChosen: z.boolean().default(false) }),
+  initialState: { isEnabled: false, hasChosen: false },
 };
 
-/** `readiness` is that of the latest live state, and null before the first. */
-export const SPA_READINESS_STORE: StoreDefinition<{ readiness: SpaReadiness | null }> = {
+/** Epoch milliseconds. A time in the past records that this warm-up has had its notification. */
+export const SPA_READY_TIME_STORE: PersistedStoreDefinition<{ fireAt: number | null }> = {
+  name: 'spaReadyTime',
   scope: 'adapter',
-  initialState: { readiness: null },
+  version: 1,
+  schema: z.object({ fireAt: z.number().nullable() }),
+  initialState: { fireAt: null },
 };

@@ -6,7 +6,7 @@ test('A spa warm-up', async ({ page, simulator, openConnectedApp, saveScreenshot
   const skipMinutes = (minuteCount: number) => page.clock.fastForward(minuteCount * 60_000);
   simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off, heatingRateFPerHour: 0 });
   await openConnectedApp({ preview: { notifications: 'denied' } });
-  await page.evaluate(() => globalThis.warmside.stores.spaHistory.setState({ rates: { heater: 25 } }));
+  await page.evaluate(() => globalThis.warmside.stores.spaHeating.setState({ rates: { heater: 25 } }));
   await saveScreenshots('spa-off', { isFullHeight: true });
 
   await page.getByRole('button', { name: 'Warm the spa to 102°' }).click();
@@ -21,7 +21,7 @@ test('A spa warm-up', async ({ page, simulator, openConnectedApp, saveScreenshot
   await expect(page.getByText(/^8° to go/)).toBeVisible();
   await saveScreenshots('spa-warming', { variants: ALL_VARIANTS });
 
-  await page.getByRole('button', { name: /^Spa ready around/ }).click();
+  await page.getByRole('button', { name: /^Ready around/ }).click();
   await page.getByRole('switch', { name: "Notify me when it's ready" }).click();
   await saveScreenshots('spa-detail-warming', { variants: ALL_VARIANTS, isFullHeight: true });
   await page.getByLabel(/back$/i).click();

@@ -11,6 +11,7 @@ import schedules from './schedules.json';
 import settings from './settings.json';
 import setup from './setup.json';
 import spa from './spa.json';
+import spaReady from './spaReady.json';
 import timing from './timing.json';
 import watchAccess from './watchAccess.json';
 import writes from './writes.json';
@@ -29,6 +30,7 @@ export const fr = {
   settings,
   setup,
   spa,
+  spaReady,
   timing,
   watchAccess,
   writes,

@@ -18,7 +18,7 @@ import { canHeatSpa } from '@shared/domain/spa/spaSequence';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { BodySwitch } from './BodySwitch';
 import { HeatModeSection } from './HeatModeSection';
-import { ReadyNotificationSection } from './ReadyNotificationSection';
+import { SpaSettingsSection } from './SpaSettingsSection';
 import { SpaModeHint } from './SpaModeHint';
 import { TargetCard } from './TargetCard';
 
@@ -55,10 +55,10 @@ export function BodyDetailScreen({ navigation, route }: StackScreenProps<'BodyDe
       <ConnectionBanner />
       <TargetCard body={body} controllerUnit={state.controllerUnits} />
       {bodyControl?.role === 'spaMode' ? <SpaModeHint spaMode={bodyControl} /> : null}
-      {spa?.isCirculating && !isUnreachable ? (
-        <SpaReadinessCard spa={spa} controllerUnit={state.controllerUnits} />
+      {spa?.isCirculating && bodyControl && !isUnreachable ? (
+        <SpaReadinessCard spa={spa} spaMode={bodyControl} controllerUnit={state.controllerUnits} />
       ) : null}
-      {spa && canHeatSpa(spa) ? <ReadyNotificationSection /> : null}
+      {spa && canHeatSpa(spa) ? <SpaSettingsSection /> : null}
       <HeatModeSection body={body} hasHeatPump={state.hasHeatPump} />
       {bodyControl ? <BodySwitch control={bodyControl} /> : null}
       <HistoryRow />

@@ -13,6 +13,7 @@ import { useDisplayUnit } from '@/hooks/useDisplayUnit';
 import { useServices } from '@/hooks/useServices';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWaterReading } from '@/hooks/useWaterReading';
 import { playSelectionHaptic } from '@/lib/haptics';
 import type { Body } from '@shared/domain/controllerState';
 import { getTargetLimits, stepTarget } from '@shared/domain/target';
@@ -38,6 +39,7 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
   const { draggedTemp, ...dragHandlers } = useTargetDrag(body, controllerUnit);
   const formatTemperature = useTemperatureFormatter();
   const status = useBodyStatus(body);
+  const { currentTemp, lastReading } = useWaterReading(body);
   const canControl = useCanControl();
   const isPending = useIsCommandPending('setTarget', body.kind);
   const displayUnit = useDisplayUnit(controllerUnit);
@@ -45,8 +47,8 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
   const targetTemp = draggedTemp ?? body.targetTemp;
   const targetLabel = t('dashboard:body.target', { temperature: formatTemperature(body.targetTemp) });
   useValueAnnouncement(targetLabel);
-  const waterTemp = body.currentTemp ?? body.lastTemp;
-  const isWaterTempLive = canControl && body.currentTemp !== null;
+  const waterTemp = currentTemp ?? lastReading?.temp ?? null;
+  const isWaterTempLive = canControl && currentTemp !== null;
   const reading =
     waterTemp === null
       ? null
@@ -85,7 +87,7 @@ export function TargetCard({ body, controllerUnit }: TargetCardProps): ReactElem
             palette={palette}
             isDisabled={!canControl}
             targetTemp={targetTemp}
-            currentTemp={body.currentTemp}
+            currentTemp={currentTemp}
           >
             <AppText variant="secondaryStrong" {...textProps}>
               {t('dashboard:detail.target')}

@@ -6,9 +6,11 @@ import { Waves } from '@/components/Waves';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useBodyPalette } from '@/hooks/useBodyPalette';
 import { useBodyStatus } from '@/hooks/useBodyStatus';
+import { useFormatPastTime } from '@/hooks/useFormatPastTime';
 import { useIsNarrowLayout } from '@/hooks/useLayout';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWaterReading } from '@/hooks/useWaterReading';
 import { getHeatModeName } from '@/lib/displayNames';
 import { useNavigation } from '@react-navigation/native';
 import type { Body } from '@shared/domain/controllerState';
@@ -39,14 +41,16 @@ export const BodyCard = memo(function BodyCard({
   const palette = useBodyPalette(body);
   const formatTemperature = useTemperatureFormatter();
   const status = useBodyStatus(body);
+  const water = useWaterReading(body);
+  const formatPastTime = useFormatPastTime();
   const isNarrow = useIsNarrowLayout();
   const [readingWidth, setReadingWidth] = useState(Infinity);
 
-  const reading = body.currentTemp === null ? null : formatTemperature(body.currentTemp);
-  const lastTemp = body.isCirculating ? null : body.lastTemp;
+  const reading = water.currentTemp === null ? null : formatTemperature(water.currentTemp);
+  const idleReading = body.isCirculating ? null : water.lastReading;
   const lastReading =
-    lastTemp === null ? null : t('dashboard:body.lastReading', { temperature: formatTemperature(lastTemp) });
-  const caption = status.text;
+    idleReading && t('dashboard:body.lastReading', { temperature: formatTemperature(idleReading.temp) });
+  const caption = idleReading?.at ? formatPastTime(idleReading.at) : status.text;
   const target = t('dashboard:body.target', { temperature: formatTemperature(body.targetTemp) });
   const heatMode =
     body.heatMode === 'off' ? t('dashboard:body.heatOff') : getHeatModeName(body.heatMode, hasHeatPump, t);

@@ -7,6 +7,7 @@ import { useCanControl, useConnection } from '@/hooks/useConnection';
 import type { NamedControl } from '@/hooks/useControls';
 import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import { useServices } from '@/hooks/useServices';
+import { useSpaSequence } from '@/hooks/useSpaSequence';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useNavigation } from '@react-navigation/native';
@@ -16,7 +17,7 @@ import { canHeatSpa, getWarmUpTarget, type SpaSequenceKind } from '@shared/domai
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useSpaSequence } from './useSpaSequence';
+import { ReadyNotificationOffer } from './ReadyNotificationOffer';
 
 interface SpaSectionProps {
   state: ControllerState;
@@ -62,14 +63,14 @@ export function SpaSection({ state, spa, spaMode }: SpaSectionProps): ReactEleme
       {spaMode.isOn ? (
         <SpaReadinessCard
           spa={spa}
+          spaMode={spaMode}
           controllerUnit={state.controllerUnits}
           onPress={() => navigation.navigate('BodyDetail', { body: 'spa' })}
-        >
-          {finishButton}
-        </SpaReadinessCard>
+        />
       ) : (
         isFinishOffered && finishButton
       )}
+      {spaMode.isOn ? <ReadyNotificationOffer /> : null}
     </>
   );
 }

@@ -4,8 +4,8 @@ import { NotificationReconciler } from '@/services/notifications/NotificationRec
 import type { ScheduledNotification } from '@/services/notifications/Notifier';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { selectIsPermissionMissing } from '@/stores/notificationStore';
-import type { ControllerState } from '@shared/domain/controllerState';
-import { getReadyNotificationTime, isCommandStoppingWarmUp } from '@shared/domain/spa/spaReadiness';
+import { replaceIfChanged } from '@/stores/replaceIfChanged';
+import { getReadyNotificationTime, isCommandStoppingSpa } from '@shared/domain/spa/readyNotification';
 
 const ID_PREFIX = 'spaReady.';
 
@@ -17,7 +17,6 @@ interface Dependencies {
 /** Keeps the optional "should be ready" notification at the estimated time. */
 export class ReadyNotificationService {
   private readonly reconciler: NotificationReconciler;
-  private fireAt: number | null = null;
 
   constructor(
     private readonly context: ServiceContext,
@@ -31,48 +30,62 @@ export class ReadyNotificationService {
     );
   }
 
-  cancelNotification(): Promise<void> {
-    this.fireAt = null;
-    return this.reconciler.cancelAll();
-  }
-
   /** Enabling asks for the notification permission. The setting stays enabled when it is denied. */
   async setEnabled(isEnabled: boolean): Promise<void> {
-    this.context.stores.spaReadyNotification.setState({ isEnabled });
-    await (isEnabled ? this.dependencies.permission.requestPermission() : this.reconciler.cancelAll());
+    this.context.stores.spaReadyNotification.setState({ isEnabled, hasChosen: true });
+    await this.updateFireTime();
+    if (isEnabled) {
+      await this.dependencies.permission.requestPermission();
+    }
   }
 
-  /** The spaReadiness store must already describe `state`. */
-  updateFireTime(state: ControllerState): Promise<void> {
-    const { readiness } = this.context.stores.spaReadiness.getState();
-    const { pendingCommands } = this.context.stores.connection.getState();
-    const isStopping = pendingCommands.some(({ command }) => isCommandStoppingWarmUp(command, state));
-    this.fireAt =
-      readiness && !isStopping ? getReadyNotificationTime(this.fireAt, readiness, Date.now()) : null;
+  /** Follows the spaReadiness store. Without a readiness, the time stays as it is. */
+  updateFireTime(): Promise<void> {
+    replaceIfChanged(this.context.stores.spaReadyTime, { fireAt: this.getFireTime() });
     return this.updateNotification();
   }
 
-  /** Until the first live state after a launch, the notification that is already scheduled stays. */
-  async updateNotification(): Promise<void> {
-    if (
-      this.context.stores.spaReadyNotification.getState().isEnabled &&
-      this.context.stores.spaReadiness.getState().readiness
-    ) {
-      await this.reconciler.reconcile();
+  /** Never rejects: `spaReadyScheduling` reports a failure. */
+  updateNotification(): Promise<void> {
+    return this.reconciler.reconcile();
+  }
+
+  clearFireTime(): Promise<void> {
+    replaceIfChanged(this.context.stores.spaReadyTime, { fireAt: null });
+    return this.updateNotification();
+  }
+
+  /** Also cancels a notification that is due. */
+  cancelNotification(): Promise<void> {
+    return this.reconciler.cancelAll();
+  }
+
+  private getFireTime(): number | null {
+    const { spaReadyNotification, spaReadyTime, spaReadiness, stateCache, connection } = this.context.stores;
+    const { state } = stateCache.getState();
+    const isStopPending = connection
+      .getState()
+      .pendingCommands.some(({ command }) => state && isCommandStoppingSpa(command, state));
+    if (!spaReadyNotification.getState().isEnabled || isStopPending) {
+      return null;
     }
+    const { fireAt } = spaReadyTime.getState();
+    const { readiness, stop } = spaReadiness.getState();
+    return readiness ? getReadyNotificationTime(fireAt, readiness, stop, Date.now()) : fireAt;
   }
 
   private listNotifications(): ScheduledNotification[] {
-    const { locale } = this.dependencies;
-    const isAllowed =
-      this.context.stores.spaReadyNotification.getState().isEnabled &&
-      !selectIsPermissionMissing(this.context.stores.notificationPermission.getState());
-    if (!isAllowed || this.fireAt === null || this.fireAt <= Date.now()) {
+    const { t } = this.dependencies.locale;
+    const { spaReadyTime, notificationPermission } = this.context.stores;
+    const { fireAt } = spaReadyTime.getState();
+    if (
+      fireAt === null ||
+      fireAt <= Date.now() ||
+      selectIsPermissionMissing(notificationPermission.getState())
+    ) {
       return [];
     }
-    const title = locale.t('spa:notification.title');
-    return [
-      { id: `${ID_PREFIX}estimate`, title, body: locale.t('spa:notification.body'), fireAt: this.fireAt },
-    ];
+    const text = { title: t('spaReady:notification.title'), body: t('spaReady:notification.body') };
+    return [{ id: `${ID_PREFIX}estimate`, ...text, fireAt }];
   }
 }

@@ -12,6 +12,8 @@ import { hasKnownRuns, listOccurrences, listScheduleRuns } from './scheduleRuns'
 /** A circuit that was seen to start this close to a schedule's start was started by that schedule. */
 const SCHEDULED_START_TOLERANCE_MS = 90_000;
 
+type ControlState = Pick<Control, 'circuitIds' | 'isOn'>;
+
 export interface ControlChange {
   isOn: boolean;
   /** Controller wall-clock time. */
@@ -37,7 +39,7 @@ export interface ForecastInput {
 }
 
 /** Lists the coming week's switches of `control`, in order. It omits those that are uncertain. */
-export function listControlChanges(control: Control, input: ForecastInput): ControlChange[] {
+export function listControlChanges(control: ControlState, input: ForecastInput): ControlChange[] {
   const { state, scheduleList, controllerMs } = input;
   const schedules = scheduleList.schedules.filter(
     ({ circuitId, kind }) => control.circuitIds.includes(circuitId) && kind !== 'eggTimer',
@@ -62,12 +64,15 @@ export function listControlChanges(control: Control, input: ForecastInput): Cont
 }
 
 /** Returns the change that ends the control's present state, when that one is certain. */
-export function findNextChange({ control, changes }: ControlForecast<Control>): ControlChange | undefined {
+export function findNextChange({
+  control,
+  changes,
+}: ControlForecast<ControlState>): ControlChange | undefined {
   const [change] = changes;
   return change?.isOn === control.isOn || change?.mayStopEarlier ? undefined : change;
 }
 
-export interface ControlForecast<Item extends Control> {
+export interface ControlForecast<Item extends ControlState> {
   control: Item;
   changes: ControlChange[];
 }

@@ -70,6 +70,27 @@ export function recordSpaHeating(
   return { ...heating, rates: run && rate ? { ...rates, [run.source]: rate } : rates, session: nextSession };
 }
 
+/** One heat source's steady rate in past warm-ups, and the temperature at which those of a cold spa started. */
+export interface PastWarmUps {
+  source: HeatSource;
+  rateFPerHour: number;
+  usualStartTempF: number | null;
+}
+
+/** A rate that the app has measured itself stays. */
+export function addPastWarmUps(heating: SpaHeating, past: PastWarmUps): SpaHeating {
+  const { rates, usualStartTempF, session } = heating;
+  const run = session?.run?.source === past.source ? session.run : null;
+  return {
+    rates: { [past.source]: past.rateFPerHour, ...rates },
+    usualStartTempF: past.usualStartTempF ?? usualStartTempF,
+    session:
+      session && run
+        ? { ...session, run: { ...run, rememberedRate: run.rememberedRate ?? past.rateFPerHour } }
+        : session,
+  };
+}
+
 /** Returns `session` when the spa has circulated ever since, as far as the app can tell, and otherwise a new one. */
 function resolveSession(
   session: SpaSession | null,
@@ -79,7 +100,7 @@ function resolveSession(
 ): SpaSession {
   const { state, previousState, now } = observation;
   const isSameUnit = previousState?.controllerUnits === state.controllerUnits;
-  const hasFlushRestarted = measuringUntil === now + PIPE_FLUSH_MS;
+  const hasFlushRestarted = measuringUntil === now + PIPE_FLUSH_MS && session?.startedAt !== now;
   if (session && isSameUnit && mayBeSameRun(spa.circuitId, observation) && !hasFlushRestarted) {
     return session;
   }

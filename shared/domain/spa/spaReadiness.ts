@@ -3,78 +3,87 @@ import { mayBeDelayed } from '../circuits/delays';
 import type { Command } from '../command';
 import type { ControllerState } from '../controllerState';
 import { floorToMinute, MINUTE_MS, roundToMinute } from '../time/timeUnits';
+import { PIPE_FLUSH_MS } from '../water/waterReadings';
 import { hasStalled, predictReadyAt } from './heatingRate';
 import { findSpa } from './spa';
-import { PIPE_FLUSH_MS, type SpaSession } from './spaHistory';
+import type { SpaHeating } from './spaHeating';
+import { estimateWarmUp, type WarmUpKnowledge } from './warmUpEstimate';
 
-/** A scheduled notification moves only when the ready time differs from it by this much. */
-const NOTIFICATION_TOLERANCE_MS = 2 * MINUTE_MS;
+/** A heat source that has not started after this long is not about to. */
+const HEAT_START_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** `progress` is 0..1. `readyAt` is a whole minute in epoch milliseconds. */
 export type SpaReadiness =
-  | { phase: 'off' | 'delayed' | 'noSensor' | 'noTarget' | 'heatOff' | 'ready' }
-  /** 'heaterIdle': the water is below the target and the controller is not heating it. */
+  | { phase: 'off' | 'noSensor' | 'noTarget' | 'heatOff' | 'ready' }
+  /** A valve or cool-down delay. Unless `isStarting`, it probably precedes a stop. */
+  | { phase: 'delayed'; isStarting: boolean }
+  /** 'estimating': no rate is known. 'heaterIdle': the water is below the target and nothing heats it. */
   | { phase: 'estimating' | 'heaterIdle' | 'stalled'; progress: number }
   | { phase: 'warming'; progress: number; readyAt: number; remainingMinutes: number };
 
-/** `session` must include the observation of `state`. */
-export function getSpaReadiness(
-  session: SpaSession | null,
-  state: ControllerState,
-  now: number,
-): SpaReadiness {
+/** `water` and `heating` must include the observation of `state`. */
+export function getSpaReadiness(knowledge: WarmUpKnowledge & { heating: SpaHeating }): SpaReadiness {
+  const { state, water, heating, now } = knowledge;
+  const { session } = heating;
   const spa = findSpa(state);
-  if (!spa?.isCirculating) {
+  if (!spa || !session) {
     return { phase: 'off' };
   }
+  const { currentTemp, targetTemp } = spa;
+  const isMeasuring = water.bodies.spa.measuringUntil !== null;
   if (mayBeDelayed(state, spa.circuitId)) {
-    return { phase: 'delayed' };
-  }
-  if (spa.currentTemp === null) {
-    return { phase: 'noSensor' };
-  }
-  if (!session || spa.targetTemp === null) {
-    return { phase: 'noTarget' };
+    return { phase: 'delayed', isStarting: isMeasuring };
   }
   if (!isHeatEnabled(spa)) {
     return { phase: 'heatOff' };
   }
-  if (session.reachedTarget !== null) {
+  if (targetTemp === null) {
+    return { phase: 'noTarget' };
+  }
+  if (spa.isCirculating !== false && currentTemp === null) {
+    return { phase: 'noSensor' };
+  }
+  if (isMeasuring || currentTemp === null) {
+    return describeWarming(guessReadyAt(targetTemp, session.startedAt, knowledge), 0, now);
+  }
+  const { run, lowestTemp, heatAwaitedSince } = session;
+  if (lowestTemp === null) {
     return { phase: 'ready' };
   }
-  const { run, lowestTemp } = session;
-  if (lowestTemp === null || now - session.startedAt < PIPE_FLUSH_MS) {
-    return { phase: 'estimating', progress: 0 };
+  const progress = (currentTemp - lowestTemp) / (targetTemp - lowestTemp);
+  if (run) {
+    return hasStalled(run, currentTemp, now)
+      ? { phase: 'stalled', progress }
+      : describeWarming(predictReadyAt(run, targetTemp, now), progress, now);
   }
-  const progress = (spa.currentTemp - lowestTemp) / (spa.targetTemp - lowestTemp);
-  if (!run || hasStalled(run, spa.currentTemp, now)) {
-    return { phase: run ? 'stalled' : 'heaterIdle', progress };
+  return heatAwaitedSince !== null && now - heatAwaitedSince < HEAT_START_TIMEOUT_MS
+    ? describeWarming(guessReadyAt(targetTemp, heatAwaitedSince, knowledge), progress, now)
+    : { phase: 'heaterIdle', progress };
+}
+
+/** True for a command that switches the spa, sets its target or enables its heat. */
+export function isCommandForWarmUp(command: Command, state: ControllerState): boolean {
+  switch (command.type) {
+    case 'setCircuit':
+      return command.circuitId === findSpa(state)?.circuitId;
+    case 'setTarget':
+      return command.body === 'spa';
+    case 'setHeatMode':
+      return command.body === 'spa' && command.heatMode !== 'off';
   }
-  const predictedAt = predictReadyAt(run, spa.targetTemp, now);
+}
+
+/** Water that should already be warm is ready once the sensor has confirmed it. */
+function guessReadyAt(targetTemp: number, startAt: number, knowledge: WarmUpKnowledge): number | null {
+  const { minutes } = estimateWarmUp({ targetTemp, startAt }, knowledge);
+  return minutes === null ? null : startAt + Math.max(minutes * MINUTE_MS, PIPE_FLUSH_MS);
+}
+
+function describeWarming(predictedAt: number | null, progress: number, now: number): SpaReadiness {
   if (predictedAt === null) {
     return { phase: 'estimating', progress };
   }
   const currentMinute = floorToMinute(now);
   const readyAt = Math.max(roundToMinute(predictedAt), currentMinute + MINUTE_MS);
   return { phase: 'warming', progress, readyAt, remainingMinutes: (readyAt - currentMinute) / MINUTE_MS };
-}
-
-/** Returns when the "should be ready" notification fires, given that it was due at `fireAt`, or null for never. */
-export function getReadyNotificationTime(
-  fireAt: number | null,
-  readiness: SpaReadiness,
-  now: number,
-): number | null {
-  const isCloseTo = (time: number): boolean =>
-    fireAt !== null && Math.abs(time - fireAt) < NOTIFICATION_TOLERANCE_MS;
-  if (readiness.phase === 'warming') {
-    return isCloseTo(readiness.readyAt) ? fireAt : readiness.readyAt;
-  }
-  return readiness.phase === 'ready' && isCloseTo(now) ? fireAt : null;
-}
-
-export function isCommandStoppingWarmUp(command: Command, state: ControllerState): boolean {
-  return command.type === 'setCircuit'
-    ? !command.isOn && command.circuitId === findSpa(state)?.circuitId
-    : command.type === 'setHeatMode' && command.body === 'spa' && command.heatMode === 'off';
 }

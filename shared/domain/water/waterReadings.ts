@@ -51,7 +51,7 @@ export function recordWaterReadings(
   const waterByKind = { ...(readings.unit === unit ? readings : NO_WATER_READINGS).bodies };
   for (const body of bodies.filter(({ isCirculating }) => isCirculating !== null)) {
     const water = waterByKind[body.kind];
-    const measuringUntil = isStartPending(body, pendingCommands)
+    const measuringUntil = isAboutToStart(water, body, observation.state, pendingCommands)
       ? observation.now + PIPE_FLUSH_MS
       : getMeasuringUntil(water, body, observation);
     const lastReading =
@@ -73,13 +73,21 @@ export function dateLastReading(readings: WaterReadings, kind: BodyKind, runEnde
   };
 }
 
-function isStartPending({ isCirculating, circuitId }: Body, pendingCommands: PendingCommand[]): boolean {
-  return (
-    !isCirculating &&
-    pendingCommands.some(
-      ({ command }) => command.type === 'setCircuit' && command.circuitId === circuitId && command.isOn,
-    )
+/** True for an idle body whose start is pending, or was written and is held up by a valve delay. */
+function isAboutToStart(
+  water: BodyWater,
+  body: Body,
+  state: ControllerState,
+  pendingCommands: PendingCommand[],
+): boolean {
+  const isStartPending = pendingCommands.some(
+    ({ command }) => command.type === 'setCircuit' && command.circuitId === body.circuitId && command.isOn,
   );
+  return !body.isCirculating && (isStartPending || (water.measuringUntil !== null && isDelayed(body, state)));
+}
+
+function isDelayed({ circuitId }: Body, state: ControllerState): boolean {
+  return circuitId !== null && mayBeDelayed(state, circuitId);
 }
 
 function getMeasuringUntil(water: BodyWater, body: Body, observation: StateObservation): number | null {
@@ -100,10 +108,9 @@ function getMeasuringUntil(water: BodyWater, body: Body, observation: StateObser
 function isJustStarted(water: BodyWater, body: Body, observation: StateObservation): boolean {
   const { state, previousState, gapMs } = observation;
   const isMeasuring = water.measuringUntil !== null;
-  const isDelayed = body.circuitId !== null && mayBeDelayed(state, body.circuitId);
   const wasIdle = previousState !== null && findBody(previousState, body.kind)?.isCirculating === false;
   const isRecent = isMeasuring ? isContinuous(observation) : gapMs >= 0 && gapMs < PIPE_FLUSH_MS;
-  return (wasIdle && isRecent) || (isDelayed && (wasIdle || isMeasuring));
+  return (wasIdle && isRecent) || (isDelayed(body, state) && (wasIdle || isMeasuring));
 }
 
 /**

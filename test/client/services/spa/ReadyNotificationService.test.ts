@@ -64,7 +64,8 @@ it('stays scheduled across a relaunch without a connection', async () => {
 
 it.each([
   ['the spa is switched off at the panel', ({ simulator }) => simulator.panel.setCircuit(CIRCUIT.spa, false)],
-  ['"Done with the spa" is not yet confirmed', ({ services }) => services.spaSequence.runSequence('finish')],
+  ['"Done with the spa" is not yet confirmed', ({ services }) => services.spaSequence.finishSpa()],
+  ['service mode begins', ({ simulator }) => simulator.setFault('serviceMode')],
   ['it is disabled', ({ services }) => services.readyNotification.setEnabled(false)],
   ['the controller is forgotten', ({ services }) => services.setup.forgetController()],
 ])('is cancelled when %s', async (_, triggerCancellation) => {
@@ -76,10 +77,21 @@ it.each([
   expect(await app.platform.notifier.listScheduled()).toEqual([]);
 });
 
-it('adds no storage write while the reading is unchanged', async () => {
-  const { simulator, platform } = await startWarming();
+it('fires once for a slow last degree, also across a relaunch', async () => {
+  const { simulator, platform, relaunch } = await startWarming();
+  await advanceTimers(28 * MINUTE_MS);
   simulator.panel.updateBody('spa', { heatingRateFPerHour: 0 });
-  await advanceTimers(0);
+  await advanceTimers(6 * MINUTE_MS);
+
+  await relaunch();
+  await advanceTimers(6 * MINUTE_MS);
+
+  expect(platform.notifier.delivered).toHaveLength(1);
+});
+
+it('adds no storage write while the spa holds its target', async () => {
+  const { platform } = await startWarming();
+  await advanceTimers(40 * MINUTE_MS);
   platform.storage.writeCount = 0;
 
   await advanceTimers(15 * MINUTE_MS);

@@ -135,5 +135,5 @@ it('discards the heat override and the heating rate when the adapter changes', a
   await resaveSettings(services, { isAdapterChange: true });
 
   expect(services.stores.spaHeatOverride.getState().override).toBeNull();
-  expect(services.stores.spaHistory.getState().rates).toEqual({});
+  expect(services.stores.spaHeating.getState().rates).toEqual({});
 });

@@ -13,7 +13,7 @@ async function measureWarmUp({ services, simulator }, startTemp) {
   simulator.panel.setWaterTemp('spa', startTemp);
   await advanceTimers(STEP_MS);
   const startedAt = Date.now();
-  void services.spaSequence.runSequence('warmUp');
+  void services.spaSequence.warmSpa();
   await advanceTimers(FIRST_ESTIMATE_MS);
   const estimates = [];
   while (simulator.panel.getBody('spa').reading < TARGET_TEMP) {

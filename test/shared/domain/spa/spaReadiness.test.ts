@@ -1,69 +1,18 @@
-import { EMPTY_SPA_HISTORY, recordSpaObservation } from '@shared/domain/spa/spaHistory';
-import { getReadyNotificationTime, getSpaReadiness } from '@shared/domain/spa/spaReadiness';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
-import { buildBody, buildState, SPA_ID, updateCircuit } from '../stateExamples';
+import { ObservedSpa } from './ObservedSpa';
 
-const POLL_INTERVAL_MS = 5_000;
+it('gives a time at the start, from the remembered rate and a guess of the water', () => {
+  const spa = new ObservedSpa({ heater: 30 });
+  spa.waterTemp = 101;
 
-/** Feeds the estimator with the polls of a spa whose target is 102 and which was off at time 0. */
-class ObservedSpa {
-  now = 0;
-  waterTemp = 80;
-  spa = { targetTemp: 102, heating: true, heatSource: 'heater' };
-  controllerUnits = 'F';
-  isDelayed = false;
-  private state = buildState();
-
-  history;
-
-  constructor(rates = {}) {
-    this.history = { ...EMPTY_SPA_HISTORY, rates };
-  }
-
-  pollFor(minuteCount, degreesPerHour = 0) {
-    for (let elapsedMs = 0; elapsedMs < minuteCount * MINUTE_MS; elapsedMs += POLL_INTERVAL_MS) {
-      this.advance(POLL_INTERVAL_MS, degreesPerHour);
-    }
-    return this.getReadiness();
-  }
-
-  /** Lets time pass without a poll, then polls once. */
-  pollAfterGap(minuteCount, degreesPerHour = 0) {
-    this.advance(minuteCount * MINUTE_MS, degreesPerHour);
-    return this.getReadiness();
-  }
-
-  private getReadiness() {
-    return getSpaReadiness(this.history.session, this.state, this.now);
-  }
-
-  private advance(gapMs, degreesPerHour) {
-    this.now += gapMs;
-    this.waterTemp += (degreesPerHour * gapMs) / (60 * MINUTE_MS);
-    const body = buildBody('spa', {
-      isCirculating: true,
-      currentTemp: Math.round(this.waterTemp),
-      ...this.spa,
-    });
-    const state = updateCircuit(
-      buildState({ bodies: [body], controllerUnits: this.controllerUnits }),
-      SPA_ID,
-      {
-        isOn: true,
-        isDelayed: this.isDelayed,
-      },
-    );
-    const previousState = { ...this.state, controllerUnits: this.controllerUnits };
-    this.history = recordSpaObservation(this.history, { state, previousState, now: this.now, gapMs });
-    this.state = state;
-  }
-}
-
-it('gives no time during the first two minutes, even with a remembered rate', () => {
-  expect(new ObservedSpa({ heater: 30 }).pollFor(2, 30).phase).toBe('estimating');
+  expect(spa.pollFor(0.1)).toMatchObject({ phase: 'warming', remainingMinutes: 50 });
 });
 
-it('gives a time from the remembered rate once two minutes have passed', () => {
+it('gives no time at the start without a rate', () => {
+  expect(new ObservedSpa().pollFor(0.1).phase).toBe('estimating');
+});
+
+it('corrects the time from the reading once two minutes have passed', () => {
   expect(new ObservedSpa({ heater: 30 }).pollFor(2.1)).toMatchObject({
     phase: 'warming',
     remainingMinutes: 43,
@@ -71,7 +20,8 @@ it('gives a time from the remembered rate once two minutes have passed', () => {
 });
 
 it('counts the two minutes from the end of a valve delay', () => {
-  const spa = new ObservedSpa({ heater: 30 });
+  const spa = new ObservedSpa();
+  spa.waterTemp = 105;
   spa.isDelayed = true;
   spa.pollFor(1);
   spa.isDelayed = false;
@@ -93,7 +43,7 @@ it('derives no rate from the jump between the pipes and the spa', () => {
   spa.waterTemp = 85;
   spa.pollFor(20, 30);
 
-  expect(spa.history.rates.heater).toBeCloseTo(30, 0);
+  expect(spa.heating.rates.heater).toBeCloseTo(30, 0);
 });
 
 it('derives no rate from a single step of the reading', () => {
@@ -113,14 +63,14 @@ it('remembers the rate of a Celsius controller in °F an hour', () => {
   spa.spa.targetTemp = 39;
   spa.pollFor(40, 10);
 
-  expect(spa.history.rates.heater).toBeCloseTo(18, 0);
+  expect(spa.heating.rates.heater).toBeCloseTo(18, 0);
 });
 
 it('follows a spa that heats more slowly than remembered', () => {
   const spa = new ObservedSpa({ heater: 30 });
   spa.pollFor(50, 20);
 
-  expect(spa.history.rates.heater).toBeLessThan(22);
+  expect(spa.heating.rates.heater).toBeLessThan(22);
 });
 
 it('measures a rate across a gap that ends well below the target', () => {
@@ -128,7 +78,7 @@ it('measures a rate across a gap that ends well below the target', () => {
   spa.pollFor(2.1);
   spa.pollAfterGap(30, 20);
 
-  expect(spa.history.rates.heater).toBeCloseTo(20, 0);
+  expect(spa.heating.rates.heater).toBeCloseTo(20, 0);
 });
 
 it('measures no rate across a gap in which the water may have reached the target', () => {
@@ -137,20 +87,77 @@ it('measures no rate across a gap in which the water may have reached the target
   spa.waterTemp = 101;
   spa.pollAfterGap(120);
 
-  expect(spa.history.rates).toEqual({});
+  expect(spa.heating.rates).toEqual({});
 });
 
-it('waits two minutes after a start that it did not see', () => {
-  const spa = new ObservedSpa({ heater: 30 });
-
-  expect([spa.pollAfterGap(20, 30).phase, spa.pollFor(2, 30).phase]).toEqual(['estimating', 'warming']);
+it('gives a time at once for a spa found halfway to its target', () => {
+  expect(new ObservedSpa({ heater: 30 }).pollAfterGap(20, 30).remainingMinutes).toBe(23);
 });
 
-it('reports ready at once when the first reading is at the target', () => {
+it('reports ready at once for a spa found holding its target', () => {
   const spa = new ObservedSpa();
   spa.waterTemp = 102;
+  spa.stopHeater();
 
   expect(spa.pollAfterGap(60).phase).toBe('ready');
+});
+
+it('does not report ready for a spa found heating with a stale reading above its target', () => {
+  const spa = new ObservedSpa();
+  spa.waterTemp = 99;
+  spa.spa.targetTemp = 98;
+
+  expect(spa.pollAfterGap(600).phase).toBe('estimating');
+});
+
+it('reports no stall on a return during a thermostat dip', () => {
+  const spa = new ObservedSpa();
+  spa.pollFor(42, 30);
+
+  expect(spa.pollAfterGap(40)).toMatchObject({ phase: 'warming', remainingMinutes: 1 });
+});
+
+it('reports a stall on a return to water that is still far below its target', () => {
+  const spa = new ObservedSpa();
+  spa.pollFor(15, 30);
+
+  expect(spa.pollAfterGap(40).phase).toBe('stalled');
+});
+
+it('keeps its time on a look three hours into a solar warm-up', () => {
+  const spa = new ObservedSpa({ solar: 4 });
+  spa.spa.heatSource = 'solar';
+  const { readyAt } = spa.pollFor(10, 4);
+
+  expect(Math.abs(spa.pollAfterGap(190, 4).readyAt - readyAt)).toBeLessThan(15 * MINUTE_MS);
+});
+
+it('follows a heater that slows down, and reports no stall', () => {
+  const spa = new ObservedSpa({ heater: 50 });
+  spa.pollFor(12, 30);
+
+  const { remainingMinutes } = spa.pollFor(30, 6);
+
+  expect(remainingMinutes).toBeCloseTo(125, -1);
+});
+
+it('derives no rate from the pipe water of a restart that it did not see', () => {
+  const spa = new ObservedSpa();
+  spa.pollFor(30, 30);
+  spa.waterTemp = 80;
+  spa.pollAfterGap(5);
+  spa.waterTemp = 97;
+
+  spa.pollFor(8, 30);
+
+  expect(spa.heating.rates.heater).toBeCloseTo(30, 0);
+});
+
+it('treats Manual Heat as warming', () => {
+  const spa = new ObservedSpa({ heater: 30 });
+  spa.spa.heatMode = 'off';
+
+  expect(spa.pollFor(3, 30).phase).toBe('warming');
 });
 
 it('reports a stall instead of a time when the reading stops rising', () => {
@@ -166,14 +173,14 @@ it('leaves a stall out of the rate', () => {
   spa.pollFor(30);
   spa.pollFor(15, 30);
 
-  expect(spa.history.rates.heater).toBeCloseTo(30, 0);
+  expect(spa.heating.rates.heater).toBeCloseTo(30, 0);
 });
 
 it('gives no time while the controller is not heating', () => {
   const spa = new ObservedSpa({ heater: 30 });
-  Object.assign(spa.spa, { heating: false, heatSource: null });
+  spa.stopHeater();
 
-  expect(spa.pollFor(3).phase).toBe('heaterIdle');
+  expect(spa.pollFor(5).phase).toBe('heaterIdle');
 });
 
 it('moves the time with the target', () => {
@@ -200,19 +207,11 @@ it('warms again when the target is raised after it was reached', () => {
   expect(spa.pollFor(0.1)).toMatchObject({ phase: 'warming', progress: 0 });
 });
 
-describe('notification time', () => {
-  const buildWarming = (minute) => ({ phase: 'warming', readyAt: minute * MINUTE_MS });
+it('is not ready for a raised target while the heater has yet to start', () => {
+  const spa = new ObservedSpa();
+  spa.pollFor(44, 30);
+  spa.stopHeater();
+  spa.spa.targetTemp = 104;
 
-  it.each([
-    ['stays for a change of one minute', buildWarming(31), 10, 30],
-    ['moves for a change of two minutes', buildWarming(32), 10, 32],
-    ['stays when the spa is ready on time', { phase: 'ready' }, 29, 30],
-    ['is cancelled when the spa is ready early', { phase: 'ready' }, 20, null],
-    ['is cancelled by a stall', { phase: 'stalled' }, 29, null],
-    ['is cancelled when the spa is off', { phase: 'off' }, 29, null],
-  ])('%s', (_, readiness, nowMinute, expectedMinute) => {
-    const fireAt = getReadyNotificationTime(30 * MINUTE_MS, readiness, nowMinute * MINUTE_MS);
-
-    expect(fireAt).toBe(expectedMinute && expectedMinute * MINUTE_MS);
-  });
+  expect(spa.pollFor(0.5).phase).toBe('warming');
 });

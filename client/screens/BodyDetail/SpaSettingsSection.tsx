@@ -1,0 +1,27 @@
+import { ListGroup } from '@/components/ListGroup';
+import { ReadyNotificationBanners } from '@/components/ReadyNotificationBanners';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useServices } from '@/hooks/useServices';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+export function SpaSettingsSection(): ReactElement {
+  const t = useTranslate();
+  const { readyNotification, stores } = useServices();
+  const { isEnabled } = useStore(stores.spaReadyNotification);
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          title={t('spaReady:notification.switch')}
+          icon="bell"
+          tone="heat"
+          isOn={isEnabled}
+          onChange={(isOn) => void readyNotification.setEnabled(isOn)}
+        />
+      </ListGroup>
+      <ReadyNotificationBanners />
+    </>
+  );
+}
