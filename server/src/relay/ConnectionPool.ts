@@ -1,9 +1,13 @@
+import { waitWithDeadline } from '../../../shared/async/timeout';
 import { ApiError } from '../http/ApiError';
 import type { LinkRow } from '../watch-link/LinkRepository';
 import { LinkConnection, type ConnectionDependencies } from './LinkConnection';
 
-/** More handshakes than this would delay the commands of the watches that are already connected. */
-const MAX_OPENINGS_PER_SECOND = 200;
+/** More concurrent handshakes would delay the requests of the watches that are already connected. */
+const MAX_OPENING_COUNT = 100;
+
+/** After this time a handshake no longer counts, so that adapters which never answer cannot block the others. */
+const OPENING_TIMEOUT_MS = 3_000;
 
 interface Entry {
   connection: LinkConnection;
@@ -15,8 +19,7 @@ interface Entry {
 /** Holds at most one connection for each link, and closes it `idleTimeoutMs` after its last request. */
 export class ConnectionPool {
   private readonly entries = new Map<string, Entry>();
-  /** `performance.now()` at each opening of the last second. */
-  private openingTimes: number[] = [];
+  private openingCount = 0;
 
   constructor(
     private readonly dependencies: ConnectionDependencies,
@@ -58,10 +61,9 @@ export class ConnectionPool {
     if (existingEntry && existingEntry.credentialsVersion >= credentialsVersion) {
       return existingEntry;
     }
-    this.admitOpening();
     this.close(id);
     const entry = {
-      connection: new LinkConnection(id, this.dependencies),
+      connection: this.openConnection(id),
       credentialsVersion,
       requestCount: 0,
     };
@@ -69,13 +71,17 @@ export class ConnectionPool {
     return entry;
   }
 
-  private admitOpening(): void {
-    const now = performance.now();
-    this.openingTimes = this.openingTimes.filter((time) => now - time < 1_000);
-    if (this.openingTimes.length >= MAX_OPENINGS_PER_SECOND) {
-      const message = `${MAX_OPENINGS_PER_SECOND} adapter connections have opened within a second`;
+  private openConnection(linkId: string): LinkConnection {
+    if (this.openingCount >= MAX_OPENING_COUNT) {
+      const message = `${MAX_OPENING_COUNT} adapter connections are already opening`;
       throw new ApiError('overloaded', message, { retryAfterSeconds: 1 });
     }
-    this.openingTimes.push(now);
+    const connection = new LinkConnection(linkId, this.dependencies);
+    this.openingCount += 1;
+    void waitWithDeadline(
+      performance.now() + OPENING_TIMEOUT_MS,
+      connection.controller.waitForAttempt(),
+    ).then(() => (this.openingCount -= 1));
+    return connection;
   }
 }
