@@ -27,7 +27,7 @@ export function EmptyState({
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </AppText>
-      <AppText color="secondaryText" isCentered>
+      <AppText color="secondaryText" isCentered style={styles.message}>
         {message}
       </AppText>
       {action ? <Button variant="tinted" style={styles.button} {...action} /> : null}
@@ -47,5 +47,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   title: { marginTop: SPACING.sm },
+  // A word wider than the screen, such as an email address, breaks instead of widening the text.
+  message: { maxWidth: '100%' },
   button: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xxl },
 });

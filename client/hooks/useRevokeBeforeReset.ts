@@ -4,7 +4,7 @@ import { useServices } from './useServices';
 import { useTranslate } from './useTranslate';
 
 /**
- * Returns a function that revokes this phone's watch link, if any. When that fails it asks whether to continue, and
+ * Returns a function that revokes the account's watch link, if any. When that fails it asks whether to continue, and
  * resolves with false if the user cancels.
  */
 export function useRevokeBeforeReset(): () => Promise<boolean> {
@@ -14,7 +14,7 @@ export function useRevokeBeforeReset(): () => Promise<boolean> {
 
   return async () => {
     try {
-      await watchAccess.revokeOwnLink();
+      await watchAccess.revokeLink();
       return true;
     } catch (error) {
       const cause = hasErrorCode(error, 'unauthorized') ? 'sessionExpired' : 'serverUnreachable';

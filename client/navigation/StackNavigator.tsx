@@ -76,11 +76,6 @@ export function StackNavigator(): ReactElement {
             options={{ title: t('routes.ConnectionLog') }}
           />
           <Stack.Screen name="Legal" component={LegalScreen} options={{ title: t('routes.Legal') }} />
-          <Stack.Screen
-            name="WatchAccess"
-            component={WatchAccessScreen}
-            options={{ title: t('routes.WatchAccess') }}
-          />
         </>
       ) : (
         <Stack.Screen
@@ -93,6 +88,11 @@ export function StackNavigator(): ReactElement {
         name="ConnectionSetup"
         component={ConnectionSetupScreen}
         options={{ title: t('routes.ConnectionSetup') }}
+      />
+      <Stack.Screen
+        name="WatchAccess"
+        component={WatchAccessScreen}
+        options={{ title: t('routes.WatchAccess') }}
       />
     </Stack.Navigator>
   );

@@ -2,6 +2,7 @@ import { NJSPC_CONFIG } from '../../test/support/seedStorage';
 import {
   EMAIL,
   ENABLE_ACCESS,
+  enableAccess,
   enterCode,
   expect,
   openWatchAccess,
@@ -9,6 +10,8 @@ import {
   requestCode,
   test,
 } from '../support/serverFixtures';
+
+const LONG_EMAIL = 'alexandra.montgomeryfields@poolandspaowners.example.com';
 
 // The server reports the last contact in real time.
 test.use({ startTimeMs: null });
@@ -59,13 +62,40 @@ test('watch access', async ({ page, request, server, simulator, openConnectedApp
   await page.evaluate(
     `warmside.stores.watchAccess.setState({ account: { email: '${EMAIL}', isSessionExpired: true } })`,
   );
-  await saveState('session-expired', 'Sign in again');
+  await saveState('session-expired', /^Your session has ended/);
+
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await saveState('code-request-failed', 'Enter a code I received');
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await saveState('settings-row', 'Not revoked yet');
+});
+
+test('watch access without a controller', async ({ page, server, openConnectedApp, saveScreenshots }) => {
+  await openConnectedApp({ preview: { serverUrl: server.url } });
+  await enableAccess(page, server);
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Forget controller' }).click();
+  await page.getByRole('button', { name: 'Forget', exact: true }).click();
+  await page.getByRole('button', { name: 'Continue anyway' }).click();
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Watch access', exact: true }).click();
+  await enterCode(page, await requestCode(page, server));
+
+  await expect(page.getByText('Already linked')).toBeVisible();
+  await saveScreenshots('watch-access-no-controller', { isFullHeight: true });
 });
 
 test('watch access without remote access', async ({ page, server, openConnectedApp, saveScreenshots }) => {
   await openConnectedApp({ config: { mode: 'local', systemName: '' }, preview: { serverUrl: server.url } });
   await openWatchAccess(page);
-  await enterCode(page, await requestCode(page, server, 'alexandra.montgomery-fields@example.com'));
+  const code = await requestCode(page, server, LONG_EMAIL);
+  await saveScreenshots('watch-access-long-email', { isFullHeight: true });
+  await enterCode(page, code);
   await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
   await expect(page.getByText('Remote access needed')).toBeVisible();
   await saveScreenshots('watch-access-remote-needed', { isFullHeight: true });

@@ -8,6 +8,8 @@ import {
   createdLinkSchema,
   createLinkRequestSchema,
   linkLookupSchema,
+  linkParamsSchema,
+  linkStatusSchema,
   revokeQuerySchema,
   updateLinkRequestSchema,
 } from '../src/watch-link/schemas';
@@ -17,6 +19,7 @@ const TOKEN_TYPES = ['accountToken', 'relayToken'] as const;
 interface Operation extends Pick<RouteConfig, 'method' | 'path'> {
   summary: string;
   token?: (typeof TOKEN_TYPES)[number];
+  params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
   status: number;
@@ -60,6 +63,14 @@ const OPERATIONS: Record<string, Operation> = {
     token: 'accountToken',
     status: 200,
     reply: linkLookupSchema,
+  },
+  getLinkStatus: {
+    method: 'get',
+    path: '/watch/link/{linkId}/status',
+    summary: 'Check whether a link still exists',
+    params: linkParamsSchema,
+    status: 200,
+    reply: linkStatusSchema,
   },
   createLink: {
     method: 'post',
@@ -126,11 +137,11 @@ export function buildOpenApi(): ReturnType<OpenApiGeneratorV31['generateDocument
   });
 }
 
-function toRouteConfig({ token, query, body, status, reply, ...route }: Operation): RouteConfig {
+function toRouteConfig({ token, params, query, body, status, reply, ...route }: Operation): RouteConfig {
   return {
     ...route,
     security: token ? [{ [token]: [] }] : [],
-    request: { query, body: body && { required: true, content: toJsonContent(body) } },
+    request: { params, query, body: body && { required: true, content: toJsonContent(body) } },
     responses: {
       [status]: { description: 'Success', content: reply && toJsonContent(reply) },
       default: {

@@ -56,6 +56,8 @@ it.each([
 
 it.each([
   ['/relay/state', '401 unauthorized'],
+  ['/watch/link/1/status', '400 invalidRequest'],
+  ['/watch/link/%zz/status', '400 invalidRequest'],
   ['/unknown/%zz', '404 notFound'],
 ])('answers GET %s without a token with %s', async (path, expected) => {
   const { http } = await startTestServer();

@@ -21,6 +21,15 @@ describe.each([
     expect(await server.query('select * from watch_links')).toEqual([]);
   });
 
+  it('is reported to a phone without a session', async () => {
+    const server = await startLinkedServer();
+    const getStatus = async () =>
+      (await server.http.get(`/watch/link/${server.linkId}/status`)).body.isActive;
+    const statusBefore = await getStatus();
+    await server[call](server.accountToken);
+    expect([statusBefore, await getStatus()]).toEqual([true, false]);
+  });
+
   it('closes the connection', async () => {
     const server = await startLinkedServer();
     await server.readState(server.relayToken).expect(200);

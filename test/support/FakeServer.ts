@@ -21,7 +21,12 @@ export function createErrorReply(status: number, code: ErrorCode, headers?: Repl
 /** Stands in for the Warmside server's account calls, with the types of its OpenAPI file. */
 export class FakeServer {
   link: ApiSchemas['Link'] | null = null;
+  /** The account that has the link, and the one that signed in last. */
+  linkEmail = EMAIL;
+  sessionEmail = EMAIL;
   isReachable = true;
+  /** The server executes the requests of this route, and its replies never arrive. */
+  lostReplyRoute: string | null = null;
   isSessionValid = true;
   delayMs = 0;
   /** Replaces the reply to a route, such as 'PUT /watch/link'. */
@@ -40,6 +45,9 @@ export class FakeServer {
       await sleep(this.delayMs);
     }
     const { status, data, headers = {} } = this.replies.get(route) ?? this.buildReply(route, body, config);
+    if (route === this.lostReplyRoute) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
     const response = { status, statusText: '', data, headers, config };
     if (status >= 400) {
       throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
@@ -56,6 +64,7 @@ export class FakeServer {
   createLink(): ApiSchemas['CreatedLink'] {
     this.linkCount += 1;
     const linkId = `link-${this.linkCount}`;
+    this.linkEmail = this.sessionEmail;
     this.link = {
       linkId,
       linkedAt: new Date().toISOString(),
@@ -73,7 +82,11 @@ export class FakeServer {
     if (route === 'POST /auth/code') {
       return { status: 204 };
     }
+    if (route.endsWith('/status')) {
+      return { status: 200, data: { isActive: route === `GET /watch/link/${this.link?.linkId}/status` } };
+    }
     if (route === 'POST /auth/verify') {
+      this.sessionEmail = String(body.email);
       this.isSessionValid = body.code === SIGN_IN_CODE;
       return this.isSessionValid
         ? { status: 200, data: { accountToken: ACCOUNT_TOKEN, email: body.email } }
@@ -85,10 +98,11 @@ export class FakeServer {
   }
 
   private buildAuthorizedReply(route: string, body: Record<string, unknown>): Reply {
-    const isForLink = body.linkId === this.link?.linkId;
+    const link = this.linkEmail === this.sessionEmail ? this.link : null;
+    const isForLink = link !== null && (body.linkId ?? link.linkId) === link.linkId;
     switch (route) {
       case 'GET /watch/link':
-        return { status: 200, data: { link: this.link && { ...this.link } } };
+        return { status: 200, data: { link: link && { ...link } } };
       case 'POST /watch/link':
         return { status: 201, data: this.createLink() };
       case 'PUT /watch/link':

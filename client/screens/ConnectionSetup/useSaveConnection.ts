@@ -6,6 +6,7 @@ import { chooseSaveAction, type SaveQuestion } from '@/services/setup/chooseSave
 import { findSuccess, type ConnectionSettings, type PathResult } from '@/services/setup/testConnection';
 import { useState } from 'react';
 import type { ConnectionTest } from './useConnectionTest';
+import { useOfferRevocation } from './useOfferRevocation';
 
 /** 'testing' includes the questions, and ends when the test is reset. 'storing' cannot be cancelled. */
 export type SaveStatus = 'idle' | 'testing' | 'storing' | 'saved' | 'failed';
@@ -21,6 +22,7 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
   const t = useTranslate();
   const confirm = useConfirm();
   const revokeBeforeReset = useRevokeBeforeReset();
+  const offerRevocation = useOfferRevocation();
   const [status, setStatus] = useState<SaveStatus>('idle');
 
   const askUser = (question: SaveQuestion): Promise<boolean> =>
@@ -42,10 +44,13 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
       return 'idle';
     }
     const success = findSuccess(results);
-    await setup.saveSettings(success?.settings ?? settings, {
-      adapter: success?.adapter ?? null,
-      isAdapterChange,
-    });
+    const savedSettings = success?.settings ?? settings;
+    const isRemoteLoginRemoved =
+      savedSettings.systemName === '' && !!stores.config.getState().config?.systemName;
+    await setup.saveSettings(savedSettings, { adapter: success?.adapter ?? null, isAdapterChange });
+    if (isRemoteLoginRemoved) {
+      await offerRevocation();
+    }
     return 'saved';
   };
 

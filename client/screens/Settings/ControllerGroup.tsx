@@ -10,6 +10,7 @@ import { selectIsPermissionMissing } from '@/stores/notificationStore';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { WatchAccessRow } from './WatchAccessRow';
 
 export function ControllerGroup(): ReactElement {
   const t = useTranslate();
@@ -18,7 +19,6 @@ export function ControllerGroup(): ReactElement {
   const model = useControllerState()?.model;
   const mode = useStore(stores.config, ({ config }) => config?.mode);
   const isOffline = useConnection(({ status }) => status.phase === 'offline');
-  const isWatchLinked = useStore(stores.watchAccess, ({ link }) => link !== null);
   const clockSummary = useDriftDescription()?.summary ?? t('clock:unread');
   const reminderSummary = useReminderSummary();
   const connectionDetails = [model, mode && t(`setup:modes.${mode}`), isOffline && t('connection.offline')];
@@ -45,15 +45,7 @@ export function ControllerGroup(): ReactElement {
         value={reminderSummary}
         onPress={() => navigation.navigate('Reminders')}
       />
-      {watchBridge.isSupported && (
-        <ListRow
-          icon="watch"
-          tone="water"
-          title={t('routes.WatchAccess')}
-          value={t(isWatchLinked ? 'settings:watchAccess.online' : 'settings:watchAccess.off')}
-          onPress={() => navigation.navigate('WatchAccess')}
-        />
-      )}
+      {watchBridge.isSupported && <WatchAccessRow />}
     </ListGroup>
   );
 }

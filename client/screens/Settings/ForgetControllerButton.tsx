@@ -10,13 +10,17 @@ export function ForgetControllerButton(): ReactElement {
   const t = useTranslate();
   const confirm = useConfirm();
   const revokeBeforeReset = useRevokeBeforeReset();
-  const { setup } = useServices();
+  const { setup, stores, watchAccess } = useServices();
   const [isForgetting, setIsForgetting] = useState(false);
 
   const forgetController = async (): Promise<void> => {
+    const isSignedIn = stores.watchAccess.getState().account !== null;
     const isConfirmed = await confirm({
       title: t('settings:forget.title'),
-      message: t('settings:forget.message'),
+      message: [
+        t('settings:forget.message'),
+        ...(isSignedIn ? [t('watchAccess:account.forgetMessage')] : []),
+      ].join('\n\n'),
       confirmLabel: t('settings:forget.confirm'),
       isDestructive: true,
     });
@@ -26,6 +30,7 @@ export function ForgetControllerButton(): ReactElement {
     setIsForgetting(true);
     try {
       if (await revokeBeforeReset()) {
+        await watchAccess.signOut();
         await setup.forgetController();
       }
     } catch {

@@ -1,5 +1,6 @@
 import { ListGroup } from '@/components/ListGroup';
 import { TextButton } from '@/components/TextButton';
+import { useServerLink } from '@/hooks/useServerLink';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
@@ -9,9 +10,8 @@ import { EnableSection } from './EnableSection';
 import { FailureBanner } from './FailureBanner';
 import { Hero } from './Hero';
 import { LinkedSection } from './LinkedSection';
-import { PendingRevocationBanner } from './PendingRevocationBanner';
+import { PendingRevocationBanners } from './PendingRevocationBanners';
 import { useConfirmedMutation } from './useConfirmedMutation';
-import { useServerLink } from './useServerLink';
 import { WatchRow } from './WatchRow';
 
 /** The content of Watch access while the account `email` has a valid session. */
@@ -38,10 +38,13 @@ export function AccountPanel({ email }: { email: string }): ReactElement {
         action={{
           title: t('actions.retry'),
           isLoading: query.isFetching,
-          onPress: () => void query.refetch(),
+          onPress: () => {
+            watchAccess.requestSync(0);
+            void query.refetch();
+          },
         }}
       />
-      <PendingRevocationBanner />
+      <PendingRevocationBanners />
       <ListGroup>
         {link ? <WatchRow link={link} query={query} /> : null}
         <AccountRow email={email} />

@@ -5,6 +5,7 @@ import { useRevokeBeforeReset } from '@/hooks/useRevokeBeforeReset';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/lib/toast';
+import { getKnownLinkId } from '@/stores/watchAccessStore';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -23,7 +24,8 @@ export function AccountRow({ email }: { email: string }): ReactElement {
     });
   const signOut = useMutation({
     mutationFn: async () => {
-      const isConfirmed = stores.watchAccess.getState().link === null || (await confirmRevocation());
+      const isConfirmed =
+        getKnownLinkId(stores.watchAccess.getState()) === null || (await confirmRevocation());
       if (isConfirmed && (await revokeBeforeReset())) {
         await watchAccess.signOut();
       }

@@ -4,6 +4,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { TextField } from '@/components/TextField';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
+import { hasErrorCode } from '@/services/watchAccess/ServerError';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema } from '@shared/domain/input/signIn';
 import { useMutation } from '@tanstack/react-query';
@@ -14,13 +15,7 @@ import { FailureBanner } from './FailureBanner';
 
 const resolver = zodResolver(z.object({ email: emailSchema }));
 
-interface EmailFormProps {
-  initialEmail: string;
-  isEditable: boolean;
-  onCodeSent(email: string): void;
-}
-
-export function EmailForm({ initialEmail, isEditable, onCodeSent }: EmailFormProps): ReactElement {
+export function EmailForm({ initialEmail }: { initialEmail: string }): ReactElement {
   const t = useTranslate();
   const { watchAccess } = useServices();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: initialEmail } });
@@ -30,7 +25,6 @@ export function EmailForm({ initialEmail, isEditable, onCodeSent }: EmailFormPro
   } = useController({ control, name: 'email' });
   const request = useMutation({
     mutationFn: (email: string) => watchAccess.requestCode(email),
-    onSuccess: (_result, email) => onCodeSent(email),
   });
   const submitForm = handleSubmit(({ email }) => {
     if (!request.isPending) {
@@ -38,32 +32,38 @@ export function EmailForm({ initialEmail, isEditable, onCodeSent }: EmailFormPro
     }
   });
 
+  const mayCodeArrive = hasErrorCode(request.error, 'mailUnavailable', 'serverUnreachable');
   return (
     <>
-      {isEditable ? (
-        <ListGroup>
-          <TextField
-            ref={ref}
-            label={t('watchAccess:signIn.email')}
-            placeholder={t('watchAccess:signIn.emailPlaceholder')}
-            value={value}
-            onChangeText={onChange}
-            onSubmitEditing={() => void submitForm()}
-            error={fieldState.error && t('watchAccess:signIn.invalidEmail')}
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="send"
-          />
-        </ListGroup>
-      ) : null}
+      <ListGroup>
+        <TextField
+          ref={ref}
+          label={t('watchAccess:signIn.email')}
+          placeholder={t('watchAccess:signIn.emailPlaceholder')}
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={() => void submitForm()}
+          error={fieldState.error && t('watchAccess:signIn.invalidEmail')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+        />
+      </ListGroup>
       <FailureBanner error={request.error} />
       <Button
         title={t('watchAccess:signIn.sendCode')}
         isLoading={request.isPending}
         onPress={() => void submitForm()}
       />
+      {mayCodeArrive ? (
+        <Button
+          variant="tinted"
+          title={t('watchAccess:signIn.enterCode')}
+          onPress={() => void handleSubmit(({ email }) => watchAccess.startAwaitingCode(email))()}
+        />
+      ) : null}
       <Footnote isCentered>{t('watchAccess:signIn.note')}</Footnote>
     </>
   );

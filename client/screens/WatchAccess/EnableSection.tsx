@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { ServerLinkQuery } from '@/hooks/useServerLink';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useMutation } from '@tanstack/react-query';
@@ -15,27 +16,20 @@ import { FailureBanner } from './FailureBanner';
 import { RemoteAccessBanner } from './RemoteAccessBanner';
 import { RevokeButton } from './RevokeButton';
 import { useRemoteAccess } from './useRemoteAccess';
-import type { ServerLinkQuery } from './useServerLink';
 import { useWatchSetupHint } from './useWatchSetupHint';
 
 /** Shown while this phone has no link. The account may have one from another phone. */
 export function EnableSection({ query }: { query: ServerLinkQuery }): ReactElement {
   const t = useTranslate();
-  const { watchAccess, stores } = useServices();
-  const { pendingRevocationLinkId } = useStore(stores.watchAccess);
+  const { otherLinkId } = useStore(useServices().stores.watchAccess);
   const remoteAccess = useRemoteAccess();
   if (query.isPending && !query.isFetched) {
     return <ListSkeleton rowCount={2} />;
   }
 
-  const otherLink = query.data?.linkId === pendingRevocationLinkId ? null : query.data;
-  const revokeOtherLink = async (linkId: string): Promise<void> => {
-    await watchAccess.revokeLink(linkId);
-    await query.refetch();
-  };
   return (
     <>
-      {otherLink ? (
+      {otherLinkId !== null ? (
         <>
           <Banner
             icon="link"
@@ -43,19 +37,23 @@ export function EnableSection({ query }: { query: ServerLinkQuery }): ReactEleme
             title={t('watchAccess:otherLink.title')}
             message={t('watchAccess:otherLink.message')}
           />
-          <RevokeButton revoke={() => revokeOtherLink(otherLink.linkId)} />
+          <RevokeButton />
         </>
       ) : null}
-      {remoteAccess === 'setUp' ? <EnableForm /> : <RemoteAccessBanner />}
+      {remoteAccess === 'setUp' ? <EnableForm query={query} /> : <RemoteAccessBanner />}
     </>
   );
 }
 
-function EnableForm(): ReactElement {
+function EnableForm({ query }: { query: ServerLinkQuery }): ReactElement {
   const t = useTranslate();
   const { watchAccess } = useServices();
   const setupHint = useWatchSetupHint();
-  const enable = useMutation({ mutationFn: () => watchAccess.enableAccess() });
+  const enable = useMutation({
+    mutationFn: () => watchAccess.enableAccess(),
+    // After a lost reply, the server holds the link all the same.
+    onError: () => void query.refetch(),
+  });
   const progressText = enable.isPending ? t('watchAccess:enable.progress') : null;
   useAnnouncement(progressText);
 

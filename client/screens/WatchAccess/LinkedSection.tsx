@@ -1,5 +1,6 @@
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import type { ServerLinkQuery } from '@/hooks/useServerLink';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { LocalLink } from '@/stores/watchAccessStore';
@@ -10,7 +11,6 @@ import { FailureBanner } from './FailureBanner';
 import { RevokeButton } from './RevokeButton';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { useOpenSetupAction } from './useOpenSetupAction';
-import type { ServerLinkQuery } from './useServerLink';
 
 export function LinkedSection({ link, query }: { link: LocalLink; query: ServerLinkQuery }): ReactElement {
   const t = useTranslate();
@@ -27,7 +27,8 @@ export function LinkedSection({ link, query }: { link: LocalLink; query: ServerL
       message: t('watchAccess:linked.relinkMessage'),
       confirmLabel: t('watchAccess:linked.relink'),
     },
-    () => watchAccess.enableAccess(),
+    // After a lost reply, the server has replaced the link all the same.
+    () => watchAccess.enableAccess().finally(() => void query.refetch()),
   );
 
   const isPasswordRejected = query.data?.isPasswordRejected === true;
@@ -55,9 +56,7 @@ export function LinkedSection({ link, query }: { link: LocalLink; query: ServerL
         <Banner icon="upload-cloud" message={t('watchAccess:linked.unsentChanges')} />
       ) : null}
       <Banner icon="lock" message={t('watchAccess:linked.note')} />
-      <RevokeButton
-        revoke={() => watchAccess.revokeLink(link.linkId).catch(() => watchAccess.abandonLink())}
-      />
+      <RevokeButton />
       <Button variant="text" {...relink.action} />
     </>
   );

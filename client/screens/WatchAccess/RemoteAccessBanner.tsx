@@ -9,6 +9,14 @@ export function RemoteAccessBanner(): ReactElement | null {
   const t = useTranslate();
   const openSetupAction = useOpenSetupAction();
   switch (useRemoteAccess()) {
+    case 'noController':
+      return (
+        <Banner
+          icon="info"
+          title={t('watchAccess:noController.title')}
+          message={t('watchAccess:noController.message')}
+        />
+      );
     case 'unsupported':
       return (
         <Banner

@@ -1,11 +1,13 @@
 import { Button } from '@/components/Button';
+import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
 import { FailureBanner } from './FailureBanner';
 import { useConfirmedMutation } from './useConfirmedMutation';
 
-export function RevokeButton({ revoke }: { revoke(): Promise<void> }): ReactElement {
+export function RevokeButton(): ReactElement {
   const t = useTranslate();
+  const { watchAccess } = useServices();
   const { action, error } = useConfirmedMutation(
     {
       title: t('watchAccess:revoke.title'),
@@ -13,7 +15,7 @@ export function RevokeButton({ revoke }: { revoke(): Promise<void> }): ReactElem
       confirmLabel: t('watchAccess:revoke.action'),
       isDestructive: true,
     },
-    revoke,
+    () => watchAccess.revokeOrAbandonLink(),
   );
   return (
     <>

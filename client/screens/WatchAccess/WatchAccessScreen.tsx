@@ -1,44 +1,39 @@
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
+import { ServerQueryProvider } from '@/context/ServerQueryProvider';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { AccountPanel } from './AccountPanel';
 import { AccountRow } from './AccountRow';
 import { Hero } from './Hero';
-import { PendingRevocationBanner } from './PendingRevocationBanner';
+import { PendingRevocationBanners } from './PendingRevocationBanners';
 import { RemoteAccessBanner } from './RemoteAccessBanner';
 import { SignInFlow } from './SignInFlow';
 import { useRemoteAccess } from './useRemoteAccess';
 
-/** The cache ends with the screen, so it never outlives an account or holds a sign-in code. */
-function createQueryClient(): QueryClient {
-  const options = { gcTime: 0, retry: false, networkMode: 'always' } as const;
-  return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
-}
-
 export function WatchAccessScreen(): ReactElement {
-  const [queryClient] = useState(createQueryClient);
   return (
-    <QueryClientProvider client={queryClient}>
+    <ServerQueryProvider>
       <Screen>
         <WatchAccessContent />
       </Screen>
-    </QueryClientProvider>
+    </ServerQueryProvider>
   );
 }
 
 function WatchAccessContent(): ReactElement {
   const t = useTranslate();
-  const { account, pendingRevocationLinkId } = useStore(useServices().stores.watchAccess);
+  const { account, pendingRevocations } = useStore(useServices().stores.watchAccess);
   const remoteAccess = useRemoteAccess();
+  const [isSignInRequested, setIsSignInRequested] = useState(false);
 
   if (account?.isSessionExpired) {
     return (
-      <SignInFlow key="expired" fixedEmail={account.email}>
+      <SignInFlow key="expired">
         <Banner
           icon="alert-circle"
           tone="heat"
@@ -46,7 +41,7 @@ function WatchAccessContent(): ReactElement {
           message={t('watchAccess:sessionExpired.message')}
           isAnnounced
         />
-        <PendingRevocationBanner />
+        <PendingRevocationBanners />
         <ListGroup>
           <AccountRow email={account.email} />
         </ListGroup>
@@ -56,18 +51,23 @@ function WatchAccessContent(): ReactElement {
   if (account) {
     return <AccountPanel email={account.email} />;
   }
-  if (remoteAccess === 'unsupported' && pendingRevocationLinkId === null) {
+  if (remoteAccess === 'unsupported' && pendingRevocations.length === 0 && !isSignInRequested) {
     return (
       <>
         <Hero />
         <RemoteAccessBanner />
+        <Button
+          variant="text"
+          title={t('watchAccess:account.manage')}
+          onPress={() => setIsSignInRequested(true)}
+        />
       </>
     );
   }
   return (
     <SignInFlow key="signedOut">
       <RemoteAccessBanner />
-      <PendingRevocationBanner />
+      <PendingRevocationBanners />
     </SignInFlow>
   );
 }

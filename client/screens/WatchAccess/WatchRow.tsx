@@ -3,11 +3,11 @@ import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCurrentMinute } from '@/hooks/useControllerTime';
+import type { ServerLinkQuery } from '@/hooks/useServerLink';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { LocalLink } from '@/stores/watchAccessStore';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ServerLinkQuery } from './useServerLink';
 import { useWatchSetupHint } from './useWatchSetupHint';
 
 export function WatchRow({ link, query }: { link: LocalLink; query: ServerLinkQuery }): ReactElement {

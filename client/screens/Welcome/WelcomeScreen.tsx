@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { DARK_THEME, GRADIENTS, RADII, SPACING } from '@/constants/theme';
 import { ThemeContext } from '@/context/ThemeContext';
+import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useIsFocused } from '@react-navigation/native';
@@ -20,6 +21,7 @@ const FULL_HERO_MIN_HEIGHT = 700;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
   const t = useTranslate();
+  const { watchBridge } = useServices();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isShort = useWindowDimensions().height < FULL_HERO_MIN_HEIGHT;
@@ -59,6 +61,13 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
             <AppText isCentered>{t('dashboard:welcome.tagline')}</AppText>
           </View>
           <CompatibilityList />
+          {watchBridge.isSupported ? (
+            <Button
+              variant="text"
+              title={t('routes.WatchAccess')}
+              onPress={() => navigation.navigate('WatchAccess')}
+            />
+          ) : null}
         </Screen>
       </ThemeContext>
       <CompatibilityHelp isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />

@@ -1,6 +1,6 @@
 import type { Secret } from '@/stores/Persistence';
 import type { WatchAccessStore } from '@/stores/watchAccessStore';
-import type { ServerApi } from './ServerApi';
+import type { ApiSchemas, ServerApi } from './ServerApi';
 import { hasErrorCode, ServerError } from './ServerError';
 
 /** Keeps the account token in the keychain, and records when the server no longer accepts it. */
@@ -15,8 +15,7 @@ export class AccountSession {
     return this.store.getState().account?.isSessionExpired === false;
   }
 
-  async signIn(email: string, code: string): Promise<void> {
-    const session = await this.api.verifyCode({ email, code });
+  async start(session: ApiSchemas['Session']): Promise<void> {
     await this.accountToken.write(session.accountToken);
     this.store.setState({ account: { email: session.email, isSessionExpired: false } });
   }

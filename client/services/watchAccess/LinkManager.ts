@@ -2,7 +2,7 @@ import type { LocaleService } from '@/services/locale/LocaleService';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { getWatchSettings } from '@/services/watch/getWatchSettings';
 import type { Secret } from '@/stores/Persistence';
-import { isCurrentLink, updateLink, type LocalLink, type WatchAccessStore } from '@/stores/watchAccessStore';
+import { getKnownLinkId, isCurrentLink, updateLink, type WatchAccessStore } from '@/stores/watchAccessStore';
 import type { AccountSession } from './AccountSession';
 import type { ApiSchemas, ServerApi } from './ServerApi';
 import { hasErrorCode, ServerError, type ServerErrorCode } from './ServerError';
@@ -39,23 +39,50 @@ export class LinkManager {
   }
 
   /** Waits for a running `createLink`, so that a revocation cannot miss its link. */
-  async getSettledLink(): Promise<LocalLink | null> {
+  async waitForCreation(): Promise<void> {
     await this.creation;
-    return this.dependencies.store.getState().link;
   }
 
-  /** Removes the link from the phone only. Has no effect unless `linkId` is the current link. */
-  async dropLink(linkId: string): Promise<void> {
-    if ((await this.getSettledLink())?.linkId === linkId) {
-      this.dependencies.store.setState({ link: null });
+  /** Returns the account's link, which another phone may have created, and makes the store agree with it. */
+  async fetchLink(): Promise<ApiSchemas['Link'] | null> {
+    const { store, api, session } = this.dependencies;
+    await this.waitForCreation();
+    const { account, link: previousLink } = store.getState();
+    const { link: serverLink } = await session.authorize((token) => api.getLink(token));
+    if (previousLink && previousLink.linkId !== serverLink?.linkId) {
+      await this.dropLink(previousLink.linkId);
+    }
+    const state = store.getState();
+    if (state.account === account && state.link === null) {
+      const isPending = state.pendingRevocations.some(({ linkId }) => linkId === serverLink?.linkId);
+      store.setState({ otherLinkId: serverLink && !isPending ? serverLink.linkId : null });
+    }
+    return serverLink;
+  }
+
+  /** Removes the link from the phone only. Has no effect unless `linkId` is the link that the phone knows. */
+  async dropLink(linkId: string | null): Promise<void> {
+    const { store } = this.dependencies;
+    await this.waitForCreation();
+    if (linkId !== null && linkId === getKnownLinkId(store.getState())) {
+      store.setState({ link: null, otherLinkId: null });
       await Promise.all([this.relayToken.remove(), this.sentCredentials.remove()]);
     }
   }
 
   /** Sends the settings and the credentials, each only if it differs from what the server last received. */
   async sendChanges(): Promise<void> {
-    const link = await this.getSettledLink();
+    await this.waitForCreation();
+    const { link } = this.dependencies.store.getState();
     if (!link) {
+      return;
+    }
+    const credentials = await this.readCredentials();
+    if (!credentials) {
+      // A password that the user has removed leaves no copy in the keychain.
+      await this.sentCredentials.remove();
+    }
+    if (!this.dependencies.session.isActive()) {
       return;
     }
     const settings = getWatchSettings(this.context.stores, this.dependencies.locale);
@@ -64,7 +91,6 @@ export class LinkManager {
       await this.requestUpdate({ linkId: link.linkId, settings });
       updateLink(this.dependencies.store, link.linkId, { sentSettingsJson: settingsJson });
     }
-    const credentials = await this.readCredentials();
     if (credentials && JSON.stringify(credentials) !== (await this.sentCredentials.read())) {
       await this.sendCredentials(link.linkId);
     }
@@ -92,7 +118,7 @@ export class LinkManager {
       api.createLink(token, { credentials, settings, adapterId }),
     );
     // The previous link is dropped first, so that the new token is never handed over under its id.
-    store.setState({ link: null, pendingRevocationLinkId: null });
+    store.setState({ link: null, otherLinkId: null });
     await Promise.all([
       this.relayToken.write(relayToken),
       this.sentCredentials.write(JSON.stringify(credentials)),

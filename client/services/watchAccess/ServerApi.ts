@@ -40,6 +40,10 @@ export class ServerApi {
     return this.send(200, { method: 'GET', url: '/watch/link' }, token);
   }
 
+  getLinkStatus(linkId: string): Promise<ApiSchemas['LinkStatus']> {
+    return this.send(200, { method: 'GET', url: `/watch/link/${linkId}/status` });
+  }
+
   createLink(token: string, data: ApiSchemas['CreateLinkRequest']): Promise<ApiSchemas['CreatedLink']> {
     return this.send(201, { method: 'POST', url: '/watch/link', data, timeout: UPSTREAM_TIMEOUT_MS }, token);
   }
@@ -48,7 +52,8 @@ export class ServerApi {
     return this.send(204, { method: 'PUT', url: '/watch/link', data, timeout: UPSTREAM_TIMEOUT_MS }, token);
   }
 
-  revokeLink(token: string, linkId: string): Promise<void> {
+  /** Without `linkId`, revokes whichever link the account has. With the id of another account's link, does nothing. */
+  revokeLink(token: string, linkId?: string): Promise<void> {
     return this.send(204, { method: 'DELETE', url: '/watch/link', params: { linkId } }, token);
   }
 
@@ -63,6 +68,10 @@ export class ServerApi {
       .catch((thrown: unknown) => Promise.reject(toServerError(thrown)));
     if (response.status !== expectedStatus) {
       throw new ServerError('serverUnreachable', `Expected status ${expectedStatus}, got ${response.status}`);
+    }
+    // A captive portal answers any GET with status 200 and its page, which must not read as "no link".
+    if (response.status !== 204 && typeof response.data !== 'object') {
+      throw new ServerError('serverUnreachable', `The reply with status ${response.status} is not JSON`);
     }
     return response.data;
   }

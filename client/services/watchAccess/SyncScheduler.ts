@@ -16,10 +16,7 @@ export class SyncScheduler {
   private failureCount = 0;
   private isStopped = false;
 
-  constructor(
-    private readonly sync: () => Promise<void>,
-    private readonly onResult: (hasFailed: boolean) => void,
-  ) {}
+  constructor(private readonly sync: () => Promise<void>) {}
 
   requestSync(delayMs = DEBOUNCE_MS): void {
     clearTimeout(this.timer);
@@ -41,7 +38,6 @@ export class SyncScheduler {
       this.requestSync(this.getRetryDelayMs(error));
       this.failureCount += 1;
     }
-    this.onResult(this.failureCount > 0);
   }
 
   private getRetryDelayMs(error: unknown): number {

@@ -1,9 +1,11 @@
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { isCurrentLink, updateLink, type WatchAccessStore } from '@/stores/watchAccessStore';
+import { getKnownLinkId, isCurrentLink, updateLink, type WatchAccessStore } from '@/stores/watchAccessStore';
 import { AccountSession } from './AccountSession';
 import { LinkManager } from './LinkManager';
+import { LinkRevoker } from './LinkRevoker';
 import { ServerApi, type ApiSchemas } from './ServerApi';
+import { hasErrorCode } from './ServerError';
 import { SyncScheduler } from './SyncScheduler';
 
 export interface RelayCredentials {
@@ -18,10 +20,8 @@ export class WatchAccessService {
   private readonly api: ServerApi;
   private readonly session: AccountSession;
   private readonly links: LinkManager;
-  private readonly scheduler = new SyncScheduler(
-    () => this.sync(),
-    (hasFailed) => this.context.stores.watchSync.setState({ hasFailed }),
-  );
+  private readonly revoker: LinkRevoker;
+  private readonly scheduler = new SyncScheduler(() => this.sync());
 
   constructor(
     private readonly context: ServiceContext,
@@ -31,20 +31,33 @@ export class WatchAccessService {
     this.store = stores.watchAccess;
     this.api = new ServerApi(platform.http, platform.serverUrl);
     this.session = new AccountSession(secrets.accountToken, this.store, this.api);
-    this.links = new LinkManager(context, {
-      store: this.store,
-      api: this.api,
-      session: this.session,
-      locale,
-    });
+    const dependencies = { store: this.store, api: this.api, session: this.session };
+    this.links = new LinkManager(context, { ...dependencies, locale });
+    this.revoker = new LinkRevoker({ ...dependencies, links: this.links });
   }
 
-  requestCode(email: string): Promise<void> {
-    return this.api.requestCode({ email, language: this.locale.language });
+  async requestCode(email: string): Promise<void> {
+    await this.api.requestCode({ email, language: this.locale.language });
+    this.startAwaitingCode(email);
   }
 
+  /** Also for a code that arrives although its request has failed. */
+  startAwaitingCode(email: string): void {
+    this.store.setState({ codeRequest: { email, requestedAt: Date.now() } });
+  }
+
+  stopAwaitingCode(): void {
+    this.store.setState({ codeRequest: null });
+  }
+
+  /** Abandons the link of another account whose session has expired. */
   async signIn(email: string, code: string): Promise<void> {
-    await this.session.signIn(email, code);
+    const session = await this.api.verifyCode({ email, code });
+    if (session.email !== this.store.getState().account?.email) {
+      await this.revoker.abandonLink();
+    }
+    await this.session.start(session);
+    this.stopAwaitingCode();
     this.requestSync();
   }
 
@@ -56,57 +69,65 @@ export class WatchAccessService {
 
   async deleteAccount(): Promise<void> {
     await this.session.authorize((token) => this.api.deleteAccount(token));
-    await this.signOut();
-    this.store.setState({ pendingRevocationLinkId: null });
+    await this.revoker.recordRevocation();
+    await this.session.signOut();
   }
 
   /** Creates a link, which replaces any other of the account. */
   async enableAccess(): Promise<void> {
     await this.links.createLink();
-    this.requestSync();
+    this.requestSync(0);
   }
 
-  /** Returns the account's link, which another phone may have created, and drops a link that no longer exists. */
+  /** Returns the account's link. Drops a link that no longer exists, even after the session has ended. */
   async fetchLink(): Promise<ApiSchemas['Link'] | null> {
-    const localLink = await this.links.getSettledLink();
-    const { link } = await this.session.authorize((token) => this.api.getLink(token));
-    if (localLink && localLink.linkId !== link?.linkId) {
-      await this.links.dropLink(localLink.linkId);
+    try {
+      return await this.links.fetchLink();
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthorized')) {
+        await this.revoker.checkKnownLink();
+      }
+      throw error;
     }
-    return link;
+  }
+
+  /** Asks the server whether the account has a link, and falls back on its last answer. */
+  async hasLink(): Promise<boolean> {
+    await this.fetchLink().catch(() => undefined);
+    return getKnownLinkId(this.store.getState()) !== null;
   }
 
   /** Has the server verify the saved credentials again, even if they have not changed. */
-  resendCredentials(linkId: string): Promise<void> {
-    return this.links.sendCredentials(linkId);
+  async resendCredentials(linkId: string): Promise<void> {
+    await this.links.sendCredentials(linkId);
+    this.requestSync(0);
   }
 
-  /** Nothing changes on the phone when the request fails. */
-  async revokeLink(linkId: string): Promise<void> {
-    await this.session.authorize((token) => this.api.revokeLink(token, linkId));
-    await this.links.dropLink(linkId);
-    if (this.store.getState().pendingRevocationLinkId === linkId) {
-      this.store.setState({ pendingRevocationLinkId: null });
-    }
+  /** Revokes whichever link the server holds for the account. Makes no request while signed out. */
+  revokeLink(): Promise<void> {
+    return this.revoker.revokeAccountLink();
   }
 
-  /** Revokes this phone's link, or the one whose revocation is pending. Makes no request without either. */
-  async revokeOwnLink(): Promise<void> {
-    const link = await this.links.getSettledLink();
-    const linkId = link?.linkId ?? this.store.getState().pendingRevocationLinkId;
-    if (linkId !== null) {
-      await this.revokeLink(linkId);
-    }
-  }
-
-  /** Drops this phone's link at once, and revokes it when the server can be reached. */
+  /** Drops the account's link at once, and revokes it when the server can be reached. */
   async abandonLink(): Promise<void> {
-    const link = await this.links.getSettledLink();
-    if (link) {
-      this.store.setState({ pendingRevocationLinkId: link.linkId });
-      this.requestSync();
-      await this.links.dropLink(link.linkId);
+    await this.revoker.abandonLink();
+    this.requestSync();
+  }
+
+  /** Resolves with false when the revocation is left pending. */
+  async revokeOrAbandonLink(): Promise<boolean> {
+    try {
+      await this.revokeLink();
+      return true;
+    } catch {
+      await this.abandonLink();
+      return false;
     }
+  }
+
+  /** Never rejects: a revocation that cannot be checked stays pending. */
+  checkRevocations(): Promise<void> {
+    return this.revoker.completeRevocations().catch(() => undefined);
   }
 
   /** Returns null without a link, and after the handover. */
@@ -130,21 +151,23 @@ export class WatchAccessService {
     this.scheduler.stop();
   }
 
-  requestSync(): void {
-    const { link, pendingRevocationLinkId } = this.store.getState();
-    if (link !== null || pendingRevocationLinkId !== null) {
-      this.scheduler.requestSync();
+  requestSync(delayMs?: number): void {
+    const { link, pendingRevocations } = this.store.getState();
+    if (link !== null || pendingRevocations.length > 0) {
+      this.scheduler.requestSync(delayMs);
     }
   }
 
   private async sync(): Promise<void> {
-    if (!this.session.isActive()) {
-      return;
+    const { watchSync } = this.context.stores;
+    try {
+      await this.links.sendChanges();
+      watchSync.setState({ hasFailed: false });
+    } catch (error) {
+      watchSync.setState({ hasFailed: true });
+      throw error;
+    } finally {
+      await this.revoker.completeRevocations();
     }
-    const { pendingRevocationLinkId } = this.store.getState();
-    if (pendingRevocationLinkId !== null) {
-      await this.revokeLink(pendingRevocationLinkId);
-    }
-    await this.links.sendChanges();
   }
 }

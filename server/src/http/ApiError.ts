@@ -65,6 +65,9 @@ export function toApiError(thrown: unknown): ApiError {
   if (thrown instanceof ApiError) {
     return thrown;
   }
+  if (thrown instanceof URIError) {
+    return new ApiError('invalidRequest', 'path: Expected percent-encoded UTF-8', { field: 'path' });
+  }
   return isDatabaseOutage(thrown)
     ? createDatabaseOutageError(thrown)
     : new ApiError('internalError', 'The request failed unexpectedly', { cause: thrown });

@@ -2,9 +2,14 @@ import { Router, type Request } from 'express';
 import { getBearerToken, getClientNetwork, parseInput } from '../http/request';
 import type { Services } from '../services';
 import type { Requester } from './LinkService';
-import { createLinkRequestSchema, revokeQuerySchema, updateLinkRequestSchema } from './schemas';
+import {
+  createLinkRequestSchema,
+  linkParamsSchema,
+  revokeQuerySchema,
+  updateLinkRequestSchema,
+} from './schemas';
 
-export function createLinkRouter({ accounts, linkService }: Services): Router {
+export function createLinkRouter({ accounts, links, linkService }: Services): Router {
   const router = Router();
 
   const authenticate = async (request: Request): Promise<Requester> => ({
@@ -33,6 +38,12 @@ export function createLinkRouter({ accounts, linkService }: Services): Router {
       await linkService.revokeLink(accountId, parseInput(revokeQuerySchema, request.query).linkId);
       response.status(204).end();
     });
+
+  // A phone that has signed out, or whose account was deleted, learns here whether its link still works.
+  router.get('/watch/link/:linkId/status', async (request, response) => {
+    const { linkId } = parseInput(linkParamsSchema, request.params);
+    response.json({ isActive: (await links.findById(linkId)) !== undefined });
+  });
 
   return router;
 }

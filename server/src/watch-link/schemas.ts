@@ -80,6 +80,10 @@ const linkSchema = z
   .meta({ id: 'Link' });
 export type Link = z.infer<typeof linkSchema>;
 
+export const linkParamsSchema = z.object({ linkId: z.uuid() });
+
+export const linkStatusSchema = z.object({ isActive: z.boolean() }).meta({ id: 'LinkStatus' });
+
 export const linkLookupSchema = z
   .object({ link: z.union([linkSchema, z.null()]) })
   .meta({ id: 'LinkLookup' });

@@ -7,8 +7,11 @@ const RECORDED_AT_MS = Date.parse('2026-07-11T02:12:42Z');
 
 const storedConfig = storedValues['warmside.config'].state.config;
 
+const { account, link } = storedValues['warmside.watchAccess'].state;
+
 /** What the value in formatVersion1.json becomes, for each store whose format has changed since. */
 const MIGRATED_STATES = {
+  watchAccess: { account, link, otherLinkId: null, pendingRevocations: [] },
   config: {
     config: { ...storedConfig, adapter: describeAdapter('screenlogic', storedConfig.adapter.adapterId) },
   },

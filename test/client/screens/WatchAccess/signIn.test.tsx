@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorReply, EMAIL, SIGN_IN_CODE } from '../../../support/FakeServer';
 import { advanceTimers } from '../../../support/renderApp';
 import { QUERY_DELAY_MS, renderWatchAccess } from '../../../support/renderWatchAccess';
@@ -15,6 +16,12 @@ async function renderCodeForm() {
 async function submitCode(code: string) {
   await fillField('Six-digit code', code);
   await advanceTimers(QUERY_DELAY_MS);
+}
+
+/** The native stack reports the back button and the swipe gesture as a dismissal. */
+async function leaveCodeForm() {
+  fireEvent(screen.getByLabelText('Six-digit code'), 'dismissed', { nativeEvent: { dismissCount: 1 } });
+  await advanceTimers(0);
 }
 
 it('signs in with the email and the code as people type them', async () => {
@@ -81,6 +88,52 @@ it('signs in to the same account again after the session has expired, and keeps 
   await submitCode(SIGN_IN_CODE);
 
   expect(screen.getByRole('button', { name: 'Revoke' })).toBeVisible();
+});
+
+it('keeps the code form when the user goes back and returns', async () => {
+  const { press } = await renderCodeForm();
+  await leaveCodeForm();
+  await press(/^Watch access/);
+  expect(screen.getByLabelText('Six-digit code')).toBeVisible();
+});
+
+it('asks for the email again when the user returns after the code has expired', async () => {
+  const { press } = await renderCodeForm();
+  await leaveCodeForm();
+  jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+  await press(/^Watch access/);
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+});
+
+it('accepts a code that arrives although its request has failed', async () => {
+  const { press, server } = await renderWatchAccess('signedOut');
+  server.replies.set('POST /auth/code', createErrorReply(503, 'mailUnavailable'));
+  await fillField('Email', EMAIL);
+  await press('Send code');
+
+  await press('Enter a code I received');
+  await submitCode(SIGN_IN_CODE);
+
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
+});
+
+it("signs in with another email after the session has expired, and reports the first account's link", async () => {
+  const { press } = await renderWatchAccess('linked', {
+    prepareServer: (server) => (server.isSessionValid = false),
+  });
+  await press('Send code');
+  await press('Use another email');
+  await fillField('Email', 'neighbour@example.com');
+  await press('Send code');
+  await submitCode(SIGN_IN_CODE);
+
+  expect(screen.getByText(/Sign in as owner@example.com to revoke it/)).toBeVisible();
+});
+
+it('reaches an existing account with an adapter without remote access', async () => {
+  const { press } = await renderWatchAccess('signedOut', { config: NJSPC_CONFIG, platform: {} });
+  await press('Manage an existing account');
+  expect(screen.getByLabelText('Email')).toBeVisible();
 });
 
 it('offers no sign-in for an adapter without remote access', async () => {
