@@ -24,6 +24,7 @@ export const FAULT_GROUPS = {
     valveDelay: 'The pool, spa and cleaner switch after a 30 s delay',
     coolDownDelay: 'The pool and spa switch off after a 5 min delay',
     shortedSensor: 'The water sensor reads 255',
+    heaterSlowsDown: 'The water heats at a quarter of its rate after 12 minutes',
     spaOnlyStatus: 'The status has no pool record',
     pumpRequestRefused: 'Pump status requests are refused',
     invalidPumpReading: 'Pumps report the running state 0xFFFFFFFF',

@@ -51,7 +51,7 @@ export class Controller {
   ): void {
     mutate(this.getEquipment());
     this.equipment.schedules.sort((first, second) => first.id - second.id);
-    advanceWater(this.equipment, 0);
+    advanceWater(this.equipment, 0, this.context.faults);
     this.historyRecorder.record(this.equipment, Date.now());
     this.emit({ type });
   }
@@ -95,7 +95,7 @@ export class Controller {
     const nextWallClockMs = (Math.floor((startMs + this.clockOffsetMs) / MINUTE_MS) + 1) * MINUTE_MS;
     const endMs = Math.min(nowMs, nextWallClockMs - this.clockOffsetMs);
     this.simulatedUntilMs = endMs;
-    advanceWater(equipment, endMs - startMs);
+    advanceWater(equipment, endMs - startMs, context.faults);
     finishDelays(equipment, endMs, endMs);
     if (context.settings.runsSchedules && !context.faults.has('serviceMode')) {
       expireEggTimers(equipment, endMs);

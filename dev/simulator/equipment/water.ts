@@ -1,5 +1,6 @@
 import type { TemperatureUnit } from '../../../shared/domain/temperature';
-import { HOUR_MS } from '../../../shared/domain/time/timeUnits';
+import { HOUR_MS, MINUTE_MS } from '../../../shared/domain/time/timeUnits';
+import type { Fault } from '../faults';
 import {
   findSimulatedBody,
   findSimulatedCircuit,
@@ -13,6 +14,8 @@ import {
 const STALE_READING_MS = 61_000;
 /** The sensor then reads the water left in the pipes, until this long after the start. */
 export const PIPE_FLUSH_MS = 120_000;
+/** With the fault 'heaterSlowsDown', a body heats at `rateFactor` of its rate once it has circulated for `afterMs`. */
+const SLOWDOWN = { afterMs: 12 * MINUTE_MS, rateFactor: 0.25 };
 export const SHORTED_SENSOR_READING = 255;
 /** IntelliTouch i10+3D, the only model with a pump for each body. */
 const DUAL_EQUIPMENT_CONTROLLER_TYPE = 5;
@@ -52,10 +55,17 @@ function moveToward(value: number, limit: number, step: number): number {
 }
 
 /** Heated water settles at its target, and other water at the air temperature. */
-function getNextWaterTemp(equipment: Equipment, body: SimulatedBody, elapsedMs: number): number {
+function getNextWaterTemp(
+  equipment: Equipment,
+  body: SimulatedBody,
+  elapsedMs: number,
+  faults: Set<Fault>,
+): number {
   const degreeHours = (elapsedMs / HOUR_MS) * (equipment.unit === 'C' ? 5 / 9 : 1);
   if (getHeatStatus(equipment, body) !== HEAT_STATUS.idle) {
-    return moveToward(body.waterTemp, body.targetTemp, body.heatingRateFPerHour * degreeHours);
+    const hasSlowed = faults.has('heaterSlowsDown') && body.circulatedMs >= SLOWDOWN.afterMs;
+    const rateFPerHour = body.heatingRateFPerHour * (hasSlowed ? SLOWDOWN.rateFactor : 1);
+    return moveToward(body.waterTemp, body.targetTemp, rateFPerHour * degreeHours);
   }
   const restingTemp = isHeatEnabled(equipment, body)
     ? Math.max(body.targetTemp, equipment.airTemp)
@@ -64,9 +74,9 @@ function getNextWaterTemp(equipment: Equipment, body: SimulatedBody, elapsedMs: 
 }
 
 /** Advances every body by `elapsedMs`, during which no circuit switches. */
-export function advanceWater(equipment: Equipment, elapsedMs: number): void {
+export function advanceWater(equipment: Equipment, elapsedMs: number, faults: Set<Fault>): void {
   for (const body of equipment.bodies) {
-    body.waterTemp = getNextWaterTemp(equipment, body, elapsedMs);
+    body.waterTemp = getNextWaterTemp(equipment, body, elapsedMs, faults);
     if (!isCirculating(equipment, body)) {
       body.circulatedMs = 0;
       continue;

@@ -46,6 +46,18 @@ describe('water', () => {
     expect(panel.getBody('spa').reading).toBe(30);
   });
 
+  it('heats at a quarter of the rate after 12 minutes when the heater slows down', () => {
+    const simulator = createSimulator();
+    const { panel } = simulator;
+    panel.setClock(FRIDAY);
+    simulator.setFault('heaterSlowsDown');
+    panel.setCircuit(CIRCUIT.spa, true);
+
+    advanceMinutes(72);
+
+    expect(panel.getBody('spa').waterTemp).toBeCloseTo(84 + 5 + 6.25);
+  });
+
   it('holds the spa at its target', () => {
     const panel = createPanel();
     panel.setCircuit(CIRCUIT.spa, true);
