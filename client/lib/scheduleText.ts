@@ -4,10 +4,12 @@ import {
   UNKNOWN_CIRCUIT_ID,
   type Schedule,
   type ScheduleDefinition,
+  type ScheduleList,
   type Weekday,
 } from '@shared/domain/schedules/schedule';
 import { findDayPreset } from '@shared/domain/schedules/scheduleDays';
 import { endsOnNextDay, listOccurrences } from '@shared/domain/schedules/scheduleRuns';
+import { countEggTimers } from '@shared/domain/schedules/scheduleSlots';
 import { DAY_MS, WEEK_MS } from '@shared/domain/time/timeUnits';
 import { getWeekdayAt } from '@shared/domain/time/wallClockTime';
 import type { Formatters } from './Formatters';
@@ -49,6 +51,12 @@ export function describeDays(days: Weekday[], t: Translate, formatters: Formatte
   return isConsecutive && days.length >= MIN_RANGE_DAY_COUNT
     ? `${names[0]} – ${names[names.length - 1]}`
     : names.join(', ');
+}
+
+/** "4 of 12 slots used", or "6 of 12 slots, 2 by timers". */
+export function describeSlotUsage(list: ScheduleList, t: Translate): string {
+  const counts = { used: list.schedules.length, total: list.totalSlotCount, count: countEggTimers(list) };
+  return t(counts.count === 0 ? 'schedules:slotsUsed' : 'schedules:slotsUsedWithTimers', counts);
 }
 
 /** Joins the non-empty `parts` on one line, or gives each its own line when that would exceed `maxLineLength`. */

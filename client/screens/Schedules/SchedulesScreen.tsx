@@ -6,8 +6,10 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
+import { describeSlotUsage } from '@/lib/scheduleText';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { listSurplusSchedules } from '@shared/domain/schedules/scheduleSlots';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ScheduleRow, type ScheduleRowProps } from './ScheduleRow';
@@ -23,6 +25,12 @@ export function SchedulesScreen(): ReactElement {
   const { list } = useStore(stores.schedules);
   const controllerMs = useControllerTime();
   const sections = useScheduleSections(list, controllerMs);
+  const runnableList = useMemo(() => {
+    const surplusSchedules = list ? listSurplusSchedules(list) : [];
+    return (
+      list && { ...list, schedules: list.schedules.filter((record) => !surplusSchedules.includes(record)) }
+    );
+  }, [list]);
   const screenPadding = useScreenPadding('form');
   const refreshControl = useRefreshControl(async () => {
     await connection.refresh();
@@ -30,9 +38,7 @@ export function SchedulesScreen(): ReactElement {
   });
   // Not every adapter reports a change that was made at the panel.
   useFocusEffect(useCallback(() => void schedules.refresh(), [schedules]));
-  const slotUsage = list
-    ? t('schedules:slotsUsed', { used: list.schedules.length, total: list.totalSlotCount })
-    : undefined;
+  const slotUsage = list ? describeSlotUsage(list, t) : undefined;
 
   return (
     <SectionList<ScheduleRowProps, ScheduleSection>
@@ -54,7 +60,14 @@ export function SchedulesScreen(): ReactElement {
           </View>
         ) : null
       }
-      ListHeaderComponent={<SchedulesHeader list={list} controllerMs={controllerMs} />}
+      ListHeaderComponent={<SchedulesHeader list={runnableList} controllerMs={controllerMs} />}
+      ListEmptyComponent={
+        list?.schedules.length ? (
+          <View style={styles.sectionText}>
+            <Footnote isCentered>{slotUsage}</Footnote>
+          </View>
+        ) : null
+      }
       initialNumToRender={INITIAL_ITEM_COUNT}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
