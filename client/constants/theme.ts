@@ -253,6 +253,9 @@ export const CHART_COLORS: Record<Tone, string> = {
   neutral: '#8494AB',
 };
 
+/** The spa's temperature, which must stand out from the heater's bands behind it. */
+export const SPA_LINE_COLOR = '#F2670C';
+
 export const SHADOWS = {
   card: '0 2px 8px rgba(15, 23, 42, 0.06)',
   thumb: '0 1px 3px rgba(15, 23, 42, 0.28)',
@@ -283,6 +286,7 @@ export const TYPOGRAPHY = {
   display: { fontSize: 60, lineHeight: 68, fontWeight: '700', letterSpacing: -2 },
   largeTitle: { fontSize: 32, lineHeight: 40, fontWeight: '700', letterSpacing: -0.8 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.4 },
+  figure: { fontSize: 20, lineHeight: 25, fontWeight: '700', letterSpacing: -0.3 },
   headline: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   bodyStrong: { fontSize: 16, lineHeight: 21, fontWeight: '600' },

@@ -17,6 +17,12 @@ const DATE_OPTIONS = {
   withWeekday: { weekday: 'short', month: 'short', day: 'numeric' },
   /** "Jun 11, 2027" */
   withYear: { year: 'numeric', month: 'short', day: 'numeric' },
+  /** "Friday, Jun 11" */
+  longDay: { weekday: 'long', month: 'short', day: 'numeric' },
+  /** "Friday, Jun 11, 2027" */
+  longDayWithYear: { weekday: 'long', year: 'numeric', month: 'short', day: 'numeric' },
+  /** "June 2027" */
+  monthYear: { year: 'numeric', month: 'long' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_OPTIONS;
@@ -26,11 +32,13 @@ export class Formatters {
   /** A BCP 47 tag: the app's language, with the device's region when the device uses that language. */
   readonly locale: string;
   readonly uses24HourClock: boolean;
+  readonly decimalSeparator: '.' | ',';
   /** The seven weekdays, starting with the device's first day of the week. */
   readonly weekdays: Weekday[];
   /** Constructing an Intl object is slow on Hermes. */
   private readonly dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
   private readonly numberFormat: Intl.NumberFormat;
+  private readonly currencyFormat: Intl.NumberFormat;
   private readonly timeZone: string;
 
   constructor(
@@ -41,6 +49,13 @@ export class Formatters {
     this.locale = device.languageTags.find((tag) => tag.split('-')[0] === language) ?? language;
     this.timeZone = device.timeZone;
     this.numberFormat = new Intl.NumberFormat(this.locale);
+    this.currencyFormat = new Intl.NumberFormat(
+      this.locale,
+      device.currencyCode
+        ? { style: 'currency', currency: device.currencyCode }
+        : { minimumFractionDigits: 2, maximumFractionDigits: 2 },
+    );
+    this.decimalSeparator = this.formatNumber(0.5).includes(',') ? ',' : '.';
     this.uses24HourClock =
       device.uses24HourClock ?? !this.getFormat({ hour: 'numeric' }, 'UTC').resolvedOptions().hour12;
     // device.firstWeekday counts from Sunday (1), and WEEKDAYS starts on Monday (2).
@@ -95,6 +110,18 @@ export class Formatters {
     return parts.map(({ unit, count }) => this.t(`duration.${width}.${unit}`, { count })).join(' ');
   }
 
+  /** Like `formatDuration` in its short width, but never counts days: "56 h 10 min". */
+  formatHours(totalMinutes: number): string {
+    const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+    const minutes = totalMinutes % MINUTES_PER_HOUR;
+    const hoursText = this.t('duration.short.hours', { count: hours });
+    const minutesText = this.t('duration.short.minutes', { count: minutes });
+    if (hours === 0) {
+      return minutesText;
+    }
+    return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
+  }
+
   /** Returns the largest unit: "2 minutes ago", or "just now" below a minute. */
   formatAge(ageMs: number): string {
     const [{ unit, count }] = splitDuration(Math.max(0, Math.floor(ageMs / MINUTE_MS)));
@@ -105,6 +132,11 @@ export class Formatters {
 
   formatNumber(value: number): string {
     return this.numberFormat.format(value);
+  }
+
+  /** `amount` is in the device's currency. */
+  formatCurrency(amount: number): string {
+    return this.currencyFormat.format(amount);
   }
 
   /** `degrees` is a whole number in the display unit. */

@@ -12,5 +12,6 @@ export function getDeviceLocale(): DeviceLocale {
       new Intl.DateTimeFormat().resolvedOptions().timeZone,
     uses24HourClock: calendar.uses24hourClock,
     firstWeekday: calendar.firstWeekday,
+    currencyCode: getLocales()[0].currencyCode,
   };
 }

@@ -40,6 +40,8 @@ export interface DeviceLocale {
   uses24HourClock: boolean | null;
   /** 1 is Sunday and 7 is Saturday; null when the device does not say. */
   firstWeekday: number | null;
+  /** ISO 4217; null when the device does not say. */
+  currencyCode: string | null;
 }
 
 /** Everything that differs between the phone, the preview and the tests, apart from native views. */

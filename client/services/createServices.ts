@@ -11,6 +11,9 @@ import { ClockService } from './clock/ClockService';
 import { CommandService } from './CommandService';
 import { ConnectionService } from './connection/ConnectionService';
 import { EquipmentService } from './equipment/EquipmentService';
+import { HistoryLoader } from './history/HistoryLoader';
+import { HistorySeedService } from './history/HistorySeedService';
+import { HistoryService } from './history/HistoryService';
 import { LightShowService } from './lights/LightShowService';
 import { LocaleService } from './locale/LocaleService';
 import { NotificationPermissionMonitor } from './notifications/NotificationPermissionMonitor';
@@ -48,6 +51,7 @@ export interface Services extends Pick<ServiceContext, 'stores' | 'events'> {
   readyNotification: ReadyNotificationService;
   lightShows: LightShowService;
   equipment: EquipmentService;
+  history: HistoryService;
   watchAccess: WatchAccessService;
   watchBridge: WatchBridge;
   dispose(): void;
@@ -83,6 +87,9 @@ export function createServices(platform: Platform): Services {
   const readyNotification = new ReadyNotificationService(context, { locale, permission });
   const lightShows = new LightShowService(stores, commands);
   const equipment = new EquipmentService(context, controller, commands, writeTracker);
+  const historyLoader = new HistoryLoader(context, controller, clock);
+  const history = new HistoryService(stores, historyLoader);
+  const historySeed = new HistorySeedService(context, { loader: historyLoader, clock, water, spaReadiness });
   const watchAccess = new WatchAccessService(context, locale);
   const watchBridge = new WatchBridge(context, { controller, commands, locale, watchAccess });
 
@@ -187,8 +194,10 @@ export function createServices(platform: Platform): Services {
     return runIsolated(
       () => schedules.refresh(),
       () => schedules.resumeCreate(),
-      () => clock.refresh(),
+      // History is requested by the controller's dates.
+      () => clock.refresh().then(() => historySeed.seedFromHistory()),
       () => equipment.refresh(),
+      () => history.refresh(),
     );
   }
 
@@ -295,6 +304,7 @@ export function createServices(platform: Platform): Services {
     readyNotification,
     lightShows,
     equipment,
+    history,
     watchAccess,
     watchBridge,
     dispose,

@@ -2,9 +2,15 @@ import type { KeyValueStorage } from '@/services/Platform';
 import { getBackoffDelayMs } from '@shared/async/backoff';
 import { sleep } from '@shared/async/timeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { PersistedSlots } from './PersistedSlots';
 import { KEY_PREFIX, PersistedStore, type LoadResult } from './PersistedStore';
 import { StorageWriter } from './StorageWriter';
-import type { PersistedStoreDefinition, StoreDefinition, StoreScope } from './StoreDefinition';
+import type {
+  PersistedStoreDefinition,
+  SlotsDefinition,
+  StoreDefinition,
+  StoreScope,
+} from './StoreDefinition';
 
 export interface Secret {
   read(): Promise<string | null>;
@@ -38,6 +44,12 @@ export class Persistence {
       this.storedValues.push(new PersistedStore(definition, store, this.storage, this.writer));
     }
     return store;
+  }
+
+  createSlots<Value>(definition: SlotsDefinition<Value>): PersistedSlots<Value> {
+    const slots = new PersistedSlots(definition, this.storage, this.writer);
+    this.resettableStores.push({ scope: definition.scope, reset: () => slots.removeValues() });
+    return slots;
   }
 
   createSecret(name: string): Secret {

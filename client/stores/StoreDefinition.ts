@@ -21,6 +21,14 @@ type StoreFormat =
       migrateState(state: unknown, storedVersion: number): unknown;
     };
 
+export type StoredValueDefinition<State> = StoreFormat & {
+  name: string;
+  scope: 'app' | 'adapter';
+  schema: z.ZodType<State>;
+};
+
 /** A store that outlives the process, under the storage key "warmside.<name>". */
-export type PersistedStoreDefinition<State> = StoreDefinition<State> &
-  StoreFormat & { name: string; scope: 'app' | 'adapter'; schema: z.ZodType<State> };
+export type PersistedStoreDefinition<State> = StoreDefinition<State> & StoredValueDefinition<State>;
+
+/** A cache of up to `slotCount` values, which are not loaded at launch. */
+export type SlotsDefinition<Value> = StoredValueDefinition<Value> & { slotCount: number };

@@ -6,6 +6,7 @@ import { CONFIG_STORE } from './configStore';
 import { CONNECTION_LOG_STORE } from './connectionLogStore';
 import { CONNECTION_STORE } from './connectionStore';
 import { EQUIPMENT_STORE } from './equipmentStore';
+import { HEATING_PRICES_STORE, HISTORY_STORE } from './historyStore';
 import { KNOWN_CIRCUITS_STORE } from './knownCircuitsStore';
 import { LIGHT_SHOW_ACTIVITY_STORE, LIGHT_SHOW_STORE } from './lightShowStore';
 import { LOCALE_STORE } from './localeStore';
@@ -38,6 +39,8 @@ const DEFINITIONS = {
   connection: CONNECTION_STORE,
   connectionLog: CONNECTION_LOG_STORE,
   equipment: EQUIPMENT_STORE,
+  heatingPrices: HEATING_PRICES_STORE,
+  history: HISTORY_STORE,
   knownCircuits: KNOWN_CIRCUITS_STORE,
   lightShow: LIGHT_SHOW_STORE,
   lightShowActivity: LIGHT_SHOW_ACTIVITY_STORE,

@@ -12,6 +12,12 @@ export const LOCALE_STORE: StoreDefinition<LocaleSettings> = {
   scope: 'device',
   initialState: {
     language: 'en',
-    device: { languageTags: [], timeZone: 'UTC', uses24HourClock: null, firstWeekday: null },
+    device: {
+      languageTags: [],
+      timeZone: 'UTC',
+      uses24HourClock: null,
+      firstWeekday: null,
+      currencyCode: null,
+    },
   },
 };

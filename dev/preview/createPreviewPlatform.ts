@@ -61,7 +61,8 @@ export function createPreviewPlatform(
     secureStorage: createFakeKeychain(AsyncStorage),
     network,
     appState,
-    getDeviceLocale,
+    // A browser reports no currency.
+    getDeviceLocale: () => ({ ...getDeviceLocale(), currencyCode: 'USD' }),
     // Unlike crypto.randomUUID, this also works on a page that dev:lan serves over plain HTTP.
     createUuid: () => `preview-${Date.now()}-${Math.random().toString(36).slice(2)}`,
     notifier: createNotifier(settings.notifications),

@@ -25,6 +25,7 @@ const DEFAULT_DEVICE_STATE: DeviceState = {
   timeZone: TIME_ZONE,
   uses24HourClock: null,
   firstWeekday: null,
+  currencyCode: 'USD',
 };
 
 export type TestPlatform = ReturnType<typeof createTestPlatform>;
@@ -58,8 +59,8 @@ export function createTestPlatform(simulator: Simulator, deviceState: Partial<De
       },
     },
     getDeviceLocale: (): DeviceLocale => {
-      const { languageTags, timeZone, uses24HourClock, firstWeekday } = device;
-      return { languageTags, timeZone, uses24HourClock, firstWeekday };
+      const { languageTags, timeZone, uses24HourClock, firstWeekday, currencyCode } = device;
+      return { languageTags, timeZone, uses24HourClock, firstWeekday, currencyCode };
     },
     createUuid: randomUUID,
     notifier: new RecordingNotifier(),

@@ -1,5 +1,5 @@
 import { fireEvent, screen, type userEvent } from '@testing-library/react-native';
-import { advanceTimers } from './renderApp';
+import { advanceTimers, type renderApp } from './renderApp';
 
 /** Presses the button `name`, then advances the fake timers by `durationMs`. */
 export async function pressButton(
@@ -18,7 +18,7 @@ export async function fillField(label: string, text: string) {
 }
 
 /** `text` is "19:00" or "2026-07-10". */
-export async function pickDateTime(app, title, text) {
+export async function pickDateTime(app: Awaited<ReturnType<typeof renderApp>>, title: string, text: string) {
   await pressButton(app.user, new RegExp(`^${title},`));
   await app.nativeUi.answerPicker(text);
 }

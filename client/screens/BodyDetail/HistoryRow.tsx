@@ -1,6 +1,6 @@
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { useHasHistory } from '@/hooks/useHasHistory';
+import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 export function HistoryRow(): ReactElement | null {
   const t = useTranslate();
   const navigation = useNavigation();
-  if (!useHasHistory()) {
+  if (!useAdapterCapability('hasHistory')) {
     return null;
   }
   return (

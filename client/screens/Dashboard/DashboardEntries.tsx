@@ -1,6 +1,6 @@
 import { Grid } from '@/components/Grid';
 import { useCanControl } from '@/hooks/useConnection';
-import { useHasHistory } from '@/hooks/useHasHistory';
+import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useNavigation } from '@react-navigation/native';
 import { hasActiveDelay } from '@shared/domain/circuits/delays';
@@ -12,7 +12,7 @@ import { EntryButton } from './EntryButton';
 export function DashboardEntries({ state }: { state: ControllerState }): ReactElement | null {
   const t = useTranslate();
   const navigation = useNavigation();
-  const hasHistory = useHasHistory();
+  const hasHistory = useAdapterCapability('hasHistory');
   const isDelayActive = useCanControl() && hasActiveDelay(state);
   const hasEquipment = state.hasEquipmentReadings || isDelayActive;
   if (!hasHistory && !hasEquipment) {

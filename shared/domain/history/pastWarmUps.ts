@@ -1,3 +1,4 @@
+import type { PastWarmUps } from '../spa/spaHeating';
 import { clipIntervals, isOverlapping } from '../time/timeInterval';
 import { HOUR_MS, MINUTE_MS } from '../time/timeUnits';
 import { groupSamples, type SampleGroup } from './groupSamples';
@@ -5,7 +6,7 @@ import type { HistoryDay } from './history';
 import { listRuns, listSamples } from './temperatureSeries';
 
 /** Older warm-ups are from another season. */
-export const RECENT_WARM_UP_COUNT = 5;
+const RECENT_WARM_UP_COUNT = 5;
 
 /** The sensor reads the pipes, and the heater ignites, in this time after a start. */
 const START_LAG_MS = 2 * MINUTE_MS;
@@ -15,16 +16,13 @@ const MIN_RISE_MS = 2 * MINUTE_MS;
 /** A spa that has been idle for less time is still warm. */
 const MIN_IDLE_MS = 18 * HOUR_MS;
 
-export interface PastWarmUps {
-  source: 'heater' | 'solar';
-  rateFPerHour: number;
-  usualStartTempF: number;
+export interface WarmUpSummary extends PastWarmUps {
   /** The number of warm-ups that gave `rateFPerHour`. */
   count: number;
 }
 
 /** Returns the medians of the latest warm-ups in the ascending `days`, or null without one. The heater's come first. */
-export function summarizeWarmUps(days: HistoryDay[]): PastWarmUps | null {
+export function summarizeWarmUps(days: HistoryDay[]): WarmUpSummary | null {
   const samples = listSamples(days, 'spa', 'F');
   const spaRuns = listRuns(days, 'spa');
   const coldRuns = spaRuns.filter(

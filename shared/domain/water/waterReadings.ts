@@ -63,10 +63,13 @@ export function recordWaterReadings(
   return { unit, bodies: waterByKind };
 }
 
-/** Sets the time of the last reading of `kind` to `runEndedAt`, unless it has a time. */
+/** Sets the time of the last reading of `kind` to `runEndedAt`, unless it has a later time. */
 export function dateLastReading(readings: WaterReadings, kind: BodyKind, runEndedAt: number): WaterReadings {
   const { measuringUntil, lastReading } = readings.bodies[kind];
-  const datedReading = lastReading && { temp: lastReading.temp, at: lastReading.at ?? runEndedAt };
+  const datedReading = lastReading && {
+    temp: lastReading.temp,
+    at: Math.max(lastReading.at ?? 0, runEndedAt),
+  };
   return {
     ...readings,
     bodies: { ...readings.bodies, [kind]: { measuringUntil, lastReading: datedReading } },

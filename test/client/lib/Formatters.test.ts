@@ -93,3 +93,20 @@ it.each([
 it('signs a temperature below zero', () => {
   expect(createFormatters().formatTemperature(-3)).toBe('−3°');
 });
+
+it.each([
+  [0, '0 min'],
+  [72, '1 h 12 min'],
+  [3_360, '56 h'],
+])('formats %i minutes in hours', (minutes, expectedText) => {
+  expect(createFormatters().formatHours(minutes).replace(/\s/g, ' ')).toBe(expectedText);
+});
+
+it.each([
+  ['EUR', '4,50 €'],
+  [null, '4,50'],
+])('formats an amount in the currency %s', (currencyCode, expectedText) => {
+  const formatters = createFormatters('fr', { languageTags: ['fr-FR'], currencyCode });
+
+  expect(formatters.formatCurrency(4.5).replace(/\s/g, ' ')).toBe(expectedText);
+});

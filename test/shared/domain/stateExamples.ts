@@ -1,4 +1,4 @@
-import type { Body, Circuit, ControllerState } from '@shared/domain/controllerState';
+import type { Body, BodyKind, Circuit, ControllerState } from '@shared/domain/controllerState';
 
 export const SPA_ID = 500;
 export const JETS_ID = 501;
@@ -6,7 +6,11 @@ export const POOL_LIGHT_ID = 502;
 export const AUX_ID = 503;
 export const POOL_ID = 505;
 
-export function buildCircuit(controllerId, controllerName, changes: Partial<Circuit> = {}): Circuit {
+export function buildCircuit(
+  controllerId: number,
+  controllerName: string,
+  changes: Partial<Circuit> = {},
+): Circuit {
   return {
     controllerId,
     controllerName,
@@ -21,7 +25,7 @@ export function buildCircuit(controllerId, controllerName, changes: Partial<Circ
   };
 }
 
-export function buildBody(kind, changes: Partial<Body> = {}): Body {
+export function buildBody(kind: BodyKind, changes: Partial<Body> = {}): Body {
   return {
     kind,
     circuitId: kind === 'spa' ? SPA_ID : POOL_ID,
@@ -70,7 +74,11 @@ export function buildState(changes: Partial<ControllerState> = {}): ControllerSt
   };
 }
 
-export function updateCircuit(state: ControllerState, circuitId, changes: Partial<Circuit>): ControllerState {
+export function updateCircuit(
+  state: ControllerState,
+  circuitId: number,
+  changes: Partial<Circuit>,
+): ControllerState {
   const circuits = state.circuits.map((circuit) =>
     circuit.controllerId === circuitId ? { ...circuit, ...changes } : circuit,
   );

@@ -129,10 +129,10 @@ describe('the last reading', () => {
     expect(water.getLastReading('pool')).toEqual({ temp: 81, at: null });
   });
 
-  it('takes a time from the history only when it has none', () => {
+  it('takes a time from the history unless it has a later one', () => {
     const { readings } = new ObservedWater().observe(POLL_MS, null);
 
-    const { pool, spa } = dateLastReading(dateLastReading(readings, 'pool', 7), 'spa', 7).bodies;
+    const { pool, spa } = dateLastReading(dateLastReading(readings, 'pool', -7), 'spa', 7).bodies;
 
     expect([pool.lastReading.at, spa.lastReading.at]).toEqual([0, 7]);
   });

@@ -1,0 +1,64 @@
+import { CIRCUIT, MESSAGE } from '../../../../dev/simulator/createSimulator';
+import { advanceTimers, startServices } from '../../../support/startServices';
+
+const WITH_HISTORY = { simulator: { hasHistory: true } };
+
+it('gives a first warm-up the rate and the starting temperature of past ones', async () => {
+  const { services } = await startServices(WITH_HISTORY);
+
+  const { rates, usualStartTempF } = services.stores.spaHeating.getState();
+
+  expect(rates.heater).toBeCloseTo(25, 0);
+  expect(usualStartTempF).toBeGreaterThanOrEqual(82);
+  expect(usualStartTempF).toBeLessThanOrEqual(88);
+});
+
+it("dates an idle body's reading by the end of its last run", async () => {
+  const { services } = await startServices(WITH_HISTORY);
+
+  expect(services.stores.water.getState().bodies.spa.lastReading).toEqual({
+    temp: 84,
+    at: Date.parse('2026-07-10T08:00:00-07:00'),
+  });
+});
+
+it('leaves a reading undated when the last recorded run ended at another temperature', async () => {
+  const { services } = await startServices({
+    ...WITH_HISTORY,
+    prepare: ({ simulator }) => simulator.panel.setWaterTemp('spa', 99),
+  });
+
+  expect(services.stores.water.getState().bodies.spa.lastReading).toEqual({ temp: 99, at: null });
+});
+
+it('dates a run that ended while the app was closed', async () => {
+  const { simulator, forceQuit, relaunch } = await startServices(WITH_HISTORY);
+  forceQuit();
+  await advanceTimers(3_600_000);
+  simulator.panel.setCircuit(CIRCUIT.pool, false);
+  const stoppedAt = Date.now();
+  await advanceTimers(3_600_000);
+
+  const services = await relaunch();
+
+  expect(services.stores.water.getState().bodies.pool.lastReading?.at).toBe(stoppedAt);
+});
+
+it('requests only today at a later launch', async () => {
+  const { simulator, relaunch } = await startServices(WITH_HISTORY);
+  simulator.log.requestCounts.clear();
+
+  await relaunch();
+
+  expect(simulator.log.requestCounts.get(MESSAGE.history)).toBe(1);
+});
+
+it('does not delay the live state when history is slow', async () => {
+  const { services } = await startServices({
+    ...WITH_HISTORY,
+    prepare: ({ simulator }) => simulator.setFault('slowHistory'),
+  });
+
+  expect(services.stores.connection.getState().controllerStatus).toBe('ready');
+  expect(services.stores.spaHeating.getState().rates).toEqual({});
+});
