@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/pageActions';
+import { joinNetwork, pressButton } from '../support/pageActions';
 import { ALL_VARIANTS, TRANSIENT_STATE } from '../support/saveScreenshots';
 
 function getField(page: Page, name: string) {
@@ -11,7 +11,8 @@ test('first setup', async ({ page, simulator, openApp, saveScreenshots }) => {
   simulator.settings.advertisesNjspc = true;
   await openApp();
   await pressButton(page, 'Set up connection');
-  await saveScreenshots('setup-empty');
+  await expect(page.getByRole('button', { name: simulator.systemName })).toBeVisible();
+  await saveScreenshots('setup-discovery');
 
   await getField(page, 'Adapter IP address').fill('192.168.1');
   await getField(page, 'Port').fill('99999');
@@ -20,10 +21,11 @@ test('first setup', async ({ page, simulator, openApp, saveScreenshots }) => {
   await saveScreenshots('setup-invalid', { isFullHeight: true });
 
   await pressButton(page, 'Find on network');
-  await expect(page.getByRole('button', { name: simulator.systemName })).toBeVisible();
-  await saveScreenshots('setup-discovery');
-
   await pressButton(page, simulator.systemName);
+  await pressButton(page, 'Test');
+  await expect(page.getByText('A password enables control away from home')).toBeVisible();
+  await saveScreenshots('setup-no-password', { isFullHeight: true });
+
   await getField(page, 'Remote password').fill(simulator.settings.password);
   await pressButton(page, 'Test');
   await expect(page.getByText('Connected (Remote)')).toBeVisible();
@@ -34,7 +36,7 @@ test('setup failures', async ({ page, simulator, openApp, saveScreenshots }) => 
   simulator.setFault('localUnreachable');
   await openApp();
   await pressButton(page, 'Set up connection');
-  await pressButton(page, 'Find on network');
+  await saveScreenshots('setup-searching', TRANSIENT_STATE);
   await expect(page.getByText('No adapter answered')).toBeVisible();
   await saveScreenshots('setup-no-replies');
 
@@ -52,9 +54,31 @@ test('setup without the local network permission', async ({ page, simulator, ope
   await openApp({ preview: { localNetwork: 'denied' } });
   await pressButton(page, 'Set up connection');
   await pressButton(page, 'Local only');
-  await pressButton(page, 'Find on network');
   await expect(page.getByText('Local network access is off')).toBeVisible();
   await saveScreenshots('setup-permission-denied');
+});
+
+test('a remote login that Save refuses or cannot check', async ({ page, simulator, openApp, saveScreenshots }) => {
+  await openApp();
+  await pressButton(page, 'Set up connection');
+  await pressButton(page, simulator.systemName);
+  await getField(page, 'System name').fill('01-23-46');
+  await pressButton(page, 'Save');
+  await expect(page.getByText(/^The system name of your adapter/)).toBeVisible();
+  await saveScreenshots('setup-wrong-system-name', { isFullHeight: true });
+
+  simulator.setFault('resetAfterLookup');
+  await getField(page, 'System name').fill(simulator.systemName);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await saveScreenshots('setup-remote-unchecked');
+});
+
+test('away from home without a password', async ({ page, openConnectedApp, saveScreenshots }) => {
+  await openConnectedApp({ password: '' });
+  await joinNetwork(page, 'cellular');
+  await expect(page.getByText('Remote password needed')).toBeVisible();
+  await saveScreenshots('dashboard-password-needed');
 });
 
 test('change of adapter', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
