@@ -71,6 +71,8 @@ export interface ControllerWriter {
 /** One open connection to an adapter. Every method rejects with a ControllerError, within a bounded time. */
 export interface ControllerClient extends ControllerReader, ControllerWriter {
   readonly adapter: AdapterInfo;
+  /** False while this connection has no evidence that the adapter's values are current. */
+  hasHeardController(): boolean;
   /** Replaces the listener for unsolicited events. */
   setEventListener(listener: (event: ControllerEvent) => void): void;
   /** Rejects outstanding requests with 'connectionClosed' and releases every socket and timer. Idempotent. */

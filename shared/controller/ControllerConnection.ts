@@ -105,6 +105,11 @@ export class ControllerConnection {
     return this.snapshot;
   }
 
+  /** False without a connection, and while the latest snapshot may be old values that the adapter still serves. */
+  hasHeardController(): boolean {
+    return this.reconnectingClient.client?.hasHeardController() ?? false;
+  }
+
   isReady(): boolean {
     return this.snapshot?.status === 'ready';
   }

@@ -123,7 +123,13 @@ export class ConnectionService {
     if (snapshot.status === 'ready') {
       const { status: _status, ...state } = snapshot;
       this.lastStateAt = Date.now();
-      cacheState(stores.stateCache, state, this.lastStateAt);
+      // Values that may be stale are known only to be as recent as the cached ones.
+      const cachedAt = stores.stateCache.getState().fetchedAt ?? this.lastStateAt;
+      cacheState(
+        stores.stateCache,
+        state,
+        this.controller.hasHeardController() ? this.lastStateAt : cachedAt,
+      );
     }
     if (stores.connection.getState().controllerStatus !== snapshot.status) {
       stores.connection.setState({ controllerStatus: snapshot.status });

@@ -37,6 +37,10 @@ export class LivenessMonitor {
     this.readCount += 1;
   }
 
+  hasIndicatorChanged(earlierIndicator: number | string | null): boolean {
+    return this.indicator !== earlierIndicator;
+  }
+
   assertLive(): void {
     const unchangedMs = Date.now() - this.indicatorSinceMs;
     const staleMs = typeof this.indicator === 'number' ? STALE_COUNTER_MS : STALE_TIME_MS;

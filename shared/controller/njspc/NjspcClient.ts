@@ -49,6 +49,10 @@ export class NjspcClient implements ControllerClient {
     this.adapter = describeAdapter('njspc', adapterId);
   }
 
+  hasHeardController(): boolean {
+    return this.reader.hasHeardController();
+  }
+
   setEventListener(): void {
     // This client has no unsolicited events: polls report every change and failure.
   }

@@ -30,6 +30,7 @@ export class StateReader {
   private config: NjspcConfig | null = null;
   private firstAdapterId: string | null = null;
   private latestState: NjspcState | null = null;
+  private firstIndicator: number | string | null = null;
 
   constructor(
     private readonly session: HttpSession,
@@ -53,12 +54,19 @@ export class StateReader {
     if (isLoaded(state) && port?.isClosed) {
       throw new ControllerError('controllerSilent', "njsPC's RS-485 port is closed");
     }
-    this.liveness.recordIndicator(port?.receivedCount ?? state.time);
+    const indicator = port?.receivedCount ?? state.time;
+    this.firstIndicator ??= indicator;
+    this.liveness.recordIndicator(indicator);
     this.latestState = state;
     if (!isLoaded(state)) {
       this.config = null;
     }
     return { state, adapterId };
+  }
+
+  /** njsPC does not date its values, so only a change between two polls shows that they are current. */
+  hasHeardController(): boolean {
+    return this.liveness.hasIndicatorChanged(this.firstIndicator);
   }
 
   /** Rejects with 'notReady' while njsPC is loading, and with 'controllerSilent' when its values are stale. */

@@ -56,6 +56,11 @@ export class ScreenLogicClient implements ControllerClient {
     };
   }
 
+  /** The protocol has no indicator of stale values, so a ready status counts as current. */
+  hasHeardController(): boolean {
+    return true;
+  }
+
   setEventListener(listener: (event: ControllerEvent) => void): void {
     this.listener = listener;
   }
