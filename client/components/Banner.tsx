@@ -18,8 +18,8 @@ interface BannerProps {
   tone?: Tone;
   title?: string;
   message?: string;
-  /** A second paragraph, for what to do about `message`. */
-  advice?: string;
+  /** A closing line in smaller type. */
+  note?: string;
   action?: ButtonAction;
   secondaryAction?: ButtonAction;
   /** Reads the text to a screen reader when it appears or changes. */
@@ -31,7 +31,7 @@ export function Banner({
   tone = 'neutral',
   title,
   message,
-  advice,
+  note,
   action,
   secondaryAction,
   isAnnounced,
@@ -39,7 +39,7 @@ export function Banner({
   const { foreground, background } = useTheme().tones[tone];
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowLayout();
-  useAnnouncement(isAnnounced ? [title, message, advice].filter(Boolean).join('. ') : null);
+  useAnnouncement(isAnnounced ? [title, message, note].filter(Boolean).join('. ') : null);
 
   const actions = [action, secondaryAction].filter((item) => item !== undefined);
   const isInline =
@@ -57,11 +57,16 @@ export function Banner({
               {title}
             </AppText>
           ) : null}
-          {[message, advice].filter(Boolean).map((paragraph) => (
-            <AppText key={paragraph} variant="secondary" tone={tone}>
-              {paragraph}
+          {message ? (
+            <AppText variant="secondary" tone={tone}>
+              {message}
             </AppText>
-          ))}
+          ) : null}
+          {note ? (
+            <AppText variant="caption" tone={tone}>
+              {note}
+            </AppText>
+          ) : null}
         </View>
         {isInline ? null : (
           <View style={styles.actions}>

@@ -49,19 +49,16 @@ export function ConnectionErrorBanner({ errorCode }: { errorCode: ControllerErro
     );
   }
   const systemName = config && listPaths(config).includes('remote') ? config.systemName : '';
-  const advice = getConnectionAdvice(errorCode, { systemName, adapter: config?.adapter ?? null }, t);
   return (
     <Banner
       isAnnounced
       tone="heat"
       icon="cloud-off"
-      title={
-        fetchedAt === null
-          ? t('connection.notConnected')
-          : t('connection.lastUpdated', { time: formatTimestamp(fetchedAt) })
+      title={t(errorCode === 'remoteUnreachable' ? 'setup:notAnswering' : `errors:${errorCode}`)}
+      message={getConnectionAdvice(errorCode, { systemName, adapter: config?.adapter ?? null }, t)}
+      note={
+        fetchedAt === null ? undefined : t('connection.lastUpdated', { time: formatTimestamp(fetchedAt) })
       }
-      message={t(errorCode === 'remoteUnreachable' ? 'setup:notAnswering' : `errors:${errorCode}`)}
-      advice={advice}
       action={retry}
       secondaryAction={openSetup}
     />

@@ -10,8 +10,9 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { findSuccess, type ConnectionSettings } from '@/services/setup/testConnection';
 import { connectionModeSchema } from '@/stores/configStore';
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { LocalSection } from './LocalSection';
 import { RemoteSection } from './RemoteSection';
 import { TestResults } from './TestResults';
@@ -74,6 +75,14 @@ export function ConnectionForm({ savedSettings, isPasswordUnreadable }: Connecti
     }
   }, [saveStatus, navigation, routeKey]);
 
+  // The results are below the fields, and the last one can be the reason why Save refused.
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    if (test.results.length > 0) {
+      scrollView.current?.scrollToEnd();
+    }
+  }, [test.results]);
+
   const isSaving = saveStatus !== 'idle' && saveStatus !== 'failed';
   const buttons = (
     <Grid columnCount={2}>
@@ -89,7 +98,7 @@ export function ConnectionForm({ savedSettings, isPasswordUnreadable }: Connecti
   );
   return (
     <FormProvider {...form}>
-      <Screen footer={buttons}>
+      <Screen ref={scrollView} footer={buttons}>
         <SegmentedControl
           label={t('setup:modes.label')}
           options={connectionModeSchema.options.map((value) => ({ value, label: t(`setup:modes.${value}`) }))}
