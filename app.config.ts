@@ -59,7 +59,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 ];
 
 /** The server receives the remote password, and the stores require a privacy policy. */
-const RELEASE_URL_SETTINGS = ['EXPO_PUBLIC_SERVER_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'];
+const RELEASE_URL_SETTINGS = ['EXPO_PUBLIC_SERVER_URL', 'PRIVACY_POLICY_URL'];
 
 function validateReleaseUrls(environment: NodeJS.ProcessEnv): void {
   const { EAS_BUILD_PROFILE, NODE_ENV } = environment;
@@ -85,6 +85,7 @@ export default function createAppConfig(): ExpoConfig {
     orientation: 'default',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
+    extra: { privacyPolicyUrl: process.env.PRIVACY_POLICY_URL },
     locales: Object.fromEntries(
       Object.entries(LOCAL_NETWORK_USAGE).map(([language, text]) => [
         language,

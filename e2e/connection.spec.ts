@@ -38,7 +38,11 @@ test('asks for the password on leaving home without one', async ({ page, openCon
   await expect(page.getByRole('alert')).toContainText('Remote password needed');
 });
 
-test('does not blame the missing password for an unplugged adapter', async ({ page, simulator, openConnectedApp }) => {
+test('does not blame the missing password for an unplugged adapter', async ({
+  page,
+  simulator,
+  openConnectedApp,
+}) => {
   await openConnectedApp({ password: '', config: { rejectedPaths: ['remote'] } });
 
   simulator.setFault('unplugged');

@@ -3,7 +3,7 @@ import createAppConfig from '../app.config';
 const MULTICAST_ENTITLEMENT = 'com.apple.developer.networking.multicast';
 const RELEASE_URLS = {
   EXPO_PUBLIC_SERVER_URL: 'https://warmside.example',
-  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://warmside.example/privacy',
+  PRIVACY_POLICY_URL: 'https://warmside.example/privacy',
 };
 
 function createConfigWith(environment: Record<string, string>) {
@@ -28,6 +28,10 @@ describe.each(Object.keys(RELEASE_URLS))('%s', (name) => {
 
 it('accepts a release build with both URLs', () => {
   expect(() => createConfigWith({ EAS_BUILD_PROFILE: 'production', ...RELEASE_URLS })).not.toThrow();
+});
+
+it('hands the privacy policy URL to the app', () => {
+  expect(createConfigWith(RELEASE_URLS).extra).toEqual({ privacyPolicyUrl: RELEASE_URLS.PRIVACY_POLICY_URL });
 });
 
 it('allows a development build to use plain HTTP', () => {

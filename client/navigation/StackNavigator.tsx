@@ -75,7 +75,6 @@ export function StackNavigator(): ReactElement {
             component={ConnectionLogScreen}
             options={{ title: t('routes.ConnectionLog') }}
           />
-          <Stack.Screen name="Legal" component={LegalScreen} options={{ title: t('routes.Legal') }} />
         </>
       ) : (
         <Stack.Screen
@@ -94,6 +93,7 @@ export function StackNavigator(): ReactElement {
         component={WatchAccessScreen}
         options={{ title: t('routes.WatchAccess') }}
       />
+      <Stack.Screen name="Legal" component={LegalScreen} options={{ title: t('routes.Legal') }} />
     </Stack.Navigator>
   );
 }

@@ -33,7 +33,7 @@ function runExpoExport(outputDirectory: string): void {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_PUBLIC_SERVER_URL: 'https://warmside.example',
-        EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://warmside.example/privacy',
+        PRIVACY_POLICY_URL: 'https://warmside.example/privacy',
         TMPDIR: CACHE_DIRECTORY,
       },
     },

@@ -58,7 +58,12 @@ test('setup without the local network permission', async ({ page, simulator, ope
   await saveScreenshots('setup-permission-denied');
 });
 
-test('a remote login that Save refuses or cannot check', async ({ page, simulator, openApp, saveScreenshots }) => {
+test('a remote login that Save refuses or cannot check', async ({
+  page,
+  simulator,
+  openApp,
+  saveScreenshots,
+}) => {
   await openApp();
   await pressButton(page, 'Set up connection');
   await pressButton(page, simulator.systemName);

@@ -10,3 +10,10 @@ test('Welcome and its help note', async ({ page, openApp, saveScreenshots }) => 
   await expect(page.getByText('Check your controller')).toBeVisible();
   await saveScreenshots('welcome-help');
 });
+
+test('Legal from Welcome', async ({ page, openApp, saveScreenshots }) => {
+  await openApp();
+  await page.getByRole('button', { name: 'Legal' }).click();
+  await expect(page.getByRole('link', { name: 'Privacy policy' })).toBeVisible();
+  await saveScreenshots('welcome-legal');
+});

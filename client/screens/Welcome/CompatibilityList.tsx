@@ -4,7 +4,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
 
-const SUPPORTED_SYSTEMS = ['EasyTouch', 'IntelliTouch'];
+const SUPPORTED_SYSTEMS = ['Pentair EasyTouch', 'Pentair IntelliTouch'];
 
 export function CompatibilityList(): ReactElement {
   const t = useTranslate();

@@ -1,6 +1,7 @@
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { TextButton } from '@/components/TextButton';
 import { DARK_THEME, GRADIENTS, RADII, SPACING } from '@/constants/theme';
 import { ThemeContext } from '@/context/ThemeContext';
 import { useServices } from '@/hooks/useServices';
@@ -26,6 +27,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
   const isFocused = useIsFocused();
   const isShort = useWindowDimensions().height < FULL_HERO_MIN_HEIGHT;
   const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const links = watchBridge.isSupported ? (['Legal', 'WatchAccess'] as const) : (['Legal'] as const);
   const actions = (
     <View style={styles.actions}>
       <Button title={t('dashboard:welcome.setUp')} onPress={() => navigation.navigate('ConnectionSetup')} />
@@ -37,6 +39,16 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
       <AppText variant="caption" isCentered>
         {t('dashboard:welcome.disclaimer')}
       </AppText>
+      <View style={styles.links}>
+        {links.map((route) => (
+          <TextButton
+            key={route}
+            variant="secondaryStrong"
+            title={t(`routes.${route}`)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </View>
     </View>
   );
   return (
@@ -61,13 +73,6 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
             <AppText isCentered>{t('dashboard:welcome.tagline')}</AppText>
           </View>
           <CompatibilityList />
-          {watchBridge.isSupported ? (
-            <Button
-              variant="text"
-              title={t('routes.WatchAccess')}
-              onPress={() => navigation.navigate('WatchAccess')}
-            />
-          ) : null}
         </Screen>
       </ThemeContext>
       <CompatibilityHelp isVisible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
@@ -83,4 +88,5 @@ const styles = StyleSheet.create({
   shortIcon: { width: 72, height: 72, borderRadius: RADII.button },
   name: { fontSize: 40, lineHeight: 48 },
   actions: { gap: SPACING.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.xxl },
 });

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { renderApp } from '../../../support/renderApp';
+
+jest.mock('expo-constants', () => ({
+  expoConfig: { version: '1.0.0', extra: { privacyPolicyUrl: 'https://warmside.example/privacy' } },
+}));
 
 it('names the supported and unsupported systems on a fresh install', async () => {
   await renderApp();
 
-  expect(screen.getByText('EasyTouch')).toBeOnTheScreen();
-  expect(screen.getByText('IntelliTouch')).toBeOnTheScreen();
+  expect(screen.getByText('Pentair EasyTouch')).toBeOnTheScreen();
+  expect(screen.getByText('Pentair IntelliTouch')).toBeOnTheScreen();
   expect(screen.getByText('IntelliCenter, standalone Wi-Fi pumps')).toBeOnTheScreen();
 });
 
@@ -17,4 +22,20 @@ it('opens and closes the help note', async () => {
   await user.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(screen.queryByText('Look for the adapter')).toBeNull();
+});
+
+it('names the adapter as it is labelled', async () => {
+  await renderApp();
+
+  expect(screen.getAllByText('With a ScreenLogic adapter')).toHaveLength(2);
+});
+
+it('leads to the privacy policy before any setup', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { user } = await renderApp();
+
+  await user.press(screen.getByRole('button', { name: 'Legal' }));
+  await user.press(screen.getByRole('link', { name: 'Privacy policy' }));
+
+  expect(openUrl).toHaveBeenCalledWith('https://warmside.example/privacy');
 });
