@@ -10,6 +10,7 @@ import { CircuitSettingsService } from './circuits/CircuitSettingsService';
 import { ClockService } from './clock/ClockService';
 import { CommandService } from './CommandService';
 import { ConnectionService } from './connection/ConnectionService';
+import { ChemistryAlarmMonitor } from './equipment/ChemistryAlarmMonitor';
 import { EquipmentService } from './equipment/EquipmentService';
 import { HistoryLoader } from './history/HistoryLoader';
 import { HistorySeedService } from './history/HistorySeedService';
@@ -90,6 +91,7 @@ export function createServices(platform: Platform): Services {
   const historyLoader = new HistoryLoader(context, controller, clock);
   const history = new HistoryService(stores, historyLoader);
   const historySeed = new HistorySeedService(context, { loader: historyLoader, clock, water, spaReadiness });
+  const chemistryAlarms = new ChemistryAlarmMonitor(context, controller);
   const watchAccess = new WatchAccessService(context, locale);
   const watchBridge = new WatchBridge(context, { controller, commands, locale, watchAccess });
 
@@ -206,6 +208,8 @@ export function createServices(platform: Platform): Services {
     const { circuitStarts } = stores;
     return runIsolated(
       () => writeTracker.handleReading({ state }),
+      () => equipment.settleUnknownWrites(),
+      () => chemistryAlarms.handleState(state),
       () => circuitSettings.recordCircuits(state),
       () => replaceIfChanged(circuitStarts, recordCircuitStarts(circuitStarts.getState(), observation)),
       () => spaSequence.handleState(state),

@@ -5,7 +5,7 @@ import { CLOCK_ACTIVITY_STORE, CLOCK_STORE } from './clockStore';
 import { CONFIG_STORE } from './configStore';
 import { CONNECTION_LOG_STORE } from './connectionLogStore';
 import { CONNECTION_STORE } from './connectionStore';
-import { EQUIPMENT_STORE } from './equipmentStore';
+import { CHEMISTRY_ALARMS_STORE, EQUIPMENT_STORE } from './equipmentStore';
 import { HEATING_PRICES_STORE, HISTORY_STORE } from './historyStore';
 import { KNOWN_CIRCUITS_STORE } from './knownCircuitsStore';
 import { LIGHT_SHOW_ACTIVITY_STORE, LIGHT_SHOW_STORE } from './lightShowStore';
@@ -39,6 +39,7 @@ const DEFINITIONS = {
   connection: CONNECTION_STORE,
   connectionLog: CONNECTION_LOG_STORE,
   equipment: EQUIPMENT_STORE,
+  chemistryAlarms: CHEMISTRY_ALARMS_STORE,
   heatingPrices: HEATING_PRICES_STORE,
   history: HISTORY_STORE,
   knownCircuits: KNOWN_CIRCUITS_STORE,

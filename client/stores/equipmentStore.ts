@@ -1,4 +1,5 @@
 import type { ControllerErrorCode } from '@shared/controller/ControllerError';
+import type { ChemistryAlarm } from '@shared/domain/equipment/chemistry';
 import type { EquipmentReadings } from '@shared/domain/equipment/equipmentReadings';
 import type { StoreDefinition } from './StoreDefinition';
 
@@ -11,4 +12,10 @@ interface EquipmentState {
 export const EQUIPMENT_STORE: StoreDefinition<EquipmentState> = {
   scope: 'adapter',
   initialState: { readings: null, errorCode: null },
+};
+
+/** Empty while the status reports no alarm. */
+export const CHEMISTRY_ALARMS_STORE: StoreDefinition<{ alarms: ChemistryAlarm[] }> = {
+  scope: 'adapter',
+  initialState: { alarms: [] },
 };

@@ -1,11 +1,11 @@
-import { EQUIPMENT_FLAG } from '../../dev/simulator/createSimulator';
+import { ALARM_FLAG, CIRCUIT, EQUIPMENT_FLAG } from '../../dev/simulator/createSimulator';
 import { expect, test } from '../support/fixtures';
 import { ALL_VARIANTS } from '../support/saveScreenshots';
 
 test('Equipment', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
   await openConnectedApp({ config: { mode: 'local' } });
   await page.getByRole('button', { name: /^Equipment/ }).click();
-  await expect(page.getByText('Chlorinator')).toBeVisible();
+  await expect(page.getByText('Pool output')).toBeVisible();
   await saveScreenshots('equipment', { variants: ALL_VARIANTS, isFullHeight: true });
 
   await page.reload();
@@ -30,4 +30,42 @@ test('Equipment without a reading', async ({ page, simulator, openConnectedApp, 
   await page.getByRole('button', { name: /^Equipment/ }).click();
   await expect(page.getByText('No readings right now')).toBeVisible();
   await saveScreenshots('equipment-empty');
+});
+
+test('Equipment with an alarm, and its sheets', async ({
+  page,
+  simulator,
+  openConnectedApp,
+  saveScreenshots,
+}) => {
+  simulator.panel.updateEquipment({ alarmFlags: ALARM_FLAG.phTankEmpty });
+  simulator.panel.putSchedule({ id: 700, startMinute: 8 * 60, endMinute: 21 * 60 });
+  await openConnectedApp();
+  const entry = page.getByRole('button', { name: 'Equipment, pH tank empty' });
+  await expect(entry).toBeVisible();
+  await saveScreenshots('dashboard-alarm');
+
+  await entry.click();
+  await page.getByRole('button', { name: /^Spa Mode, 2,950/ }).click();
+  await page.getByRole('button', { name: '+100 rpm' }).click();
+  await saveScreenshots('equipment-preset');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Super-chlorinate…' }).click();
+  await saveScreenshots('equipment-super-chlorinate');
+
+  await page.getByRole('button', { name: 'Start' }).click();
+  await expect(page.getByText('About 8 h left')).toBeVisible();
+  await saveScreenshots('equipment-alarm', { isFullHeight: true });
+});
+
+test('An unknown reading and target', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
+  simulator.setFault('shortedSensor');
+  simulator.panel.setCircuit(CIRCUIT.spa, true);
+  simulator.panel.updateBody('spa', { targetTemp: 255 });
+  await openConnectedApp();
+  await saveScreenshots('dashboard-shorted-sensor');
+
+  await page.getByRole('button', { name: /^Spa, .*Check the water sensor/ }).click();
+  await saveScreenshots('body-detail-unknown');
 });

@@ -13,7 +13,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ControlsHeader } from './ControlsHeader';
 import { ControlTile } from './ControlTile';
-import type { Forecasts } from './useForecasts';
+import type { Forecasts } from '../../hooks/useForecasts';
 
 interface ControlsSectionProps extends Forecasts {
   state: ControllerState;

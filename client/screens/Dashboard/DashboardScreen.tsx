@@ -3,7 +3,7 @@ import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Screen } from '@/components/Screen';
 import { useControllerState } from '@/hooks/useControllerState';
 import { useControls } from '@/hooks/useControls';
-import { useForecasts } from './useForecasts';
+import { useForecasts } from '../../hooks/useForecasts';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useServices } from '@/hooks/useServices';
 import type { ReactElement } from 'react';

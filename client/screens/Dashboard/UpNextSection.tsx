@@ -2,7 +2,7 @@ import { ControlIcon } from '@/components/ControlIcon';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
-import type { Forecasts } from './useForecasts';
+import type { Forecasts } from '../../hooks/useForecasts';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatChangeTime } from '@/lib/changeText';

@@ -2,7 +2,6 @@ import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { Screen } from '@/components/Screen';
-import { SectionLabel } from '@/components/SectionLabel';
 import { useCanControl } from '@/hooks/useConnection';
 import { useIsUnreachable } from '@/hooks/useIsUnreachable';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -12,16 +11,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { hasAnyReading } from '@shared/domain/equipment/equipmentReadings';
 import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { ChemistryCard } from './ChemistryCard';
-import { DelaysSection } from './DelaysSection';
-import { ChlorinatorCard, PumpCard } from './DeviceCards';
+import { EquipmentCards } from './EquipmentCards';
 
 export function EquipmentScreen(): ReactElement {
   const { equipment, connection } = useServices();
   useFocusEffect(useCallback(() => equipment.startPolling(), [equipment]));
   const refreshControl = useRefreshControl(() => connection.refresh().then(() => equipment.refresh()));
   return (
-    <Screen refreshControl={refreshControl}>
+    <Screen width="full" refreshControl={refreshControl}>
       <ConnectionBanner />
       <EquipmentContent />
     </Screen>
@@ -67,18 +64,5 @@ function EquipmentContent(): ReactElement {
       />
     );
   }
-  const { activeDelays, pumps, chlorinator, chemistry } = readings;
-  return (
-    <>
-      {activeDelays.length > 0 ? <DelaysSection delays={activeDelays} /> : null}
-      {pumps.length > 0 ? <SectionLabel title={t('equipment:pump.section')} /> : null}
-      {pumps.map((pump) => (
-        <PumpCard key={pump.pumpNumber} pump={pump} />
-      ))}
-      {chlorinator || chemistry ? <SectionLabel title={t('equipment:water')} /> : null}
-      {chlorinator ? <ChlorinatorCard chlorinator={chlorinator} /> : null}
-      {chemistry ? <ChemistryCard quantity="ph" reading={chemistry} /> : null}
-      {chemistry ? <ChemistryCard quantity="orpMillivolts" reading={chemistry} /> : null}
-    </>
-  );
+  return <EquipmentCards readings={readings} />;
 }

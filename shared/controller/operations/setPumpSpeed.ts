@@ -1,7 +1,7 @@
 import {
+  clampPumpSpeed,
   findCircuitPreset,
   isPumpSpeedApplied,
-  isValidPumpSpeed,
   PUMP_LIMITS,
   type PumpReading,
   type PumpSpeedChange,
@@ -17,7 +17,7 @@ export function createPumpSpeedSteps(change: PumpSpeedChange, operation: Verifie
   if (!operation.adapter.capabilities.canSetPumpSpeeds) {
     throw new ControllerError('notSupportedByAdapter', 'Pump speeds are read-only through this adapter');
   }
-  if (!isValidPumpSpeed(value, unit)) {
+  if (clampPumpSpeed(value, unit) !== value) {
     const { minimum, maximum, step } = PUMP_LIMITS[unit];
     const message = `value ${value} is not in ${minimum}..${maximum} ${unit}, in steps of ${step}`;
     throw new ControllerError('valueOutOfRange', message);

@@ -41,10 +41,10 @@ export function validateChlorinatorChange(change: ChlorinatorChange): string | n
   return null;
 }
 
-export function applyChlorinatorChange(
-  settings: ChlorinatorSettings,
+export function applyChlorinatorChange<Settings extends Omit<ChlorinatorReading, 'saltPpm'>>(
+  settings: Settings,
   change: ChlorinatorChange,
-): ChlorinatorSettings {
+): Settings {
   const hours = change.superChlorinationHours;
   const isSuperChlorinating = hours === undefined ? settings.isSuperChlorinating : hours > 0;
   return { ...settings, ...change, isSuperChlorinating };

@@ -50,9 +50,10 @@ export function isCircuitPreset(preset: PumpPreset): preset is CircuitPreset {
   return 'circuitId' in preset;
 }
 
-export function isValidPumpSpeed(value: number, unit: PumpUnit): boolean {
+/** Returns the value nearest to `value` that a pump accepts. */
+export function clampPumpSpeed(value: number, unit: PumpUnit): number {
   const { minimum, maximum, step } = PUMP_LIMITS[unit];
-  return value >= minimum && value <= maximum && value % step === 0;
+  return Math.min(maximum, Math.max(minimum, Math.round(value / step) * step));
 }
 
 /** Prefers the preset at `presetIndex`, because a circuit can have two; presets move when one is deleted. */

@@ -2,19 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { CIRCUIT, MESSAGE } from '../../../../dev/simulator/createSimulator';
 import { ADAPTERS } from '../../../support/adapters';
 import { advanceTimers, renderConnectedApp } from '../../../support/renderApp';
+import { openEquipment, renderEquipment } from './renderEquipment';
 
 const countPumpRequests = (simulator) => simulator.log.requestCounts.get(MESSAGE.pumpStatus) ?? 0;
-
-async function openEquipment(user) {
-  await user.press(screen.getByRole('button', { name: /^Equipment/ }));
-  await advanceTimers(0);
-}
-
-async function renderEquipment(options = {}) {
-  const app = await renderConnectedApp(options);
-  await openEquipment(app.user);
-  return app;
-}
 
 async function renderCoolDown(options = {}) {
   const app = await renderConnectedApp(options);
@@ -29,13 +19,7 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
   it('shows the pump and the chlorinator', async () => {
     await renderEquipment({ config });
 
-    for (const label of [
-      'Speed, 2,350 rpm',
-      'Power, 860 W',
-      'Flow, 48 gpm',
-      'Salt, 3,200 ppm',
-      'Pool output, 50 %',
-    ]) {
+    for (const label of ['Speed, 2,350 rpm', 'Power, 860 W', 'Flow, 48 gpm', 'Salt, 3,200 ppm']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
   });
@@ -44,7 +28,7 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
     await renderEquipment({ config, prepare: ({ simulator }) => simulator.setFault('invalidPumpReading') });
 
     expect(screen.queryByText(/^(Running|Stopped)$/)).toBeNull();
-    expect(screen.getByText('Chlorinator')).toBeOnTheScreen();
+    expect(screen.getByText('Pool output')).toBeOnTheScreen();
   });
 
   it('says in words whether pH and ORP are in their usual ranges', async () => {
@@ -55,6 +39,7 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
     });
 
     expect(screen.getAllByText(/^(Low|In range|High)$/).map(({ props }) => props.children)).toEqual([
+      'In range',
       'High',
       'In range',
     ]);

@@ -1,38 +1,30 @@
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconContainer } from '@/components/IconContainer';
 import { SPACING, type Tone } from '@/constants/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-interface DeviceCardProps {
-  title: string;
+interface DeviceHeaderProps {
   icon: IconName;
   tone: Tone;
-  badge?: ReactNode;
+  /** Moves below `children` when both do not fit. */
+  badge: ReactNode;
   children: ReactNode;
 }
 
-export function DeviceCard({ title, icon, tone, badge, children }: DeviceCardProps): ReactElement {
+export function DeviceHeader({ icon, tone, badge, children }: DeviceHeaderProps): ReactElement {
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <IconContainer icon={icon} tone={tone} />
-        <View style={styles.titleRow}>
-          <AppText role="heading" variant="bodyStrong">
-            {title}
-          </AppText>
-          {badge}
-        </View>
+    <View style={styles.header}>
+      <IconContainer icon={icon} tone={tone} />
+      <View style={styles.titleRow}>
+        <View style={styles.title}>{children}</View>
+        {badge}
       </View>
-      {children}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titleRow: {
     flex: 1,
@@ -42,4 +34,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
+  title: { flexShrink: 1 },
 });

@@ -1,11 +1,11 @@
 import { listControlChanges, type ControlForecast } from '@shared/domain/schedules/upcomingChanges';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useCanControl } from '@/hooks/useConnection';
-import { useControllerState } from '@/hooks/useControllerState';
-import { useControllerTime } from '@/hooks/useControllerTime';
-import type { NamedControl } from '@/hooks/useControls';
-import { useServices } from '@/hooks/useServices';
+import { useCanControl } from './useConnection';
+import { useControllerState } from './useControllerState';
+import { useControllerTime } from './useControllerTime';
+import type { NamedControl } from './useControls';
+import { useServices } from './useServices';
 
 export interface Forecasts {
   /** One for each control. Every `changes` is empty unless the state is live and the schedules are known. */
