@@ -16,6 +16,8 @@ function createRenderProject(platform) {
     roots: ['<rootDir>/test'],
     testMatch: ['**/*.test.tsx'],
     setupFiles: ['<rootDir>/test/support/setupNativeModules.ts'],
+    // Jest merges this with the preset's transform, which omits .mjs files.
+    transform: { '\\.mjs$': iosPreset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns,
   };
 }
