@@ -17,6 +17,8 @@ const MIGRATED_STATES = {
   },
 };
 
+const RENAMED_STORES = { spaHistory: 'spaHeating' };
+
 async function startWithVersion1Values() {
   const { services } = await startServices({
     config: null,
@@ -36,5 +38,7 @@ it.each(Object.keys(storedValues))('loads %s as release 1.0.0 stored it', async 
 
   const stores = await startWithVersion1Values();
 
-  expect(stores[name].getState()).toMatchObject(MIGRATED_STATES[name] ?? storedValues[key].state);
+  expect(stores[RENAMED_STORES[name] ?? name].getState()).toMatchObject(
+    MIGRATED_STATES[name] ?? storedValues[key].state,
+  );
 });
