@@ -1,4 +1,5 @@
 import type { Body } from '@shared/domain/controllerState';
+import { applyWaterReadings } from '@shared/domain/water/applyWaterReadings';
 import type { WaterReading } from '@shared/domain/water/waterReadings';
 import { useStore } from 'zustand';
 import { useServices } from './useServices';
@@ -12,16 +13,12 @@ export interface BodyReading {
   lastReading: WaterReading | null;
 }
 
-export function useWaterReading({ kind, isCirculating, currentTemp, lastTemp }: Body): BodyReading {
-  const { water } = useServices().stores;
-  const isFlushing = useStore(water, ({ bodies }) => bodies[kind].measuringUntil !== null);
-  const temp = useStore(water, ({ bodies }) => bodies[kind].lastReading?.temp ?? null);
-  const at = useStore(water, ({ bodies }) => bodies[kind].lastReading?.at ?? null);
-  // A state that release 1.0.0 cached has no entry in the water store until the first status.
-  const lastOwnTemp = temp ?? (isFlushing ? null : lastTemp);
+export function useWaterReading(body: Body): BodyReading {
+  const water = useStore(useServices().stores.water, ({ bodies }) => bodies[body.kind]);
+  const { currentTemp, lastTemp } = applyWaterReadings(body, water);
   return {
-    currentTemp: isFlushing ? null : currentTemp,
-    isMeasuring: isFlushing && isCirculating === true,
-    lastReading: lastOwnTemp === null ? null : { temp: lastOwnTemp, at },
+    currentTemp,
+    isMeasuring: water.measuringUntil !== null && body.isCirculating === true,
+    lastReading: lastTemp === null ? null : { temp: lastTemp, at: water.lastReading?.at ?? null },
   };
 }

@@ -11,6 +11,7 @@ import {
   type WatchCommandReply,
 } from '@shared/domain/watch/watchCommand';
 import { parseWatchRequest, type WatchContext, type WatchReply } from '@shared/domain/watch/watchMessage';
+import { applyWaterReadings } from '@shared/domain/water/applyWaterReadings';
 import { buildWatchState, type WatchState } from '@shared/domain/watch/watchState';
 import { getWatchSettings } from './getWatchSettings';
 
@@ -105,7 +106,10 @@ export class WatchResponder {
 
   private buildState(status: WatchState['status']): WatchState {
     const settings = getWatchSettings(this.stores, this.dependencies.locale);
-    return buildWatchState({ status, ...this.stores.stateCache.getState(), settings });
+    const { state, fetchedAt } = this.stores.stateCache.getState();
+    const water = this.stores.water.getState();
+    const bodies = state?.bodies.map((body) => applyWaterReadings(body, water.bodies[body.kind])) ?? [];
+    return buildWatchState({ status, state: state && { ...state, bodies }, fetchedAt, settings });
   }
 }
 

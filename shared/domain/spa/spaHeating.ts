@@ -122,13 +122,14 @@ function recordProgress(
     return { ...session, ...NO_PROGRESS, reachedTarget: spa.targetTemp };
   }
   const { currentTemp, heatSource, heatMode } = spa;
+  const run = isRunInterrupted(session, spa, observation) ? null : session.run;
   const isHeatAwaited = heatMode !== 'off' && heatSource === null;
   return {
     ...session,
     lowestTemp: Math.min(currentTemp, session.lowestTemp ?? currentTemp),
     reachedTarget: null,
     heatAwaitedSince: isHeatAwaited ? (session.heatAwaitedSince ?? observation.now) : null,
-    run: heatSource && recordSample(session.run, { ...spa, heatSource }, rates, observation),
+    run: heatSource && recordSample(run, { ...spa, heatSource }, rates, observation),
   };
 }
 
@@ -151,7 +152,7 @@ function recordSample(
   const { currentTemp: reading, heatSource: source } = spa;
   const { state, now } = observation;
   const settings = { source, unit: state.controllerUnits, rememberedRate: rates[source] ?? null };
-  if (run?.source !== source || mayHavePausedInGap(run, spa, observation)) {
+  if (run?.source !== source) {
     return startRun({ at: now, reading, isExact: false }, settings);
   }
   // A reading near a threshold alternates between two values, so a fall of one degree is not a new sample.
@@ -164,10 +165,13 @@ function recordSample(
   return isSteady ? extendRun(run, sample) : startRun(sample, settings);
 }
 
-/** True when the thermostat may have held the water at the target, or at an earlier one, during a gap. */
-function mayHavePausedInGap(run: HeatingRun, spa: MeasuredSpa, observation: StateObservation): boolean {
-  const { previousState } = observation;
-  const isNearTarget = spa.currentTemp >= spa.targetTemp - THERMOSTAT_BAND[run.unit];
+/** True after a gap across which the readings say nothing about the heating rate. */
+function isRunInterrupted(session: SpaSession, spa: MeasuredSpa, observation: StateObservation): boolean {
+  const { state, previousState, now, gapMs } = observation;
+  // The thermostat may have held the water at the target, or at an earlier one.
+  const isNearTarget = spa.currentTemp >= spa.targetTemp - THERMOSTAT_BAND[state.controllerUnits];
   const hasTargetChanged = (previousState && findSpa(previousState))?.targetTemp !== spa.targetTemp;
-  return !isContinuous(observation) && (isNearTarget || hasTargetChanged);
+  // A short look at a spa that was already on may have shown a stale reading.
+  const wasUnverified = !session.isStartSeen && now - gapMs - session.startedAt < PIPE_FLUSH_MS;
+  return !isContinuous(observation) && (isNearTarget || hasTargetChanged || wasUnverified);
 }

@@ -124,6 +124,14 @@ it('reports a stall on a return to water that is still far below its target', ()
   expect(spa.pollAfterGap(40).phase).toBe('stalled');
 });
 
+it('reports no stall when the water has risen to the stale reading of a short look', () => {
+  const spa = new ObservedSpa({ heater: 30 });
+  spa.waterTemp = 92;
+  spa.pollAfterGap(600);
+
+  expect(spa.pollAfterGap(20).phase).toBe('warming');
+});
+
 it('keeps its time on a look three hours into a solar warm-up', () => {
   const spa = new ObservedSpa({ solar: 4 });
   spa.spa.heatSource = 'solar';
