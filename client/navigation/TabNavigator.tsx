@@ -9,6 +9,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from './routes';
+import { TabScope } from './TabScope';
 import { useTabBarOptions } from './useTabBarOptions';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -27,11 +28,10 @@ export function TabNavigator(): ReactElement {
   const tabBarOptions = useTabBarOptions();
   return (
     <Tab.Navigator
+      screenLayout={({ route, children }) => <TabScope routeKey={route.key}>{children}</TabScope>}
       screenOptions={({ route }) => ({
         ...tabBarOptions,
         headerShown: false,
-        // A tab that is not selected renders nothing until it is selected again.
-        freezeOnBlur: true,
         title: t(`routes.${route.name}`),
         // The library's default label on iOS appends "tab, 1 of 4" in English only.
         tabBarAccessibilityLabel: t(`routes.${route.name}`),
