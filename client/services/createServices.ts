@@ -78,7 +78,7 @@ export function createServices(platform: Platform): Services {
     onForget: handleForget,
   });
   const circuitSettings = new CircuitSettingsService(context);
-  const schedules = new ScheduleService(context, controller);
+  const schedules = new ScheduleService(context, controller, writeTracker);
   const clock = new ClockService(context, controller);
   const permission = new NotificationPermissionMonitor(context);
   const reminders = new ReminderService(context, { controller, locale, permission, clock });
@@ -208,6 +208,7 @@ export function createServices(platform: Platform): Services {
     const { circuitStarts } = stores;
     return runIsolated(
       () => writeTracker.handleReading({ state }),
+      () => writeTracker.needsReading('scheduleList') && schedules.refresh(),
       () => equipment.settleUnknownWrites(),
       () => chemistryAlarms.handleState(state),
       () => circuitSettings.recordCircuits(state),

@@ -29,7 +29,7 @@ export function cacheScheduleList(store: ScheduleStore, list: ScheduleList): voi
 
 const scheduleRecoverySchema = z.object({
   pendingCreate: pendingCreateSchema.nullable(),
-  /** How an interrupted create ended, until the user dismisses it. Null when it was completed. */
+  /** Asks the user to check the list after an interrupted create. Only release 1.0.0 stored 'notCreated'. */
   notice: z.enum(['notCreated', 'needsReview']).nullable(),
 });
 

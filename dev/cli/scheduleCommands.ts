@@ -84,7 +84,7 @@ function createWriter(connection: ControllerConnection): { writer: ScheduleWrite
   const writer = new ScheduleWriter(
     connection,
     { read: () => pendingCreate, write: async (value) => void (pendingCreate = value) },
-    { onCreateAbandoned: (outcome) => (hasUnidentifiedSlot = outcome === 'needsReview') },
+    { onSlotUnidentified: () => (hasUnidentifiedSlot = true) },
   );
   return { writer, needsReview: () => pendingCreate !== null || hasUnidentifiedSlot };
 }

@@ -1,4 +1,4 @@
-import { getCommandKey } from '@shared/domain/command';
+import { getCommandKey, isCommandApplied, isCommandDelayed } from '@shared/domain/command';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CIRCUIT } from '../../dev/simulator/createSimulator';
 import { advanceTimers, renderConnectedApp } from '../support/renderApp';
@@ -11,22 +11,51 @@ const TILE_CIRCUIT_IDS = {
   'Pool lights': CIRCUIT.poolLight,
 };
 
+const COMMAND_KEYS_BY_NAME = {
+  ...Object.fromEntries(Object.entries(TILE_CIRCUIT_IDS).map(([name, id]) => [name, `setCircuit:${id}`])),
+  'Pool target': 'setTarget:pool',
+  'Spa target': 'setTarget:spa',
+  'Pool heat': 'setHeatMode:pool',
+  'Spa heat': 'setHeatMode:spa',
+};
+
 const FAULTS = [
   ...['latency', 'timeout', 'unplugged', 'localUnreachable', 'localLoginTimeout', 'booting', 'splitFrames'],
   ...['dispatcherTimeout', 'resetAfterLookup', 'ignoreCommands', 'synchronizing', 'serviceMode'],
   ...['valveDelay', 'coolDownDelay'],
 ];
 
-/** Records each command at the moment that the app sends it. */
+/** Records each command at the moment that the app queues it. */
 function recordCommands(services) {
   const sentCommands = [];
-  const { controller } = services.connection;
-  const sendCommand = controller.sendCommand.bind(controller);
-  controller.sendCommand = (command, options) => {
-    sentCommands.push({ ...command, timeMs: Date.now() });
-    return sendCommand(command, options);
-  };
+  const seenWrites = new WeakSet();
+  services.stores.writes.subscribe(({ records }) => {
+    for (const { write } of Object.values(records).filter(({ write }) => !seenWrites.has(write))) {
+      seenWrites.add(write);
+      sentCommands.push({ ...write, timeMs: Date.now() });
+    }
+  });
   return sentCommands;
+}
+
+/** Returns the report lines on screen, each with whether the live status shows the value that it calls missing. */
+function listReportLines(services, sentCommands) {
+  const snapshot = services.connection.controller.getSnapshot();
+  if (snapshot?.status !== 'ready') {
+    return [];
+  }
+  const lines = screen
+    .queryAllByText(/Change not sent|Not known yet|Still o|is still/)
+    .flatMap(({ props }) => props.children.split('\n'));
+  return Object.entries(COMMAND_KEYS_BY_NAME).flatMap(([name, key]) => {
+    const command = sentCommands.findLast((candidate) => getCommandKey(candidate) === key);
+    return lines
+      .filter((line) => line.includes(name))
+      .map((line) => ({
+        line,
+        isContradicted: isCommandApplied(command, snapshot) && !isCommandDelayed(command, snapshot),
+      }));
+  });
 }
 
 /** Records for how long each pending command stayed in each stage. */
@@ -58,6 +87,8 @@ function createActions({ services, simulator, platform }, random) {
     ...Array(6).fill(tapTile),
     () => void services.commands.stepTarget(pickBody(), random.pickItem([1, -1])),
     () => void services.commands.setHeatMode(pickBody(), random.pickItem(['off', 'heater', 'solar'])),
+    () => void services.spaSequence.warmSpa(),
+    () => void services.spaSequence.finishSpa(),
     () => void services.connection.refresh(),
   ];
   const disturbances = [
@@ -103,6 +134,7 @@ export async function runSoak(seed: number, durationMs: number) {
   const sentCommands = recordCommands(services);
   const stageDurations = recordStageDurations(services);
   const backgroundSocketCounts = [];
+  const reportLines = [];
   const { userActions, disturbances, clearFaults } = createActions(app, random);
 
   const endMs = Date.now() + durationMs;
@@ -112,6 +144,7 @@ export async function runSoak(seed: number, durationMs: number) {
     for (let actionCount = random.nextInteger(1, 20); actionCount > 0; actionCount -= 1) {
       await act(async () => random.pickItem(random.nextFraction() < 0.7 ? userActions : disturbances)());
       await advanceTimers(random.pickItem([0, 30, 100, 300, 1_000, 4_000, 12_000, 60_000]));
+      reportLines.push(...listReportLines(services, sentCommands));
     }
     platform.setForeground(false);
     await advanceTimers(random.nextInteger(1, 50) * 60_000);
@@ -132,6 +165,7 @@ export async function runSoak(seed: number, durationMs: number) {
     writes: simulator.log.writes,
     sentCommands,
     stageDurations,
+    reportLines,
     backgroundSocketCounts,
     screenValues,
     controllerValues,

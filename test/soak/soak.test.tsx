@@ -54,6 +54,11 @@ describe(`24 hours of random use with seed ${SEED}`, () => {
     expect(report.screenValues.spinnerCount).toBe(0);
   });
 
+  it('shows no failure message that the status contradicts', () => {
+    expect(report.reportLines.length).toBeGreaterThan(20);
+    expect(report.reportLines.filter(({ isContradicted }) => isContradicted)).toEqual([]);
+  });
+
   it('leaves no socket open in the background', () => {
     expect(Math.max(...report.backgroundSocketCounts)).toBe(0);
   });

@@ -1,3 +1,4 @@
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { Footnote } from '@/components/Footnote';
@@ -19,12 +20,17 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { CircuitField } from './CircuitField';
 import { DaysField } from './DaysField';
 import { HeatFields } from './HeatFields';
-import { resolveScheduleForm, type ScheduleFormValues } from './scheduleForm';
+import { LeaveSheet } from './LeaveSheet';
+import {
+  NEW_SCHEDULE_VALUES,
+  resolveScheduleForm,
+  toFormValues,
+  type ScheduleFormValues,
+} from './scheduleForm';
 import { TimeFields } from './TimeFields';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
 import { useLongRunConfirmation } from './useLongRunConfirmation';
 import { useScheduleWrites } from './useScheduleWrites';
-import { WriteStatusBanner } from './WriteStatusBanner';
 
 /** The header's title does not scale, and larger buttons would overlap it. */
 const HEADER_FONT_SCALE = 1;
@@ -39,12 +45,8 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
   const t = useTranslate();
   const navigation = useNavigation();
   const canControl = useCanControl();
-  const { status, baseValues, saveSchedule, deleteSchedule } = useScheduleWrites(
-    initialRecord,
-    state.controllerUnits,
-  );
   const form = useForm<ScheduleFormValues, ControllerState>({
-    defaultValues: baseValues,
+    defaultValues: initialRecord ? toFormValues(initialRecord, state.controllerUnits) : NEW_SCHEDULE_VALUES,
     resolver: resolveScheduleForm,
     context: state,
     mode: 'onChange',
@@ -52,24 +54,26 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
   });
   const values = useWatch({ control: form.control });
   const body = typeof values.circuitId === 'number' ? findCircuitBody(state, values.circuitId) : undefined;
-  const runningAction = status.phase === 'writing' ? status.action : null;
-  const isBusy = runningAction !== null || status.phase === 'done';
+  const writes = useScheduleWrites(initialRecord, state.controllerUnits, form);
+  const { phase, baseValues, saveSchedule, deleteSchedule } = writes;
+  const isWriting = phase === 'saving' || phase === 'deleting';
+  const isBusy = isWriting || phase === 'done';
   const confirmLongRun = useLongRunConfirmation(state);
   const submitForm = form.handleSubmit(async (validValues) => {
     if (await confirmLongRun(validValues)) {
-      await saveSchedule(validValues, form.reset);
+      await saveSchedule(validValues);
     }
   }, playErrorHaptic);
-  useLeaveConfirmation(!isEqual(values, baseValues), status.phase);
+  const leavePrompt = useLeaveConfirmation(!isEqual(values, baseValues), writes);
 
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const isMotionReduced = useReducedMotion();
   useEffect(() => {
-    // WriteStatusBanner is at the top of the form.
-    if (status.phase === 'writing' || status.phase === 'failed') {
+    // The progress banner is at the top of the form.
+    if (isWriting) {
       scrollView.current?.scrollTo({ y: 0, animated: !isMotionReduced });
     }
-  }, [status.phase, isMotionReduced]);
+  }, [isWriting, isMotionReduced]);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -89,7 +93,7 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
             title={t('schedules:editor.save')}
             maxFontScale={HEADER_FONT_SCALE}
             onPress={() => void submitForm()}
-            isLoading={runningAction === 'save'}
+            isLoading={phase === 'saving'}
             isDisabled={isBusy || !canControl}
           />
         </View>
@@ -104,7 +108,7 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
           variant="destructive"
           title={t('schedules:editor.delete')}
           onPress={() => void deleteSchedule()}
-          isLoading={runningAction === 'delete'}
+          isLoading={phase === 'deleting'}
           isDisabled={isBusy || !canControl}
         />
       )}
@@ -116,12 +120,21 @@ export function ScheduleEditorForm({ initialRecord, state }: ScheduleEditorFormP
     <FormProvider {...form}>
       <Screen ref={scrollView} footer={footer}>
         <ConnectionBanner />
-        <WriteStatusBanner status={status} />
+        {isWriting && (
+          <Banner
+            isAnnounced
+            tone="primary"
+            icon="upload"
+            title={t(phase === 'saving' ? 'schedules:save.progress' : 'schedules:delete.progress')}
+            message={t('schedules:progressDetail')}
+          />
+        )}
         <CircuitField state={state} isNewSchedule={initialRecord === null} isDisabled={isBusy} />
         <DaysField isDisabled={isBusy} />
         <TimeFields isDisabled={isBusy} />
         {body && <HeatFields body={body} state={state} isDisabled={isBusy} />}
       </Screen>
+      <LeaveSheet {...leavePrompt} />
     </FormProvider>
   );
 }

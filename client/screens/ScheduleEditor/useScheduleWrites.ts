@@ -4,27 +4,20 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeSchedule, getScheduledCircuitName } from '@/lib/scheduleText';
-import { showToast } from '@/lib/toast';
-import { useNavigation } from '@react-navigation/native';
-import { toControllerError, type ControllerErrorCode } from '@shared/controller/ControllerError';
+import { isInProgress } from '@/stores/writesStore';
+import { toWriteResult } from '@shared/controller/writeResult';
 import type { Schedule } from '@shared/domain/schedules/schedule';
 import { findSchedule } from '@shared/domain/schedules/scheduleComparison';
 import type { TemperatureUnit } from '@shared/domain/temperature';
-import { useRef, useState } from 'react';
-import {
-  NEW_SCHEDULE_VALUES,
-  rebaseEdits,
-  toFormValues,
-  toScheduleRequest,
-  type ScheduleFormValues,
-} from './scheduleForm';
+import { getScheduleKey, getWriteKey, type Write } from '@shared/domain/writes/write';
+import isEqual from 'fast-deep-equal';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useStore } from 'zustand';
+import { rebaseEdits, toFormValues, toScheduleRequest, type ScheduleFormValues } from './scheduleForm';
 
-type WriteAction = 'save' | 'delete';
-
-export type WriteStatus =
-  | { phase: 'idle' | 'done' }
-  | { phase: 'writing'; action: WriteAction }
-  | { phase: 'failed'; action: WriteAction; errorCode: ControllerErrorCode };
+/** 'createPending' goes on at the next connection. 'unknown' was sent, and the next read of the list settles it. */
+export type EditorPhase = 'editing' | 'saving' | 'deleting' | 'createPending' | 'unknown' | 'done';
 
 /** The record that the form edits (null for a new schedule), and the form's values before any edit. */
 interface EditBase {
@@ -32,69 +25,74 @@ interface EditBase {
   values: ScheduleFormValues;
 }
 
-interface ScheduleWrites {
-  status: WriteStatus;
+export interface ScheduleWrites {
+  phase: EditorPhase;
   baseValues: ScheduleFormValues;
-  saveSchedule(values: ScheduleFormValues, onRebase: (values: ScheduleFormValues) => void): Promise<void>;
+  saveSchedule(values: ScheduleFormValues): Promise<void>;
   deleteSchedule(): Promise<void>;
+  /** Cancels a pending create, and withdraws the report of a failed write. */
+  discardChanges(): void;
 }
 
 /** Runs the editor's writes, with their confirmations. `unit` is the controller's current one. */
-export function useScheduleWrites(initialRecord: Schedule | null, unit: TemperatureUnit): ScheduleWrites {
+export function useScheduleWrites(
+  initialRecord: Schedule | null,
+  unit: TemperatureUnit,
+  form: Pick<UseFormReturn<ScheduleFormValues>, 'getValues' | 'reset'>,
+): ScheduleWrites {
   const t = useTranslate();
   const formatters = useFormatters();
   const controls = useControls();
   const confirm = useConfirm();
-  const navigation = useNavigation();
-  const { schedules, stores } = useServices();
+  const { schedules, writeTracker, stores, events } = useServices();
   const [draftId] = useState(() => schedules.createDraftId());
-  const [status, setStatus] = useState<WriteStatus>({ phase: 'idle' });
-  const [base, setBase] = useState<EditBase>(() => ({
-    record: initialRecord,
-    values: initialRecord ? toFormValues(initialRecord, unit) : NEW_SCHEDULE_VALUES,
-  }));
-  // `status` changes only at the next render, which a second tap can precede.
-  const isWritingRef = useRef(false);
+  const writeKey = getScheduleKey(initialRecord?.controllerScheduleId ?? draftId);
+  const [base, setBase] = useState<EditBase>(() => ({ record: initialRecord, values: form.getValues() }));
+  const [isDone, setIsDone] = useState(false);
+  const submittedValues = useRef<ScheduleFormValues | null>(null);
+  const writeRecord = useStore(stores.writes, ({ records }) => records[writeKey]);
+  const isCreatePending = useStore(
+    stores.scheduleRecovery,
+    ({ pendingCreate }) => pendingCreate?.draftId === draftId,
+  );
+
+  // The confirmation can come long after the write has timed out, and after further edits.
+  const handleConfirmation = useEffectEvent((write: Write) => {
+    const values = submittedValues.current;
+    if (getWriteKey(write) !== writeKey) {
+      return;
+    }
+    if (write.type === 'deleteSchedule' || isEqual(values, form.getValues())) {
+      setIsDone(true);
+    } else if (values) {
+      setBase(({ record }) => ({ record, values }));
+    }
+  });
+  useEffect(() => {
+    const listener = (write: Write): void => handleConfirmation(write);
+    events.on('writeConfirmed', listener);
+    return () => void events.off('writeConfirmed', listener);
+  }, [events]);
 
   const summarizeRecord = (record: Schedule): string =>
     `${getScheduledCircuitName(record.circuitId, controls, t)}, ${describeSchedule(record, t, formatters)}`;
 
   /** Resolves with the controller's record when it has changed and the user chooses to go on with it. */
-  const runWrite = async (
-    action: WriteAction,
+  const sendWrite = async (
+    action: 'save' | 'delete',
     record: Schedule | null,
     write: () => Promise<void>,
   ): Promise<Schedule | null> => {
-    if (isWritingRef.current) {
+    // `phase` changes only at the next render, which a second tap can precede.
+    if (isInProgress(stores.writes.getState().records[writeKey])) {
       return null;
     }
-    isWritingRef.current = true;
-    setStatus({ phase: 'writing', action });
-    const errorCode = await write().then(
-      () => null,
-      (error: unknown) => toControllerError(error, 'cancelled').code,
-    );
-    isWritingRef.current = false;
-    if (errorCode === null) {
-      showToast({ type: 'success', title: t(`schedules:${action}.success`) });
-      setStatus({ phase: 'done' });
-      return null;
-    }
+    const result = await toWriteResult(write());
     const { list } = stores.schedules.getState();
     const currentRecord = list && record && findSchedule(list, record.controllerScheduleId);
-    if (errorCode !== 'scheduleChanged' || !currentRecord) {
-      // A user who has left the editor cannot see its banner.
-      if (!navigation.isFocused()) {
-        showToast({
-          type: 'error',
-          title: t(`schedules:${action}.failure`),
-          message: t(`errors:${errorCode}`),
-        });
-      }
-      setStatus({ phase: 'failed', action, errorCode });
+    if (result.outcome === 'confirmed' || result.error.code !== 'scheduleChanged' || !currentRecord) {
       return null;
     }
-    setStatus({ phase: 'idle' });
     const isConfirmed = await confirm({
       title: t('errors:scheduleChanged'),
       message: t('schedules:changedConfirmation.message', { summary: summarizeRecord(currentRecord) }),
@@ -107,10 +105,10 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
   const saveWithRebase = async (
     { record, values: baseValues }: EditBase,
     values: ScheduleFormValues,
-    onRebase: (values: ScheduleFormValues) => void,
   ): Promise<void> => {
     const request = toScheduleRequest(values, unit);
-    const changedRecord = await runWrite('save', record, () =>
+    submittedValues.current = form.getValues();
+    const changedRecord = await sendWrite('save', record, () =>
       record ? schedules.updateSchedule(record, request) : schedules.createSchedule(request, draftId),
     );
     if (changedRecord) {
@@ -119,13 +117,13 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
       const newBase = { record: changedRecord, values: toFormValues(changedRecord, currentUnit) };
       const rebasedValues = rebaseEdits(values, baseValues, newBase.values);
       setBase(newBase);
-      onRebase(rebasedValues);
-      await saveWithRebase(newBase, rebasedValues, onRebase);
+      form.reset(rebasedValues);
+      await saveWithRebase(newBase, rebasedValues);
     }
   };
 
   const deleteRecord = async (record: Schedule): Promise<void> => {
-    const changedRecord = await runWrite('delete', record, () => schedules.deleteSchedule(record));
+    const changedRecord = await sendWrite('delete', record, () => schedules.deleteSchedule(record));
     if (changedRecord) {
       await deleteRecord(changedRecord);
     }
@@ -143,10 +141,25 @@ export function useScheduleWrites(initialRecord: Schedule | null, unit: Temperat
     }
   };
 
+  const getPhase = (): EditorPhase => {
+    if (isDone) {
+      return 'done';
+    }
+    if (isInProgress(writeRecord)) {
+      return writeRecord?.write.type === 'deleteSchedule' ? 'deleting' : 'saving';
+    }
+    if (isCreatePending) {
+      return 'createPending';
+    }
+    return writeRecord?.status === 'unknown' ? 'unknown' : 'editing';
+  };
+
   return {
-    status,
+    phase: getPhase(),
     baseValues: base.values,
-    saveSchedule: (values, onRebase) => saveWithRebase(base, values, onRebase),
+    saveSchedule: (values) => saveWithRebase(base, values),
     deleteSchedule,
+    discardChanges: () =>
+      isCreatePending ? schedules.discardCreate(draftId) : writeTracker.discardRecord(writeKey),
   };
 }

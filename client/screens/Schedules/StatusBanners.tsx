@@ -1,5 +1,6 @@
 import { Banner } from '@/components/Banner';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { usePendingCreateWarning } from '@/hooks/usePendingCreateWarning';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ export function StatusBanners(): ReactElement {
   const { schedules, stores } = useServices();
   const { errorCode } = useStore(stores.scheduleLoad);
   const { pendingCreate, notice } = useStore(stores.scheduleRecovery);
+  const pendingCreateWarning = usePendingCreateWarning();
   return (
     <>
       <ConnectionBanner />
@@ -24,13 +26,28 @@ export function StatusBanners(): ReactElement {
           action={{ title: t('actions.retry'), onPress: () => void schedules.refresh() }}
         />
       )}
-      {pendingCreate && <Banner tone="primary" icon="upload" message={t('schedules:recovery.pending')} />}
+      {pendingCreate && (
+        <Banner
+          tone="primary"
+          icon="upload"
+          title={t(`schedules:recovery.${pendingCreate.isRollingBack ? 'removing' : 'pending'}`)}
+          message={pendingCreateWarning ?? undefined}
+          action={
+            pendingCreate.isRollingBack
+              ? undefined
+              : {
+                  title: t('schedules:discardConfirmation.confirm'),
+                  onPress: () => schedules.discardCreate(pendingCreate.draftId),
+                }
+          }
+        />
+      )}
       {notice && (
         <Banner
           tone="heat"
           icon="alert-circle"
           title={t('schedules:recovery.title')}
-          message={t(`schedules:recovery.${notice}`)}
+          message={t('schedules:recovery.needsReview')}
           action={{ title: t('schedules:recovery.dismiss'), onPress: () => schedules.dismissNotice() }}
         />
       )}

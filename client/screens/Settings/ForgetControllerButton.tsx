@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/hooks/useConfirm';
+import { usePendingCreateWarning } from '@/hooks/usePendingCreateWarning';
 import { useRevokeBeforeReset } from '@/hooks/useRevokeBeforeReset';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -10,6 +11,7 @@ export function ForgetControllerButton(): ReactElement {
   const t = useTranslate();
   const confirm = useConfirm();
   const revokeBeforeReset = useRevokeBeforeReset();
+  const pendingCreateWarning = usePendingCreateWarning();
   const { setup, stores, watchAccess } = useServices();
   const [isForgetting, setIsForgetting] = useState(false);
 
@@ -19,6 +21,7 @@ export function ForgetControllerButton(): ReactElement {
       title: t('settings:forget.title'),
       message: [
         t('settings:forget.message'),
+        ...(pendingCreateWarning ? [`${pendingCreateWarning} ${t('schedules:recovery.forgetAdvice')}`] : []),
         ...(isSignedIn ? [t('watchAccess:account.forgetMessage')] : []),
       ].join('\n\n'),
       confirmLabel: t('settings:forget.confirm'),

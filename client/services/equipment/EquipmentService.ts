@@ -11,11 +11,7 @@ import type { WriteOptions } from '@shared/controller/WriteQueue';
 import type { ChlorinatorChange } from '@shared/domain/equipment/chlorinator';
 import { omitUnreadDevices } from '@shared/domain/equipment/equipmentReadings';
 import type { PumpSpeedChange } from '@shared/domain/equipment/pump';
-import {
-  applyEquipmentWrite,
-  isEquipmentWrite,
-  type EquipmentWrite,
-} from '@shared/domain/writes/equipmentWrite';
+import { applyEquipmentWrite, type EquipmentWrite } from '@shared/domain/writes/equipmentWrite';
 
 /** Changes the equipment's settings, and reads it only for a screen that shows it or to settle such a change. */
 export class EquipmentService {
@@ -50,8 +46,7 @@ export class EquipmentService {
 
   /** No status shows whether an equipment write with an unknown outcome has taken effect. */
   async settleUnknownWrites(): Promise<void> {
-    const records = Object.values(this.context.stores.writes.getState().records);
-    if (records.some(({ write, status }) => status === 'unknown' && isEquipmentWrite(write))) {
+    if (this.writeTracker.needsReading('equipment')) {
       await this.readEquipment();
     }
   }

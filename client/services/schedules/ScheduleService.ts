@@ -1,4 +1,5 @@
 import type { ServiceContext } from '@/services/ServiceContext';
+import type { WriteTracker } from '@/services/writes/WriteTracker';
 import type { Stores } from '@/stores/createStores';
 import { cacheScheduleList } from '@/stores/scheduleStore';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
@@ -8,17 +9,19 @@ import { ScheduleWriter } from '@shared/controller/operations/ScheduleWriter';
 import { VerifiedOperation } from '@shared/controller/operations/VerifiedOperation';
 import type { Schedule, ScheduleList } from '@shared/domain/schedules/schedule';
 import type { ScheduleRequest } from '@shared/domain/schedules/scheduleValidation';
+import { getScheduleKey } from '@shared/domain/writes/write';
 
 /** Keeps a copy of the controller's schedules, and changes them. The write methods reject with a ControllerError. */
 export class ScheduleService {
+  readonly writer: ScheduleWriter;
   private readonly stores: Stores;
-  private readonly writer: ScheduleWriter;
   private runningLoad: Promise<void> | null = null;
   private isLoadRequested = false;
 
   constructor(
     private readonly context: ServiceContext,
     private readonly controller: ControllerConnection,
+    private readonly writeTracker: WriteTracker,
   ) {
     const { persistence, stores } = context;
     this.stores = stores;
@@ -34,7 +37,7 @@ export class ScheduleService {
     };
     this.writer = new ScheduleWriter(controller, storage, {
       onList: (list) => this.handleList(list),
-      onCreateAbandoned: (notice) => this.stores.scheduleRecovery.setState({ notice }),
+      onSlotUnidentified: () => this.stores.scheduleRecovery.setState({ notice: 'needsReview' }),
     });
   }
 
@@ -54,25 +57,38 @@ export class ScheduleService {
     return this.runningLoad;
   }
 
+  /** Like `refresh`, but rejects with a ControllerError. */
+  async readList(): Promise<ScheduleList> {
+    const list = await new VerifiedOperation(this.controller).read((reader) => reader.listSchedules());
+    this.handleList(list);
+    return list;
+  }
+
   /** `draftId` is the same for every attempt to save one form. */
   async createSchedule(request: ScheduleRequest, draftId: string): Promise<void> {
+    const write = { type: 'createSchedule', draftId, definition: request.definition } as const;
     try {
-      await this.writer.createSchedule(request, draftId);
-    } catch (error) {
+      await this.writeTracker.trackOperation(write, () => this.writer.createSchedule(request, draftId));
+    } finally {
       this.resumeCreate();
-      throw error;
-    }
-    if (this.stores.scheduleRecovery.getState().notice === 'notCreated') {
-      this.dismissNotice();
     }
   }
 
-  updateSchedule(shownRecord: Schedule, request: ScheduleRequest): Promise<void> {
-    return this.writer.updateSchedule(shownRecord, request);
+  updateSchedule(record: Schedule, request: ScheduleRequest): Promise<void> {
+    const write = { type: 'updateSchedule', record, definition: request.definition } as const;
+    return this.writeTracker.trackOperation(write, () => this.writer.updateSchedule(record, request));
   }
 
-  deleteSchedule(shownRecord: Schedule): Promise<void> {
-    return this.writer.deleteSchedule(shownRecord);
+  deleteSchedule(record: Schedule): Promise<void> {
+    const write = { type: 'deleteSchedule', record } as const;
+    return this.writeTracker.trackOperation(write, () => this.writer.deleteSchedule(record));
+  }
+
+  /** Removes what the create of `draftId` has written: now, or at the next connection. */
+  discardCreate(draftId: string): void {
+    this.writeTracker.discardRecord(getScheduleKey(draftId));
+    this.writer.discardCreate(draftId);
+    this.resumeCreate();
   }
 
   dismissNotice(): void {
@@ -80,8 +96,13 @@ export class ScheduleService {
   }
 
   resumeCreate(): void {
-    // After a rejection the create stays in scheduleRecovery, and the next connection resumes it.
-    this.writer.resumeCreate().catch(() => undefined);
+    if (this.stores.scheduleRecovery.getState().pendingCreate) {
+      // After a rejection the create stays in scheduleRecovery, and the next connection resumes it.
+      this.writer.resumeCreate().then(
+        () => this.refresh(),
+        () => undefined,
+      );
+    }
   }
 
   private async loadWhileRequested(): Promise<void> {
@@ -94,7 +115,7 @@ export class ScheduleService {
 
   private async load(): Promise<void> {
     try {
-      this.handleList(await new VerifiedOperation(this.controller).read((reader) => reader.listSchedules()));
+      await this.readList();
     } catch (error) {
       // The connection store reports a connection that has dropped or is not ready.
       const isReady = this.controller.isReady();
@@ -107,5 +128,9 @@ export class ScheduleService {
   private handleList(list: ScheduleList): void {
     cacheScheduleList(this.stores.schedules, list);
     this.stores.scheduleLoad.setState({ errorCode: null });
+    // The list of an unfinished create is not its outcome.
+    if (!this.stores.scheduleRecovery.getState().pendingCreate) {
+      this.writeTracker.handleReading({ scheduleList: list });
+    }
   }
 }

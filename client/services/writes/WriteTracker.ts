@@ -4,7 +4,7 @@ import { isInProgress, type WriteRecord } from '@/stores/writesStore';
 import { getElapsedMs } from '@shared/async/timeout';
 import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import { toWriteResult, type WriteResult } from '@shared/controller/writeResult';
-import { getWriteKey, type Reading, type Write } from '@shared/domain/writes/write';
+import { getReadingField, getWriteKey, type Reading, type Write } from '@shared/domain/writes/write';
 import { reviewRecord } from './reviewRecord';
 
 /** A pending write is read back every second, so an older reading means a silent connection. */
@@ -71,6 +71,13 @@ export class WriteTracker {
     const readAt = Date.now();
     this.latestReadings.set(Object.keys(reading).join(), { reading, readAt });
     this.reviewRecords(reading, readAt);
+  }
+
+  /** True when reading `field` would settle a write whose outcome is unknown. */
+  needsReading(field: keyof Reading): boolean {
+    return this.listRecords().some(
+      ({ write, status }) => status === 'unknown' && getReadingField(write) === field,
+    );
   }
 
   pauseReports(): void {

@@ -1,4 +1,5 @@
 import { getElapsedMs } from '../../async/timeout';
+import { ControllerError } from '../ControllerError';
 import { inspectSlot, type PendingCreate, type PendingCreateStorage } from './pendingCreate';
 import type { ScheduleOperation } from './ScheduleOperation';
 import { isTransientError, VERIFICATION_TIMEOUT_MS } from './VerifiedOperation';
@@ -22,7 +23,9 @@ export type CreationResult =
  */
 export class ScheduleCreation {
   private firstFillAt: number | null = null;
-  private nextWriteAt = 0;
+  private nextFillAt = 0;
+  private nextDeleteAt = 0;
+  private hasSeenSlot = false;
 
   constructor(
     private readonly operation: ScheduleOperation,
@@ -58,12 +61,13 @@ export class ScheduleCreation {
   }
 
   private async advance(): Promise<CreationResult | undefined> {
-    const { isRollingBack, addedAt } = this.pendingCreate;
-    const isAddOverdue = getElapsedMs(addedAt) >= VERIFICATION_TIMEOUT_MS;
+    const isAddOverdue = getElapsedMs(this.pendingCreate.addedAt) >= VERIFICATION_TIMEOUT_MS;
     const slot = inspectSlot(this.pendingCreate, await this.operation.listSchedules());
+    const isRollingBack = this.isRollingBack();
     if (slot.content === 'absent') {
-      return isRollingBack || isAddOverdue ? { outcome: 'notCreated' } : undefined;
+      return (isRollingBack && this.hasSeenSlot) || isAddOverdue ? { outcome: 'notCreated' } : undefined;
     }
+    this.hasSeenSlot = true;
     if (slot.content === 'foreign') {
       return { outcome: 'needsReview' };
     }
@@ -75,7 +79,6 @@ export class ScheduleCreation {
       await this.deleteWhenDue(slot.scheduleId);
     } else if (!(await this.refillWhenDue(slot.scheduleId))) {
       await this.update({ isRollingBack: true });
-      this.nextWriteAt = 0;
       await this.deleteWhenDue(slot.scheduleId);
     }
     return undefined;
@@ -88,7 +91,7 @@ export class ScheduleCreation {
       return false;
     }
     try {
-      if (Date.now() >= this.nextWriteAt) {
+      if (Date.now() >= this.nextFillAt) {
         await this.operation.assertValid(this.pendingCreate.request);
         await this.fill(scheduleId);
       }
@@ -101,22 +104,30 @@ export class ScheduleCreation {
   private async fill(scheduleId: number): Promise<void> {
     const { definition } = this.pendingCreate.request;
     const acknowledgement = await this.operation.write((writer) => {
+      if (this.isRollingBack()) {
+        throw new ControllerError('cancelled', `The create of scheduleId ${scheduleId} was discarded`);
+      }
       this.firstFillAt ??= Date.now();
       return writer.updateSchedule(scheduleId, definition);
     });
-    this.nextWriteAt = acknowledgement ? Date.now() + RESEND_INTERVAL_MS : 0;
+    this.nextFillAt = acknowledgement ? Date.now() + RESEND_INTERVAL_MS : 0;
   }
 
   private async deleteWhenDue(scheduleId: number): Promise<void> {
-    if (Date.now() >= this.nextWriteAt) {
+    if (Date.now() >= this.nextDeleteAt) {
       const acknowledgement = await this.operation.write((writer) => writer.deleteSchedule(scheduleId));
-      this.nextWriteAt = acknowledgement ? Date.now() + RESEND_INTERVAL_MS : 0;
+      this.nextDeleteAt = acknowledgement ? Date.now() + RESEND_INTERVAL_MS : 0;
     }
+  }
+
+  /** The user can discard the create in `storage` at any moment. */
+  private isRollingBack(): boolean {
+    return this.pendingCreate.isRollingBack || this.storage.read()?.isRollingBack === true;
   }
 
   private async update(changes: Pick<Partial<PendingCreate>, 'scheduleId' | 'isRollingBack'>): Promise<void> {
     const previous = this.pendingCreate;
-    this.pendingCreate = { ...previous, ...changes };
+    this.pendingCreate = { ...previous, isRollingBack: this.isRollingBack(), ...changes };
     const { scheduleId, isRollingBack } = this.pendingCreate;
     // The storage is empty when the user has forgotten or replaced the adapter in the meantime.
     const isChanged = scheduleId !== previous.scheduleId || isRollingBack !== previous.isRollingBack;

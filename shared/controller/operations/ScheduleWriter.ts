@@ -1,4 +1,4 @@
-import type { Schedule, ScheduleList } from '../../domain/schedules/schedule';
+import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
 import { findSchedule, hasDefinition, isDefinitionApplied } from '../../domain/schedules/scheduleComparison';
 import {
   hasFreeCircuitProgram,
@@ -6,7 +6,8 @@ import {
 } from '../../domain/schedules/scheduleSlots';
 import { hasFreeSlot, type ScheduleRequest } from '../../domain/schedules/scheduleValidation';
 import type { ControllerConnection } from '../ControllerConnection';
-import { ControllerError } from '../ControllerError';
+import { ControllerError, toControllerError } from '../ControllerError';
+import { UnconfirmedWriteError } from '../writeResult';
 import { SerialQueue } from '../../async/SerialQueue';
 import type { PendingCreate, PendingCreateStorage } from './pendingCreate';
 import { ScheduleCreation, type CreationResult } from './ScheduleCreation';
@@ -15,8 +16,8 @@ import { assertEditable, assertUnchanged, ScheduleOperation } from './ScheduleOp
 export interface ScheduleWriterListener {
   /** Receives every list that an operation reads. */
   onList?(list: ScheduleList): void;
-  /** A create has ended without its schedule, and may have left a record that the user must check. */
-  onCreateAbandoned(outcome: 'notCreated' | 'needsReview'): void;
+  /** A create has ended without finding its slot, and may have left a record that the user must check. */
+  onSlotUnidentified(): void;
 }
 
 /**
@@ -26,6 +27,8 @@ export interface ScheduleWriterListener {
 export class ScheduleWriter {
   private readonly operationQueue = new SerialQueue();
   private lastCreated: { pendingCreate: PendingCreate; scheduleId: number } | null = null;
+  /** The latest update of each scheduleId, while no list has confirmed it. */
+  private readonly unconfirmedUpdates = new Map<number, ScheduleDefinition>();
 
   constructor(
     private readonly connection: ControllerConnection,
@@ -36,7 +39,11 @@ export class ScheduleWriter {
   /** When an earlier call with `draftId` has failed and its schedule has appeared since, this call updates it. */
   createSchedule(request: ScheduleRequest, draftId: string): Promise<void> {
     return this.runOperation(async (operation) => {
-      await this.finishPendingCreate(operation);
+      await this.finishPendingCreate(operation).catch((thrown: unknown) => {
+        // What is unconfirmed about another draft says nothing about this one, which has sent no write.
+        const { code, message } = toControllerError(thrown, 'cancelled');
+        throw this.storage.read()?.draftId === draftId ? thrown : new ControllerError(code, message);
+      });
       await operation.assertValid(request);
       const list = await operation.listSchedules();
       const draftRecord = this.findDraftRecord(list, draftId);
@@ -55,10 +62,15 @@ export class ScheduleWriter {
       await operation.assertValid(request);
       const list = await operation.listSchedules();
       const record = findSchedule(list, shownRecord.controllerScheduleId);
-      if (!record || !hasDefinition(record, request.definition)) {
-        assertUnchanged(shownRecord, record);
-        await this.writeUpdate(operation, list, shownRecord, request);
+      const expectedRecord = this.applyOwnUpdate(shownRecord, record);
+      // An unconfirmed update that the list does not show can still arrive, and must then be overwritten.
+      const mayChange =
+        this.unconfirmedUpdates.has(shownRecord.controllerScheduleId) && expectedRecord !== record;
+      if (record && hasDefinition(record, request.definition) && !mayChange) {
+        return;
       }
+      assertUnchanged(expectedRecord, record);
+      await this.writeUpdate(operation, list, expectedRecord, request);
     });
   }
 
@@ -71,7 +83,7 @@ export class ScheduleWriter {
       if (!record) {
         return;
       }
-      assertUnchanged(shownRecord, record);
+      assertUnchanged(this.applyOwnUpdate(shownRecord, record), record);
       await this.writeDelete(operation, scheduleId);
     });
   }
@@ -84,6 +96,18 @@ export class ScheduleWriter {
         await this.writeDelete(operation, record.controllerScheduleId);
       }
     });
+  }
+
+  /** Marks the create of `draftId` for removal, even if it has just succeeded. `resumeCreate` removes its record. */
+  discardCreate(draftId: string): void {
+    const { lastCreated } = this;
+    const pendingCreate =
+      this.storage.read() ??
+      (lastCreated && { ...lastCreated.pendingCreate, scheduleId: lastCreated.scheduleId });
+    if (pendingCreate?.draftId === draftId) {
+      // `storage` holds the value at once, whether or not it becomes durable.
+      this.storage.write({ ...pendingCreate, isRollingBack: true }).catch(() => undefined);
+    }
   }
 
   /** Finishes the create that `storage` holds, if any. After a rejection it is still there. */
@@ -134,7 +158,8 @@ export class ScheduleWriter {
     const result = await creation.finish();
     this.handleCreationResult(pendingCreate, result);
     if (result.outcome !== 'created') {
-      throw new ControllerError('notConfirmed', `The create ended with outcome ${result.outcome}`);
+      const ErrorClass = result.outcome === 'needsReview' ? UnconfirmedWriteError : ControllerError;
+      throw new ErrorClass('notConfirmed', `The create ended with outcome ${result.outcome}`);
     }
   }
 
@@ -145,17 +170,27 @@ export class ScheduleWriter {
     { definition }: ScheduleRequest,
   ): Promise<void> {
     const scheduleId = previousRecord.controllerScheduleId;
-    if (hasDefinition(previousRecord, definition)) {
+    if (hasDefinition(previousRecord, definition) && !this.unconfirmedUpdates.has(scheduleId)) {
       return;
     }
     if (definition.circuitId !== previousRecord.circuitId) {
       this.assertFreeCircuitProgram(list, definition.circuitId);
     }
     await operation.write((writer) => writer.updateSchedule(scheduleId, definition));
+    this.unconfirmedUpdates.set(scheduleId, definition);
     await operation.waitUntil(`the update of scheduleId ${scheduleId}`, async () => {
       const record = findSchedule(await operation.listSchedules(), scheduleId);
       return record && isDefinitionApplied(record, definition, previousRecord) ? record : undefined;
     });
+    this.unconfirmedUpdates.delete(scheduleId);
+  }
+
+  /** Returns `record` when an unconfirmed update of this writer has turned `shownRecord` into it. */
+  private applyOwnUpdate(shownRecord: Schedule, record: Schedule | undefined): Schedule {
+    const definition = this.unconfirmedUpdates.get(shownRecord.controllerScheduleId);
+    return record && definition && isDefinitionApplied(record, definition, shownRecord)
+      ? record
+      : shownRecord;
   }
 
   private async writeDelete(operation: ScheduleOperation, scheduleId: number): Promise<void> {
@@ -179,15 +214,15 @@ export class ScheduleWriter {
       this.handleCreationResult(pendingCreate, result);
     } else if (pendingCreate) {
       await this.storage.write(null);
-      this.listener.onCreateAbandoned('needsReview');
+      this.listener.onSlotUnidentified();
     }
   }
 
   private handleCreationResult(pendingCreate: PendingCreate, result: CreationResult): void {
     if (result.outcome === 'created') {
       this.lastCreated = { pendingCreate, scheduleId: result.scheduleId };
-    } else {
-      this.listener.onCreateAbandoned(result.outcome);
+    } else if (result.outcome === 'needsReview') {
+      this.listener.onSlotUnidentified();
     }
   }
 

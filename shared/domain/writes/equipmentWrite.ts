@@ -6,10 +6,6 @@ import type { Write } from './write';
 /** A write whose value only the equipment readings hold. */
 export type EquipmentWrite = Extract<Write, { type: 'setChlorinator' | 'setPumpSpeed' }>;
 
-export function isEquipmentWrite(write: Write): write is EquipmentWrite {
-  return write.type === 'setChlorinator' || write.type === 'setPumpSpeed';
-}
-
 export function applyEquipmentWrite(readings: EquipmentReadings, write: EquipmentWrite): EquipmentReadings {
   const { chlorinator } = readings;
   if (write.type === 'setChlorinator') {

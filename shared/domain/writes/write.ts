@@ -51,6 +51,27 @@ export function getScheduleKey(id: number | string): string {
   return `schedule:${id}`;
 }
 
+/** Returns the part of a Reading that can show the value of `write`, or null when none can. */
+export function getReadingField(write: Write): keyof Reading | null {
+  switch (write.type) {
+    case 'setCircuit':
+    case 'setTarget':
+    case 'setHeatMode':
+    case 'cancelDelays':
+      return 'state';
+    case 'setChlorinator':
+    case 'setPumpSpeed':
+      return 'equipment';
+    case 'startLightShow':
+      return null;
+    case 'setEggTimer':
+    case 'createSchedule':
+    case 'updateSchedule':
+    case 'deleteSchedule':
+      return 'scheduleList';
+  }
+}
+
 /** Returns whether the controller holds the value of `write`, or undefined when `reading` does not tell. */
 export function isWriteApplied(write: Write, reading: Reading): boolean | undefined {
   const { state, scheduleList, equipment } = reading;

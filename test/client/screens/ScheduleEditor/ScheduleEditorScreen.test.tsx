@@ -116,7 +116,7 @@ describe('saving', () => {
     await enterLightSchedule(app);
     await act(async () => app.simulator.setFault('scheduleUpdateRefused'));
     await saveSchedule(app);
-    expect(screen.getByText(/Your changes are still here/)).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't save the schedule")).toBeOnTheScreen();
 
     await act(async () => app.simulator.clearFault('scheduleUpdateRefused'));
     await saveSchedule(app);
@@ -209,17 +209,17 @@ describe('a save that is not confirmed', () => {
 
     await advanceTimers(FAILURE_DELAY_MS);
 
-    expect(screen.getByText("Couldn't save the schedule", { includeHiddenElements: true })).toBeVisible();
+    expect(screen.getByText("Controller didn't confirm", { includeHiddenElements: true })).toBeVisible();
   });
 
   it('is reported by a toast after the user has left', async () => {
     const app = await startSave();
     await pressButton(app.user, 'Cancel');
-    await app.nativeUi.answerDialog('Leave');
+    await pressButton(app.user, 'Leave');
 
     const toast = await screen.findByRole(
       'alert',
-      { name: /^Couldn't save/ },
+      { name: /Controller didn't confirm/ },
       { timeout: FAILURE_DELAY_MS, interval: 1_000 },
     );
 

@@ -176,3 +176,45 @@ it('sends no add when the pending create cannot be stored', async () => {
   expect(outcome).not.toBe('resolved');
   expect(simulator.log.writes).toEqual([]);
 });
+
+describe('a discarded create', () => {
+  it('is removed without a fill at the next connection, also after a relaunch', async () => {
+    const { services, simulator, relaunch } = await interruptCreate();
+    services.schedules.discardCreate('draft');
+    await advanceTimers(0);
+
+    await relaunch();
+    await reconnect(simulator);
+
+    expect([listWriteTypes(simulator), simulator.panel.getSchedules()]).toEqual([
+      ['addSchedule', 'deleteSchedule'],
+      [],
+    ]);
+  });
+
+  it('is removed although it has just been finished', async () => {
+    const { services, simulator } = await interruptCreate();
+    await reconnect(simulator);
+
+    services.schedules.discardCreate('draft');
+    await advanceTimers(SETTLE_TIME_MS);
+
+    expect(simulator.panel.getSchedules()).toEqual([]);
+  });
+
+  it('is removed when its add appears only later', async () => {
+    const { services, simulator } = await startEmptyController({
+      simulator: { scheduleWriteDelayMs: 10_000 },
+    });
+    trackOutcome(services.schedules.createSchedule(buildRequest(), 'draft'));
+    await advanceTimers(100);
+
+    services.schedules.discardCreate('draft');
+    await advanceTimers(SETTLE_TIME_MS);
+
+    expect([listWriteTypes(simulator), simulator.panel.getSchedules()]).toEqual([
+      ['addSchedule', 'deleteSchedule'],
+      [],
+    ]);
+  });
+});
