@@ -1,5 +1,6 @@
 import type { ReportedHeatMode } from '../../domain/controllerState';
 import type { Schedule, ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
+import { isLiteModel } from '../../domain/schedules/scheduleSlots';
 import { validateTarget } from '../../domain/target';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { ControllerError } from '../ControllerError';
@@ -30,9 +31,8 @@ export function buildScheduleList(
     ...options.schedules.map((record) => buildSchedule(record, options, unit)),
     ...options.eggTimers.map(({ id, circuit, runTime }) => buildEggTimerSchedule(id, circuit, runTime)),
   ];
-  // njsPC reports 12 slots for these models too.
-  const isLiteModel = /PS?L4$/.test(model);
-  return { schedules, totalSlotCount: isLiteModel ? SLOT_COUNTS.easyTouchLite : options.maxSchedules };
+  // njsPC reports 12 slots for the lite models too.
+  return { schedules, totalSlotCount: isLiteModel(model) ? SLOT_COUNTS.easyTouchLite : options.maxSchedules };
 }
 
 /**

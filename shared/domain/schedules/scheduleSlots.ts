@@ -4,6 +4,11 @@ import type { Schedule, ScheduleList } from './schedule';
 /** An EasyTouch counts a circuit's egg timer and run-once records among its programs. */
 export const MAX_EASYTOUCH_CIRCUIT_PROGRAM_COUNT = 9;
 
+/** The EasyTouch PL4 and PSL4. */
+export function isLiteModel(model: string): boolean {
+  return /PS?L4$/.test(model);
+}
+
 export function countEggTimers({ schedules }: ScheduleList): number {
   return schedules.filter(({ kind }) => kind === 'eggTimer').length;
 }

@@ -1,4 +1,5 @@
-import { findBody, type Body, type ControllerState } from '../controllerState';
+import { mayBeDelayed } from '../circuits/delays';
+import { findBody, findCircuit, type Body, type ControllerState } from '../controllerState';
 
 export type Spa = Body & { circuitId: number };
 
@@ -10,4 +11,9 @@ export function findSpa(state: ControllerState): Spa | null {
   return body && body.circuitId !== null && !state.hasDualSetpoints
     ? { ...body, circuitId: body.circuitId }
     : null;
+}
+
+/** True when the spa's circuit is known to be off, and no delay is about to start it. */
+export function isSpaStopped(circuitId: number, state: ControllerState): boolean {
+  return findCircuit(state, circuitId)?.isOn === false && !mayBeDelayed(state, circuitId);
 }

@@ -77,7 +77,7 @@ export function planWarmUp(
   return [...steps, ...planSwitch('startSpa', circuitId, true, input)];
 }
 
-/** Spa Mode comes first, because that one write stops the heater. */
+/** Spa Mode comes first, because that one write stops the heater. With `keepsSpaMode`, only the heat mode can. */
 export function planFinish(input: SpaSequenceInput, keepsSpaMode = false): SpaStep[] {
   const spa = findSpa(input.state);
   if (!spa) {
@@ -85,8 +85,7 @@ export function planFinish(input: SpaSequenceInput, keepsSpaMode = false): SpaSt
   }
   const jets = assignRoles(input.state, input.settings).spaJets;
   return [
-    ...(keepsSpaMode ? [] : planSwitch('stopSpa', spa.circuitId, false, input)),
-    ...planHeatRestore(spa, input),
+    ...(keepsSpaMode ? planHeatOff(spa, input) : planSpaStop(spa, input)),
     ...jets.flatMap(({ controllerId }) => planSwitch('stopJets', controllerId, false, input)),
   ];
 }
@@ -94,10 +93,7 @@ export function planFinish(input: SpaSequenceInput, keepsSpaMode = false): SpaSt
 /** When `circuitIds` includes Spa Mode, the spa ends first, in the order of `planFinish`. */
 export function planSwitchOff(input: SpaSequenceInput, circuitIds: number[]): SpaStep[] {
   const spa = findSpa(input.state);
-  const spaSteps =
-    spa && circuitIds.includes(spa.circuitId)
-      ? [...planSwitch('stopSpa', spa.circuitId, false, input), ...planHeatRestore(spa, input)]
-      : [];
+  const spaSteps = spa && circuitIds.includes(spa.circuitId) ? planSpaStop(spa, input) : [];
   const otherIds = [...new Set(circuitIds)].filter((circuitId) => circuitId !== spa?.circuitId);
   return [
     ...spaSteps,
@@ -105,10 +101,19 @@ export function planSwitchOff(input: SpaSequenceInput, circuitIds: number[]): Sp
   ];
 }
 
-function planHeatRestore(spa: Spa, { pendingCommands, enabledHeatMode }: SpaSequenceInput): SpaStep[] {
-  return applyPendingCommands(spa, pendingCommands).heatMode === enabledHeatMode
-    ? [{ name: 'restoreHeat', write: { type: 'setHeatMode', body: 'spa', heatMode: 'off' } }]
-    : [];
+/** Sets the heat mode back to Off only when a warm-up has changed it. */
+function planSpaStop(spa: Spa, input: SpaSequenceInput): SpaStep[] {
+  const isOverridden = applyPendingCommands(spa, input.pendingCommands).heatMode === input.enabledHeatMode;
+  return [
+    ...planSwitch('stopSpa', spa.circuitId, false, input),
+    ...(isOverridden ? planHeatOff(spa, input) : []),
+  ];
+}
+
+function planHeatOff(spa: Spa, { pendingCommands }: SpaSequenceInput): SpaStep[] {
+  return applyPendingCommands(spa, pendingCommands).heatMode === 'off'
+    ? []
+    : [{ name: 'restoreHeat', write: { type: 'setHeatMode', body: 'spa', heatMode: 'off' } }];
 }
 
 /** Returns no step when the circuit is at `isOn`, and neither a pending command nor a delay can change that. */
@@ -127,6 +132,6 @@ function planSwitch(
   return isNeeded ? [{ name, write: { type: 'setCircuit', circuitId, isOn } }] : [];
 }
 
-function findWarmUpHeatMode(spa: Spa): HeatMode | undefined {
+export function findWarmUpHeatMode(spa: Spa): HeatMode | undefined {
   return WARM_UP_HEAT_MODES.find((heatMode) => spa.supportedHeatModes.includes(heatMode));
 }
