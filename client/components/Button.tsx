@@ -1,4 +1,13 @@
-import { RADII, SHADOWS, SIZES, SPACING, type Theme, type Tone, type ToneColors } from '@/constants/theme';
+import {
+  GRADIENTS,
+  RADII,
+  SHADOWS,
+  SIZES,
+  SPACING,
+  type Theme,
+  type Tone,
+  type ToneColors,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
@@ -7,7 +16,7 @@ import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { SpringPressable, type SpringPressableProps } from './SpringPressable';
 
-type ButtonVariant = 'primary' | 'tinted' | 'destructive' | 'text';
+type ButtonVariant = 'primary' | 'heat' | 'tinted' | 'destructive' | 'text';
 
 export interface ButtonAction {
   title: string;
@@ -75,6 +84,8 @@ function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant, tone:
   switch (variant) {
     case 'primary':
       return { foreground: colors.onFill, background: colors.primaryFill };
+    case 'heat':
+      return { foreground: colors.onFill, background: GRADIENTS.spa[0] };
     case 'tinted':
       return tones[tone];
     case 'destructive':

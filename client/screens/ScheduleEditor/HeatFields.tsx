@@ -1,19 +1,17 @@
 import { Banner } from '@/components/Banner';
 import { Footnote } from '@/components/Footnote';
 import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
 import { PickerRow } from '@/components/PickerRow';
 import { SectionLabel } from '@/components/SectionLabel';
-import { Stepper } from '@/components/Stepper';
-import { useDisplayUnit } from '@/hooks/useDisplayUnit';
 import { SwitchRow } from '@/components/SwitchRow';
+import { TemperatureRow } from '@/components/TemperatureRow';
 import { useAdapterCapability } from '@/hooks/useAdapterCapability';
 import { useTemperatureFormatter } from '@/hooks/useTemperatureFormatter';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getHeatModeName } from '@/lib/displayNames';
 import type { Body, ControllerState, HeatMode } from '@shared/domain/controllerState';
 import { hasTargetWithoutHeat } from '@shared/domain/schedules/scheduleHeat';
-import { clampTarget, getTargetLimits, stepTarget } from '@shared/domain/target';
+import { clampTarget, getTargetLimits } from '@shared/domain/target';
 import { convertForDisplay } from '@shared/domain/temperature';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -30,7 +28,6 @@ export function HeatFields({ body, state, isDisabled }: HeatFieldsProps): ReactE
   const t = useTranslate();
   const formatTemperature = useTemperatureFormatter();
   const runsHeatOnController = useAdapterCapability('runsScheduleHeatOnController');
-  const displayUnit = useDisplayUnit(state.controllerUnits);
   const { field: modeField } = useController<ScheduleFormValues, 'heatMode'>({ name: 'heatMode' });
   const { field: setpointField } = useController<ScheduleFormValues, 'heatSetpoint'>({
     name: 'heatSetpoint',
@@ -43,8 +40,6 @@ export function HeatFields({ body, state, isDisabled }: HeatFieldsProps): ReactE
   // The schedule's own mode stays listed when the equipment no longer offers it.
   const heatModes = [...new Set([...body.supportedHeatModes, ...(modeField.value ? [modeField.value] : [])])];
 
-  const getSteppedTarget = (direction: 1 | -1): number | null =>
-    targetTemp === null ? null : stepTarget({ ...body, targetTemp }, direction, unit, displayUnit);
   const setTarget = (value: number | null): void =>
     setpointField.onChange(value === null ? null : { targetTemp: value, unit });
 
@@ -69,17 +64,13 @@ export function HeatFields({ body, state, isDisabled }: HeatFieldsProps): ReactE
           isDisabled={isDisabled}
         />
         {targetTemp !== null && (
-          <ListRow
+          <TemperatureRow
             title={t('schedules:editor.target')}
-            trailing={
-              <Stepper
-                label={t('schedules:editor.target')}
-                valueText={formatTemperature(targetTemp)}
-                onStep={(direction) => setTarget(getSteppedTarget(direction) ?? targetTemp)}
-                canDecrease={!isDisabled && getSteppedTarget(-1) !== null}
-                canIncrease={!isDisabled && getSteppedTarget(1) !== null}
-              />
-            }
+            body={body}
+            unit={unit}
+            targetTemp={targetTemp}
+            onChange={setTarget}
+            isDisabled={isDisabled}
           />
         )}
       </ListGroup>
