@@ -1,7 +1,7 @@
 import { CIRCUIT, HEAT_MODE } from '../dev/simulator/createSimulator';
 import { expect, test } from './support/fixtures';
 
-test('warms the spa with one tap and, after a relaunch, ends it with one', async ({
+test('warms the spa and, after a relaunch, ends it with one tap', async ({
   page,
   simulator,
   openConnectedApp,
@@ -10,6 +10,7 @@ test('warms the spa with one tap and, after a relaunch, ends it with one', async
   await openConnectedApp();
 
   await page.getByRole('button', { name: 'Warm the spa to 102°' }).click();
+  await page.getByRole('button', { name: 'Warm, and turn off after 4 h' }).click();
   await expect(page.getByRole('button', { name: 'Warming to 102°, Estimating…' })).toBeVisible();
   expect(simulator.panel.getBody('spa').heatMode).toBe(HEAT_MODE.heater);
   simulator.panel.setCircuit(CIRCUIT.jets, true);

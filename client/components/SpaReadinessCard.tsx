@@ -1,6 +1,7 @@
 import { SPACING, WARM_UP_GRADIENT } from '@/constants/theme';
 import { useCanControl, useConnection } from '@/hooks/useConnection';
 import type { NamedControl } from '@/hooks/useControls';
+import { useEggTimerRecord } from '@/hooks/useEggTimer';
 import { useReadinessContent } from '@/hooks/useReadinessContent';
 import { useServices } from '@/hooks/useServices';
 import { useSpaReadiness } from '@/hooks/useSpaReadiness';
@@ -21,8 +22,6 @@ interface SpaReadinessCardProps {
   spa: Spa;
   spaMode: NamedControl;
   controllerUnit: TemperatureUnit;
-  /** A further line of text. */
-  note?: string;
   onPress?(): void;
 }
 
@@ -31,13 +30,13 @@ export function SpaReadinessCard({
   spa,
   spaMode,
   controllerUnit,
-  note,
   onPress,
 }: SpaReadinessCardProps): ReactElement {
   const t = useTranslate();
   const canControl = useCanControl();
   const pendingCommands = useConnection((connection) => connection.pendingCommands);
-  const { running, startSequence } = useSpaSequence(spaMode);
+  const { running, finishSpa } = useSpaSequence(spaMode);
+  const isTimerUnconfirmed = useEggTimerRecord(spa.circuitId) !== undefined;
   const readiness = useSpaReadiness();
   const { stop } = useStore(useServices().stores.spaReadiness);
   const content = useReadinessContent({
@@ -52,7 +51,7 @@ export function SpaReadinessCard({
   const notes = [
     earlyStop && t(`spaReady:note.${earlyStop.cause}`),
     readiness?.phase === 'estimating' && t('spaReady:note.noRate'),
-    note,
+    isTimerUnconfirmed && t('warmUp:eggTimer.notConfirmed'),
   ].filter((text) => typeof text === 'string');
   return (
     <StatusCard
@@ -64,7 +63,7 @@ export function SpaReadinessCard({
         'aria-label': finishingText ?? t('spa:finish'),
         isLoading: finishingText !== null,
         isDisabled: !canControl,
-        onPress: () => startSequence('finish'),
+        onPress: finishSpa,
       }}
     >
       {readiness && 'progress' in readiness ? (

@@ -5,6 +5,7 @@ import { useCanControl } from './useConnection';
 import { useControllerState } from './useControllerState';
 import { useControllerTime } from './useControllerTime';
 import type { NamedControl } from './useControls';
+import { useListWithPlan } from '@/hooks/useSpaPlan';
 import { useServices } from './useServices';
 
 export interface Forecasts {
@@ -17,7 +18,7 @@ export function useForecasts(controls: NamedControl[]): Forecasts {
   const { clock, stores } = useServices();
   const isLive = useCanControl();
   const state = useControllerState();
-  const scheduleList = useStore(stores.schedules, ({ list }) => list);
+  const scheduleList = useListWithPlan();
   const starts = useStore(stores.circuitStarts);
   const controllerMs = useControllerTime();
   return useMemo(() => {

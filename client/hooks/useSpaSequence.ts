@@ -1,3 +1,4 @@
+import { useConfirm } from '@/hooks/useConfirm';
 import { useConnection } from '@/hooks/useConnection';
 import type { NamedControl } from '@/hooks/useControls';
 import { useFreezeConfirmation } from '@/hooks/useFreezeConfirmation';
@@ -13,13 +14,14 @@ export interface SpaSequence {
   running: { kind: SpaSequenceKind; text: string } | null;
   /** A delay can end in either direction, so both sequences are offered during one. */
   isDelayed: boolean;
-  /** Asks before it stops freeze protection. */
-  startSequence(kind: SpaSequenceKind): void;
+  /** Asks before it stops freeze protection and, when that is declined, offers to stop only the jets and the heat. */
+  finishSpa(): void;
 }
 
 export function useSpaSequence(spaMode: NamedControl): SpaSequence {
   const t = useTranslate();
   const { spaSequence, stores } = useServices();
+  const confirm = useConfirm();
   const confirmSwitchOff = useFreezeConfirmation();
   const { running } = useStore(stores.spaSequence);
   const isDelayed = useStore(
@@ -30,10 +32,24 @@ export function useSpaSequence(spaMode: NamedControl): SpaSequence {
     pendingCommands.some(({ command, stage }) => stage === 'delayed' && command === running?.step.write),
   );
 
-  const startSequence = async (kind: SpaSequenceKind): Promise<void> => {
-    if (kind === 'warmUp' || (await confirmSwitchOff(spaMode))) {
+  const confirmPartialFinish = async (): Promise<boolean> => {
+    const stepNames = spaSequence.listPartialFinishSteps().map(({ name }) => name);
+    const heatSubject = stepNames.includes('stopJets') ? 'both' : 'heat';
+    return (
+      stepNames.length > 0 &&
+      confirm({
+        title: t(`warmUp:freeze.title.${stepNames.includes('restoreHeat') ? heatSubject : 'jets'}`),
+        message: t('warmUp:freeze.message', { name: spaMode.name }),
+        confirmLabel: t('freezeConfirmation.confirm'),
+      })
+    );
+  };
+
+  const finishSpa = async (): Promise<void> => {
+    const keepsSpaMode = !(await confirmSwitchOff(spaMode));
+    if (!keepsSpaMode || (await confirmPartialFinish())) {
       playToggleHaptic();
-      await (kind === 'warmUp' ? spaSequence.warmSpa() : spaSequence.finishSpa());
+      await spaSequence.finishSpa({ keepsSpaMode });
     }
   };
 
@@ -43,6 +59,6 @@ export function useSpaSequence(spaMode: NamedControl): SpaSequence {
       text: t(`spa:running.${isStepDelayed ? 'delayed' : running.step.name}`, { name: spaMode.name }),
     },
     isDelayed,
-    startSequence: (kind) => void startSequence(kind),
+    finishSpa: () => void finishSpa(),
   };
 }

@@ -6,6 +6,7 @@ import { recordCircuitStarts } from '@shared/domain/circuits/circuitStarts';
 import type { Command } from '@shared/domain/command';
 import type { ControllerSnapshot } from '@shared/domain/controllerState';
 import type { StateObservation } from '@shared/domain/observation';
+import type { Write } from '@shared/domain/writes/write';
 import { CircuitSettingsService } from './circuits/CircuitSettingsService';
 import { ClockService } from './clock/ClockService';
 import { CommandService } from './CommandService';
@@ -25,6 +26,7 @@ import { ScheduleService } from './schedules/ScheduleService';
 import { createServiceContext, type CommandOrigin, type ServiceContext } from './ServiceContext';
 import { SetupService } from './setup/SetupService';
 import { ReadyNotificationService } from './spa/ReadyNotificationService';
+import { SpaPlanService } from './spa/SpaPlanService';
 import { SpaReadinessService } from './spa/SpaReadinessService';
 import { SpaSequenceService } from './spa/SpaSequenceService';
 import { WaterService } from './water/WaterService';
@@ -49,6 +51,7 @@ export interface Services extends Pick<ServiceContext, 'stores' | 'events'> {
   water: WaterService;
   spaReadiness: SpaReadinessService;
   spaSequence: SpaSequenceService;
+  spaPlan: SpaPlanService;
   readyNotification: ReadyNotificationService;
   lightShows: LightShowService;
   equipment: EquipmentService;
@@ -85,6 +88,7 @@ export function createServices(platform: Platform): Services {
   const water = new WaterService(stores);
   const spaReadiness = new SpaReadinessService(stores, { water, clock });
   const spaSequence = new SpaSequenceService(stores, commands);
+  const spaPlan = new SpaPlanService(context, { controller, commands, schedules, clock });
   const readyNotification = new ReadyNotificationService(context, { locale, permission });
   const lightShows = new LightShowService(stores, commands);
   const equipment = new EquipmentService(context, controller, commands, writeTracker);
@@ -122,6 +126,7 @@ export function createServices(platform: Platform): Services {
       .on('pendingCommands', (pendingCommands) => stores.connection.setState({ pendingCommands }))
       .on('schedulesChanged', () => void runIsolated(() => schedules.refresh()))
       .on('lightShowProgress', (fraction) => void runIsolated(() => lightShows.handleProgress(fraction)));
+    events.on('writeConfirmed', handleWriteConfirmed);
     subscriptions.push(
       platform.appState.subscribe(handleAppState),
       platform.network.subscribe(handleNetworkChange),
@@ -130,6 +135,7 @@ export function createServices(platform: Platform): Services {
     );
     callOnChange([preferences], () => locale.applySettings());
     callOnChange([stores.locale], () => reminders.updateChannelName());
+    callOnChange([stores.schedules], () => spaPlan.handleList());
     callOnChange([stores.schedules], () => reminders.applyObservation());
     callOnChange(
       [
@@ -138,6 +144,7 @@ export function createServices(platform: Platform): Services {
         stateCache,
         stores.circuitSettings,
         stores.schedules,
+        stores.spaPlan,
         stores.clock,
         stores.locale,
       ],
@@ -196,6 +203,7 @@ export function createServices(platform: Platform): Services {
     return runIsolated(
       () => schedules.refresh(),
       () => schedules.resumeCreate(),
+      () => spaPlan.deleteDiscardedPlan(),
       // History is requested by the controller's dates.
       () => clock.refresh().then(() => historySeed.seedFromHistory()),
       () => equipment.refresh(),
@@ -213,6 +221,7 @@ export function createServices(platform: Platform): Services {
       () => chemistryAlarms.handleState(state),
       () => circuitSettings.recordCircuits(state),
       () => replaceIfChanged(circuitStarts, recordCircuitStarts(circuitStarts.getState(), observation)),
+      () => spaPlan.handleState(state),
       () => spaSequence.handleState(state),
       () => water.handleObservation(observation),
       () => spaReadiness.handleObservation(observation),
@@ -238,6 +247,14 @@ export function createServices(platform: Platform): Services {
       () => reminders.handleCommandResult(result),
       () => spaSequence.handleCommandResult(command, result, origin),
       () => result.outcome === 'notWritten' && spaReadiness.isAffectedBy(command) && updateReadyTime(),
+    );
+  }
+
+  function handleWriteConfirmed(write: Write): void {
+    void runIsolated(
+      () => spaSequence.handleWriteConfirmed(write),
+      // The list holds the egg timers, and njsPC announces no change.
+      () => write.type === 'setEggTimer' && schedules.refresh(),
     );
   }
 
@@ -306,6 +323,7 @@ export function createServices(platform: Platform): Services {
     water,
     spaReadiness,
     spaSequence,
+    spaPlan,
     readyNotification,
     lightShows,
     equipment,

@@ -15,6 +15,7 @@ import type { Persistence } from './Persistence';
 import { PREFERENCES_STORE } from './preferencesStore';
 import { REMINDERS_STORE } from './remindersStore';
 import { SCHEDULES_STORE, SCHEDULE_LOAD_STORE, SCHEDULE_RECOVERY_STORE } from './scheduleStore';
+import { SPA_PLAN_ACTIVITY_STORE, SPA_PLAN_STORE, SPA_TIMER_STORE } from './spaPlanStore';
 import { SPA_HEAT_OVERRIDE_STORE, SPA_SEQUENCE_STORE } from './spaSequenceStore';
 import {
   SPA_HEATING_STORE,
@@ -55,11 +56,14 @@ const DEFINITIONS = {
   schedules: SCHEDULES_STORE,
   spaHeatOverride: SPA_HEAT_OVERRIDE_STORE,
   spaHeating: SPA_HEATING_STORE,
+  spaPlan: SPA_PLAN_STORE,
+  spaPlanActivity: SPA_PLAN_ACTIVITY_STORE,
   spaReadiness: SPA_READINESS_STORE,
   spaReadyNotification: SPA_READY_NOTIFICATION_STORE,
   spaReadyScheduling: SCHEDULING_STATUS_STORE,
   spaReadyTime: SPA_READY_TIME_STORE,
   spaSequence: SPA_SEQUENCE_STORE,
+  spaTimer: SPA_TIMER_STORE,
   stateCache: STATE_CACHE_STORE,
   storageStatus: STORAGE_STATUS_STORE,
   watchAccess: WATCH_ACCESS_STORE,

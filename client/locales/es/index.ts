@@ -11,8 +11,10 @@ import schedules from './schedules.json';
 import settings from './settings.json';
 import setup from './setup.json';
 import spa from './spa.json';
+import spaPlan from './spaPlan.json';
 import spaReady from './spaReady.json';
 import timing from './timing.json';
+import warmUp from './warmUp.json';
 import watchAccess from './watchAccess.json';
 import writes from './writes.json';
 
@@ -30,8 +32,10 @@ export const es = {
   settings,
   setup,
   spa,
+  spaPlan,
   spaReady,
   timing,
+  warmUp,
   watchAccess,
   writes,
 };

@@ -14,7 +14,6 @@ import { getBodyName } from '@/lib/displayNames';
 import type { StackScreenProps } from '@/navigation/routes';
 import { findBody } from '@shared/domain/controllerState';
 import { findSpa } from '@shared/domain/spa/spa';
-import { canHeatSpa } from '@shared/domain/spa/spaSequence';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { BodySwitch } from './BodySwitch';
 import { HeatModeSection } from './HeatModeSection';
@@ -58,7 +57,7 @@ export function BodyDetailScreen({ navigation, route }: StackScreenProps<'BodyDe
       {spa?.isCirculating && bodyControl && !isUnreachable ? (
         <SpaReadinessCard spa={spa} spaMode={bodyControl} controllerUnit={state.controllerUnits} />
       ) : null}
-      {spa && canHeatSpa(spa) ? <SpaSettingsSection /> : null}
+      {spa ? <SpaSettingsSection spa={spa} /> : null}
       <HeatModeSection body={body} hasHeatPump={state.hasHeatPump} />
       {bodyControl ? <BodySwitch control={bodyControl} /> : null}
       <HistoryRow />

@@ -1,3 +1,4 @@
+import { EggTimerRow } from '@/components/EggTimerRow';
 import { ListRow } from '@/components/ListRow';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { NamedControl } from '@/hooks/useControls';
@@ -12,6 +13,8 @@ export function CircuitOptions({ control }: { control: NamedControl }): ReactEle
   const navigation = useNavigation();
   const { circuitSettings, watchBridge } = useServices();
   const assignableRole = ASSIGNABLE_ROLES.find((role) => role === control.role);
+  // A group has no egg timer: each of its circuits has a row of its own.
+  const circuitId = control.circuitIds.length === 1 ? control.circuitIds[0] : undefined;
   return (
     <>
       <SwitchRow
@@ -28,6 +31,7 @@ export function CircuitOptions({ control }: { control: NamedControl }): ReactEle
           onChange={(showOnWatch) => circuitSettings.setVisibility(control.controlId, { showOnWatch })}
         />
       )}
+      {circuitId !== undefined && <EggTimerRow circuitId={circuitId} titleVariant="body" />}
       {assignableRole && (
         <ListRow
           title={t('circuits:row.changeCircuits')}

@@ -1,3 +1,4 @@
+import { useCancelPlanBeforeReset } from '@/hooks/useCancelPlanBeforeReset';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useRevokeBeforeReset } from '@/hooks/useRevokeBeforeReset';
 import { useServices } from '@/hooks/useServices';
@@ -21,6 +22,7 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
   const { setup, stores } = useServices();
   const t = useTranslate();
   const confirm = useConfirm();
+  const cancelPlanBeforeReset = useCancelPlanBeforeReset();
   const revokeBeforeReset = useRevokeBeforeReset();
   const offerRevocation = useOfferRevocation();
   const [status, setStatus] = useState<SaveStatus>('idle');
@@ -40,7 +42,7 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
     isAdapterChange: boolean,
   ): Promise<SaveStatus> => {
     setStatus('storing');
-    if (isAdapterChange && !(await revokeBeforeReset())) {
+    if (isAdapterChange && !((await cancelPlanBeforeReset()) && (await revokeBeforeReset()))) {
       return 'idle';
     }
     const success = findSuccess(results);

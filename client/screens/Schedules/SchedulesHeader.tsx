@@ -12,8 +12,10 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/lib/toast';
 import { useNavigation } from '@react-navigation/native';
 import type { ScheduleList } from '@shared/domain/schedules/schedule';
+import { hasKnownRuns } from '@shared/domain/schedules/scheduleRuns';
 import { hasFreeSlot } from '@shared/domain/schedules/scheduleValidation';
-import type { ReactElement } from 'react';
+import { includePlanRun } from '@shared/domain/spa/spaPlan';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { WarningBanners } from './WarningBanners';
@@ -35,6 +37,8 @@ export function SchedulesHeader({ list, controllerMs }: SchedulesHeaderProps): R
   const canAdd = canControl && list !== null;
   const isUnreachable = useIsUnreachable();
   const hasRecurringSchedule = list?.schedules.some(({ isSpecial }) => !isSpecial) ?? false;
+  const { plan } = useStore(useServices().stores.spaPlan);
+  const datedSchedules = useMemo(() => (list ? includePlanRun(list, plan).schedules : []), [list, plan]);
   const addSchedule = (): void => {
     if (list && !hasFreeSlot(list)) {
       const message = t('schedules:full.message', { total: list.totalSlotCount });
@@ -60,10 +64,10 @@ export function SchedulesHeader({ list, controllerMs }: SchedulesHeaderProps): R
       />
       <StatusBanners />
       {!list && <MissingList />}
-      {list && hasRecurringSchedule && (
+      {list && datedSchedules.some(hasKnownRuns) && (
         <>
           {isUnreachable && <Footnote>{t('schedules:offlineFootnote')}</Footnote>}
-          <TimelineCard schedules={list.schedules} controllerMs={controllerMs} />
+          <TimelineCard schedules={datedSchedules} controllerMs={controllerMs} />
           <WarningBanners schedules={list.schedules} />
         </>
       )}

@@ -1,4 +1,5 @@
 import { Button } from '@/components/Button';
+import { useCancelPlanBeforeReset } from '@/hooks/useCancelPlanBeforeReset';
 import { useConfirm } from '@/hooks/useConfirm';
 import { usePendingCreateWarning } from '@/hooks/usePendingCreateWarning';
 import { useRevokeBeforeReset } from '@/hooks/useRevokeBeforeReset';
@@ -10,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 export function ForgetControllerButton(): ReactElement {
   const t = useTranslate();
   const confirm = useConfirm();
+  const cancelPlanBeforeReset = useCancelPlanBeforeReset();
   const revokeBeforeReset = useRevokeBeforeReset();
   const pendingCreateWarning = usePendingCreateWarning();
   const { setup, stores, watchAccess } = useServices();
@@ -32,7 +34,7 @@ export function ForgetControllerButton(): ReactElement {
     }
     setIsForgetting(true);
     try {
-      if (await revokeBeforeReset()) {
+      if ((await cancelPlanBeforeReset()) && (await revokeBeforeReset())) {
         await watchAccess.signOut();
         await setup.forgetController();
       }

@@ -2,6 +2,7 @@ import type { ClockService } from '@/services/clock/ClockService';
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { NotificationPermissionMonitor } from '@/services/notifications/NotificationPermissionMonitor';
 import type { ServiceContext } from '@/services/ServiceContext';
+import { getListWithPlan } from '@/services/spa/getListWithPlan';
 import type { Stores } from '@/stores/createStores';
 import { selectIsPermissionMissing } from '@/stores/notificationStore';
 import type { WriteResult } from '@shared/controller/writeResult';
@@ -178,8 +179,8 @@ export class ReminderService {
     const circuitIds = statuses
       .filter(({ kind }) => this.stores.reminders.getState()[kind].enabled)
       .flatMap(({ control }) => control.circuitIds);
-    const controlSchedules = (this.stores.schedules.getState().list?.schedules ?? []).filter(
-      ({ circuitId }) => circuitIds.includes(circuitId),
+    const controlSchedules = (getListWithPlan(this.stores)?.schedules ?? []).filter(({ circuitId }) =>
+      circuitIds.includes(circuitId),
     );
     return this.runCache.listRuns(controlSchedules, this.dependencies.clock.getOffset(), now);
   }

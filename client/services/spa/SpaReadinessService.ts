@@ -10,6 +10,7 @@ import { getSpaReadiness, isCommandForWarmUp } from '@shared/domain/spa/spaReadi
 import { findSpaStop, type SpaStop } from '@shared/domain/spa/spaStop';
 import { toControllerWallClockMs } from '@shared/domain/time/clockOffset';
 import { floorToMinute } from '@shared/domain/time/timeUnits';
+import { getListWithPlan } from './getListWithPlan';
 
 interface Dependencies {
   water: WaterService;
@@ -67,7 +68,7 @@ export class SpaReadinessService {
 
   private findStop(state: ControllerState, now: number): SpaStop | null {
     const { session } = this.stores.spaHeating.getState();
-    const { list: scheduleList } = this.stores.schedules.getState();
+    const scheduleList = getListWithPlan(this.stores);
     if (!session || !scheduleList) {
       return null;
     }

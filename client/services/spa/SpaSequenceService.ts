@@ -5,8 +5,8 @@ import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import type { WriteResult } from '@shared/controller/writeResult';
 import type { Command } from '@shared/domain/command';
 import type { ControllerState } from '@shared/domain/controllerState';
-import { findSpa } from '@shared/domain/spa/spa';
-import { updateHeatOverride } from '@shared/domain/spa/spaHeatOverride';
+import { findSpa, type Spa } from '@shared/domain/spa/spa';
+import { isEndedByTimer, updateHeatOverride } from '@shared/domain/spa/spaHeatOverride';
 import {
   planFinish,
   planSwitchOff,
@@ -16,11 +16,18 @@ import {
   type SpaStep,
   type WarmUpChoices,
 } from '@shared/domain/spa/spaSequence';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
+import type { Write } from '@shared/domain/writes/write';
+
+/** A heat mode that could not be set back is tried again after this long. */
+const RESTORE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Runs "Warm the spa", "Done with the spa" and "Turn off". Each resolves with the results of its writes. */
 export class SpaSequenceService {
   /** The steps of the latest run. A later run supersedes the writes that it shares with an earlier one. */
   private latestSteps: SpaStep[] = [];
+  /** Epoch milliseconds. */
+  private nextRestoreAt = 0;
 
   constructor(
     private readonly stores: Stores,
@@ -35,10 +42,28 @@ export class SpaSequenceService {
     const steps = this.planSteps((input) => planWarmUp(input, choices));
     const heatWrite = steps.find(({ name }) => name === 'enableHeat')?.write;
     if (heatWrite?.type === 'setHeatMode') {
-      const override = { heatMode: heatWrite.heatMode, requestedAt: Date.now(), isApplied: false };
+      const wasSpaOn = !steps.some(({ name }) => name === 'startSpa');
+      const override = { heatMode: heatWrite.heatMode, requestedAt: Date.now(), isApplied: false, wasSpaOn };
       this.stores.spaHeatOverride.setState({ override });
     }
     return this.sendSteps('warmUp', steps);
+  }
+
+  /** Later warm-ups do not ask about the spa's egg timer. */
+  acceptEggTimer(): void {
+    replaceIfChanged(this.stores.spaTimer, { isAccepted: true });
+  }
+
+  handleWriteConfirmed(write: Write): void {
+    const { state } = this.stores.stateCache.getState();
+    if (write.type === 'setEggTimer' && state && write.circuitId === findSpa(state)?.circuitId) {
+      this.acceptEggTimer();
+    }
+  }
+
+  /** Lists what `finishSpa` would write with `keepsSpaMode`. */
+  listPartialFinishSteps(): SpaStep[] {
+    return this.planSteps((input) => planFinish(input, true));
   }
 
   /** `keepsSpaMode` leaves the water circulating, for freeze protection. */
@@ -76,6 +101,20 @@ export class SpaSequenceService {
     replaceIfChanged(spaHeatOverride, {
       override: override && spa && updateHeatOverride(override, spa.heatMode, Date.now()),
     });
+    if (spa) {
+      this.restoreHeatAfterTimer(spa, state);
+    }
+  }
+
+  /** Does what Done would have done to the heat mode, for a run that the egg timer has ended. */
+  private restoreHeatAfterTimer(spa: Spa, state: ControllerState): void {
+    const { override } = this.stores.spaHeatOverride.getState();
+    const isIdle = this.stores.connection.getState().pendingCommands.length === 0;
+    const now = Date.now();
+    if (override && isIdle && now >= this.nextRestoreAt && isEndedByTimer(override, spa, state, now)) {
+      this.nextRestoreAt = now + RESTORE_INTERVAL_MS;
+      void this.commands.sendCommand({ type: 'setHeatMode', body: 'spa', heatMode: 'off' }, 'sequence');
+    }
   }
 
   private planSteps(plan: (input: SpaSequenceInput) => SpaStep[]): SpaStep[] {

@@ -1,0 +1,22 @@
+import type { WriteRecord } from '@/stores/writesStore';
+import { findEggTimer, type EggTimer } from '@shared/domain/circuits/eggTimer';
+import { findCircuit } from '@shared/domain/controllerState';
+import { useStore } from 'zustand';
+import { useServices } from './useServices';
+
+/** Returns the egg timer that the controller reports for `circuitId`, or null when it is unknown. */
+export function useEggTimer(circuitId: number): EggTimer | null {
+  const { stores } = useServices();
+  const list = useStore(stores.schedules, (schedules) => schedules.list);
+  return useStore(stores.stateCache, ({ state }) => {
+    const circuit = state && findCircuit(state, circuitId);
+    return circuit ? findEggTimer(circuit, list) : null;
+  });
+}
+
+/** Returns the latest write of the circuit's egg timer, from the tap until a read has shown it. */
+export function useEggTimerRecord(circuitId: number): WriteRecord | undefined {
+  return useStore(useServices().stores.writes, ({ records }) =>
+    Object.values(records).find(({ write }) => write.type === 'setEggTimer' && write.circuitId === circuitId),
+  );
+}
