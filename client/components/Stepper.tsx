@@ -11,12 +11,21 @@ import { IconButton } from './IconButton';
 interface StepperProps {
   label: string;
   valueText: string;
+  /** Appears under the value without moving the buttons, which a finger may be on. */
+  caption?: string;
   onStep(direction: 1 | -1): void;
   canDecrease: boolean;
   canIncrease: boolean;
 }
 
-export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: StepperProps): ReactElement {
+export function Stepper({
+  label,
+  valueText,
+  caption,
+  onStep,
+  canDecrease,
+  canIncrease,
+}: StepperProps): ReactElement {
   const t = useTranslate();
   const { colors } = useTheme();
   useValueAnnouncement(valueText);
@@ -34,9 +43,16 @@ export function Stepper({ label, valueText, onStep, canDecrease, canIncrease }: 
         isDisabled={!canDecrease}
         onPress={() => handleStep(-1)}
       />
-      <AppText variant="headline" isCentered style={styles.value}>
-        {valueText}
-      </AppText>
+      <View>
+        <AppText variant="headline" isCentered style={styles.value}>
+          {valueText}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" isCentered style={styles.caption}>
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
       <IconButton
         repeatsWhileHeld
         variant="accent"
@@ -54,7 +70,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADII.icon,
-    marginVertical: -SPACING.xs,
   },
   value: { minWidth: 52, fontVariant: ['tabular-nums'] },
+  caption: { marginHorizontal: -SPACING.md },
 });

@@ -27,11 +27,11 @@ export function ChlorinatorCard({ chlorinator }: { chlorinator: ChlorinatorReadi
       <ListRow
         key={name}
         title={label}
-        subtitle={name in pendingChange ? t('equipment:sending') : undefined}
         detail={
           <Stepper
             label={label}
             valueText={t('equipment:percent', { percent })}
+            caption={name in pendingChange ? t('equipment:sending') : undefined}
             canDecrease={stepOutputPercent(percent, -1) !== null}
             canIncrease={stepOutputPercent(percent, 1) !== null}
             onStep={(direction) =>

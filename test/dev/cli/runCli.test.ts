@@ -16,6 +16,16 @@ describe('connecting', () => {
     });
   });
 
+  it('sets no target through njsPC on a ScreenLogic adapter', async () => {
+    const { simulator, runCommand } = createCli();
+    simulator.setFault('njspcScreenLogicLink');
+
+    const { stderr } = await runCommand('set-target pool 84 --host 192.168.1.60');
+
+    expect(stderr).toMatch(/^njspcOnScreenLogic: .*connect to that adapter/);
+    expect(simulator.log.writes).toEqual([]);
+  });
+
   it('prints only the status while synchronizing', async () => {
     const { simulator, readOutput } = createCli();
     simulator.setFault('synchronizing');

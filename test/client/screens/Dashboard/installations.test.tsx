@@ -71,6 +71,24 @@ describe('on njsPC', () => {
     expect(screen.getByText('A delay is active')).toBeOnTheScreen();
   });
 
+  it('keeps a reminder armed, and says "Unknown", while a circuit has no state', async () => {
+    const { services, platform } = await renderConnectedApp({
+      config: NJSPC_CONFIG,
+      prepare: ({ simulator }) => simulator.panel.setCircuit(CIRCUIT.jets, true),
+    });
+    void services.reminders.setEnabled('spaJets', true);
+    await advanceTimers(5_000);
+
+    platform.http.interceptors.response.use((response) => ({
+      ...response,
+      data: response.data.replace('"name":"Jets","isOn":true', '"name":"Jets","isOn":null'),
+    }));
+    await advanceTimers(10_000);
+
+    expect(screen.getByText('Unknown')).toBeOnTheScreen();
+    expect(services.stores.reminders.getState().spaJets.timer).not.toBeNull();
+  });
+
   it('reconnects after a fallback to Nixie', async () => {
     const { simulator } = await renderConnectedApp({ config: NJSPC_CONFIG });
     simulator.setFault('njspcNixie');

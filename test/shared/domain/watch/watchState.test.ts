@@ -21,6 +21,15 @@ describe('buildWatchState', () => {
     expect(names).toEqual(['poolLights', 'spaJets', 'poolCirculation', 'spaMode', 'Waterfall']);
   });
 
+  it('omits a body without a known target and a control without a known state', () => {
+    const { readings } = buildExampleState({
+      bodies: EXAMPLE_STATE.bodies.map((body) => ({ ...body, targetTemp: null })),
+      circuits: EXAMPLE_STATE.circuits.map((circuit) => ({ ...circuit, isOn: null })),
+    });
+
+    expect(readings).toMatchObject({ bodies: [], controls: [] });
+  });
+
   it('pairs each display value with the value to send', () => {
     const spa = buildExampleState({}, { units: 'C' }).readings.bodies[1];
 
