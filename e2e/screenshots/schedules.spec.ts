@@ -83,7 +83,11 @@ test('grouped lights and a target without heat', async ({
   });
   await openTab(page, 'Schedules');
   await pressButton(page, /^Spa Mode, 9:30/);
-  await saveScreenshots('schedule-editor-warnings', { isFullHeight: true });
+  await saveScreenshots('schedule-editor-no-heat', { isFullHeight: true });
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Add schedule');
+  await saveScreenshots('schedule-editor-group');
 });
 
 test('before the first list', async ({ page, simulator, openApp, saveScreenshots }) => {

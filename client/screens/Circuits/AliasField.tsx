@@ -29,7 +29,7 @@ export function AliasField({ control, unsavedText, onUnsavedTextChange }: AliasF
     if (isTooLong) {
       return t('circuits:alias.tooLong', { max: MAX_ALIAS_LENGTH });
     }
-    return namesake && t('circuits:alias.duplicate', { name: namesake.name });
+    return control.alias && namesake ? t('circuits:alias.duplicate', { name: namesake.name }) : undefined;
   };
 
   const handleChange = (nextText: string): void => {

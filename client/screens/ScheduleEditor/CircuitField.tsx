@@ -26,7 +26,9 @@ export function CircuitField({ state, isNewSchedule, isDisabled }: CircuitFieldP
   const { getValues, setValue, clearErrors } = useFormContext<ScheduleFormValues>();
   const { field } = useController<ScheduleFormValues, 'circuitId'>({ name: 'circuitId' });
   const control = field.value === null ? undefined : findCircuitControl(controls, field.value);
-  const groups = controls.filter(({ circuitIds }) => circuitIds.length > 1);
+  const groups = controls.filter(
+    ({ circuitIds }) => circuitIds.length > 1 && (field.value === null || circuitIds.includes(field.value)),
+  );
   const getName = (circuitId: number): string => getScheduledCircuitName(circuitId, controls, t);
 
   const hasDefaultTimes = (): boolean => {
