@@ -10,6 +10,8 @@ const clockStateSchema = z.object({
   /** Null until the controller's clock has been read, and when the device does not know the stored time zone. */
   offset: clockOffsetSchema.nullable().catch(null),
   isSetByAdapter: z.boolean(),
+  /** The owner has said that the pool is in the config's time zone, which setup only takes from the phone. */
+  isZoneConfirmed: z.boolean().default(false),
 });
 export type ClockState = z.infer<typeof clockStateSchema>;
 
@@ -19,13 +21,22 @@ export const CLOCK_STORE: PersistedStoreDefinition<ClockState> = {
   scope: 'adapter',
   version: 1,
   schema: clockStateSchema,
-  initialState: { autoSync: false, lastSyncedAt: null, offset: null, isSetByAdapter: false },
+  initialState: {
+    autoSync: false,
+    lastSyncedAt: null,
+    offset: null,
+    isSetByAdapter: false,
+    isZoneConfirmed: false,
+  },
 };
+
+/** 'sync' is an automatic correction, and 'set' one by hand. */
+export type ClockOperation = 'read' | 'sync' | 'set';
 
 interface ClockActivity {
   isWriting: boolean;
-  /** Null unless the latest read or automatic correction failed. */
-  failure: { operation: 'read' | 'sync'; errorCode: ControllerErrorCode } | null;
+  /** Null when the latest operation succeeded. 'notConfirmed' is a write that may have taken effect. */
+  failure: { operation: ClockOperation; errorCode: ControllerErrorCode } | null;
 }
 
 export const CLOCK_ACTIVITY_STORE: StoreDefinition<ClockActivity> = {

@@ -6,6 +6,7 @@ import { useCurrentMinute } from '@/hooks/useControllerTime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
+import { getSyncTime } from '@shared/domain/time/clockSync';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useCorrectionConfirmation } from './useCorrectionConfirmation';
@@ -23,8 +24,13 @@ export function AutoSyncSection(): ReactElement {
   const canEnable = canControl && offset !== null && !isSetByAdapter;
   const enableAutoSync = async (): Promise<void> => {
     setIsEnabling(true);
-    await clock.refresh();
-    if (await confirmCorrection(clock.getOffset().timeZone)) {
+    const { timeZone } = clock.getOffset();
+    const answer = await confirmCorrection(getSyncTime(Date.now(), timeZone), timeZone);
+    if (answer === 'accepted') {
+      // The question has named the zone.
+      await clock.confirmTimeZone(timeZone);
+    }
+    if (answer !== 'declined') {
       await clock.setAutoSync(true);
     }
     setIsEnabling(false);

@@ -8,11 +8,13 @@ import { useCurrentMinute } from '@/hooks/useControllerTime';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/lib/toast';
-import { toControllerError, type ControllerErrorCode } from '@shared/controller/ControllerError';
+import { toWriteResult } from '@shared/controller/writeResult';
 import { getSyncTime, isSettableYear, MAX_CLOCK_YEAR, MIN_CLOCK_YEAR } from '@shared/domain/time/clockSync';
 import type { WallClockTime } from '@shared/domain/time/wallClockTime';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { FailureBanner } from './FailureBanner';
+import { useCorrectionConfirmation } from './useCorrectionConfirmation';
 
 export function ManualClockSection(): ReactElement {
   const t = useTranslate();
@@ -20,30 +22,46 @@ export function ManualClockSection(): ReactElement {
   const nowMs = useCurrentMinute();
   const { clock, stores } = useServices();
   const isWriting = useStore(stores.clockActivity, (activity) => activity.isWriting);
-  const { timeZone } = useStore(stores.clock, ({ offset }) => offset) ?? clock.getOffset();
-  // Until the user picks a value, the fields follow the pool's time.
-  const [pickedTime, setPickedTime] = useState<WallClockTime | null>(null);
-  const [errorCode, setErrorCode] = useState<ControllerErrorCode | null>(null);
-  const time = pickedTime ?? getSyncTime(nowMs, timeZone);
+  const { timeZone } = useStore(stores.clock).offset ?? clock.getOffset();
+  const confirmCorrection = useCorrectionConfirmation();
+  const [isApplying, setIsApplying] = useState(false);
+  // The fields that the user has not picked follow the pool's time.
+  const [pickedFields, setPickedFields] = useState<Partial<WallClockTime> | null>(null);
+  const getTime = (epochMs: number): WallClockTime => ({
+    ...getSyncTime(epochMs, timeZone),
+    ...pickedFields,
+  });
+  const time = getTime(nowMs);
   const isYearValid = isSettableYear(time.year);
   const applyTime = async (): Promise<void> => {
-    setErrorCode(null);
-    try {
-      await clock.setTime(pickedTime ?? getSyncTime(Date.now(), timeZone));
-      setPickedTime(null);
+    setIsApplying(true);
+    const answer = await confirmCorrection(getTime(Date.now()), pickedFields ? null : timeZone);
+    const result = answer === 'declined' ? null : await toWriteResult(clock.setTime(getTime(Date.now())));
+    setIsApplying(false);
+    if (result?.outcome === 'confirmed') {
+      setPickedFields(null);
       showToast({ type: 'success', title: t('clock:manual.success') });
-    } catch (error) {
-      setErrorCode(toControllerError(error, 'cancelled').code);
     }
   };
-  const rowProps = { value: time, onChange: setPickedTime, isDisabled: isWriting || !canControl };
+  const isBusy = isApplying || isWriting;
+  const rowProps = { value: time, isDisabled: isBusy || !canControl };
 
   return (
     <>
       <SectionLabel title={t('clock:manual.title')} />
       <ListGroup>
-        <DateTimeRow title={t('clock:manual.date')} mode="date" {...rowProps} />
-        <DateTimeRow title={t('clock:manual.time')} mode="time" {...rowProps} />
+        <DateTimeRow
+          title={t('clock:manual.date')}
+          mode="date"
+          onChange={({ year, month, day }) => setPickedFields({ ...pickedFields, year, month, day })}
+          {...rowProps}
+        />
+        <DateTimeRow
+          title={t('clock:manual.time')}
+          mode="time"
+          onChange={({ hour, minute }) => setPickedFields({ ...pickedFields, hour, minute })}
+          {...rowProps}
+        />
       </ListGroup>
       {!isYearValid && (
         <Banner
@@ -53,19 +71,11 @@ export function ManualClockSection(): ReactElement {
           message={t('clock:manual.invalidYear', { min: MIN_CLOCK_YEAR, max: MAX_CLOCK_YEAR })}
         />
       )}
-      {errorCode && (
-        <Banner
-          isAnnounced
-          tone="danger"
-          icon="alert-triangle"
-          title={t('clock:failure.set')}
-          message={t(`errors:${errorCode}`)}
-        />
-      )}
+      <FailureBanner operations={['set']} />
       <Button
         title={t('clock:manual.apply')}
         onPress={() => void applyTime()}
-        isLoading={isWriting}
+        isLoading={isBusy}
         isDisabled={!canControl || !isYearValid}
       />
     </>

@@ -32,12 +32,16 @@ export function SchedulesScreen(): ReactElement {
     );
   }, [list]);
   const screenPadding = useScreenPadding('form');
+  const readController = useCallback(
+    () => Promise.all([schedules.refresh(), clock.refresh()]),
+    [schedules, clock],
+  );
   const refreshControl = useRefreshControl(async () => {
     await connection.refresh();
-    await Promise.all([schedules.refresh(), clock.refresh()]);
+    await readController();
   });
   // Not every adapter reports a change that was made at the panel.
-  useFocusEffect(useCallback(() => void schedules.refresh(), [schedules]));
+  useFocusEffect(useCallback(() => void readController(), [readController]));
   const slotUsage = list ? describeSlotUsage(list, t) : undefined;
 
   return (

@@ -1,22 +1,31 @@
 import type { ServiceContext } from '@/services/ServiceContext';
+import type { ClockOperation } from '@/stores/clockStore';
 import { updateConfig } from '@/stores/configStore';
 import type { Stores } from '@/stores/createStores';
+import { getElapsedMs } from '@shared/async/timeout';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { toControllerError } from '@shared/controller/ControllerError';
 import { setClock } from '@shared/controller/operations/setClock';
 import { VerifiedOperation } from '@shared/controller/operations/VerifiedOperation';
+import { assertConfirmed, toWriteResult, type WriteResult } from '@shared/controller/writeResult';
 import {
   changeOffsetZone,
   createExactOffset,
+  hasClockMoved,
   measureClockOffset,
   type ClockOffset,
 } from '@shared/domain/time/clockOffset';
 import { getSyncTime, shouldSyncClock } from '@shared/domain/time/clockSync';
+import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { isValidClock, type ControllerClock, type WallClockTime } from '@shared/domain/time/wallClockTime';
 
-/** Measures the controller's clock at each connection, and corrects or sets it. */
+/** No adapter reports that the clock was set at the panel. */
+const CHECK_INTERVAL_MS = MINUTE_MS;
+
+/** Measures the controller's clock, and corrects or sets it. `clockActivity` reports each failure. */
 export class ClockService {
   private readonly stores: Stores;
+  private lastReadAt = 0;
 
   constructor(
     private readonly context: ServiceContext,
@@ -30,27 +39,33 @@ export class ClockService {
     return this.stores.clock.getState().offset ?? createExactOffset(this.getPoolTimeZone());
   }
 
-  /** Reads the clock, and corrects it when auto sync is on. Never rejects: `clockActivity` reports a failure. */
+  /** Reads the clock, and corrects it when auto sync is on. */
   async refresh(): Promise<void> {
-    let operation: 'read' | 'sync' = 'read';
-    try {
-      const reading = new VerifiedOperation(this.controller);
-      const clock = await reading.read((reader) => reader.readClock());
-      const driftMs = this.recordClock(clock)?.driftMs ?? Infinity;
-      // The device's zone stands in for an unknown one only in what is displayed.
-      const isZoneKnown = Boolean(this.stores.config.getState().config?.timeZone);
-      const canSync = isZoneKnown && !this.stores.clockActivity.getState().isWriting;
-      if (this.stores.clock.getState().autoSync && canSync && shouldSyncClock(driftMs, clock)) {
-        operation = 'sync';
-        await this.writeClock(() => getSyncTime(Date.now(), this.getPoolTimeZone()));
+    const clock = await this.readClock();
+    if (!clock) {
+      return;
+    }
+    this.recordClock(clock);
+    const { autoSync, offset, isZoneConfirmed } = this.stores.clock.getState();
+    // The device's zone stands in for an unknown one only in what is displayed.
+    const timeZone = this.stores.config.getState().config?.timeZone;
+    const canSync = autoSync && !clock.isSetByAdapter && !this.stores.clockActivity.getState().isWriting;
+    if (timeZone && canSync && shouldSyncClock(offset?.driftMs ?? null, isZoneConfirmed)) {
+      const { outcome } = await this.writeClock('sync', () => getSyncTime(Date.now(), timeZone));
+      if (outcome === 'confirmed') {
         this.stores.clock.setState({ lastSyncedAt: Date.now() });
       }
-    } catch (error) {
-      // The connection store reports a connection that has dropped or is not ready.
-      if (this.controller.isReady()) {
-        const errorCode = toControllerError(error, 'protocolError').code;
-        this.stores.clockActivity.setState({ failure: { operation, errorCode } });
-      }
+    }
+  }
+
+  /** Follows a change made at the panel, and corrects nothing. Reads at most once in CHECK_INTERVAL_MS. */
+  async checkForChange(): Promise<void> {
+    if (getElapsedMs(this.lastReadAt) < CHECK_INTERVAL_MS) {
+      return;
+    }
+    const clock = await this.readClock();
+    if (clock && hasClockMoved(clock, Date.now(), this.stores.clock.getState().offset)) {
+      this.recordClock(clock);
     }
   }
 
@@ -62,35 +77,55 @@ export class ClockService {
   }
 
   /** Resolves when the controller shows `time`. Rejects with a ControllerError. */
-  setTime(time: WallClockTime): Promise<void> {
-    return this.writeClock(() => time);
+  async setTime(time: WallClockTime): Promise<void> {
+    assertConfirmed(await this.writeClock('set', () => time));
   }
 
-  /** Makes the phone's time zone the pool's. With auto sync on, this moves the controller's clock. */
-  async applyDeviceTimeZone(): Promise<void> {
-    const { timeZone } = this.context.platform.getDeviceLocale();
+  /** Records the owner's word that the pool is in `timeZone`. With auto sync on, this moves the controller's clock. */
+  async confirmTimeZone(timeZone: string): Promise<void> {
     const { offset } = this.stores.clock.getState();
     updateConfig(this.stores.config, { timeZone });
-    this.stores.clock.setState({ offset: offset && changeOffsetZone(offset, timeZone) });
+    this.stores.clock.setState({
+      offset: offset && changeOffsetZone(offset, timeZone),
+      isZoneConfirmed: true,
+    });
     await this.refresh();
   }
 
-  private async writeClock(getTime: () => WallClockTime): Promise<void> {
-    this.stores.clockActivity.setState({ isWriting: true });
+  private async readClock(): Promise<ControllerClock | null> {
+    this.lastReadAt = Date.now();
     try {
-      this.recordClock(await setClock(this.controller, getTime));
-    } finally {
-      this.stores.clockActivity.setState({ isWriting: false });
+      return await new VerifiedOperation(this.controller).read((reader) => reader.readClock());
+    } catch (error) {
+      // The connection store reports a connection that has dropped or is not ready.
+      if (this.controller.isReady()) {
+        const errorCode = toControllerError(error, 'protocolError').code;
+        this.stores.clockActivity.setState({ failure: { operation: 'read', errorCode } });
+      }
+      return null;
     }
   }
 
-  private recordClock(clock: ControllerClock): ClockOffset | null {
+  private async writeClock(operation: ClockOperation, getTime: () => WallClockTime): Promise<WriteResult> {
+    const { clockActivity } = this.stores;
+    clockActivity.setState({ isWriting: true, failure: null });
+    const result = await toWriteResult(
+      setClock(this.controller, getTime).then((clock) => this.recordClock(clock)),
+    );
+    clockActivity.setState({ isWriting: false });
+    if (result.outcome !== 'confirmed') {
+      const errorCode = result.outcome === 'unconfirmed' ? 'notConfirmed' : result.error.code;
+      clockActivity.setState({ failure: { operation, errorCode } });
+    }
+    return result;
+  }
+
+  private recordClock(clock: ControllerClock): void {
     const offset = isValidClock(clock) ? measureClockOffset(clock, Date.now(), this.getPoolTimeZone()) : null;
     this.stores.clock.setState({ offset, isSetByAdapter: clock.isSetByAdapter });
     this.stores.clockActivity.setState({
       failure: offset ? null : { operation: 'read', errorCode: 'clockNotSet' },
     });
-    return offset;
   }
 
   private getPoolTimeZone(): string {

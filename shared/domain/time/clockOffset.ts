@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { fromZonedWallClockMs, getZoneOffsetMs, timeZoneSchema, toZonedWallClockMs } from './clockZone';
-import { floorToMinute } from './timeUnits';
-import { toWallClockMs, type ValidClock } from './wallClockTime';
+import { floorToMinute, MINUTE_MS } from './timeUnits';
+import { isValidClock, toWallClockMs, type ControllerClock, type ValidClock } from './wallClockTime';
+
+const MAX_READ_DELAY_MS = 15_000;
 
 /** How a controller's clock relates to real time, so that it can be computed without a connection. */
 export const clockOffsetSchema = z.object({
@@ -50,6 +52,15 @@ export function fromControllerWallClockMs(wallClockMs: number, offset: ClockOffs
 /** Differs from `offset.driftMs` after a daylight saving transition that the controller does not follow. */
 export function getDriftMs(epochMs: number, offset: ClockOffset): number {
   return toControllerWallClockMs(epochMs, offset) - toZonedWallClockMs(epochMs, offset.timeZone);
+}
+
+/** True when `clock`, read at `epochMs`, is not what `offset` predicts, beyond the error of a reading. */
+export function hasClockMoved(clock: ControllerClock, epochMs: number, offset: ClockOffset | null): boolean {
+  if (!offset || !isValidClock(clock)) {
+    return isValidClock(clock) !== (offset !== null);
+  }
+  const changeMs = measureClockOffset(clock, epochMs, offset.timeZone).driftMs - getDriftMs(epochMs, offset);
+  return Math.abs(changeMs) > (clock.hasSeconds ? MAX_READ_DELAY_MS : MINUTE_MS);
 }
 
 function getUtcOffsetMs(offset: ClockOffset): number {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTimers, renderConnectedApp } from '../../../support/renderApp';
 import { NJSPC_CONFIG } from '../../../support/seedStorage';
+import { selectOption } from '../../../support/selectOption';
 import { pickDateTime, pressButton } from '../../../support/userActions';
 
 /** The phone shows 18:42. `clockChanges` replaces fields of the controller's time. */
@@ -24,6 +25,13 @@ async function pressAutoSync({ user }) {
   await advanceTimers(1_000);
 }
 
+async function answerDialog({ nativeUi }, answer) {
+  await nativeUi.answerDialog(answer);
+  await advanceTimers(1_000);
+}
+
+const selectZone = ({ user }, label) => selectOption(user, "Pool's time zone", label);
+
 it('shows both clocks and the drift in words', async () => {
   await renderClock({ minute: 35 });
 
@@ -45,8 +53,7 @@ it.each([
   const app = await renderClock({ hour: 17 });
 
   await pressAutoSync(app);
-  await app.nativeUi.answerDialog(answer);
-  await advanceTimers(1_000);
+  await answerDialog(app, answer);
 
   expect(app.simulator.panel.getClock().hour).toBe(expectedHour);
 });
@@ -57,9 +64,36 @@ it('applies a date and time that were picked by hand', async () => {
   await pickDateTime(app, 'Date', '2026-12-24');
   await pickDateTime(app, 'Time', '07:15');
   await pressButton(app.user, 'Apply');
-  await advanceTimers(1_000);
+  await answerDialog(app, 'Move the clock');
 
   expect(screen.getByLabelText(/^Controller, 7:15\sAM, Thu, Dec 24/)).toBeOnTheScreen();
+});
+
+it('keeps the time running when only the date is picked', async () => {
+  const app = await renderClock({ day: 9 });
+  await pickDateTime(app, 'Date', '2026-07-10');
+  await advanceTimers(10 * 60_000);
+
+  await pressButton(app.user, 'Apply');
+  await answerDialog(app, 'Move the clock');
+
+  expect(screen.getByText('The controller is on time.')).toBeOnTheScreen();
+});
+
+it('applies a small correction without asking', async () => {
+  const { user } = await renderClock({ minute: 35 });
+
+  await pressButton(user, 'Apply', 1_000);
+
+  expect(screen.getByText('The controller is on time.')).toBeOnTheScreen();
+});
+
+it('does not call an unconfirmed time a failure', async () => {
+  const { user } = await renderClock({ minute: 35 }, { fault: 'ignoreCommands' });
+
+  await pressButton(user, 'Apply', 31_000);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^The new time isn't confirmed yet/);
 });
 
 it('refuses a year that the controller cannot store', async () => {
@@ -76,6 +110,74 @@ it("names the pool's zone while the phone is in another, until the phone's is ad
   await pressButton(app.user, "Use this device's time zone");
 
   expect(screen.getByText(/^The controller is 9 hours behind/)).toBeOnTheScreen();
+});
+
+it("undoes the adoption of the phone's zone while abroad", async () => {
+  const app = await renderClock({}, { device: { timeZone: 'Europe/Paris' } });
+  await pressButton(app.user, "Use this device's time zone");
+
+  await selectZone(app, 'Phoenix · 6:42\u00a0PM');
+
+  expect(screen.getByText('The controller is on time.')).toBeOnTheScreen();
+});
+
+it('keeps the zone when the move that auto sync would make is declined', async () => {
+  const app = await renderClock();
+  await pressAutoSync(app);
+
+  await selectZone(app, 'Paris · 3:42\u00a0AM');
+  await answerDialog(app, 'Cancel');
+
+  expect(screen.getByRole('button', { name: /^Pool's time zone, Phoenix/ })).toBeOnTheScreen();
+});
+
+it('asks where the pool is when auto sync has held back a large correction', async () => {
+  const app = await renderClock();
+  await pressAutoSync(app);
+  app.simulator.panel.setClock({ ...app.simulator.panel.getClock(), year: 2000 });
+  await app.nativeUi.pullToRefresh();
+
+  await pressButton(app.user, 'Phoenix');
+  await answerDialog(app, 'Move the clock');
+
+  expect(screen.getByText('The controller is on time.')).toBeOnTheScreen();
+});
+
+it('asks where the pool is when the device does not know the stored zone', async () => {
+  await renderClock({}, { config: { timeZone: null } });
+
+  expect(screen.getByText('Where is the pool?')).toBeOnTheScreen();
+});
+
+describe('a pool on time in Los Angeles, set up from New York', () => {
+  const timeZone = 'America/New_York';
+  const renderFromNewYork = () => renderClock({ hour: 18 }, { config: { timeZone }, device: { timeZone } });
+
+  it('is not called behind', async () => {
+    await renderFromNewYork();
+
+    expect(screen.queryByText(/behind/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it.each([
+    ['Los Angeles', /^The controller is on time/],
+    ['New York', /^The controller is 3 hours behind/],
+  ])('is judged by the answer "%s"', async (answer, expectedText) => {
+    const { user } = await renderFromNewYork();
+
+    await pressButton(user, answer);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('is not moved by Apply without a confirmation', async () => {
+    const { user, nativeUi, simulator } = await renderFromNewYork();
+
+    await pressButton(user, 'Apply', 1_000);
+
+    expect(nativeUi.dialog).toMatchObject({ title: 'Move the clock by 3 hours?' });
+    expect(simulator.log.writes).toEqual([]);
+  });
 });
 
 it('says when the adapter overwrites the clock', async () => {

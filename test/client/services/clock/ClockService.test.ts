@@ -9,9 +9,12 @@ import { waitForOutcome } from '../schedules/scheduleScenario';
 const parseTime = (text) => fromWallClockMs(parseWallClockMs(text));
 
 /** Turns auto sync on, sets the controller to `controllerTime`, and launches the app again. */
-async function connectWithAutoSync(controllerTime, { adjustsForDst = true, ...options } = {}) {
+async function connectWithAutoSync(
+  controllerTime,
+  { adjustsForDst = true, isZoneConfirmed = true, ...options } = {},
+) {
   const app = await startServices(options);
-  app.services.stores.clock.setState({ autoSync: true });
+  app.services.stores.clock.setState({ autoSync: true, isZoneConfirmed });
   await advanceTimers(0);
   app.simulator.panel.setClock(parseTime(controllerTime), adjustsForDst);
   const services = await app.relaunch();
@@ -49,6 +52,15 @@ describe.each(ADAPTERS)('through %s', (_, config) => {
     });
 
     expect(simulator.log.writes).toMatchObject([{ time: parseTime(expectedTime), adjustsForDst }]);
+  });
+
+  it('keeps the offset of a clock that has not moved', async () => {
+    const { services } = await connectWithAutoSync('2026-07-10T18:42', { config });
+    const offset = services.clock.getOffset();
+
+    await advanceTimers(5 * MINUTE_MS);
+
+    expect(services.clock.getOffset()).toBe(offset);
   });
 
   it('sets a time by hand and measures the new drift', async () => {
@@ -93,12 +105,22 @@ it('reports a correction that the controller ignores, and does not resend it', a
   expect(simulator.log.writes).toHaveLength(1);
 });
 
-it("moves the clock to the phone's zone once that zone is adopted", async () => {
+it.each([
+  ['2026-07-10T18:20', 1],
+  ['2026-07-10T18:12', 0],
+  ['2026-07-10T15:42', 0],
+])('in an unconfirmed zone, auto sync answers a clock at %s with %i writes', async (time, expectedCount) => {
+  const { simulator } = await connectWithAutoSync(time, { isZoneConfirmed: false });
+
+  expect(simulator.log.writes).toHaveLength(expectedCount);
+});
+
+it('moves the clock to a newly confirmed zone', async () => {
   const { services, simulator } = await connectWithAutoSync('2026-07-10T18:42', {
     device: { timeZone: 'Europe/Paris' },
   });
 
-  await waitForOutcome(services.clock.applyDeviceTimeZone());
+  await waitForOutcome(services.clock.confirmTimeZone('Europe/Paris'));
 
   expect(simulator.log.writes).toMatchObject([{ time: parseTime('2026-07-11T03:43') }]);
 });

@@ -8,6 +8,7 @@ import {
 } from '@shared/domain/time/clockOffset';
 import {
   classifyDrift,
+  findZoneShiftMs,
   getSyncTime,
   isLargeCorrection,
   shouldSyncClock,
@@ -99,11 +100,17 @@ describe('the sync decision', () => {
     [61_000, true],
     [-61_000, true],
   ])('for driftMs %i is %s', (driftMs, expected) => {
-    expect(shouldSyncClock(driftMs, { isSetByAdapter: false })).toBe(expected);
+    expect(shouldSyncClock(driftMs, true)).toBe(expected);
   });
 
-  it('skips a clock that the adapter sets', () => {
-    expect(shouldSyncClock(600_000, { isSetByAdapter: true })).toBe(false);
+  it.each([
+    [-184, -180],
+    [27, 30],
+    [5, null],
+    [45, null],
+    [30 * 60, null],
+  ])('explains a drift of %i minutes by a zone shift of %s minutes', (driftMinutes, expectedMinutes) => {
+    expect(findZoneShiftMs(driftMinutes * MINUTE_MS)).toBe(expectedMinutes && expectedMinutes * MINUTE_MS);
   });
 
   it('rounds the drift to minutes', () => {
