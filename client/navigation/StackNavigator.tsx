@@ -46,7 +46,12 @@ export function StackNavigator(): ReactElement {
             options={{ headerShown: false, title: t('appName') }}
           />
           <Stack.Screen name="BodyDetail" component={BodyDetailScreen} />
-          <Stack.Screen name="History" component={HistoryScreen} options={{ title: t('history:title') }} />
+          <Stack.Screen
+            name="History"
+            component={HistoryScreen}
+            // A finger that moves across the chart must not swipe back.
+            options={{ title: t('history:title'), fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen
             name="Equipment"
             component={EquipmentScreen}

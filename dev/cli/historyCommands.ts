@@ -3,6 +3,7 @@ import { toWallClockTime } from '../../shared/controller/readingRange';
 import { mapSensors, type HistoryDay } from '../../shared/domain/history/history';
 import { listDayStarts, planRequestRanges, splitIntoDays } from '../../shared/domain/history/historyDays';
 import { getTemperatureRange, sumRunMinutes } from '../../shared/domain/history/historyTotals';
+import { listSamples } from '../../shared/domain/history/temperatureSeries';
 import { normalizeTypedText } from '../../shared/domain/input/typedText';
 import { DAY_MS } from '../../shared/domain/time/timeUnits';
 import { toWallClockMs } from '../../shared/domain/time/wallClockTime';
@@ -62,6 +63,6 @@ function describeDay(day: HistoryDay): object {
   return {
     date: new Date(day.startMs).toISOString().slice(0, ISO_DATE_LENGTH),
     runMinutes: sumRunMinutes([day]),
-    temperatures: mapSensors((sensor) => getTemperatureRange(day.samples[sensor])),
+    temperatures: mapSensors((sensor) => getTemperatureRange(listSamples([day], sensor, day.unit))),
   };
 }

@@ -12,7 +12,7 @@ export function createInterval(start: string, end: string) {
 
 /** Each time is the text that follows `ExampleOptions.month`: "06T19:30". */
 export interface ExampleRecords {
-  samples?: Partial<Record<Sensor, [time: string, temp: number][]>>;
+  samples?: Partial<Record<Sensor, [time: string, temp: number | null][]>>;
   runs?: Partial<Record<RunKind, [on: string, off: string][]>>;
 }
 

@@ -1,23 +1,24 @@
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { Footnote } from '@/components/Footnote';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { Skeleton } from '@/components/Skeleton';
-import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsWideLayout } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Period } from '@shared/domain/history/historyPeriod';
-import { hasRecords } from '@shared/domain/history/historyDays';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { hasInvalidSamples, hasRecords } from '@shared/domain/history/historyDays';
+import type { ReactElement } from 'react';
 import { ChartCard } from './chart/ChartCard';
+import { usePlotHeight } from './chart/usePlotHeight';
+import { HistoryColumns } from './HistoryColumns';
 import { formatUnreadRange } from './historyText';
 import { RunLanes } from './RunLanes';
 import { RunTotals } from './RunTotals';
 import { usePeriodHistory, type PeriodStatus } from './usePeriodHistory';
 
-const SKELETON_HEIGHT = 306;
+/** What the chart's card adds to the height of its plot. */
+const CARD_EXTRA_HEIGHT = 114;
 
 interface HistoryContentProps {
   period: Period;
@@ -38,10 +39,11 @@ export function HistoryContent({ period, todayMs }: HistoryContentProps): ReactE
   return (
     <>
       {missingRanges.length > 0 ? <MissingBanner dates={dates} status={status} onRetry={retry} /> : null}
-      <Columns chart={<ChartCard period={period} days={days} previousDay={previousDay} />}>
+      <HistoryColumns main={<ChartCard period={period} days={days} previousDay={previousDay} />}>
         {period.kind === 'day' ? <RunLanes day={firstDay} /> : null}
         <RunTotals days={days} />
-      </Columns>
+        {days.some(hasInvalidSamples) ? <Footnote>{t('history:missing.invalidSamples')}</Footnote> : null}
+      </HistoryColumns>
     </>
   );
 }
@@ -53,12 +55,13 @@ interface StatusProps {
 
 function Placeholder({ status, onRetry }: StatusProps): ReactElement {
   const t = useTranslate();
+  const plotHeight = usePlotHeight();
   switch (status.type) {
     case 'loading':
       return (
-        <Columns chart={<Skeleton height={SKELETON_HEIGHT} />}>
+        <HistoryColumns main={<Skeleton height={plotHeight + CARD_EXTRA_HEIGHT} />}>
           <ListSkeleton rowCount={4} />
-        </Columns>
+        </HistoryColumns>
       );
     case 'offline':
       return (
@@ -109,20 +112,3 @@ function MissingBanner({ dates, status, onRetry }: StatusProps & { dates: string
     <Banner icon="clock" title={title} message={t('history:missing.offline')} />
   );
 }
-
-function Columns({ chart, children }: { chart: ReactNode; children: ReactNode }): ReactElement {
-  const isWide = useIsWideLayout();
-  return (
-    <View style={isWide ? styles.columns : styles.stack}>
-      <View style={isWide && styles.chartColumn}>{chart}</View>
-      <View style={[styles.stack, isWide && styles.detailColumn]}>{children}</View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACING.md },
-  columns: { flexDirection: 'row', gap: SPACING.xl },
-  chartColumn: { flex: 3 },
-  detailColumn: { flex: 2 },
-});

@@ -12,6 +12,7 @@ import { DAY_MS } from '@shared/domain/time/timeUnits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { HistoryColumns } from './HistoryColumns';
 import { formatPeriod } from './historyText';
 
 interface PeriodControlsProps {
@@ -35,16 +36,17 @@ export function PeriodControls({
     mayHaveEarlierRecords(days, period.startMs),
   );
   return (
-    <View style={isWide ? styles.row : styles.stack}>
-      <View style={isWide && styles.half}>
+    <HistoryColumns
+      main={
         <SegmentedControl
           label={t('history:period.label')}
           options={PERIOD_KINDS.map((kind) => ({ value: kind, label: t(`history:period.${kind}.name`) }))}
           value={period.kind}
           onChange={onKindChange}
         />
-      </View>
-      <View style={[styles.stepper, isWide && styles.half]}>
+      }
+    >
+      <View style={[styles.stepper, !isWide && styles.stackedStepper]}>
         <IconButton
           icon="chevron-left"
           variant="accent"
@@ -63,18 +65,17 @@ export function PeriodControls({
           onPress={() => onDayChange(period.endMs)}
         />
       </View>
-    </View>
+    </HistoryColumns>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACING.xs, marginBottom: -SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
-  half: { flex: 1 },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginHorizontal: -SPACING.sm,
   },
+  // The buttons' touch targets already space it from its neighbours.
+  stackedStepper: { marginVertical: -SPACING.sm },
 });

@@ -80,18 +80,17 @@ function PricedRow({ kind, days }: { kind: PricedRunKind; days: HistoryDay[] }):
   const formatters = useFormatters();
   const price = useStore(useServices().stores.heatingPrices, (prices) => prices[kind]);
   const [isEditing, setIsEditing] = useState(false);
-  const subtitle =
-    price === null
-      ? t('history:price.add')
-      : t('history:price.cost', {
-          cost: formatters.formatCurrency((price * sumRunMs(days, kind)) / HOUR_MS),
-        });
+  const hours = sumRunMs(days, kind) / HOUR_MS;
+  const describeCost = (hourlyPrice: number): string =>
+    hours > 0
+      ? t('history:price.cost', { cost: formatters.formatCurrency(hourlyPrice * hours) })
+      : t('history:price.hourly', { price: formatters.formatCurrency(hourlyPrice) });
   return (
     <>
       <TotalRow
         kind={kind}
         days={days}
-        subtitle={subtitle}
+        subtitle={price === null ? t('history:price.add') : describeCost(price)}
         aria-expanded={isEditing}
         accessibilityHint={t('history:price.label')}
         onPress={() => setIsEditing(!isEditing)}

@@ -41,7 +41,7 @@ export class HistoryLoader {
   }
 
   /** Reads one range of `planRequests` into the cache. Rejects with a ControllerError. */
-  async requestDays({ startMs, endMs }: TimeInterval): Promise<void> {
+  async requestDays(range: TimeInterval): Promise<void> {
     this.controller.assertReady();
     await this.controller.read(async (reader) => {
       // A day is never requested again once it is complete, so the controller's own clock decides that.
@@ -49,12 +49,10 @@ export class HistoryLoader {
       if (!time) {
         throw new ControllerError('protocolError', 'The controller reports an impossible date');
       }
-      const range = { startMs, endMs: Math.min(endMs, toWallClockMs(time)) };
-      if (range.startMs < range.endMs) {
-        this.cache.saveDays(
-          splitIntoDays(await reader.readHistory(range), range, this.clock.getOffset().timeZone),
-        );
-      }
+      // Whole days are requested, so that a retry has the same range and can take a late response.
+      const records = await reader.readHistory(range);
+      const elapsedRange = { startMs: range.startMs, endMs: Math.min(range.endMs, toWallClockMs(time)) };
+      this.cache.saveDays(splitIntoDays(records, elapsedRange, this.clock.getOffset().timeZone));
     });
   }
 

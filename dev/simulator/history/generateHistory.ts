@@ -53,7 +53,7 @@ function getAirTemp(timeMs: number): number {
 
 function getPoolTemp(timeMs: number): number {
   const hour = (timeMs % DAY_MS) / HOUR_MS;
-  return 79 + 2.5 * getWeather(timeMs - DAY_MS) + 0.6 * (hour - 8);
+  return 76 + 2.5 * getWeather(timeMs - DAY_MS) + 0.5 * (hour - 8);
 }
 
 /** Like the adapter, keeps a sample only when the whole-degree reading has changed. */

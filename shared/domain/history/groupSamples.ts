@@ -1,12 +1,12 @@
 import type { TimeInterval } from '../time/timeInterval';
-import type { Sample } from './history';
+import type { RawSample, Sample } from './history';
 
-export interface SampleGroup extends TimeInterval {
-  samples: Sample[];
+export interface SampleGroup<T = Sample> extends TimeInterval {
+  samples: T[];
 }
 
 /** Returns each of the ascending, disjoint `intervals` with the ascending `samples` that lie within it. */
-export function groupSamples(samples: Sample[], intervals: TimeInterval[]): SampleGroup[] {
+export function groupSamples<T extends RawSample>(samples: T[], intervals: TimeInterval[]): SampleGroup<T>[] {
   let index = 0;
   const advanceTo = (timeMs: number): number => {
     while ((samples[index]?.timeMs ?? Infinity) < timeMs) {

@@ -11,13 +11,18 @@ export const runKindSchema = z.enum(['pool', 'solar', 'spa', 'heater', 'lights']
 export type RunKind = z.infer<typeof runKindSchema>;
 
 /** The adapter stores a sample when the reading changes, so `temp` holds until the next one. */
-const sampleSchema = z.object({ timeMs: z.number(), temp: z.number() });
-export type Sample = z.infer<typeof sampleSchema>;
+const rawSampleSchema = z.object({
+  timeMs: z.number(),
+  /** Null for an impossible reading. */
+  temp: z.number().nullable(),
+});
+export type RawSample = z.infer<typeof rawSampleSchema>;
+export type Sample = RawSample & { temp: number };
 
 /** The adapter's records as they arrive: runs can overlap, repeat, be reversed or exceed the requested range. */
 const historyRecordsSchema = z.object({
   unit: temperatureUnitSchema,
-  samples: z.record(sensorSchema, z.array(sampleSchema)),
+  samples: z.record(sensorSchema, z.array(rawSampleSchema)),
   runs: z.record(runKindSchema, z.array(z.object({ startMs: z.number(), endMs: z.number() }))),
 });
 export type HistoryRecords = z.infer<typeof historyRecordsSchema>;

@@ -8,7 +8,7 @@ import {
 } from '../time/timeInterval';
 import { DAY_MS, floorToDay, HOUR_MS, MINUTE_MS, WEEK_MS } from '../time/timeUnits';
 import { groupSamples } from './groupSamples';
-import { mapRunKinds, mapSensors, type HistoryDay, type HistoryRecords, type Sample } from './history';
+import { mapRunKinds, mapSensors, type HistoryDay, type HistoryRecords, type RawSample } from './history';
 
 /** A longer range can take the adapter more than the request's timeout. */
 const MAX_REQUEST_MS = WEEK_MS;
@@ -70,8 +70,12 @@ export function hasRecords({ samples, runs }: HistoryDay): boolean {
   return [...Object.values(samples), ...Object.values(runs)].some((list) => list.length > 0);
 }
 
+export function hasInvalidSamples({ samples }: HistoryDay): boolean {
+  return Object.values(samples).some((list) => list.some(({ temp }) => temp === null));
+}
+
 /** Returns the samples within `intervals`: in order, and one for each time. */
-function selectSamples(samples: Sample[], intervals: TimeInterval[]): Sample[] {
+function selectSamples(samples: RawSample[], intervals: TimeInterval[]): RawSample[] {
   const distinctSamples = [...samples]
     .sort((first, second) => first.timeMs - second.timeMs)
     .filter(({ timeMs }, index, sorted) => timeMs !== sorted[index + 1]?.timeMs);

@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { SPACING } from '@/constants/theme';
 import { useControllerState } from '@/hooks/useControllerState';
 import { useDisplayUnit } from '@/hooks/useDisplayUnit';
-import { useIsWideLayout } from '@/hooks/useLayout';
+import { useTheme } from '@/hooks/useTheme';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { HistoryDay } from '@shared/domain/history/history';
 import type { Period } from '@shared/domain/history/historyPeriod';
@@ -17,9 +17,9 @@ import { ChartCursor } from './ChartCursor';
 import { buildChartGeometry } from './chartGeometry';
 import { ChartPlot } from './ChartPlot';
 import { ChartReadout } from './ChartReadout';
+import { usePlotHeight } from './usePlotHeight';
 import { useReadoutItems } from './useReadoutItems';
 
-const PLOT_HEIGHT = { phone: 190, wide: 380 };
 /** A finger that first moves this far sideways reads the chart; one that first moves this far up or down scrolls. */
 const GESTURE_THRESHOLD = { x: 4, y: 12 };
 
@@ -32,8 +32,9 @@ interface ChartCardProps {
 
 export function ChartCard({ period, days, previousDay }: ChartCardProps): ReactElement {
   const t = useTranslate();
+  const { colors } = useTheme();
   const unit = useDisplayUnit(useControllerState()?.controllerUnits ?? 'F');
-  const height = PLOT_HEIGHT[useIsWideLayout() ? 'wide' : 'phone'];
+  const height = usePlotHeight();
   const [width, setWidth] = useState(0);
   const [fingerX, setFingerX] = useState<number | null>(null);
 
@@ -73,9 +74,9 @@ export function ChartCard({ period, days, previousDay }: ChartCardProps): ReactE
       aria-label={t('history:chart.label', { ranges: ranges || t('history:chart.noReadings') })}
       style={styles.card}
     >
-      <View>
+      <View style={styles.readout}>
         {/* The ranges keep their space, so that the plot does not move under the finger. */}
-        <View style={[styles.ranges, momentItems && styles.hidden]}>
+        <View style={momentItems && styles.hidden}>
           {ranges ? (
             <ChartReadout items={rangeItems} />
           ) : (
@@ -83,7 +84,7 @@ export function ChartCard({ period, days, previousDay }: ChartCardProps): ReactE
           )}
         </View>
         {momentItems ? (
-          <View style={StyleSheet.absoluteFill}>
+          <View style={[styles.moment, { backgroundColor: colors.surface }]}>
             <ChartReadout items={momentItems} />
           </View>
         ) : null}
@@ -109,6 +110,7 @@ export function ChartCard({ period, days, previousDay }: ChartCardProps): ReactE
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  ranges: { minHeight: 44 },
+  readout: { minHeight: 44, zIndex: 1 },
+  moment: { position: 'absolute', width: '100%' },
   hidden: { opacity: 0 },
 });

@@ -25,9 +25,7 @@ export function ChartReadout({ items }: { items: ReadoutItem[] }): ReactElement 
             {key === 'time' ? null : <View style={[styles.dot, { backgroundColor: sensorColors[key] }]} />}
             <AppText variant="caption">{label}</AppText>
           </View>
-          <AppText variant={isNarrow ? 'headline' : 'figure'} style={styles.value}>
-            {value}
-          </AppText>
+          <AppText variant={isNarrow ? 'headline' : 'figure'}>{value}</AppText>
         </View>
       ))}
     </View>
@@ -39,5 +37,4 @@ const styles = StyleSheet.create({
   item: { gap: SPACING.xxs, maxWidth: '100%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.full },
-  value: { fontVariant: ['tabular-nums'] },
 });

@@ -10,6 +10,7 @@ import { area, line } from 'd3-shape';
 /** The space above and below the readings, which also keeps a steady temperature from filling the height. */
 const MARGIN_DEGREES = { F: 4, C: 2 };
 const TICK_COUNT = 5;
+const MIN_DAY_WIDTH = 16;
 const MIN_BAND_WIDTH = 1.5;
 /** Two pool runs that are further apart are not joined. */
 const MAX_CONNECTOR_MS = 2 * DAY_MS;
@@ -20,6 +21,8 @@ export interface ChartGeometry {
   scaleTime: ScaleLinear<number, number>;
   scaleTemp: ScaleLinear<number, number>;
   tempTicks: number[];
+  /** The days are so narrow that lines of the usual width would merge. */
+  isDense: boolean;
   /** SVG path data. */
   lines: Record<Sensor, string>;
   airArea: string;
@@ -54,6 +57,7 @@ export function buildChartGeometry(
     scaleTime,
     scaleTemp,
     tempTicks: hasReadings ? scaleTemp.ticks(TICK_COUNT).filter(Number.isInteger) : [],
+    isDense: scaleTime(range.startMs + DAY_MS) < MIN_DAY_WIDTH,
     lines: mapSensors((sensor) => segments[sensor].map((segment) => drawLine(segment)).join('')),
     airArea: segments.air.map((segment) => drawArea(segment)).join(''),
     poolConnectors: listConnectors(segments.pool)

@@ -1,4 +1,4 @@
-import type { HistoryRecords, Sample } from '../../../domain/history/history';
+import type { HistoryRecords, RawSample } from '../../../domain/history/history';
 import type { TemperatureUnit } from '../../../domain/temperature';
 import type { TimeInterval } from '../../../domain/time/timeInterval';
 import { fromWallClockMs, toWallClockMs } from '../../../domain/time/wallClockTime';
@@ -23,15 +23,15 @@ export function createHistoryRequest({ startMs, endMs }: TimeInterval): Request<
   );
 }
 
-/** Drops each record with an impossible date or temperature. Throws 'protocolError' for a count beyond `payload`. */
+/** Drops each record with an impossible date. Throws 'protocolError' for a count beyond `payload`. */
 export function decodeHistory(payload: Uint8Array, unit: TemperatureUnit): HistoryRecords {
   const reader = new PayloadReader(payload);
-  const readSamples = (quantity: 'air' | 'water' | 'target'): Sample[] =>
+  const readSamples = (quantity: 'air' | 'water' | 'target'): RawSample[] =>
     reader
       .readList(SAMPLE_LENGTH, () => {
         const time = decodeDateTime(reader);
         const temp = toTemperature(quantity, reader.readInt32(), unit);
-        return time && temp !== null ? [{ timeMs: toWallClockMs(time), temp }] : [];
+        return time ? [{ timeMs: toWallClockMs(time), temp }] : [];
       })
       .flat();
   const readRuns = (): TimeInterval[] =>

@@ -216,6 +216,16 @@ describe('missing history', () => {
     expect(screen.getByLabelText('Pool circulation, 9 h')).toBeOnTheScreen();
   });
 
+  it('is mentioned for an impossible reading', async () => {
+    const { user, simulator } = await openHistory();
+    simulator.setHistory({ samples: { air: [[toMs('07-10T12:00'), 255]] }, runs: {} });
+
+    await selectPeriod(user, 'Month');
+
+    expect(screen.getByText(/^Some readings were impossible/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/Air 59–86°$/)).toBeOnTheScreen();
+  });
+
   it('is not called empty while offline', async () => {
     const { simulator } = await openHistory({}, 'missingHistory');
 

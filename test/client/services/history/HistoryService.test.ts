@@ -12,7 +12,7 @@ const THIS_WEEK = getPeriod('week', TODAY_MS, 'Sun');
 const LAST_WEEK = getPeriod('week', TODAY_MS - WEEK_MS, 'Sun');
 const JUNE = getPeriod('month', parseWallClock('2026-06-01'), 'Sun');
 
-/** Without a spa, nothing but the shown period reads history. */
+/** With no idle body, nothing but the shown period reads history. */
 async function startWithHistory() {
   const environment = await startServices({ simulator: { hasHistory: true, scenario: 'poolOnly' } });
   const countRequests = () => environment.simulator.log.requestCounts.get(MESSAGE.history) ?? 0;
@@ -156,6 +156,18 @@ describe('a failing adapter', () => {
     expect(
       ['2026-06-23', '2026-06-24'].map((date) => getPoolMinutes(services, parseWallClock(date))),
     ).toEqual([540, null]);
+  });
+
+  it('gives today to a retry', async () => {
+    const { services, simulator } = await startWithHistory();
+    simulator.setHistory({ samples: {}, runs: { pool: [[TODAY_MS + HOUR_MS, TODAY_MS + 2 * HOUR_MS]] } });
+    simulator.setFault('missingHistory');
+    await showPeriod(services, THIS_WEEK, 30_000);
+    simulator.clearFault('missingHistory');
+
+    await showPeriod(services, THIS_WEEK);
+
+    expect(getPoolMinutes(services, TODAY_MS)).toBe(60);
   });
 
   it('does not hold up a command', async () => {

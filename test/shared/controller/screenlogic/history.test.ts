@@ -72,11 +72,11 @@ describe('decoding', () => {
     });
   });
 
-  it('drops the temperatures that are impossible in the present unit', async () => {
+  it('gives null for a temperature that is impossible in the present unit', async () => {
     const air = [21, 71, 255].map((temp): [number, number] => [MONDAY_NOON_MS, temp]);
     const { readAirTemps } = await openWithHistory({ samples: { air }, runs: {} }, 'celsius');
 
-    expect(await readAirTemps()).toEqual([21]);
+    expect(await readAirTemps()).toEqual([21, null, null]);
   });
 
   it('drops a sample with an impossible date', async () => {

@@ -59,6 +59,24 @@ it('has no air temperature in a long gap of the records', () => {
   ).toBeNull();
 });
 
+it('has no temperature from an impossible sample until the next valid one', () => {
+  const records: ExampleRecords = {
+    samples: {
+      air: [
+        ['07T10:00', 70],
+        ['07T11:00', null],
+        ['07T13:00', 75],
+      ],
+    },
+  };
+
+  expect(['10:59', '12:00', '13:01'].map((time) => describeTuesdayAt(records, time).temps.air)).toEqual([
+    70,
+    null,
+    75,
+  ]);
+});
+
 it('attributes the heater to the spa when both bodies run', () => {
   const evening: [string, string][] = [['07T19:00', '07T21:00']];
 
