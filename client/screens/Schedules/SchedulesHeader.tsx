@@ -13,6 +13,7 @@ import { showToast } from '@/lib/toast';
 import { useNavigation } from '@react-navigation/native';
 import type { ScheduleList } from '@shared/domain/schedules/schedule';
 import { hasKnownRuns } from '@shared/domain/schedules/scheduleRuns';
+import { listRunnableSchedules } from '@shared/domain/schedules/scheduleSlots';
 import { hasFreeSlot } from '@shared/domain/schedules/scheduleValidation';
 import { includePlanRun } from '@shared/domain/spa/spaPlan';
 import { useMemo, type ReactElement } from 'react';
@@ -38,7 +39,10 @@ export function SchedulesHeader({ list, controllerMs }: SchedulesHeaderProps): R
   const isUnreachable = useIsUnreachable();
   const hasRecurringSchedule = list?.schedules.some(({ isSpecial }) => !isSpecial) ?? false;
   const { plan } = useStore(useServices().stores.spaPlan);
-  const datedSchedules = useMemo(() => (list ? includePlanRun(list, plan).schedules : []), [list, plan]);
+  const runnableSchedules = useMemo(
+    () => (list ? listRunnableSchedules(includePlanRun(list, plan)) : []),
+    [list, plan],
+  );
   const addSchedule = (): void => {
     if (list && !hasFreeSlot(list)) {
       const message = t('schedules:full.message', { total: list.totalSlotCount });
@@ -64,11 +68,11 @@ export function SchedulesHeader({ list, controllerMs }: SchedulesHeaderProps): R
       />
       <StatusBanners />
       {!list && <MissingList />}
-      {list && datedSchedules.some(hasKnownRuns) && (
+      {runnableSchedules.some(hasKnownRuns) && (
         <>
           {isUnreachable && <Footnote>{t('schedules:offlineFootnote')}</Footnote>}
-          <TimelineCard schedules={datedSchedules} controllerMs={controllerMs} />
-          <WarningBanners schedules={list.schedules} />
+          <TimelineCard schedules={runnableSchedules} controllerMs={controllerMs} />
+          <WarningBanners schedules={runnableSchedules} />
         </>
       )}
       {list && !hasRecurringSchedule && (
@@ -78,9 +82,6 @@ export function SchedulesHeader({ list, controllerMs }: SchedulesHeaderProps): R
           message={t('schedules:empty.message')}
           action={canAdd ? { title: t('schedules:empty.action'), onPress: addSchedule } : undefined}
         />
-      )}
-      {list?.schedules.length === 0 && (
-        <Footnote isCentered>{t('schedules:slotsUsed', { used: 0, total: list.totalSlotCount })}</Footnote>
       )}
     </View>
   );

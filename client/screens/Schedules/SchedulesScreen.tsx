@@ -8,8 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeSlotUsage } from '@/lib/scheduleText';
 import { useFocusEffect } from '@react-navigation/native';
-import { listSurplusSchedules } from '@shared/domain/schedules/scheduleSlots';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ScheduleRow, type ScheduleRowProps } from './ScheduleRow';
@@ -25,12 +24,6 @@ export function SchedulesScreen(): ReactElement {
   const { list } = useStore(stores.schedules);
   const controllerMs = useControllerTime();
   const sections = useScheduleSections(list, controllerMs);
-  const runnableList = useMemo(() => {
-    const surplusSchedules = list ? listSurplusSchedules(list) : [];
-    return (
-      list && { ...list, schedules: list.schedules.filter((record) => !surplusSchedules.includes(record)) }
-    );
-  }, [list]);
   const screenPadding = useScreenPadding('form');
   const readController = useCallback(
     () => Promise.all([schedules.refresh(), clock.refresh()]),
@@ -64,13 +57,13 @@ export function SchedulesScreen(): ReactElement {
           </View>
         ) : null
       }
-      ListHeaderComponent={<SchedulesHeader list={runnableList} controllerMs={controllerMs} />}
+      ListHeaderComponent={<SchedulesHeader list={list} controllerMs={controllerMs} />}
       ListEmptyComponent={
-        list?.schedules.length ? (
+        list && (
           <View style={styles.sectionText}>
             <Footnote isCentered>{slotUsage}</Footnote>
           </View>
-        ) : null
+        )
       }
       initialNumToRender={INITIAL_ITEM_COUNT}
       stickySectionHeadersEnabled={false}

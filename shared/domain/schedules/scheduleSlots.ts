@@ -39,3 +39,8 @@ function countFreeCircuitPrograms(list: ScheduleList, circuitId: number, state: 
   const programCount = list.schedules.filter((schedule) => schedule.circuitId === circuitId).length;
   return state.model.startsWith('EasyTouch') ? MAX_EASYTOUCH_CIRCUIT_PROGRAM_COUNT - programCount : Infinity;
 }
+
+export function listRunnableSchedules(list: ScheduleList): Schedule[] {
+  const surplusSchedules = listSurplusSchedules(list);
+  return list.schedules.filter((schedule) => !surplusSchedules.includes(schedule));
+}
