@@ -143,6 +143,7 @@ export function createServices(platform: Platform): Services {
         notificationPermission,
         stateCache,
         stores.circuitSettings,
+        stores.circuitStarts,
         stores.schedules,
         stores.spaPlan,
         stores.clock,
@@ -154,7 +155,15 @@ export function createServices(platform: Platform): Services {
     // A new password has no event of its own, but the config is saved with it.
     callOnChange([config, preferences, stores.circuitSettings], () => watchAccess.requestSync());
     callOnChange(
-      [config, preferences, stateCache, stores.circuitSettings, stores.locale, stores.watchAccess],
+      [
+        config,
+        preferences,
+        stateCache,
+        stores.water,
+        stores.circuitSettings,
+        stores.locale,
+        stores.watchAccess,
+      ],
       () => watchBridge.publishContext(),
     );
   }
@@ -193,7 +202,6 @@ export function createServices(platform: Platform): Services {
       () => observation && !wasReady && handleReady(),
       () => observation && handleObservation(observation),
       () => snapshot.status === 'service' && handleServiceMode(),
-      () => reminders.handleSnapshot(),
       () => writeTracker.resumeReports(),
     );
   }
@@ -223,6 +231,8 @@ export function createServices(platform: Platform): Services {
       () => replaceIfChanged(circuitStarts, recordCircuitStarts(circuitStarts.getState(), observation)),
       () => spaPlan.handleState(state),
       () => spaSequence.handleState(state),
+      () => reminders.handleObservation(observation),
+      () => clock.checkForChange(),
       () => water.handleObservation(observation),
       () => spaReadiness.handleObservation(observation),
       () => readyNotification.updateFireTime(),

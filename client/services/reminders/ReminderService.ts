@@ -9,6 +9,8 @@ import type { WriteResult } from '@shared/controller/writeResult';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { getElapsedMs } from '@shared/async/timeout';
 import type { Command } from '@shared/domain/command';
+import type { ControllerState } from '@shared/domain/controllerState';
+import type { StateObservation } from '@shared/domain/observation';
 import {
   REMINDER_KINDS,
   resetReminder,
@@ -79,14 +81,15 @@ export class ReminderService {
     const status = statuses.find((candidate) => candidate.kind === kind);
     this.updateReminder(kind, (reminder) => {
       const runs = this.listRuns(statuses, now);
-      const currentReminder = status ? armForScheduledRun(reminder, status, runs, now) : reminder;
+      const currentReminder = status ? armForScheduledRun(reminder, { status, runs, now }) : reminder;
       return setReminderDelay(currentReminder, delayMinutes, now);
     });
   }
 
-  handleSnapshot(): void {
-    this.lastStatusAt = Date.now();
-    this.applyObservation();
+  /** The circuitStarts store must already include `observation`. */
+  handleObservation({ now, gapMs }: StateObservation): void {
+    this.lastStatusAt = now;
+    this.updateFromStatus(applyObservation, gapMs);
   }
 
   handleCommandResult({ outcome }: WriteResult): void {
@@ -131,7 +134,10 @@ export class ReminderService {
   }
 
   /** Has no effect without a live status that is 'ready': cached values neither arm nor cancel. */
-  private updateFromStatus(update: (reminder: Reminder, observation: ReminderObservation) => Reminder): void {
+  private updateFromStatus(
+    update: (reminder: Reminder, observation: ReminderObservation) => Reminder,
+    gapMs = 0,
+  ): void {
     const { stores } = this;
     const snapshot = this.dependencies.controller.getSnapshot();
     const enabledKinds = REMINDER_KINDS.filter((kind) => this.stores.reminders.getState()[kind].enabled);
@@ -139,14 +145,14 @@ export class ReminderService {
       return;
     }
     const now = Date.now();
-    const statuses = listReminderStatuses(snapshot, stores.circuitSettings.getState());
+    const statuses = this.listStatuses(snapshot);
     const runs = this.listRuns(statuses, now);
     const { pendingCommands } = stores.connection.getState();
-    const { isFreezeProtectionOn } = snapshot;
     for (const kind of enabledKinds) {
       const status = statuses.find((candidate) => candidate.kind === kind);
-      const observation = { status, pendingCommands, isFreezeProtectionOn, runs, now };
-      this.updateReminder(kind, (reminder) => update(reminder, observation));
+      this.updateReminder(kind, (reminder) =>
+        status ? update(reminder, { status, pendingCommands, runs, now, gapMs }) : resetReminder(reminder),
+      );
     }
   }
 
@@ -170,9 +176,13 @@ export class ReminderService {
   }
 
   private listCachedStatuses(): ReminderStatus[] {
-    const { stateCache, circuitSettings } = this.stores;
-    const { state } = stateCache.getState();
-    return state ? listReminderStatuses(state, circuitSettings.getState()) : [];
+    const { state } = this.stores.stateCache.getState();
+    return state ? this.listStatuses(state) : [];
+  }
+
+  private listStatuses(state: ControllerState): ReminderStatus[] {
+    const { circuitSettings, circuitStarts } = this.stores;
+    return listReminderStatuses(state, circuitSettings.getState(), circuitStarts.getState());
   }
 
   private listRuns(statuses: ReminderStatus[], now: number): CircuitRun[] {

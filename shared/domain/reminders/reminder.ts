@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Control } from '../circuits/control';
 import { MINUTE_MS } from '../time/timeUnits';
 
 export const reminderKindSchema = z.enum(['spaHeat', 'spaMode', 'spaJets']);
@@ -14,6 +15,8 @@ const reminderTimerSchema = z.object({
   controlId: z.string(),
   armedAt: z.number(),
   fireAt: z.number(),
+  /** The egg timer with which the run started, or null without one. A later change may not apply to the run. */
+  eggTimerMinutes: z.number().nullable().default(null),
 });
 export type ReminderTimer = z.infer<typeof reminderTimerSchema>;
 
@@ -50,8 +53,13 @@ export function getDelayMs(reminder: Reminder): number {
   return reminder.delayMinutes * MINUTE_MS;
 }
 
-export function armReminder(reminder: Reminder, controlId: string, armedAt: number): Reminder {
-  return { ...reminder, timer: { controlId, armedAt, fireAt: armedAt + getDelayMs(reminder) } };
+export function armReminder(
+  reminder: Reminder,
+  { control, eggTimerMinutes }: { control: Control; eggTimerMinutes: number | null },
+  armedAt: number,
+): Reminder {
+  const fireAt = armedAt + getDelayMs(reminder);
+  return { ...reminder, timer: { controlId: control.controlId, armedAt, fireAt, eggTimerMinutes } };
 }
 
 export function resetReminder(reminder: Reminder): Reminder {

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../time/timeUnits';
 import { armReminder, getDelayMs, type Reminder, type ReminderTimer } from './reminder';
 import {
   findIntervalAt,
+  getLatestStopAt,
   listCircuitRuns,
   listOnIntervals,
   RUN_TOLERANCE_MS,
@@ -11,45 +12,48 @@ import {
 } from './reminderRuns';
 import { isCommandForReminder, isCommandStartingRun, type ReminderStatus } from './reminderStatus';
 
-/** What the app knows at the time `now`, from a live status that is 'ready'. */
+/** Equipment that went unobserved for longer after its notification may have been stopped and started again. */
+const MAX_UNOBSERVED_MS = 5 * MINUTE_MS;
+
+/** What the app knows at the time `now`, from a live status that is 'ready'. Times are epoch milliseconds. */
 export interface ReminderObservation {
-  /** Undefined when the controller lacks the reminder's equipment. */
-  status: ReminderStatus | undefined;
+  status: ReminderStatus;
   pendingCommands: PendingCommand[];
-  isFreezeProtectionOn: boolean;
   runs: CircuitRun[];
   now: number;
+  /** The time since the previous status; Infinity without one. */
+  gapMs: number;
 }
 
 /** Arms `reminder` when `command`, which is about to be written, turns its equipment on. */
 export function applyCommand(
   reminder: Reminder,
   command: Command,
-  observation: ReminderObservation,
+  { status, pendingCommands, now }: ReminderObservation,
 ): Reminder {
-  const { status, pendingCommands, now } = observation;
-  if (!reminder.enabled || !status || !isCommandStartingRun(command, status, pendingCommands)) {
-    return reminder;
-  }
-  const isSameRun = status.isOn && reminder.timer !== null;
-  return isSameRun ? reminder : armReminder(reminder, status.control.controlId, now);
+  const isAlreadyArmed = status.isOn && reminder.timer !== null;
+  const shouldArm =
+    reminder.enabled && !isAlreadyArmed && isCommandStartingRun(command, status, pendingCommands);
+  return shouldArm ? armReminder(reminder, status, now) : reminder;
 }
 
-/** Arms `reminder` when its equipment is on, and cancels it when the equipment is off with no command pending. */
-export function applyObservation(reminder: Reminder, observation: ReminderObservation): Reminder {
-  const { status, pendingCommands } = observation;
-  if (!reminder.enabled || !status) {
-    return { ...reminder, timer: null };
+/** Arms `reminder` when its equipment is on, and cancels it when the equipment is off with no change pending. */
+export function applyObservation(storedReminder: Reminder, observation: ReminderObservation): Reminder {
+  const { status, now } = observation;
+  if (!storedReminder.enabled) {
+    return storedReminder;
   }
-  const validReminder = discardInvalidValues(reminder, status, observation.now);
-  if (status.isOn) {
-    return applyOnStatus(validReminder, status, observation);
+  const reminder = updateEggTimer(discardInvalidValues(storedReminder, status, now), status);
+  if (!status.isOn) {
+    return mayTurnOn(observation) ? reminder : cancelRun(reminder, observation);
   }
-  const isChangePending =
-    status.mayBeDelayed || pendingCommands.some(({ command }) => isCommandForReminder(command, status));
-  return isChangePending || status.isOn === null
-    ? validReminder
-    : applyOffStatus(validReminder, status, observation);
+  if (reminder.timer && isSameRun(reminder, reminder.timer, observation)) {
+    return countFromScheduledStart(reminder, reminder.timer, observation);
+  }
+  if (status.isFreezeProtectionOn) {
+    return reminder;
+  }
+  return armReminder(reminder, status, findScheduledRun(reminder, observation)?.startMs ?? now);
 }
 
 /**
@@ -58,17 +62,16 @@ export function applyObservation(reminder: Reminder, observation: ReminderObserv
  */
 export function armForScheduledRun(
   reminder: Reminder,
-  status: ReminderStatus,
-  runs: CircuitRun[],
-  now: number,
+  knowledge: Pick<ReminderObservation, 'status' | 'runs' | 'now'>,
 ): Reminder {
-  const interval = listNotifyingIntervals(reminder, status, runs, now).find(
-    ({ startMs, endMs }) => startMs + RUN_TOLERANCE_MS <= now && now < endMs,
-  );
-  if (!reminder.enabled || !interval || (reminder.timer && reminder.timer.fireAt >= interval.startMs)) {
+  const { status, now } = knowledge;
+  const run = findScheduledRun(reminder, knowledge);
+  if (!reminder.enabled || !run) {
     return reminder;
   }
-  return armReminder(reminder, status.control.controlId, interval.startMs);
+  const isSurelyInProgress = run.startMs + RUN_TOLERANCE_MS <= now && now < run.endMs;
+  const isAlreadyArmed = reminder.timer !== null && reminder.timer.fireAt >= run.startMs;
+  return isSurelyInProgress && !isAlreadyArmed ? armReminder(reminder, status, run.startMs) : reminder;
 }
 
 /** Discards a timer for other circuits, and the times in the future that a wrong date on the phone has left. */
@@ -84,59 +87,19 @@ function discardInvalidValues(reminder: Reminder, status: ReminderStatus, now: n
   };
 }
 
-/** Omits the intervals whose delay elapsed while `reminder` was disabled: they have had no notification. */
-function listNotifyingIntervals(
-  reminder: Reminder,
-  status: ReminderStatus,
-  runs: CircuitRun[],
-  now: number,
-): TimeInterval[] {
-  return listOnIntervals(reminder, status, runs, now).filter(
-    ({ startMs }) => startMs + getDelayMs(reminder) > reminder.toggledAt,
-  );
-}
-
-function applyOnStatus(
-  reminder: Reminder,
-  status: ReminderStatus,
-  observation: ReminderObservation,
-): Reminder {
-  const { runs, now, isFreezeProtectionOn } = observation;
+/** An egg timer that was written just before the start is reported only after the reminder was armed. */
+function updateEggTimer(reminder: Reminder, { startedAt, eggTimerMinutes }: ReminderStatus): Reminder {
   const { timer } = reminder;
-  const intervals = listOnIntervals(reminder, status, runs, now);
-  const timerInterval = timer ? findIntervalAt(intervals, timer.armedAt) : undefined;
-  if (timer && now < getLatestEndAt(timer, status, timerInterval?.endMs)) {
-    // The schedule list arrives after the first status, so the schedule behind a timer can become known later.
-    const startMs = timerInterval?.startMs ?? timer.armedAt;
-    const shouldRetime =
-      startMs < timer.armedAt && now < Math.min(timer.fireAt, startMs + getDelayMs(reminder));
-    return shouldRetime ? armReminder(reminder, timer.controlId, startMs) : reminder;
-  }
-  if (isFreezeProtectionOn) {
-    return reminder;
-  }
-  const currentInterval = listNotifyingIntervals(reminder, status, runs, now).find(
-    ({ startMs, endMs }) => startMs <= now && now < endMs + RUN_TOLERANCE_MS,
-  );
-  return armReminder(reminder, status.control.controlId, currentInterval?.startMs ?? now);
+  return timer && startedAt !== null ? { ...reminder, timer: { ...timer, eggTimerMinutes } } : reminder;
 }
 
-/** Returns the time after which equipment that is on must have been started again since `timer` was armed. */
-function getLatestEndAt(
-  timer: ReminderTimer,
-  status: ReminderStatus,
-  scheduledEndAt: number | undefined,
-): number {
-  const eggTimerEndAt = timer.armedAt + status.eggTimerMinutes * MINUTE_MS;
-  const endMs = scheduledEndAt ?? Math.max(eggTimerEndAt, timer.fireAt);
-  return endMs + RUN_TOLERANCE_MS;
+function mayTurnOn({ status, pendingCommands }: ReminderObservation): boolean {
+  const isCommandPending = pendingCommands.some(({ command }) => isCommandForReminder(command, status));
+  return status.isOn === null || status.mayBeDelayed || isCommandPending;
 }
 
-function applyOffStatus(
-  reminder: Reminder,
-  status: ReminderStatus,
-  { runs, now }: ReminderObservation,
-): Reminder {
+/** Disarms `reminder`, and drops the notification of the scheduled run that was switched off early. */
+function cancelRun(reminder: Reminder, { status, runs, now }: ReminderObservation): Reminder {
   // Within RUN_TOLERANCE_MS of its start, a run whose equipment was never on may be about to begin.
   const startedBefore = reminder.timer ? now : now - RUN_TOLERANCE_MS;
   const stoppedRun = listCircuitRuns(reminder, status, runs)
@@ -144,4 +107,41 @@ function applyOffStatus(
     .at(-1);
   const ignoreRunsUntil = stoppedRun ? stoppedRun.startMs + RUN_TOLERANCE_MS : reminder.ignoreRunsUntil;
   return { ...reminder, timer: null, ignoreRunsUntil };
+}
+
+/** False when the equipment that is on may have been started again since `timer` was armed. */
+function isSameRun(reminder: Reminder, timer: ReminderTimer, observation: ReminderObservation): boolean {
+  const { status, runs, now, gapMs } = observation;
+  if (now >= getLatestStopAt(timer, status, runs) + RUN_TOLERANCE_MS) {
+    return false;
+  }
+  const unobservedSinceNotificationMs = Math.min(gapMs, now - timer.fireAt);
+  const isScheduled =
+    findIntervalAt(listOnIntervals(reminder, status, runs, now), timer.armedAt) !== undefined;
+  return isScheduled || unobservedSinceNotificationMs <= MAX_UNOBSERVED_MS;
+}
+
+/** The schedule list arrives after the first status, so the schedule behind `timer` can become known later. */
+function countFromScheduledStart(
+  reminder: Reminder,
+  timer: ReminderTimer,
+  { status, runs, now }: ReminderObservation,
+): Reminder {
+  const run = findIntervalAt(listOnIntervals(reminder, status, runs, now), timer.armedAt);
+  if (!run || run.startMs >= timer.armedAt) {
+    return reminder;
+  }
+  const isDue = now >= Math.min(timer.fireAt, run.startMs + getDelayMs(reminder));
+  return isDue ? reminder : armReminder(reminder, status, run.startMs);
+}
+
+/** Omits a run whose delay elapsed while `reminder` was disabled: it has had no notification. */
+function findScheduledRun(
+  reminder: Reminder,
+  { status, runs, now }: Pick<ReminderObservation, 'status' | 'runs' | 'now'>,
+): TimeInterval | undefined {
+  return listOnIntervals(reminder, status, runs, now).find(
+    ({ startMs, endMs }) =>
+      startMs <= now && now < endMs + RUN_TOLERANCE_MS && startMs + getDelayMs(reminder) > reminder.toggledAt,
+  );
 }

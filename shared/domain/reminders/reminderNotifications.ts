@@ -1,5 +1,6 @@
+import type { TimeInterval } from '../time/timeInterval';
 import { getDelayMs, type Reminder, type ReminderDelay, type Reminders } from './reminder';
-import { findIntervalAt, listOnIntervals, REMINDER_HORIZON_MS, type CircuitRun } from './reminderRuns';
+import { getLatestStopAt, listOnIntervals, REMINDER_HORIZON_MS, type CircuitRun } from './reminderRuns';
 import type { ReminderStatus } from './reminderStatus';
 
 /** iOS keeps 64 scheduled notifications for an app; the rest are left to other features. */
@@ -42,19 +43,24 @@ function listKindNotifications(
 ): Omit<ReminderNotification, 'isLast'>[] {
   const { delayMinutes } = reminder;
   const delayMs = getDelayMs(reminder);
-  const intervals = listOnIntervals(reminder, status, runs, now);
-  const timer = reminder.timer?.controlId === status.control.controlId ? reminder.timer : null;
-  const scheduledNotifications = intervals
-    .filter(({ startMs, endMs }) => endMs - startMs > delayMs && startMs <= now + REMINDER_HORIZON_MS)
-    // An interval that overlaps the timer is the same run, and the timer already reports it.
-    .filter(({ startMs, endMs }) => !timer || endMs <= timer.armedAt || startMs > timer.fireAt)
-    .map(({ startMs }) => ({ status, delayMinutes, fireAt: startMs + delayMs, isArmed: false }));
-  if (!timer) {
-    return scheduledNotifications;
+  const scheduledRuns = listOnIntervals(reminder, status, runs, now).filter(
+    ({ startMs, endMs }) => endMs - startMs > delayMs && startMs <= now + REMINDER_HORIZON_MS,
+  );
+  const buildScheduled = ({ startMs }: TimeInterval): Omit<ReminderNotification, 'isLast'> => ({
+    status,
+    delayMinutes,
+    fireAt: startMs + delayMs,
+    isArmed: false,
+  });
+  const { timer } = reminder;
+  if (timer?.controlId !== status.control.controlId) {
+    return scheduledRuns.map(buildScheduled);
   }
-  const scheduledEndAt = findIntervalAt(intervals, timer.armedAt)?.endMs ?? Infinity;
-  const armedNotification = { status, delayMinutes, fireAt: timer.fireAt, isArmed: true };
-  return timer.fireAt < scheduledEndAt
-    ? [armedNotification, ...scheduledNotifications]
-    : scheduledNotifications;
+  const stopAt = getLatestStopAt(timer, status, runs);
+  // A scheduled run that begins while the timer runs is the same run, which the timer already reports.
+  const otherRuns = scheduledRuns.filter(
+    ({ startMs, endMs }) => endMs <= timer.armedAt || startMs > Math.min(timer.fireAt, stopAt),
+  );
+  const armed = timer.fireAt < stopAt ? [{ status, delayMinutes, fireAt: timer.fireAt, isArmed: true }] : [];
+  return [...armed, ...otherRuns.map(buildScheduled)];
 }

@@ -1,10 +1,11 @@
+import { getLatestStopMs } from '../circuits/circuitStop';
 import type { HeatMode } from '../controllerState';
 import type { Schedule } from '../schedules/schedule';
 import { hasKnownRuns, listOccurrences } from '../schedules/scheduleRuns';
 import { fromControllerWallClockMs, toControllerWallClockMs, type ClockOffset } from '../time/clockOffset';
 import { mergeIntervals, type TimeInterval } from '../time/timeInterval';
 import { DAY_MS, MINUTE_MS, roundToMinute } from '../time/timeUnits';
-import type { Reminder } from './reminder';
+import type { Reminder, ReminderTimer } from './reminder';
 import type { ReminderStatus } from './reminderStatus';
 
 export const REMINDER_HORIZON_MS = 14 * DAY_MS;
@@ -73,4 +74,22 @@ export function listOnIntervals(
 /** Returns the interval that contains `time`, or that starts within RUN_TOLERANCE_MS after it. */
 export function findIntervalAt(intervals: TimeInterval[], time: number): TimeInterval | undefined {
   return intervals.find(({ startMs, endMs }) => startMs - RUN_TOLERANCE_MS <= time && time < endMs);
+}
+
+/** Returns the time by which an egg timer or a schedule will have ended the run of `timer`, or Infinity. */
+export function getLatestStopAt(timer: ReminderTimer, status: ReminderStatus, runs: CircuitRun[]): number {
+  // Freeze protection keeps equipment running past its stop time.
+  if (status.isFreezeProtectionOn) {
+    return Infinity;
+  }
+  const eggTimerMinutes = Math.max(timer.eggTimerMinutes ?? Infinity, status.eggTimerMinutes ?? Infinity);
+  const eggTimerEndAt = Math.min(timer.armedAt, status.startedAt ?? Infinity) + eggTimerMinutes * MINUTE_MS;
+  const stopTimes = status.control.circuitIds.map((circuitId) => {
+    const circuitRuns = mergeIntervals(runs.filter((run) => run.circuitId === circuitId));
+    return getLatestStopMs(
+      eggTimerEndAt,
+      circuitRuns.find(({ endMs }) => endMs > timer.armedAt),
+    );
+  });
+  return Math.max(...stopTimes);
 }

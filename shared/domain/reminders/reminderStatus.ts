@@ -1,5 +1,6 @@
 import { isHeatEnabled } from '../bodyActivity';
 import type { CircuitSettings } from '../circuits/circuitSettings';
+import type { CircuitStarts } from '../circuits/circuitStarts';
 import { buildControls, type Control } from '../circuits/control';
 import { mayBeDelayed } from '../circuits/delays';
 import { applyPendingCommands, type Command, type PendingCommand } from '../command';
@@ -16,26 +17,33 @@ export interface ReminderStatus {
   /** 'spaHeat' is on while Spa Mode is on with heat enabled, whether or not the burner is running. Null: unknown. */
   isOn: boolean | null;
   mayBeDelayed: boolean;
-  /** The longest time for which the controller lets a manual run last; Infinity without a limit. */
-  eggTimerMinutes: number;
+  /** The longest time for which the controller lets a manual run last; null without a limit. */
+  eggTimerMinutes: number | null;
+  /** Epoch milliseconds from which that egg timer counts, or null when the app has not watched the whole run. */
+  startedAt: number | null;
+  isFreezeProtectionOn: boolean;
 }
 
 /** Omits the kinds whose equipment the controller lacks. */
-export function listReminderStatuses(state: ControllerState, settings: CircuitSettings): ReminderStatus[] {
+export function listReminderStatuses(
+  state: ControllerState,
+  settings: CircuitSettings,
+  starts: CircuitStarts = {},
+): ReminderStatus[] {
   const controls = buildControls(state, settings);
   const spaMode = controls.find((control) => control.role === 'spaMode');
   const spaJets = controls.find((control) => control.role === 'spaJets');
   const spa = findBody(state, 'spa');
   const hasSpaHeat = spa?.supportedHeatModes.some((heatMode) => heatMode !== 'off');
-  const getEggTimerMinutes = (circuitId: number): number =>
-    findCircuit(state, circuitId)?.eggTimerMinutes ?? Infinity;
   const buildStatus = (kind: ReminderKind, control: Control, heatedBody: Body | null): ReminderStatus => ({
     kind,
     control,
     heatedBody,
     isOn: control.isOn && (!heatedBody || isHeatEnabled(heatedBody)),
     mayBeDelayed: control.circuitIds.some((circuitId) => mayBeDelayed(state, circuitId)),
-    eggTimerMinutes: Math.max(...control.circuitIds.map(getEggTimerMinutes)),
+    eggTimerMinutes: getMaximum(control.circuitIds.map((id) => findCircuit(state, id)?.eggTimerMinutes)),
+    startedAt: getMaximum(control.circuitIds.map((id) => starts[id])),
+    isFreezeProtectionOn: state.isFreezeProtectionOn,
   });
   return [
     ...(spaMode && spa && hasSpaHeat ? [buildStatus('spaHeat', spaMode, spa)] : []),
@@ -68,4 +76,10 @@ export function isCommandStartingRun(
   );
   const willCircuitBeOn = requestedStates.at(-1) ?? control.isOn === true;
   return willCircuitBeOn && (!heatedBody || applyPendingCommands(heatedBody, commands).heatMode !== 'off');
+}
+
+/** Returns null when one of `values` is missing. */
+function getMaximum(values: (number | null | undefined)[]): number | null {
+  const maximum = Math.max(...values.map((value) => value ?? Infinity));
+  return Number.isFinite(maximum) ? maximum : null;
 }

@@ -22,6 +22,21 @@ it('says that a reminder never switches equipment off', async () => {
   expect(screen.getByText(/never turn it off/)).toBeOnTheScreen();
 });
 
+it('says how Spa heat differs from Spa Mode', async () => {
+  await openReminders();
+
+  expect(screen.getByRole('switch', { name: 'Spa heat' })).toHaveTextContent(/with its heat on/);
+  expect(screen.getByRole('switch', { name: 'Spa Mode' })).toHaveTextContent(/with or without heat/);
+});
+
+it('says when the egg timer ends a run before its reminder', async () => {
+  const { user } = await openReminders();
+
+  await user.press(screen.getByRole('switch', { name: 'Spa jets' }));
+
+  expect(screen.getByText(/^Its timer turns it off after 30 minutes/)).toBeOnTheScreen();
+});
+
 it('does not prompt for the permission when it opens', async () => {
   const { platform } = await openReminders();
 

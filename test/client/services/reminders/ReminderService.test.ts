@@ -147,6 +147,30 @@ describe('controller status', () => {
     expect(await notifier.listScheduled()).toEqual([]);
   });
 
+  it('notifies for a second run that started at the panel while the app was closed', async () => {
+    const { simulator, notifier, forceQuit, relaunch } = await startWithReminder({}, 'spaMode');
+    simulator.panel.setCircuit(CIRCUIT.spa, true);
+    await advanceTimers(16 * MINUTE_MS);
+    forceQuit();
+    simulator.panel.setCircuit(CIRCUIT.spa, false);
+    await advanceTimers(8 * 60 * MINUTE_MS);
+    simulator.panel.setCircuit(CIRCUIT.spa, true);
+
+    await relaunch();
+    await advanceTimers(16 * MINUTE_MS);
+
+    expect(notifier.delivered).toHaveLength(2);
+  });
+
+  it('notifies once for a run that the app watches throughout', async () => {
+    const { simulator, notifier } = await startWithReminder({}, 'spaMode');
+
+    simulator.panel.setCircuit(CIRCUIT.spa, true);
+    await advanceTimers(45 * MINUTE_MS);
+
+    expect(notifier.delivered).toHaveLength(1);
+  });
+
   it('makes no storage write and no notifier call for unchanged polls', async () => {
     const { platform, notifier } = await startWithArmedReminder();
     const writeCount = platform.storage.writeCount;

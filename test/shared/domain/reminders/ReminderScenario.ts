@@ -20,6 +20,9 @@ export class ReminderScenario {
   offset = createExactOffset('UTC');
   schedules = [];
   pendingCommands = [];
+  starts = {};
+  /** The time since the previous status. */
+  gapMs = 5_000;
 
   constructor(delaysByKind = {}) {
     for (const [kind, delayMinutes] of Object.entries(delaysByKind)) {
@@ -73,7 +76,7 @@ export class ReminderScenario {
   }
 
   listNotifications() {
-    const statuses = listReminderStatuses(this.state, this.settings);
+    const statuses = listReminderStatuses(this.state, this.settings, this.starts);
     return listExpectedNotifications(this.reminders, statuses, this.listRuns(), this.now);
   }
 
@@ -91,11 +94,12 @@ export class ReminderScenario {
   }
 
   private applyRule(rule) {
-    const { state, settings, pendingCommands, now } = this;
-    const { isFreezeProtectionOn } = state;
+    const { state, settings, starts, pendingCommands, now, gapMs } = this;
     for (const [kind, reminder] of Object.entries(this.reminders)) {
-      const status = listReminderStatuses(state, settings).find((candidate) => candidate.kind === kind);
-      const observation = { status, pendingCommands, isFreezeProtectionOn, runs: this.listRuns(), now };
+      const status = listReminderStatuses(state, settings, starts).find(
+        (candidate) => candidate.kind === kind,
+      );
+      const observation = { status, pendingCommands, runs: this.listRuns(), now, gapMs };
       this.updateReminder(kind, rule(reminder, observation));
     }
   }

@@ -116,6 +116,18 @@ describe('observation', () => {
     expect(scenario.listNotifications()).toEqual([]);
   });
 
+  it.each([
+    ['hours after its notification', '19:00', ['19:15']],
+    ['right after its notification', '12:17', []],
+  ])('with the app closed meanwhile, equipment found on %s fires at %s', (_description, time, expected) => {
+    const scenario = startWithJetsOn();
+    scenario.gapMs = Infinity;
+
+    scenario.observeCircuit(time, JETS_ID, true);
+
+    expect(scenario.listFireTimes()).toEqual(expected);
+  });
+
   it('fires for the next run', () => {
     const scenario = startWithJetsOn();
     scenario.observeCircuit('12:20', JETS_ID, false);
@@ -126,8 +138,9 @@ describe('observation', () => {
   });
 
   it('treats equipment that is on after its egg timer has elapsed as a new run', () => {
-    const scenario = startWithJetsOn();
+    const scenario = new ReminderScenario({ spaJets: 15 });
     scenario.state = updateCircuit(scenario.state, JETS_ID, { eggTimerMinutes: 30 });
+    scenario.observeCircuit('12:00', JETS_ID, true);
 
     scenario.observeCircuit('15:00', JETS_ID, true);
 

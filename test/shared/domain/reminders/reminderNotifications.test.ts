@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '@shared/domain/schedules/schedule';
 import { createExactOffset } from '@shared/domain/time/clockOffset';
-import { JETS_ID, SPA_ID } from '../stateExamples';
+import { JETS_ID, SPA_ID, updateCircuit } from '../stateExamples';
 import { ReminderScenario } from './ReminderScenario';
 
 const SATURDAY = '2027-06-12';
@@ -202,6 +202,74 @@ describe('a run in progress', () => {
     scenario.observe();
 
     expect(scenario.listFireTimes()).toEqual(['20:30']);
+  });
+});
+
+describe('a known stop', () => {
+  function startWithEggTimer(delayMinutes, eggTimerMinutes) {
+    const scenario = new ReminderScenario({ spaJets: delayMinutes });
+    scenario.state = updateCircuit(scenario.state, JETS_ID, { eggTimerMinutes });
+    return scenario;
+  }
+
+  it.each([
+    [15, ['18:15']],
+    [30, []],
+    [60, []],
+  ])('with a 30-minute egg timer, a delay of %i fires at %j', (delayMinutes, expected) => {
+    const scenario = startWithEggTimer(delayMinutes, 30);
+
+    scenario.observeCircuit('18:00', JETS_ID, true);
+
+    expect(scenario.listFireTimes()).toEqual(expected);
+  });
+
+  it('counts the egg timer from a start that the app saw before the reminder was armed', () => {
+    const scenario = startWithEggTimer(15, 30);
+    scenario.starts = { [JETS_ID]: Date.parse('2027-06-11T18:00Z') };
+
+    scenario.observeCircuit('18:20', JETS_ID, true);
+
+    expect(scenario.listFireTimes()).toEqual([]);
+  });
+
+  it('is the end of a schedule that begins during a manual run', () => {
+    const scenario = startWithJetsSchedule(60, '18:30');
+
+    scenario.observeCircuit('17:45', JETS_ID, true);
+
+    expect(scenario.listFireTimes()).toEqual([]);
+  });
+
+  it('leaves the notification of a scheduled run that starts after it', () => {
+    const scenario = startWithEggTimer(60, 15);
+    scenario.addSchedule(JETS_ID, '18:00', '20:00');
+
+    scenario.observeCircuit('17:30', JETS_ID, true);
+
+    expect(scenario.listFireTimes()).toEqual(['19:00']);
+  });
+
+  it.each([
+    ['a schedule runs the circuit', (scenario) => scenario.addSchedule(JETS_ID, '18:00', '20:00')],
+    ['freeze protection is on', (scenario) => (scenario.state.isFreezeProtectionOn = true)],
+  ])('is not the end of the egg timer when %s', (_description, change) => {
+    const scenario = startWithEggTimer(60, 30);
+    scenario.observeCircuit('18:00', JETS_ID, true);
+
+    change(scenario);
+
+    expect(scenario.listFireTimes()).toEqual(['19:00']);
+  });
+
+  it('is not the end of an egg timer that was shortened during the run', () => {
+    const scenario = startWithEggTimer(60, 720);
+    scenario.observeCircuit('18:00', JETS_ID, true);
+
+    scenario.state = updateCircuit(scenario.state, JETS_ID, { eggTimerMinutes: 30 });
+    scenario.observe();
+
+    expect(scenario.listFireTimes()).toEqual(['19:00']);
   });
 });
 
