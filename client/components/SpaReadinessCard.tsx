@@ -15,6 +15,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from './AppText';
+import { EggTimerRow } from './EggTimerRow';
 import { ProgressBar } from './ProgressBar';
 import { StatusCard } from './StatusCard';
 
@@ -22,6 +23,8 @@ interface SpaReadinessCardProps {
   spa: Spa;
   spaMode: NamedControl;
   controllerUnit: TemperatureUnit;
+  /** Offers a longer egg timer in the card, on a screen that has no row for it. */
+  hasTimerPicker?: boolean;
   onPress?(): void;
 }
 
@@ -30,6 +33,7 @@ export function SpaReadinessCard({
   spa,
   spaMode,
   controllerUnit,
+  hasTimerPicker,
   onPress,
 }: SpaReadinessCardProps): ReactElement {
   const t = useTranslate();
@@ -78,6 +82,9 @@ export function SpaReadinessCard({
           {text}
         </AppText>
       ))}
+      {hasTimerPicker && earlyStop?.cause === 'eggTimer' ? (
+        <EggTimerRow circuitId={spa.circuitId} icon="material:timer-outline" tone="heat" />
+      ) : null}
     </StatusCard>
   );
 }

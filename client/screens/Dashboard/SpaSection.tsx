@@ -56,6 +56,7 @@ export function SpaSection({ state, spa, spaMode }: SpaSectionProps): ReactEleme
       {isReachable && isSpaOn && (
         <>
           <SpaReadinessCard
+            hasTimerPicker
             spa={spa}
             spaMode={spaMode}
             controllerUnit={state.controllerUnits}

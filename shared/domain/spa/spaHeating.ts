@@ -5,6 +5,7 @@ import { PIPE_FLUSH_MS, type BodyWater } from '../water/waterReadings';
 import {
   extendRun,
   getAverageRate,
+  getDegreeMs,
   hasStalled,
   heatingRunSchema,
   startRun,
@@ -126,11 +127,28 @@ function recordProgress(
   const isHeatAwaited = heatMode !== 'off' && heatSource === null;
   return {
     ...session,
-    lowestTemp: Math.min(currentTemp, session.lowestTemp ?? currentTemp),
+    lowestTemp: Math.min(
+      currentTemp,
+      session.lowestTemp ?? extrapolateStartTemp(session, spa, rates, observation),
+    ),
     reachedTarget: null,
     heatAwaitedSince: isHeatAwaited ? (session.heatAwaitedSince ?? observation.now) : null,
     run: heatSource && recordSample(run, { ...spa, heatSource }, rates, observation),
   };
+}
+
+/** With the phone locked at the start, the first reading comes well into the warm-up. */
+function extrapolateStartTemp(
+  session: SpaSession,
+  { currentTemp, heatSource }: MeasuredSpa,
+  rates: SpaHeating['rates'],
+  { state, now }: StateObservation,
+): number {
+  const rate = heatSource && rates[heatSource];
+  if (!rate || !session.isStartSeen || session.reachedTarget !== null) {
+    return currentTemp;
+  }
+  return currentTemp - Math.floor((now - session.startedAt) / getDegreeMs(rate, state.controllerUnits));
 }
 
 /** Water that has reached the target stays at it while the thermostat cycles. */

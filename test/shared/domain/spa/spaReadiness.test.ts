@@ -132,6 +132,13 @@ it('reports no stall when the water has risen to the stale reading of a short lo
   expect(spa.pollAfterGap(20).phase).toBe('warming');
 });
 
+it('counts the progress from the start when the first reading comes halfway', () => {
+  const spa = new ObservedSpa({ heater: 30 });
+  spa.pollFor(0.1);
+
+  expect(spa.pollAfterGap(22, 30).progress).toBe(0.5);
+});
+
 it('keeps its time on a look three hours into a solar warm-up', () => {
   const spa = new ObservedSpa({ solar: 4 });
   spa.spa.heatSource = 'solar';
