@@ -5,12 +5,16 @@ import { advanceTimers } from '../support/renderApp';
 
 /** Returns everything that a write can change, by the keys that `changes` uses. */
 export function readControllerValues({ panel }) {
-  const { circuits, bodies, schedules } = panel.getEquipment();
+  const { circuits, bodies, schedules, chlorinator, pumpPresets } = panel.getEquipment();
   return Object.fromEntries([
     ...circuits.map(({ id, isOn }) => [`isOn ${id}`, isOn]),
     ...circuits.map(({ id, eggTimerMinutes }) => [`eggTimer ${id}`, eggTimerMinutes]),
     ...bodies.map(({ kind, targetTemp }) => [`target ${kind}`, targetTemp]),
     ...bodies.map(({ kind, heatMode }) => [`heatMode ${kind}`, heatMode]),
+    ['output pool', chlorinator.poolOutputPercent],
+    ['output spa', chlorinator.spaOutputPercent],
+    ['isSuperChlorinating', chlorinator.superChlorinationEndsAtMs > Date.now()],
+    ...pumpPresets[0].map(({ value }, presetIndex) => [`preset ${presetIndex}`, value]),
     ['schedules', schedules.map(({ circuitId, startMinute }) => `${circuitId} at ${startMinute}`).join()],
   ]);
 }
@@ -32,7 +36,7 @@ const SPA_END_CHANGES = [
 ];
 
 /**
- * Every action of several writes.
+ * Every action of several writes, and each write that no status confirms.
  * - `arrange(app)` runs on the connected app, and `start(services, idOffset)` is the tap.
  * - `changes` lists what the owner asks for, in the order of the writes. `report` matches the text that names a
  *   change that did not happen.
@@ -93,5 +97,26 @@ export const ACTIONS = [
         report: /save the schedule|these settings/,
       },
     ],
+  },
+  {
+    name: 'A chlorinator output',
+    start: ({ equipment }) => equipment.changeChlorinator({ poolOutputPercent: 65 }),
+    changes: [{ key: 'output pool', value: 65, report: /chlorinator/i }],
+  },
+  {
+    name: 'Super-chlorination',
+    start: ({ equipment }) => equipment.changeChlorinator({ superChlorinationHours: 8 }),
+    changes: [{ key: 'isSuperChlorinating', value: true, report: /chlorinator/i }],
+  },
+  {
+    name: 'A pump speed',
+    start: ({ equipment }) =>
+      equipment.setPumpSpeed({
+        pumpNumber: 1,
+        preset: { presetIndex: 0, circuitId: CIRCUIT.pool, value: 2350, unit: 'rpm' },
+        value: 2000,
+      }),
+    writeCounts: { njsPC: 0 },
+    changes: [{ key: 'preset 0', value: 2000, report: /pump speed for Pool circulation/i }],
   },
 ];
