@@ -21,7 +21,7 @@ test('History', async ({ page, openConnectedApp, saveScreenshots }) => {
   await page.getByRole('textbox').fill('$4.50');
   await pressButton(page, 'Save');
   await pressButton(page, 'Previous week');
-  await expect(page.getByText(/^About /)).toBeVisible();
+  await expect(page.getByText(/^About \$/)).toBeVisible();
   await saveScreenshots('history-week', { variants: ALL_VARIANTS, isFullHeight: true });
 
   await page.getByText('Day', { exact: true }).click();

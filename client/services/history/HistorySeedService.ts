@@ -38,25 +38,21 @@ export class HistorySeedService {
     ) {
       return;
     }
+    const { state } = stores.stateCache.getState();
+    const hasSpa = state !== null && findSpa(state) !== null;
     const isEnough = (days: HistoryDay[]): boolean =>
-      (!this.needsWarmUps() || (summarizeWarmUps(days)?.count ?? 0) >= SUFFICIENT_WARM_UP_COUNT) &&
+      (!hasSpa || (summarizeWarmUps(days)?.count ?? 0) >= SUFFICIENT_WARM_UP_COUNT) &&
       this.listIdleReadings().every(({ kind }) => days.some((day) => day.runs[kind].length > 0));
     const endMs = loader.getTodayEndMs();
     const days = await loader
       .loadBackward({ startMs: endMs - MAX_SEARCH_MS, endMs }, isEnough)
       .catch(() => []);
 
-    const pastWarmUps = this.needsWarmUps() && summarizeWarmUps(days);
+    const pastWarmUps = hasSpa && summarizeWarmUps(days);
     if (pastWarmUps) {
       spaReadiness.seedFromHistory(pastWarmUps);
     }
     this.dateReadings(days);
-  }
-
-  private needsWarmUps(): boolean {
-    const { stateCache, spaHeating } = this.context.stores;
-    const { state } = stateCache.getState();
-    return state !== null && findSpa(state) !== null && spaHeating.getState().usualStartTempF === null;
   }
 
   /** A reading that has a time counts too: the body may have run again, unseen, and ended at the same temperature. */

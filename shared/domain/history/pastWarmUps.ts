@@ -1,6 +1,7 @@
 import type { PastWarmUps } from '../spa/spaHeating';
 import { clipIntervals, isOverlapping } from '../time/timeInterval';
 import { HOUR_MS, MINUTE_MS } from '../time/timeUnits';
+import { PIPE_FLUSH_MS } from '../water/waterReadings';
 import { groupSamples, type SampleGroup } from './groupSamples';
 import type { HistoryDay } from './history';
 import { listRuns, listSamples } from './temperatureSeries';
@@ -8,8 +9,6 @@ import { listRuns, listSamples } from './temperatureSeries';
 /** Older warm-ups are from another season. */
 const RECENT_WARM_UP_COUNT = 5;
 
-/** The sensor reads the pipes, and the heater ignites, in this time after a start. */
-const START_LAG_MS = 2 * MINUTE_MS;
 /** A smaller rise is a heater cycle that holds the target. */
 const MIN_RISE_F = 4;
 const MIN_RISE_MS = 2 * MINUTE_MS;
@@ -25,10 +24,6 @@ export interface WarmUpSummary extends PastWarmUps {
 export function summarizeWarmUps(days: HistoryDay[]): WarmUpSummary | null {
   const samples = listSamples(days, 'spa', 'F');
   const spaRuns = listRuns(days, 'spa');
-  const coldRuns = spaRuns.filter(
-    (run, index) => run.startMs - (spaRuns[index - 1]?.endMs ?? -Infinity) >= MIN_IDLE_MS,
-  );
-  const usualStartTempF = getRecentMedian(groupSamples(samples, coldRuns).flatMap(listStartTemp));
   const heaterRuns = listRuns(days, 'heater');
   const solarRuns = listRuns(days, 'solar').filter(
     (run) => !heaterRuns.some((other) => isOverlapping(run, other)),
@@ -41,21 +36,34 @@ export function summarizeWarmUps(days: HistoryDay[]): WarmUpSummary | null {
     const heatingIntervals = spaRuns.flatMap((spaRun) => clipIntervals(sourceRuns, spaRun));
     const rates = groupSamples(samples, heatingIntervals).flatMap(listRate);
     const rateFPerHour = getRecentMedian(rates);
-    if (rateFPerHour !== null && usualStartTempF !== null) {
-      return { source, rateFPerHour, usualStartTempF, count: rates.length };
+    if (rateFPerHour !== null) {
+      return { source, rateFPerHour, usualStartTempF: findUsualStartTempF(days), count: rates.length };
     }
   }
   return null;
 }
 
-/** The first sample can repeat the previous run's temperature, so the lowest of the first two counts. */
-function listStartTemp({ samples }: SampleGroup): number[] {
-  return samples.length > 0 ? [Math.min(...samples.slice(0, 2).map(({ temp }) => temp))] : [];
+/** The pool follows the season, so each past start is moved by as much as the pool has changed since. */
+function findUsualStartTempF(days: HistoryDay[]): number | null {
+  const poolSamples = listSamples(days, 'pool', 'F');
+  const findPoolTemp = (timeMs: number): number | undefined =>
+    poolSamples.filter((sample) => sample.timeMs <= timeMs).at(-1)?.temp;
+  const coldRuns = groupSamples(listSamples(days, 'spa', 'F'), listRuns(days, 'spa'))
+    .filter(({ samples }) => samples.length > 0)
+    .filter((run, index, runs) => run.startMs - (runs[index - 1]?.endMs ?? -Infinity) >= MIN_IDLE_MS);
+  const latestPoolTemp = poolSamples.at(-1)?.temp ?? 0;
+  return getRecentMedian(
+    coldRuns.map(({ startMs, samples }) => {
+      // The first sample can repeat the previous run's temperature.
+      const startTemp = Math.min(...samples.slice(0, 2).map(({ temp }) => temp));
+      return startTemp + latestPoolTemp - (findPoolTemp(startMs) ?? latestPoolTemp);
+    }),
+  );
 }
 
 /** Measures from the first settled sample to the first at the highest temperature. Empty without a rise. */
 function listRate({ startMs, samples }: SampleGroup): number[] {
-  const [first, ...laterSamples] = samples.filter(({ timeMs }) => timeMs >= startMs + START_LAG_MS);
+  const [first, ...laterSamples] = samples.filter(({ timeMs }) => timeMs >= startMs + PIPE_FLUSH_MS);
   if (!first) {
     return [];
   }

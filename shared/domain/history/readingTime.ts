@@ -1,5 +1,6 @@
 import type { BodyKind } from '../controllerState';
 import type { TemperatureUnit } from '../temperature';
+import { PIPE_FLUSH_MS } from '../water/waterReadings';
 import type { HistoryDay } from './history';
 import { listRuns, listSamples } from './temperatureSeries';
 
@@ -16,7 +17,10 @@ export function findReadingTimeMs(
   reading: number,
   unit: TemperatureUnit,
 ): number | null {
-  const run = listRuns(days, kind).at(-1);
+  // A shorter run does not bring the body's water to the sensor.
+  const run = listRuns(days, kind)
+    .filter(({ startMs, endMs }) => endMs - startMs >= PIPE_FLUSH_MS)
+    .at(-1);
   const sample = listSamples(days, kind, unit).at(-1);
   if (!run || !sample || run.endMs === days.at(-1)?.endMs) {
     return null;

@@ -40,6 +40,26 @@ it('leaves a restart of a warm spa out of the usual starting temperature', () =>
   expect(summarizeWarmUps(days)?.usualStartTempF).toBe(80);
 });
 
+it('moves the usual starting temperature with the pool', () => {
+  const pool: [string, number][] = [
+    ['06T16:00', 83],
+    ['07T16:00', 86],
+  ];
+  const days = createDays({
+    samples: { spa: RISE, pool },
+    runs: {
+      spa: EVENING,
+      heater: EVENING,
+      pool: [
+        ['06T08:00', '06T17:00'],
+        ['07T08:00', '07T17:00'],
+      ],
+    },
+  });
+
+  expect(summarizeWarmUps(days)?.usualStartTempF).toBe(83);
+});
+
 it('names solar when only that heated the spa', () => {
   expect(
     summarizeWarmUps(createDays({ samples: { spa: RISE }, runs: { spa: EVENING, solar: EVENING } }))?.source,
