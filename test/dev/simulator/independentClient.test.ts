@@ -79,6 +79,23 @@ describe('node-screenlogic', () => {
     expect(await unit.equipment.getEquipmentConfigurationAsync()).toMatchObject({ controllerType: 13 });
   });
 
+  it('sets an egg timer', async () => {
+    await connectUnit();
+
+    await unit.circuits.setCircuitRuntimebyIdAsync(CIRCUIT.spa - 499, 240);
+
+    expect(server.simulator.log.writes).toMatchObject([{ circuitId: CIRCUIT.spa, minutes: 240 }]);
+  });
+
+  it('lists a newly added run-once slot with its own default record', async () => {
+    await connectUnit();
+
+    await unit.schedule.addNewScheduleEventAsync(1);
+
+    const { data } = await unit.schedule.getScheduleDataAsync(1);
+    expect(data.at(-1)).toMatchObject({ startTime: '0800', stopTime: '1100', days: ['Mon'], flags: 1 });
+  });
+
   it('creates a schedule', async () => {
     await connectUnit();
 
