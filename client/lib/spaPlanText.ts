@@ -1,9 +1,11 @@
 import type { SpaPlanRefusal } from '@shared/domain/spa/spaPlanning';
-import { floorToDay } from '@shared/domain/time/timeUnits';
+import { DAY_MS, floorToDay } from '@shared/domain/time/timeUnits';
 import { fromWallClockMs, getWeekdayAt } from '@shared/domain/time/wallClockTime';
 import type { ChangeTextContext } from './changeText';
 import type { Formatters } from './Formatters';
 import type { Translate } from './i18n';
+
+const HALF_DAY_MS = DAY_MS / 2;
 
 export function formatPlanTime(wallClockMs: number, formatters: Formatters): string {
   return formatters.formatWallClockTime(fromWallClockMs(wallClockMs));
@@ -32,4 +34,18 @@ export function describeRefusal(refusal: SpaPlanRefusal, formatters: Formatters,
     default:
       return t(`spaPlan:refusal.${refusal.cause}`);
   }
+}
+
+/** Omits an "AM" or "PM" that both times share, so that they fit on one line below the ready time. */
+export function formatRunTimes(
+  startMs: number,
+  endMs: number,
+  formatters: Formatters,
+): { start: string; end: string } {
+  const isSameHalfDay = Math.floor(startMs / HALF_DAY_MS) === Math.floor(endMs / HALF_DAY_MS);
+  const formatTime = (wallClockMs: number): string => {
+    const time = formatPlanTime(wallClockMs, formatters);
+    return isSameHalfDay ? time.replace(/\D+$/, '') : time;
+  };
+  return { start: formatTime(startMs), end: formatTime(endMs) };
 }

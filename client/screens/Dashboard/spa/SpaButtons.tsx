@@ -43,9 +43,9 @@ export function WarmUpButton({ subtitle, ...action }: ButtonAction & { subtitle?
 }
 
 export function LaterButton(action: ButtonAction): ReactElement {
-  const { foreground, background } = useTheme().tones.heat;
+  const { foreground, activeSurface } = useTheme().tones.heat;
   return (
-    <SpringPressable {...getActionProps(action)} style={[styles.later, { backgroundColor: background }]}>
+    <SpringPressable {...getActionProps(action)} style={[styles.later, { backgroundColor: activeSurface }]}>
       <Icon name="clock" color={foreground} />
       <AppText variant="captionStrong" tone="heat">
         {action.title}

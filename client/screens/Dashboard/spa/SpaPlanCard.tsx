@@ -1,12 +1,12 @@
+import { Banner } from '@/components/Banner';
 import { StatusCard, type StatusCardContent } from '@/components/StatusCard';
 import { useCanControl } from '@/hooks/useConnection';
 import { useControllerTime } from '@/hooks/useControllerTime';
 import { useEggTimer } from '@/hooks/useEggTimer';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslate } from '@/hooks/useTranslate';
-import { formatPlanMoment, formatPlanTime } from '@/lib/spaPlanText';
+import { formatPlanMoment, formatPlanTime, formatRunTimes } from '@/lib/spaPlanText';
 import { getDurationMinutes } from '@shared/domain/schedules/scheduleRuns';
 import type { SpaPlan, SpaPlanStatus } from '@shared/domain/spa/spaPlan';
 import { getPlanEndMs } from '@shared/domain/spa/spaPlanning';
@@ -14,6 +14,9 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 const PLAN_ICON = 'material:calendar-clock';
+const WARNING = { icon: 'alert-triangle', tone: 'danger' } as const;
+
+type RunContent = Omit<StatusCardContent, 'title'>;
 
 interface SpaPlanCardProps {
   plan: SpaPlan;
@@ -23,58 +26,63 @@ interface SpaPlanCardProps {
 /** Shows what is known about the plan until its start, and cancels it. */
 export function SpaPlanCard({ plan, status }: SpaPlanCardProps): ReactElement | null {
   const t = useTranslate();
+  const formatters = useFormatters();
   const { spaPlan, stores } = useServices();
   const canControl = useCanControl();
   const controllerMs = useControllerTime();
   const { isDeleting } = useStore(stores.spaPlanActivity);
-  const content = usePlanContent(plan, status);
-  const isHidden = status === 'started' || (isDeleting && controllerMs >= plan.startMs);
-  useAnnouncement(isHidden || status === 'planned' ? null : content.title);
-  if (isHidden) {
+  const runContent = useRunContent(plan);
+  if (status === 'started' || (isDeleting && controllerMs >= plan.startMs)) {
     return null;
   }
-  const cancelAction = {
-    title: t('actions.cancel'),
-    'aria-label': t('spaPlan:card.cancel'),
-    isLoading: isDeleting,
-    // A pending plan would be completed by the next connection, so it can be cancelled without one.
-    isDisabled: !canControl && status !== 'pending',
-    onPress: () => void spaPlan.cancelPlan(),
-  };
-  const closeAction = { title: t('actions.close'), onPress: () => spaPlan.dismissPlan() };
-  return <StatusCard {...content} action={status === 'missing' ? closeAction : cancelAction} />;
+  const momentMs = status === 'discarded' ? plan.startMs : plan.readyMs;
+  const when = formatPlanMoment(momentMs, { controllerMs, formatters, t });
+  const title = t(`spaPlan:card.${status}`, { when });
+  if (status === 'missing') {
+    return (
+      <Banner
+        isAnnounced
+        tone="danger"
+        icon="alert-circle"
+        title={title}
+        message={t('spaPlan:card.missingDetail', { when })}
+        action={{ title: t('actions.close'), onPress: () => spaPlan.dismissPlan() }}
+      />
+    );
+  }
+  const content: RunContent =
+    status === 'planned'
+      ? runContent
+      : { icon: PLAN_ICON, tone: 'neutral', subtitle: t(`spaPlan:card.${status}Detail`, { when }) };
+  return (
+    <StatusCard
+      title={title}
+      {...content}
+      action={{
+        title: t('actions.cancel'),
+        'aria-label': t('spaPlan:card.cancel'),
+        isLoading: isDeleting,
+        // The next connection would complete a pending plan, so that one can be cancelled offline.
+        isDisabled: !canControl && status !== 'pending',
+        onPress: () => void spaPlan.cancelPlan(),
+      }}
+    />
+  );
 }
 
-function usePlanContent(plan: SpaPlan, status: SpaPlanStatus): StatusCardContent {
+/** The spa's present egg timer ends the run, and someone may have changed it since the plan was made. */
+function useRunContent({ definition, startMs, readyMs }: SpaPlan): RunContent {
   const t = useTranslate();
   const formatters = useFormatters();
   const { clock } = useServices();
-  const controllerMs = useControllerTime();
-  const eggTimer = useEggTimer(plan.definition.circuitId) ?? getDurationMinutes(plan.definition);
-  const formatMoment = (wallClockMs: number): string =>
-    formatPlanMoment(wallClockMs, { controllerMs, formatters, t });
-  const when = formatMoment(status === 'discarded' ? plan.startMs : plan.readyMs);
-  if (status !== 'planned' && status !== 'started') {
-    return {
-      icon: status === 'missing' ? 'alert-triangle' : PLAN_ICON,
-      tone: status === 'missing' ? 'danger' : 'neutral',
-      title: t(`spaPlan:card.${status}`),
-      subtitle: t(`spaPlan:card.${status}Detail`, { when }),
-    };
-  }
-  const title = t('spaPlan:card.planned', { when });
-  const start = formatPlanTime(plan.startMs, formatters);
-  const endMs = getPlanEndMs(plan.startMs, eggTimer, clock.getOffset());
+  const eggTimer = useEggTimer(definition.circuitId) ?? getDurationMinutes(definition);
+  const endMs = getPlanEndMs(startMs, eggTimer, clock.getOffset());
   if (endMs === null) {
-    return {
-      icon: 'alert-triangle',
-      tone: 'danger',
-      title,
-      subtitle: t('spaPlan:card.endlessTimer', { start }),
-    };
+    const start = formatPlanTime(startMs, formatters);
+    return { ...WARNING, subtitle: t('spaPlan:card.endlessTimer', { start }) };
   }
-  const times = { start, end: formatPlanTime(endMs, formatters) };
-  return endMs <= plan.readyMs
-    ? { icon: 'alert-triangle', tone: 'danger', title, subtitle: t('spaPlan:card.timerTooShort', times) }
-    : { icon: PLAN_ICON, tone: 'heat', title, subtitle: t('spaPlan:card.times', times) };
+  const times = formatRunTimes(startMs, endMs, formatters);
+  return endMs <= readyMs
+    ? { ...WARNING, subtitle: t('spaPlan:card.timerTooShort', times) }
+    : { icon: PLAN_ICON, tone: 'heat', subtitle: t('spaPlan:card.times', times) };
 }
