@@ -71,6 +71,13 @@ export function describeWrite(write: Write, context: WriteTextContext): WriteTex
         unchanged: t('equipment:preset.unchanged', { name }),
       };
     }
+    case 'setClock':
+      return {
+        name: t('routes.Clock'),
+        confirmed: t('clock:manual.success'),
+        unchanged: t('writes:clock.unchanged'),
+        failureTitle: t('writes:clock.failed'),
+      };
     case 'createSchedule':
       return {
         ...describeScheduleWrite('save', write.definition.circuitId, context),

@@ -82,7 +82,7 @@ export function createServices(platform: Platform): Services {
   });
   const circuitSettings = new CircuitSettingsService(context);
   const schedules = new ScheduleService(context, controller, writeTracker);
-  const clock = new ClockService(context, controller);
+  const clock = new ClockService(context, controller, writeTracker);
   const permission = new NotificationPermissionMonitor(context);
   const reminders = new ReminderService(context, { controller, locale, permission, clock });
   const water = new WaterService(stores);

@@ -30,16 +30,8 @@ export const CLOCK_STORE: PersistedStoreDefinition<ClockState> = {
   },
 };
 
-/** 'sync' is an automatic correction, and 'set' one by hand. */
-export type ClockOperation = 'read' | 'sync' | 'set';
-
-interface ClockActivity {
-  isWriting: boolean;
-  /** Null when the latest operation succeeded. 'notConfirmed' is a write that may have taken effect. */
-  failure: { operation: ClockOperation; errorCode: ControllerErrorCode } | null;
-}
-
-export const CLOCK_ACTIVITY_STORE: StoreDefinition<ClockActivity> = {
+/** `errorCode` is null unless the latest read failed. */
+export const CLOCK_ACTIVITY_STORE: StoreDefinition<{ errorCode: ControllerErrorCode | null }> = {
   scope: 'adapter',
-  initialState: { isWriting: false, failure: null },
+  initialState: { errorCode: null },
 };

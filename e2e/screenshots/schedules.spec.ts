@@ -33,7 +33,7 @@ test('list and editor', async ({ page, simulator, openConnectedApp, saveScreensh
   await pressButton(page, 'Save');
   await saveScreenshots('schedule-editor-saving', TRANSIENT_STATE);
 
-  await expect(page.getByText(/Your changes are still here/)).toBeVisible({ timeout: 40_000 });
+  await expect(page.getByText("Controller didn't confirm")).toBeVisible({ timeout: 40_000 });
   await saveScreenshots('schedule-editor-failed');
 });
 

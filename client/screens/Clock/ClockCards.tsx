@@ -20,7 +20,7 @@ export function ClockCards(): ReactElement {
   const t = useTranslate();
   const { stores } = useServices();
   const isMeasured = useStore(stores.clock, ({ offset }) => offset !== null);
-  const hasFailed = useStore(stores.clockActivity, ({ failure }) => failure !== null);
+  const hasFailed = useStore(stores.clockActivity, ({ errorCode }) => errorCode !== null);
   const isUnreachable = useIsUnreachable();
   const controllerTime = fromWallClockMs(useControllerTime());
   const { timeZone } = useStore(stores.locale).device;

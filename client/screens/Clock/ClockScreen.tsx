@@ -43,7 +43,7 @@ export function ClockScreen(): ReactElement {
           message={drift.message}
         />
       )}
-      <FailureBanner operations={['read', 'sync']} />
+      <FailureBanner />
       {isOtherZone || isSyncWaiting || isZoneUnknown ? <TimeZoneQuestion /> : <TimeZoneBanner />}
       <TimeZoneSection />
       {isSetByAdapter && <Banner tone="neutral" icon="info" message={t('clock:adapter.setsClock')} />}

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useCanControl } from '@/hooks/useConnection';
 import { useCurrentMinute } from '@/hooks/useControllerTime';
+import { usePendingWrite } from '@/hooks/usePendingWrite';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { showToast } from '@/lib/toast';
@@ -13,7 +14,6 @@ import { getSyncTime, isSettableYear, MAX_CLOCK_YEAR, MIN_CLOCK_YEAR } from '@sh
 import type { WallClockTime } from '@shared/domain/time/wallClockTime';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { FailureBanner } from './FailureBanner';
 import { useCorrectionConfirmation } from './useCorrectionConfirmation';
 
 export function ManualClockSection(): ReactElement {
@@ -21,7 +21,7 @@ export function ManualClockSection(): ReactElement {
   const canControl = useCanControl();
   const nowMs = useCurrentMinute();
   const { clock, stores } = useServices();
-  const isWriting = useStore(stores.clockActivity, (activity) => activity.isWriting);
+  const isWriting = usePendingWrite('setClock') !== undefined;
   const { timeZone } = useStore(stores.clock).offset ?? clock.getOffset();
   const confirmCorrection = useCorrectionConfirmation();
   const [isApplying, setIsApplying] = useState(false);
@@ -71,7 +71,6 @@ export function ManualClockSection(): ReactElement {
           message={t('clock:manual.invalidYear', { min: MIN_CLOCK_YEAR, max: MAX_CLOCK_YEAR })}
         />
       )}
-      <FailureBanner operations={['set']} />
       <Button
         title={t('clock:manual.apply')}
         onPress={() => void applyTime()}

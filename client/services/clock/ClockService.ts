@@ -1,13 +1,14 @@
 import type { ServiceContext } from '@/services/ServiceContext';
-import type { ClockOperation } from '@/stores/clockStore';
+import type { WriteTracker } from '@/services/writes/WriteTracker';
 import { updateConfig } from '@/stores/configStore';
 import type { Stores } from '@/stores/createStores';
+import { isInProgress } from '@/stores/writesStore';
 import { getElapsedMs } from '@shared/async/timeout';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import { toControllerError } from '@shared/controller/ControllerError';
 import { setClock } from '@shared/controller/operations/setClock';
 import { VerifiedOperation } from '@shared/controller/operations/VerifiedOperation';
-import { assertConfirmed, toWriteResult, type WriteResult } from '@shared/controller/writeResult';
+import { toWriteResult } from '@shared/controller/writeResult';
 import {
   changeOffsetZone,
   createExactOffset,
@@ -17,12 +18,17 @@ import {
 } from '@shared/domain/time/clockOffset';
 import { getSyncTime, shouldSyncClock } from '@shared/domain/time/clockSync';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
-import { isValidClock, type ControllerClock, type WallClockTime } from '@shared/domain/time/wallClockTime';
+import {
+  isValidClock,
+  toWallClockMs,
+  type ControllerClock,
+  type WallClockTime,
+} from '@shared/domain/time/wallClockTime';
 
 /** No adapter reports that the clock was set at the panel. */
 const CHECK_INTERVAL_MS = MINUTE_MS;
 
-/** Measures the controller's clock, and corrects or sets it. `clockActivity` reports each failure. */
+/** Measures the controller's clock, and corrects or sets it. `clockActivity` reports a failed read. */
 export class ClockService {
   private readonly stores: Stores;
   private lastReadAt = 0;
@@ -30,6 +36,7 @@ export class ClockService {
   constructor(
     private readonly context: ServiceContext,
     private readonly controller: ControllerConnection,
+    private readonly writeTracker: WriteTracker,
   ) {
     this.stores = context.stores;
   }
@@ -49,18 +56,22 @@ export class ClockService {
     const { autoSync, offset, isZoneConfirmed } = this.stores.clock.getState();
     // The device's zone stands in for an unknown one only in what is displayed.
     const timeZone = this.stores.config.getState().config?.timeZone;
-    const canSync = autoSync && !clock.isSetByAdapter && !this.stores.clockActivity.getState().isWriting;
+    const canSync =
+      autoSync && !clock.isSetByAdapter && !isInProgress(this.stores.writes.getState().records.setClock);
     if (timeZone && canSync && shouldSyncClock(offset?.driftMs ?? null, isZoneConfirmed)) {
-      const { outcome } = await this.writeClock('sync', () => getSyncTime(Date.now(), timeZone));
+      const { outcome } = await toWriteResult(this.writeClock(() => getSyncTime(Date.now(), timeZone)));
       if (outcome === 'confirmed') {
         this.stores.clock.setState({ lastSyncedAt: Date.now() });
       }
     }
   }
 
-  /** Follows a change made at the panel, and corrects nothing. Reads at most once in CHECK_INTERVAL_MS. */
+  /** Follows a change made at the panel, and corrects nothing. Reads once in CHECK_INTERVAL_MS, or to settle a write. */
   async checkForChange(): Promise<void> {
-    if (getElapsedMs(this.lastReadAt) < CHECK_INTERVAL_MS) {
+    if (
+      getElapsedMs(this.lastReadAt) < CHECK_INTERVAL_MS &&
+      !this.writeTracker.needsReading('clockOffsetMs')
+    ) {
       return;
     }
     const clock = await this.readClock();
@@ -77,8 +88,8 @@ export class ClockService {
   }
 
   /** Resolves when the controller shows `time`. Rejects with a ControllerError. */
-  async setTime(time: WallClockTime): Promise<void> {
-    assertConfirmed(await this.writeClock('set', () => time));
+  setTime(time: WallClockTime): Promise<void> {
+    return this.writeClock(() => time);
   }
 
   /** Records the owner's word that the pool is in `timeZone`. With auto sync on, this moves the controller's clock. */
@@ -95,36 +106,33 @@ export class ClockService {
   private async readClock(): Promise<ControllerClock | null> {
     this.lastReadAt = Date.now();
     try {
-      return await new VerifiedOperation(this.controller).read((reader) => reader.readClock());
+      const clock = await new VerifiedOperation(this.controller).read((reader) => reader.readClock());
+      // An impossible date matches no written time.
+      const clockOffsetMs = isValidClock(clock) ? toWallClockMs(clock.time) - Date.now() : Infinity;
+      this.writeTracker.handleReading({ clockOffsetMs });
+      return clock;
     } catch (error) {
       // The connection store reports a connection that has dropped or is not ready.
       if (this.controller.isReady()) {
         const errorCode = toControllerError(error, 'protocolError').code;
-        this.stores.clockActivity.setState({ failure: { operation: 'read', errorCode } });
+        this.stores.clockActivity.setState({ errorCode });
       }
       return null;
     }
   }
 
-  private async writeClock(operation: ClockOperation, getTime: () => WallClockTime): Promise<WriteResult> {
-    const { clockActivity } = this.stores;
-    clockActivity.setState({ isWriting: true, failure: null });
-    const result = await toWriteResult(
-      setClock(this.controller, getTime).then((clock) => this.recordClock(clock)),
+  private writeClock(getTime: () => WallClockTime): Promise<void> {
+    const offsetMs = toWallClockMs({ ...getTime(), second: 0 }) - Date.now();
+    return this.writeTracker.trackOperation({ type: 'setClock', offsetMs }, async () =>
+      this.recordClock(await setClock(this.controller, getTime)),
     );
-    clockActivity.setState({ isWriting: false });
-    if (result.outcome !== 'confirmed') {
-      const errorCode = result.outcome === 'unconfirmed' ? 'notConfirmed' : result.error.code;
-      clockActivity.setState({ failure: { operation, errorCode } });
-    }
-    return result;
   }
 
   private recordClock(clock: ControllerClock): void {
     const offset = isValidClock(clock) ? measureClockOffset(clock, Date.now(), this.getPoolTimeZone()) : null;
     this.stores.clock.setState({ offset, isSetByAdapter: clock.isSetByAdapter });
     this.stores.clockActivity.setState({
-      failure: offset ? null : { operation: 'read', errorCode: 'clockNotSet' },
+      errorCode: offset ? null : 'clockNotSet',
     });
   }
 

@@ -8,6 +8,7 @@ import type { EquipmentReadings } from '../equipment/equipmentReadings';
 import { isPumpSpeedApplied } from '../equipment/pump';
 import { scheduleDefinitionSchema, scheduleSchema, type ScheduleList } from '../schedules/schedule';
 import { findSchedule, hasDefinition, isDefinitionApplied } from '../schedules/scheduleComparison';
+import { MINUTE_MS } from '../time/timeUnits';
 import { isCommand } from './action';
 import { getOperationKey, operationRequestSchema } from './operationRequest';
 
@@ -22,8 +23,16 @@ const scheduleWriteSchema = z.discriminatedUnion('type', [
 ]);
 export type ScheduleWrite = z.infer<typeof scheduleWriteSchema>;
 
+/** `offsetMs` is the requested wall-clock time minus the epoch time of the request. */
+const clockWriteSchema = z.object({ type: z.literal('setClock'), offsetMs: z.number() });
+
 /** Any change that the owner can request. */
-export const writeSchema = z.union([commandSchema, operationRequestSchema, scheduleWriteSchema]);
+export const writeSchema = z.union([
+  commandSchema,
+  operationRequestSchema,
+  scheduleWriteSchema,
+  clockWriteSchema,
+]);
 export type Write = z.infer<typeof writeSchema>;
 
 /** What one read of the controller has returned. */
@@ -31,6 +40,8 @@ export interface Reading {
   state?: ControllerState;
   scheduleList?: ScheduleList;
   equipment?: EquipmentReadings;
+  /** The controller's wall-clock time minus the epoch time of the read. */
+  clockOffsetMs?: number;
 }
 
 /** Writes with the same key change the same value, so only the latest one matters. */
@@ -41,6 +52,8 @@ export function getWriteKey(write: Write): string {
     case 'updateSchedule':
     case 'deleteSchedule':
       return getScheduleKey(write.record.controllerScheduleId);
+    case 'setClock':
+      return write.type;
     default:
       return isCommand(write) ? getCommandKey(write) : getOperationKey(write);
   }
@@ -62,6 +75,8 @@ export function getReadingField(write: Write): keyof Reading | null {
     case 'setChlorinator':
     case 'setPumpSpeed':
       return 'equipment';
+    case 'setClock':
+      return 'clockOffsetMs';
     case 'startLightShow':
       return null;
     case 'setEggTimer':
@@ -74,7 +89,7 @@ export function getReadingField(write: Write): keyof Reading | null {
 
 /** Returns whether the controller holds the value of `write`, or undefined when `reading` does not tell. */
 export function isWriteApplied(write: Write, reading: Reading): boolean | undefined {
-  const { state, scheduleList, equipment } = reading;
+  const { state, scheduleList, equipment, clockOffsetMs } = reading;
   switch (write.type) {
     case 'setCircuit':
     case 'setTarget':
@@ -93,6 +108,9 @@ export function isWriteApplied(write: Write, reading: Reading): boolean | undefi
         : undefined;
     case 'setPumpSpeed':
       return equipment && isPumpSpeedApplied(write.change, equipment.pumps);
+    case 'setClock':
+      // A controller may keep its running seconds when it takes the new minute.
+      return clockOffsetMs === undefined ? undefined : Math.abs(clockOffsetMs - write.offsetMs) < MINUTE_MS;
     case 'createSchedule':
       return scheduleList?.schedules.some((record) => isDefinitionApplied(record, write.definition, null));
     case 'updateSchedule':

@@ -93,7 +93,7 @@ it('does not call an unconfirmed time a failure', async () => {
 
   await pressButton(user, 'Apply', 31_000);
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/^The new time isn't confirmed yet/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Controller didn't confirm/);
 });
 
 it('refuses a year that the controller cannot store', async () => {
