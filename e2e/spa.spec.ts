@@ -11,7 +11,7 @@ test('warms the spa and, after a relaunch, ends it with one tap', async ({
 
   await page.getByRole('button', { name: 'Warm the spa to 102°' }).click();
   await page.getByRole('button', { name: 'Warm, and turn off after 4 h' }).click();
-  await expect(page.getByRole('button', { name: 'Warming to 102°, Estimating…' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Ready around / })).toBeVisible();
   expect(simulator.panel.getBody('spa').heatMode).toBe(HEAT_MODE.heater);
   simulator.panel.setCircuit(CIRCUIT.jets, true);
   await page.reload();

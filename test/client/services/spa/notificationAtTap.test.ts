@@ -49,6 +49,15 @@ describe.each(ADAPTERS)('with the phone locked at the tap, on %s', (_, config) =
     expect(app.simulator.panel.getBody('spa').reading).toBe(102);
   });
 
+  it('leaves the spa to its egg timer', async () => {
+    const app = await startWithColdSpa({ config });
+    await tapAndLock(app);
+
+    await advanceTimers(121 * MINUTE_MS);
+
+    expect(app.simulator.panel.getCircuit(CIRCUIT.spa).isOn).toBe(false);
+  });
+
   it('schedules it for a spa that was circulating without heat', async () => {
     const app = await startWithColdSpa({ config, isSpaOn: true });
 
