@@ -3,8 +3,6 @@ import { findBody, findCircuit, type Body, type ControllerState } from '../contr
 
 export type Spa = Body & { circuitId: number };
 
-export type SpaWithTarget = Spa & { targetTemp: number };
-
 /** With dual setpoints the body of kind 'spa' is the pool's high setpoint, not a spa. */
 export function findSpa(state: ControllerState): Spa | null {
   const body = findBody(state, 'spa');
