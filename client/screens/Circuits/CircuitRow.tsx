@@ -84,7 +84,13 @@ export const CircuitRow = memo(function CircuitRow({
               onUnsavedTextChange={(text) => onUnsavedTextChange(rowKey, text)}
             />
           </View>
-          <CircuitOptions control={control} />
+          <CircuitOptions
+            controlId={control.controlId}
+            circuitIds={control.circuitIds}
+            role={control.role}
+            showOnDashboard={control.showOnDashboard}
+            showOnWatch={control.showOnWatch}
+          />
         </>
       )}
     </ListGroupItem>
