@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { advanceTimers } from '../../../support/renderApp';
 import { LIGHT_RECORD } from '../../services/schedules/scheduleScenario';
 import { renderSchedules } from './scheduleActions';
 
@@ -12,6 +13,15 @@ it('shows a time set at the panel when the tab opens', async () => {
   await user.press(screen.getByLabelText('Schedules'));
 
   expect(screen.getByText(/^Controller time 7:25\sPM/)).toBeOnTheScreen();
+});
+
+it('follows a time set at the panel while the tab is open', async () => {
+  const { simulator } = await renderSchedules([LIGHT_RECORD]);
+  changeClock(simulator, { hour: 19, minute: 25 });
+
+  await advanceTimers(70_000);
+
+  expect(screen.getByText(/^Controller time 7:26\sPM/)).toBeOnTheScreen();
 });
 
 it('asks about the time zone when the clock differs by whole hours', async () => {

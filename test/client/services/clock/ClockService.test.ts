@@ -54,6 +54,15 @@ describe.each(ADAPTERS)('through %s', (_, config) => {
     expect(simulator.log.writes).toMatchObject([{ time: parseTime(expectedTime), adjustsForDst }]);
   });
 
+  it('follows a change made at the panel, without undoing it', async () => {
+    const { services, simulator } = await connectWithAutoSync('2026-07-10T18:42', { config });
+
+    simulator.panel.setClock(parseTime('2026-07-10T18:53'));
+    await advanceTimers(2 * MINUTE_MS);
+
+    expect(services.clock.getOffset().driftMs / MINUTE_MS).toBeCloseTo(10, 0);
+  });
+
   it('keeps the offset of a clock that has not moved', async () => {
     const { services } = await connectWithAutoSync('2026-07-10T18:42', { config });
     const offset = services.clock.getOffset();
