@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
   },
   largeTexts: { rowGap: SPACING.sm },
   titles: { flexShrink: 1 },
