@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { CIRCUIT, HEAT_MODE } from '../../dev/simulator/createSimulator';
 import { buildRequest, LIGHT_RECORD } from '../client/services/schedules/scheduleScenario';
+import { PLAN_DRAFT, PLAN_RECORD } from '../client/services/spa/planScenario';
 import { advanceTimers } from '../support/renderApp';
 
 /** Returns everything that a write can change, by the keys that `changes` uses. */
@@ -81,6 +82,16 @@ export const ACTIONS = [
     changes: [
       { key: `isOn ${CIRCUIT.poolLight}`, value: true, report: /Pool lights/ },
       { key: `isOn ${CIRCUIT.spaLight}`, value: true, report: /Spa Light/ },
+    ],
+  },
+  {
+    name: 'A spa plan',
+    start: ({ spaPlan }) => spaPlan.createPlan(PLAN_DRAFT),
+    writeCounts: { ScreenLogic: 3, njsPC: 0 },
+    needsEarlierChanges: true,
+    changes: [
+      { key: `eggTimer ${CIRCUIT.spa}`, value: PLAN_DRAFT.eggTimer, report: /auto-off/ },
+      { key: 'schedules', value: `${CIRCUIT.spa} at ${PLAN_RECORD.startMinute}`, report: /Spa plan not on/ },
     ],
   },
   {

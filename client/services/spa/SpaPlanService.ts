@@ -138,8 +138,12 @@ export class SpaPlanService {
         await commands.sendOperation({ type: 'setEggTimer', circuitId, eggTimer: draft.eggTimer }),
       );
     }
+    const fillBefore = this.toEpochMs(startMs) - START_TOLERANCE_MS;
+    // A suspended app can resume here after the start.
+    if (Date.now() >= fillBefore) {
+      throw new ControllerError('expired', `The plan's record was not created before ${fillBefore}`);
+    }
     if (this.getPlan()?.isDiscarded === false) {
-      const fillBefore = this.toEpochMs(startMs) - START_TOLERANCE_MS;
       await schedules.writer.createSchedule({ definition, unit: draft.unit, fillBefore }, SPA_PLAN_DRAFT_ID);
     }
   }

@@ -68,7 +68,9 @@ export function usePlanForm(spa: Spa, state: ControllerState): PlanForm {
   });
   const warmUpMinutes = estimate.minutes ?? usualWarmUpMinutes;
   const draft = warmUpMinutes === null ? null : { readyMs, targetTemp, unit, eggTimer, warmUpMinutes };
-  const result = draft && list && planSpaRun(draft, { state, spa, list, clockOffset, controllerMs });
+  // The tap comes at some second of this minute, and the notice must still suffice then.
+  const context = list && { state, spa, list, clockOffset, controllerMs: controllerMs + MINUTE_MS };
+  const result = draft && context && planSpaRun(draft, context);
   return {
     values,
     setValues: (changes) => setValues((previous) => ({ ...previous, ...changes })),

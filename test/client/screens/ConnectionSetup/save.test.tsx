@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSimulator, type Simulator } from '../../../../dev/simulator/createSimulator';
 import { renderConnectionSetup } from '../../../support/renderConnectionSetup';
 import { advanceTimers } from '../../../support/renderApp';
 import { fillField, pressButton } from '../../../support/userActions';
+import { PLAN_DRAFT } from '../../services/spa/planScenario';
 
 const ADDRESS = 'Adapter IP address';
 const OTHER_ADAPTER = { macAddress: '00-C0-33-AA-BB-CC', localEndpoint: { host: '192.168.1.77', port: 80 } };
@@ -112,6 +113,23 @@ it('shows the other controller after a confirmed change of adapter', async () =>
   await advanceTimers(1_000);
 
   expect(screen.getByRole('button', { name: /^Pool, 88°/ })).toBeOnTheScreen();
+});
+
+it('offers to cancel the spa plan before a change of adapter', async () => {
+  const { simulator, services, nativeUi, pressSave } = await renderConnectionSetup(LOCAL_CONFIG);
+  await act(async () => void services.spaPlan.createPlan(PLAN_DRAFT));
+  await advanceTimers(10_000);
+  addOtherAdapter(simulator);
+  await fillField(ADDRESS, OTHER_ADAPTER.localEndpoint.host);
+  await pressSave();
+  await nativeUi.answerDialog('Use adapter');
+  await advanceTimers(1_000);
+
+  await nativeUi.answerDialog('Cancel the plan');
+  await advanceTimers(5_000);
+
+  expect(simulator.log.writes.at(-1)).toMatchObject({ type: 'deleteSchedule' });
+  expect(services.stores.config.getState().config?.localHost).toBe(OTHER_ADAPTER.localEndpoint.host);
 });
 
 it("refuses another adapter's address beside the saved adapter's system name", async () => {

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
+import { DAY_MS, HOUR_MS, MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
 import { CIRCUIT, HEAT_MODE } from '../../../../dev/simulator/createSimulator';
 import { fillSlots } from '../../../support/fillSlots';
 import { advanceTimers } from '../../../support/startServices';
@@ -57,10 +57,20 @@ describe('making a plan', () => {
     expect(simulator.log.writes).toEqual([]);
   });
 
+  it('writes no record when the app was suspended from the egg timer until after the start', async () => {
+    const { services, simulator } = await startWithoutPlan();
+    services.events.once('writeConfirmed', () => jest.setSystemTime(Date.now() + 2 * HOUR_MS));
+
+    void services.spaPlan.createPlan(PLAN_DRAFT);
+    await advanceTimers(10_000);
+
+    expect(listWriteTypes(simulator)).toEqual(['setEggTimer']);
+  });
+
   it('refuses a second plan', async () => {
     const { services, simulator } = await startWithPlan();
 
-    void services.spaPlan.createPlan({ ...PLAN_DRAFT, readyMs: PLAN_DRAFT.readyMs + 86_400_000 });
+    void services.spaPlan.createPlan({ ...PLAN_DRAFT, readyMs: PLAN_DRAFT.readyMs + DAY_MS });
     await advanceTimers(10_000);
 
     expect(simulator.panel.getSchedules()).toMatchObject([PLAN_RECORD]);
