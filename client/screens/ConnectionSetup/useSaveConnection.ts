@@ -50,7 +50,7 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
     const isRemoteLoginRemoved =
       savedSettings.systemName === '' && !!stores.config.getState().config?.systemName;
     await setup.saveSettings(savedSettings, { adapter: success?.adapter ?? null, isAdapterChange });
-    if (isRemoteLoginRemoved) {
+    if (isRemoteLoginRemoved && !isAdapterChange) {
       await offerRevocation();
     }
     return 'saved';

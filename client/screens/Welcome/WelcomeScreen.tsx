@@ -36,13 +36,6 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
         title={t('dashboard:welcome.notCompatible')}
         onPress={() => setIsHelpVisible(true)}
       />
-      {watchBridge.isSupported ? (
-        <Button
-          variant="text"
-          title={t('routes.WatchAccess')}
-          onPress={() => navigation.navigate('WatchAccess')}
-        />
-      ) : null}
       <AppText variant="caption" isCentered>
         {t('dashboard:welcome.disclaimer')}
       </AppText>
