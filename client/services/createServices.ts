@@ -89,7 +89,7 @@ export function createServices(platform: Platform): Services {
   const spaReadiness = new SpaReadinessService(stores, { water, clock });
   const spaSequence = new SpaSequenceService(stores, commands);
   const spaPlan = new SpaPlanService(context, { controller, commands, schedules, clock });
-  const readyNotification = new ReadyNotificationService(context, { locale, permission });
+  const readyNotification = new ReadyNotificationService(context, { clock, locale, permission });
   const lightShows = new LightShowService(stores, commands);
   const equipment = new EquipmentService(context, controller, commands, writeTracker);
   const historyLoader = new HistoryLoader(context, controller, clock);
@@ -151,7 +151,9 @@ export function createServices(platform: Platform): Services {
       ],
       () => reminders.updateNotifications(),
     );
-    callOnChange([notificationPermission, stores.locale], () => readyNotification.updateNotification());
+    callOnChange([notificationPermission, stores.locale, stores.spaPlan], () =>
+      readyNotification.updateNotification(),
+    );
     // A new password has no event of its own, but the config is saved with it.
     callOnChange([config, preferences, stores.circuitSettings], () => watchAccess.requestSync());
     callOnChange(

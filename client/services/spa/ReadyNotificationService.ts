@@ -1,3 +1,4 @@
+import type { ClockService } from '@/services/clock/ClockService';
 import type { LocaleService } from '@/services/locale/LocaleService';
 import type { NotificationPermissionMonitor } from '@/services/notifications/NotificationPermissionMonitor';
 import { NotificationReconciler } from '@/services/notifications/NotificationReconciler';
@@ -6,10 +7,13 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { selectIsPermissionMissing } from '@/stores/notificationStore';
 import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import { getReadyNotificationTime, isCommandStoppingSpa } from '@shared/domain/spa/readyNotification';
+import { fromControllerWallClockMs } from '@shared/domain/time/clockOffset';
+import { roundToMinute } from '@shared/domain/time/timeUnits';
 
 const ID_PREFIX = 'spaReady.';
 
 interface Dependencies {
+  clock: Pick<ClockService, 'getOffset'>;
   locale: LocaleService;
   permission: NotificationPermissionMonitor;
 }
@@ -74,18 +78,28 @@ export class ReadyNotificationService {
     return readiness ? getReadyNotificationTime(fireAt, readiness, stop, Date.now()) : fireAt;
   }
 
+  /** A status from after the plan's start gives an estimate, which replaces the planned time. */
+  private getPlanFireTime(): number | null {
+    const { spaPlan, spaReadyNotification, stateCache } = this.context.stores;
+    const { plan } = spaPlan.getState();
+    if (!spaReadyNotification.getState().isEnabled || !plan || plan.scheduleId === null || plan.isDiscarded) {
+      return null;
+    }
+    const toEpochMs = (controllerMs: number): number =>
+      roundToMinute(fromControllerWallClockMs(controllerMs, this.dependencies.clock.getOffset()));
+    return (stateCache.getState().fetchedAt ?? 0) < toEpochMs(plan.startMs) ? toEpochMs(plan.readyMs) : null;
+  }
+
   private listNotifications(): ScheduledNotification[] {
     const { t } = this.dependencies.locale;
     const { spaReadyTime, notificationPermission } = this.context.stores;
-    const { fireAt } = spaReadyTime.getState();
-    if (
-      fireAt === null ||
-      fireAt <= Date.now() ||
-      selectIsPermissionMissing(notificationPermission.getState())
-    ) {
+    if (selectIsPermissionMissing(notificationPermission.getState())) {
       return [];
     }
     const text = { title: t('spaReady:notification.title'), body: t('spaReady:notification.body') };
-    return [{ id: `${ID_PREFIX}estimate`, ...text, fireAt }];
+    const fireTimes = { estimate: spaReadyTime.getState().fireAt, plan: this.getPlanFireTime() };
+    return Object.entries(fireTimes).flatMap(([name, fireAt]) =>
+      fireAt !== null && fireAt > Date.now() ? [{ id: `${ID_PREFIX}${name}`, ...text, fireAt }] : [],
+    );
   }
 }

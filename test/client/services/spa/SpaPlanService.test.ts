@@ -161,6 +161,48 @@ describe('with the app closed', () => {
   });
 });
 
+describe('the ready notification', () => {
+  async function planWithNotification() {
+    const app = await startWithoutPlan();
+    await app.services.readyNotification.setEnabled(true);
+    void app.services.spaPlan.createPlan(PLAN_DRAFT);
+    app.platform.setForeground(false);
+    await advanceTimers(10_000);
+    return app;
+  }
+
+  it('fires at the ready time with the phone locked since the tap', async () => {
+    const { platform } = await planWithNotification();
+
+    await advanceFromStart(59);
+    expect(platform.notifier.delivered).toEqual([]);
+    await advanceFromStart(61);
+
+    expect(platform.notifier.delivered).toMatchObject([{ title: 'The spa should be ready' }]);
+  });
+
+  it('is cancelled with the plan', async () => {
+    const { services, platform } = await planWithNotification();
+
+    void services.spaPlan.cancelPlan();
+    await advanceFromStart(61);
+
+    expect(platform.notifier.delivered).toEqual([]);
+  });
+
+  it('fires once when the app has seen the warm-up', async () => {
+    const { platform } = await planWithNotification();
+    await advanceFromStart(1);
+    platform.setForeground(true);
+
+    await advanceFromStart(20);
+    platform.setForeground(false);
+    await advanceFromStart(120);
+
+    expect(platform.notifier.delivered).toHaveLength(1);
+  });
+});
+
 describe('after the run', () => {
   async function returnAfterRun(changeController = (_simulator) => {}) {
     const app = await startWithPlan();
