@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Banner } from './Banner';
 import { ConnectionErrorBanner } from './ConnectionErrorBanner';
 import { LocalNetworkBanner } from './LocalNetworkBanner';
+import { WriteReportSpacer } from './WriteReportCards';
 
 const NOT_READY_ICONS = { synchronizing: 'refresh-cw', service: 'tool' } as const;
 
@@ -15,6 +16,7 @@ export function ConnectionBanner(): ReactElement {
   const isLocalNetworkDenied = useConnection((connection) => connection.isLocalNetworkDenied);
   return (
     <>
+      {errorCode ? <WriteReportSpacer /> : null}
       {errorCode ? <ConnectionErrorBanner errorCode={errorCode} /> : null}
       {controllerStatus && controllerStatus !== 'ready' ? (
         <Banner

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { createStore, useStore } from 'zustand';
 import { ToastCard } from './ToastCard';
-import { WriteReportCards } from './WriteReportCards';
+import { WriteReportCards, writeReportsHeight } from './WriteReportCards';
 
 /** Counted from the latest toast of the stack. */
 const VISIBILITY_MS = 6_000;
@@ -43,7 +43,7 @@ function ToastLayer(): ReactElement {
     useServices().stores.writes,
     ({ records }) => Object.keys(records).length > 0,
   );
-  const [reportsHeight, setReportsHeight] = useState(0);
+  const reportsHeight = useStore(writeReportsHeight);
   const [stack, setStack] = useState<ToastStack>({ toasts: [], isDismissed: true });
   const addToast = ({ props: toast }: ToastShowParams): void =>
     setStack(({ toasts, isDismissed }) => ({
@@ -61,7 +61,7 @@ function ToastLayer(): ReactElement {
   return (
     <>
       <View
-        onLayout={({ nativeEvent }) => setReportsHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => writeReportsHeight.setState(nativeEvent.layout.height)}
         style={[styles.stack, styles.reports, { top }]}
       >
         {hasWriteRecords ? <WriteReportCards /> : null}

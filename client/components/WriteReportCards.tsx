@@ -5,11 +5,21 @@ import { useWriteTextContext } from '@/hooks/useWriteTextContext';
 import { playErrorHaptic } from '@/lib/haptics';
 import { buildWriteReports, type WriteReport } from '@/lib/writeReports';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { ToastCard } from './ToastCard';
 
 /** For a report that is not persistent. */
 const VISIBILITY_MS = 10_000;
+
+/** ToastHost measures it. */
+export const writeReportsHeight = createStore<number>(() => 0);
+
+/** Moves what follows it at the top of a screen out from under the cards. */
+export function WriteReportSpacer(): ReactElement | null {
+  const height = useStore(writeReportsHeight);
+  return height > 0 ? <View style={{ height }} /> : null;
+}
 
 /** The one display of every write that was not confirmed. A card goes as soon as a read corrects it. */
 export function WriteReportCards(): ReactElement[] {

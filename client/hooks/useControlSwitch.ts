@@ -1,11 +1,10 @@
 import { playToggleHaptic } from '@/lib/haptics';
 import type { WriteRecords } from '@/stores/writesStore';
 import { isPausedForSpa } from '@shared/domain/circuits/circulation';
-import { buildSwitchCommands, type Control } from '@shared/domain/circuits/control';
+import type { Control } from '@shared/domain/circuits/control';
 import { mayBeDelayed } from '@shared/domain/circuits/delays';
-import { getCommandKey, type PendingCommand } from '@shared/domain/command';
-import type { ControllerState } from '@shared/domain/controllerState';
-import { isSwitchOff } from '@shared/domain/writes/write';
+import type { PendingCommand } from '@shared/domain/command';
+import { isCommand } from '@shared/domain/writes/action';
 import { useStore } from 'zustand';
 import { useCanControl, useConnection } from './useConnection';
 import type { NamedControl } from './useControls';
@@ -32,17 +31,26 @@ export function useControlSwitch(control: NamedControl, caption?: string): Contr
   const confirmSwitchOff = useFreezeConfirmation();
   const { commands, stores } = useServices();
   const canControl = useCanControl();
-  // The selection is a string, so a command for another control does not render this one.
-  const pendingStatus = useConnection(({ pendingCommands }) => getPendingStatus(control, pendingCommands));
+  // Each selection is a primitive, so a command for another control does not render this one.
+  const commandStatus = useConnection(({ pendingCommands }) => getPendingStatus(control, pendingCommands));
+  const isDelayed = useStore(
+    stores.stateCache,
+    ({ state }) => state !== null && control.circuitIds.some((circuitId) => mayBeDelayed(state, circuitId)),
+  );
+  const delayStatus = useStore(stores.writes, ({ records }) =>
+    canControl && isDelayed ? getPendingStatus(control, listUnknownAsDelayed(records)) : null,
+  );
+  const pendingStatus = commandStatus ?? delayStatus;
   const isPaused = useStore(
     stores.stateCache,
     ({ state }) => state !== null && isPausedForSpa(control, state),
   );
 
   const toggle = async (): Promise<void> => {
+    // A delay that the app did not start counts as a start, so that a tap switches off.
     const isRequestedOn = pendingStatus
       ? ['turningOn', 'waitingOn'].includes(pendingStatus)
-      : isHeadingOn(control, stores.stateCache.getState().state, stores.writes.getState().records);
+      : control.isOn === true || control.isDelayed;
     if (!isRequestedOn || (await confirmSwitchOff(control))) {
       playToggleHaptic();
       await commands.switchControl(control, !isRequestedOn);
@@ -71,18 +79,11 @@ export function useControlSwitch(control: NamedControl, caption?: string): Contr
   };
 }
 
-/**
- * No status says in which direction a delay ends. The app's unconfirmed write does, also after a relaunch; without
- * one the delay counts as a start, so that a tap switches off.
- */
-function isHeadingOn(control: Control, state: ControllerState | null, records: WriteRecords): boolean {
-  if (!state || !control.circuitIds.some((circuitId) => mayBeDelayed(state, circuitId))) {
-    return control.isOn === true;
-  }
-  const request = buildSwitchCommands(control, false)
-    .map((command) => records[getCommandKey(command)])
-    .find((record) => record?.status === 'unknown');
-  return request ? !isSwitchOff(request.write) : control.isDelayed || control.isOn === true;
+/** No status says in which direction a delay ends. The app's unconfirmed write does, also after a relaunch. */
+function listUnknownAsDelayed(records: WriteRecords): PendingCommand[] {
+  return Object.values(records).flatMap(({ write, status }) =>
+    status === 'unknown' && isCommand(write) ? [{ command: write, stage: 'delayed' as const }] : [],
+  );
 }
 
 function getPendingStatus(control: Control, pendingCommands: PendingCommand[]): PendingStatus | null {

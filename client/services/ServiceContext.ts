@@ -8,7 +8,7 @@ import type { Platform } from './Platform';
 /** 'control' is a tap on one control. The watch reports its own outcomes. */
 export type CommandOrigin = 'control' | 'sequence' | 'watch';
 
-/** What the screens report as it happens. No service listens to these. */
+/** What the screens report as it happens. */
 export interface AppEvents {
   writeConfirmed: [write: Write];
   storageWriteFailed: [];

@@ -45,6 +45,7 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
     const tapWarm = (user) => pressButton(user, WARM_UP);
     const tapDone = (user) => pressButton(user, FINISH);
     const tapTile = (user) => user.press(screen.getByRole('switch', { name: 'Spa Mode' }));
+    const tapWaitingTile = (user) => user.press(screen.getByRole('switch', { name: 'Spa Mode', busy: true }));
 
     it('keeps the spa off with Done during the valve delay of Warm', async () => {
       expect(await tapTwice('valveDelay', tapWarm, tapDone)).toBe(false);
@@ -55,11 +56,11 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
     });
 
     it('cancels a start with a tap on the waiting tile', async () => {
-      expect(await tapTwice('valveDelay', tapTile, tapTile)).toBe(false);
+      expect(await tapTwice('valveDelay', tapTile, tapWaitingTile)).toBe(false);
     });
 
     it('cancels a stop with a tap on the waiting tile', async () => {
-      expect(await tapTwice('coolDownDelay', tapTile, tapTile)).toBe(true);
+      expect(await tapTwice('coolDownDelay', tapTile, tapWaitingTile)).toBe(true);
     });
   });
 
