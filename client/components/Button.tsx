@@ -1,13 +1,4 @@
-import {
-  GRADIENTS,
-  RADII,
-  SHADOWS,
-  SIZES,
-  SPACING,
-  type Theme,
-  type Tone,
-  type ToneColors,
-} from '@/constants/theme';
+import { GRADIENTS, RADII, SHADOWS, SIZES, SPACING, type Theme, type ToneColors } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
@@ -30,21 +21,13 @@ export interface ButtonAction {
 
 interface ButtonProps extends ButtonAction {
   variant?: ButtonVariant;
-  /** The colour of variant 'tinted'. */
-  tone?: Tone;
   icon?: IconName;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
-  variant = 'primary',
-  tone = 'primary',
-  icon,
-  style,
-  ...action
-}: ButtonProps): ReactElement {
+export function Button({ variant = 'primary', icon, style, ...action }: ButtonProps): ReactElement {
   const { title, isLoading } = action;
-  const { foreground, background } = getButtonColors(useTheme(), variant, tone);
+  const { foreground, background } = getButtonColors(useTheme(), variant);
   return (
     <SpringPressable
       {...getActionProps(action)}
@@ -80,14 +63,14 @@ export function getActionProps({
   };
 }
 
-function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant, tone: Tone): ToneColors {
+function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant): ToneColors {
   switch (variant) {
     case 'primary':
       return { foreground: colors.onFill, background: colors.primaryFill };
     case 'heat':
       return { foreground: colors.onFill, background: GRADIENTS.spa[0] };
     case 'tinted':
-      return tones[tone];
+      return tones.primary;
     case 'destructive':
       return { foreground: colors.danger, background: colors.surface };
     case 'text':

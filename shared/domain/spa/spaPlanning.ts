@@ -33,7 +33,7 @@ export interface SpaPlanDraft {
   warmUpMinutes: number;
 }
 
-export interface SpaPlanContext {
+interface SpaPlanContext {
   state: ControllerState;
   spa: Spa;
   list: ScheduleList;
