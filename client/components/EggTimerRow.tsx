@@ -4,7 +4,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatEggTimer, listEggTimerChoices } from '@/lib/eggTimerText';
-import { isInProgress } from '@/stores/writesStore';
+import { getPendingEggTimer } from '@/stores/eggTimerRecords';
 import type { ReactElement } from 'react';
 import type { RowContentProps } from './ListRow';
 import { PickerRow } from './PickerRow';
@@ -22,9 +22,7 @@ export function EggTimerRow({ circuitId, ...rowProps }: EggTimerRowProps): React
   const { commands } = useServices();
   const canControl = useCanControl();
   const eggTimer = useEggTimer(circuitId);
-  const record = useEggTimerRecord(circuitId);
-  const pendingEggTimer =
-    isInProgress(record) && record?.write.type === 'setEggTimer' ? record.write.eggTimer : null;
+  const pendingEggTimer = getPendingEggTimer(useEggTimerRecord(circuitId));
   return (
     <PickerRow
       title={t('warmUp:eggTimer.title')}

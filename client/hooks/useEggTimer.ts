@@ -1,3 +1,4 @@
+import { findEggTimerRecord } from '@/stores/eggTimerRecords';
 import type { WriteRecord } from '@/stores/writesStore';
 import { findEggTimer, type EggTimer } from '@shared/domain/circuits/eggTimer';
 import { findCircuit } from '@shared/domain/controllerState';
@@ -14,9 +15,6 @@ export function useEggTimer(circuitId: number): EggTimer | null {
   });
 }
 
-/** Returns the latest write of the circuit's egg timer, from the tap until a read has shown it. */
 export function useEggTimerRecord(circuitId: number): WriteRecord | undefined {
-  return useStore(useServices().stores.writes, ({ records }) =>
-    Object.values(records).find(({ write }) => write.type === 'setEggTimer' && write.circuitId === circuitId),
-  );
+  return useStore(useServices().stores.writes, ({ records }) => findEggTimerRecord(records, circuitId));
 }

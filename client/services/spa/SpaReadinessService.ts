@@ -2,8 +2,9 @@ import type { ClockService } from '@/services/clock/ClockService';
 import type { WaterService } from '@/services/water/WaterService';
 import type { Stores } from '@/stores/createStores';
 import { replaceIfChanged } from '@/stores/replaceIfChanged';
+import { findEggTimerRecord, getPendingEggTimer } from '@/stores/eggTimerRecords';
 import { applyPendingCommands, type Command } from '@shared/domain/command';
-import type { ControllerState } from '@shared/domain/controllerState';
+import type { Circuit, ControllerState } from '@shared/domain/controllerState';
 import type { StateObservation } from '@shared/domain/observation';
 import { addPastWarmUps, recordSpaHeating, type PastWarmUps } from '@shared/domain/spa/spaHeating';
 import { getSpaReadiness, isCommandForWarmUp } from '@shared/domain/spa/spaReadiness';
@@ -33,7 +34,8 @@ export class SpaReadinessService {
     const { pendingCommands } = connection.getState();
     const { now } = observation;
     const bodies = observation.state.bodies.map((body) => applyPendingCommands(body, pendingCommands));
-    const state = { ...observation.state, bodies };
+    const circuits = observation.state.circuits.map((circuit) => this.applyPendingEggTimer(circuit));
+    const state = { ...observation.state, bodies, circuits };
     const water = this.stores.water.getState();
     const heating = recordSpaHeating(spaHeating.getState(), water.bodies.spa, { ...observation, state });
     replaceIfChanged(spaHeating, heating);
@@ -64,6 +66,13 @@ export class SpaReadinessService {
   seedFromHistory(pastWarmUps: PastWarmUps): void {
     const { spaHeating } = this.stores;
     replaceIfChanged(spaHeating, addPastWarmUps(spaHeating.getState(), pastWarmUps));
+  }
+
+  /** A warm-up writes its egg timer before Spa Mode, so a run that has not begun will have the new one. */
+  private applyPendingEggTimer(circuit: Circuit): Circuit {
+    const record = findEggTimerRecord(this.stores.writes.getState().records, circuit.controllerId);
+    const eggTimer = circuit.isOn ? null : getPendingEggTimer(record);
+    return typeof eggTimer === 'number' ? { ...circuit, eggTimerMinutes: eggTimer } : circuit;
   }
 
   private findStop(state: ControllerState, now: number): SpaStop | null {

@@ -107,3 +107,39 @@ it('does not repeat an ignored write of the heat mode at each poll', async () =>
 
   expect(app.simulator.log.writes).toHaveLength(1);
 });
+
+describe.each(ADAPTERS)('with a new timer in place of one of 20 minutes, on %s', (_, config) => {
+  async function startWithShortTimer() {
+    // Without a heat mode to write, Spa Mode goes out before the new timer has been read back.
+    const app = await startWithColdSpa(config, HEAT_MODE.heater);
+    app.simulator.panel.updateCircuit(CIRCUIT.spa, { eggTimerMinutes: 20 });
+    void app.services.schedules.refresh();
+    await advanceTimers(6_000);
+    app.services.spaReadiness.seedFromHistory({ source: 'heater', rateFPerHour: 25, usualStartTempF: null });
+    await app.services.readyNotification.setEnabled(true);
+    return app;
+  }
+
+  it('notifies although the app was killed at the last write', async () => {
+    const { services, simulator, platform, forceQuit } = await startWithShortTimer();
+    void services.spaSequence.warmSpa({ eggTimer: 120 });
+    for (let elapsedMs = 0; elapsedMs < 5_000 && simulator.log.writes.length < 2; elapsedMs += 10) {
+      await advanceTimers(10);
+    }
+
+    forceQuit();
+    await advanceTimers(70 * MINUTE_MS);
+
+    expect(platform.notifier.delivered).toHaveLength(1);
+  });
+
+  it('expects the stop of the new timer on return', async () => {
+    const app = await startWithShortTimer();
+    await warmAndLock(app);
+
+    await returnAfter(10 * MINUTE_MS, app);
+
+    const { stop } = app.services.stores.spaReadiness.getState();
+    expect(stop).toMatchObject({ certainty: 'likely', cause: 'eggTimer' });
+  });
+});
