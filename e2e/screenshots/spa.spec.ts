@@ -4,8 +4,10 @@ import { ALL_VARIANTS, TRANSIENT_STATE } from '../support/saveScreenshots';
 
 test('A spa warm-up', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
   const skipMinutes = (minuteCount: number) => page.clock.fastForward(minuteCount * 60_000);
-  simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off, heatingRateFPerHour: 0 });
+  simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off });
   await openConnectedApp({ preview: { notifications: 'denied' } });
+  await expect(page.getByText(/^About /)).toBeVisible();
+  simulator.panel.updateBody('spa', { heatingRateFPerHour: 0 });
   await saveScreenshots('spa-off', { isFullHeight: true });
 
   await page.getByRole('button', { name: /^Warm the spa to 102°/ }).click();

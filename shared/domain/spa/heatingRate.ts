@@ -58,11 +58,12 @@ export function startRun(
 /** Adds a `sample` that is higher than the run's latest one. */
 export function extendRun(run: HeatingRun, sample: HeatingSample): HeatingRun {
   const { first, latest, unit } = run;
-  const riseF = (sample.reading - latest.reading) * FAHRENHEIT_PER_DEGREE[unit];
-  const stepRate = riseF / ((sample.at - latest.at) / HOUR_MS);
+  const riseDegrees = sample.reading - latest.reading;
+  const stepRate = (riseDegrees * FAHRENHEIT_PER_DEGREE[unit]) / ((sample.at - latest.at) / HOUR_MS);
   const isFirstExactSample = sample.isExact && !first.isExact && first.at === latest.at;
   if (isFirstExactSample || stepRate > MAX_RATE_F_PER_HOUR) {
-    return startRun(sample, run);
+    // A jump of several degrees lands anywhere between two thresholds.
+    return startRun({ ...sample, isExact: sample.isExact && riseDegrees === 1 }, run);
   }
   return { ...run, latest: sample, latestRate: latest.isExact && sample.isExact ? stepRate : null };
 }

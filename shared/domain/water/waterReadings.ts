@@ -11,7 +11,7 @@ import { MINUTE_MS } from '../time/timeUnits';
 /** After a body starts, the controller repeats its previous reading, and then reads the water left in the pipes. */
 export const PIPE_FLUSH_MS = 2 * MINUTE_MS;
 
-/** A smaller change of the reading is never taken for the other body's water. */
+/** A smaller change of the reading is taken for the other body's water only when it equals that body's reading. */
 const MIN_PIPE_WATER_JUMP: Record<TemperatureUnit, number> = { F: 6, C: 3 };
 
 /** A spa that stopped and restarted within this time is still about as warm as its stale reading. */
@@ -146,7 +146,9 @@ function isOtherBodyWater({ lastReading }: BodyWater, body: Body, state: Control
     return false;
   }
   const jump = Math.abs(body.lastTemp - lastReading.temp);
-  return jump >= MIN_PIPE_WATER_JUMP[state.controllerUnits] && Math.abs(body.lastTemp - otherTemp) < jump;
+  const distance = Math.abs(body.lastTemp - otherTemp);
+  const unit = state.controllerUnits;
+  return distance === 0 ? jump > THERMOSTAT_BAND[unit] : jump >= MIN_PIPE_WATER_JUMP[unit] && distance < jump;
 }
 
 /** Returns the last reading of a body that is idle or being measured. */

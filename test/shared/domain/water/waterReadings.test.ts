@@ -87,11 +87,17 @@ describe('measuring', () => {
     expect(water.isMeasuring('spa')).toBe(true);
   });
 
-  it("follows the pool's water in the spa's pipes after an unseen restart", () => {
-    const water = new ObservedWater().runSpa(95).observe(10 * MINUTE_MS, 'spa', { spa: 79 });
+  it.each([
+    [95, 82],
+    [83, 79],
+  ])(
+    "follows the pool's water in the pipes of a spa at %i, which read %i after a restart",
+    (spaTemp, pipeTemp) => {
+      const water = new ObservedWater().runSpa(spaTemp).observe(10 * MINUTE_MS, 'spa', { spa: pipeTemp });
 
-    expect(water.isMeasuring('spa')).toBe(true);
-  });
+      expect(water.isMeasuring('spa')).toBe(true);
+    },
+  );
 
   it("follows the spa's water in the pool's pipes after an unseen start", () => {
     const water = new ObservedWater().runSpa(103).observe(10 * MINUTE_MS, 'pool', { pool: 103 });
