@@ -101,6 +101,7 @@ function resolveSession(
 ): SpaSession {
   const { state, previousState, now } = observation;
   const isSameUnit = previousState?.controllerUnits === state.controllerUnits;
+  // `water` moves the end of the flush for every start that is pending, seen or suspected.
   const hasFlushRestarted = measuringUntil === now + PIPE_FLUSH_MS && session?.startedAt !== now;
   if (session && isSameUnit && mayBeSameRun(spa.circuitId, observation) && !hasFlushRestarted) {
     return session;

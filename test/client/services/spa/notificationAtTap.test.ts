@@ -23,8 +23,8 @@ async function startWithColdSpa({ config, eggTimerMinutes = 120, hasRate = true,
   return { ...app, notifier: app.platform.notifier };
 }
 
-async function tapAndLock({ services, platform }) {
-  void services.spaSequence.warmSpa();
+async function tapAndLock({ services, platform }, options) {
+  void services.spaSequence.warmSpa(options);
   await advanceTimers(0);
   platform.setForeground(false);
   await advanceTimers(15_000);
@@ -63,6 +63,16 @@ describe.each(ADAPTERS)('with the phone locked at the tap, on %s', (_, config) =
 
     await tapAndLock(app);
 
+    expect(await app.notifier.listScheduled()).toHaveLength(1);
+  });
+
+  it('schedules it when the same tap lengthens a short egg timer', async () => {
+    const app = await startWithColdSpa({ config, eggTimerMinutes: 20 });
+
+    await tapAndLock(app, { eggTimer: 240 });
+    await returnAfter(5, app);
+
+    expect(app.notifier.cancelCalls).toEqual([]);
     expect(await app.notifier.listScheduled()).toHaveLength(1);
   });
 
