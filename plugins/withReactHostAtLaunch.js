@@ -2,12 +2,13 @@ const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
 
 // A debug build is excluded because the development launcher selects its bundle later. An iPad has no watch, and
 // React Native follows the resizing only of a window that exists when the host starts.
+// `devMenuConfiguration` is nonnull, and `RCTDevMenuConfiguration.default()` is nil in a release build.
 const START_HOST = `#if !DEBUG
     if UIDevice.current.userInterfaceIdiom == .phone {
       factory.rootViewFactory.initializeReactHost(
         launchOptions: launchOptions,
         bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: RCTDevMenuConfiguration.default())
+        devMenuConfiguration: RCTDevMenuConfiguration())
     }
 #endif`;
 

@@ -120,6 +120,12 @@ describe('the generated Xcode project', () => {
     expect(launchBody).not.toContain('startReactNative');
   });
 
+  it('starts the host without the default developer menu, which is nil in a release build', () => {
+    expect(readGeneratedFile('ios/Warmside/AppDelegate.swift')).toContain(
+      'devMenuConfiguration: RCTDevMenuConfiguration())',
+    );
+  });
+
   it("declares a service type for the permission probe beside the adapters' type", () => {
     expect(readInfoPlist().NSBonjourServices).toEqual(
       expect.arrayContaining(['_poolcontroller._tcp', '_warmside._tcp']),
