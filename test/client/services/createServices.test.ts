@@ -24,9 +24,9 @@ describe('a service that throws on each status', () => {
 
   it('does not keep the status from a later service', async () => {
     const { services, simulator, platform } = await startWithFailingService();
-    await services.reminders.setEnabled('spaJets', true);
+    await services.reminders.setEnabled('spaMode', true);
 
-    simulator.panel.setCircuit(CIRCUIT.jets, true);
+    simulator.panel.setCircuit(CIRCUIT.spa, true);
     await advanceTimers(5_000);
 
     expect(await platform.notifier.listScheduled()).toHaveLength(1);
@@ -37,8 +37,8 @@ describe('a launch at which the storage cannot be read', () => {
   async function relaunchWithUnreadableStorage() {
     const app = await startServices();
     app.services.circuitSettings.renameControl(String(CIRCUIT.fountain), 'Cascade');
-    await app.services.reminders.setEnabled('spaJets', true);
-    app.simulator.panel.setCircuit(CIRCUIT.jets, true);
+    await app.services.reminders.setEnabled('spaMode', true);
+    app.simulator.panel.setCircuit(CIRCUIT.spa, true);
     await advanceTimers(5_000);
     const storedValues = new Map(app.platform.storage.values);
     app.platform.storage.failsReads = true;

@@ -47,6 +47,6 @@ it.each(['<b>Tom & "Jo"</b>', '$t(appName)', '{{name}}', "$& $'"])(
   async (name) => {
     const { services } = await startServices();
 
-    expect(services.locale.t('command.circuitOn', { name })).toBe(`${name}: on`);
+    expect(services.locale.t('writes:circuit.on', { name })).toBe(`${name}: on`);
   },
 );
