@@ -80,7 +80,7 @@ export default function createAppConfig(): ExpoConfig {
     name: 'Warmside',
     slug: 'warmside',
     scheme: 'warmside',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android'],
     orientation: 'default',
     userInterfaceStyle: 'automatic',

@@ -42,7 +42,7 @@ function printAddresses(host: string, isLan: boolean): void {
   Simulated adapter  ${host}:${DEFAULT_PORTS.adapter} (ScreenLogic), ${host}:${DEFAULT_PORTS.njspc} (nodejs-poolController)
   Test login         system name "${TEST_LOGIN.systemName}", password "${TEST_LOGIN.password}"
 
-  In the preview, choose "Set up connection", then "Find on network".
+  In the preview, choose "Set up connection", pick the adapter that it finds, and save.
 `);
 }
 
