@@ -37,9 +37,17 @@ export class HistoryReader {
   handleResponse(payload: Uint8Array): void {
     try {
       const records = decodeHistory(payload, this.getUnit());
-      const answeredRange = this.takeAnsweredRange(listRecordTimes(records));
-      if (answeredRange && this.pendingRead && containsRange(answeredRange, this.pendingRead.range)) {
-        this.pendingRead.resolve(records);
+      const times = listRecordTimes(records);
+      const answeredRange = this.takeAnsweredRange(times);
+      const { pendingRead } = this;
+      if (!answeredRange || !pendingRead) {
+        return;
+      }
+      if (containsRange(answeredRange, pendingRead.range)) {
+        pendingRead.resolve(records);
+      } else if (times.length === 0) {
+        // An empty response fits every range. If that of `answeredRange` was lost, this one was `pendingRead`'s.
+        this.sendRequest(pendingRead);
       }
     } catch (error) {
       this.unansweredRanges.shift();
@@ -58,19 +66,23 @@ export class HistoryReader {
     try {
       return await new Promise((resolve, reject) => {
         this.pendingRead = { range, resolve, reject };
-        this.unansweredRanges.push(range);
-        this.session.readIsolated(createHistoryRequest(range)).catch((error: ControllerError) => {
-          // The records can follow an acknowledgement that is late.
-          if (error.code !== 'timeout') {
-            this.unansweredRanges = this.unansweredRanges.filter((other) => other !== range);
-            reject(error);
-          }
-        });
+        this.sendRequest(this.pendingRead);
       });
     } finally {
       clearTimeout(timer);
       this.pendingRead = null;
     }
+  }
+
+  private sendRequest({ range, reject }: PendingRead): void {
+    this.unansweredRanges.push(range);
+    this.session.readIsolated(createHistoryRequest(range)).catch((error: ControllerError) => {
+      // The records can follow an acknowledgement that is late.
+      if (error.code !== 'timeout') {
+        this.unansweredRanges = this.unansweredRanges.filter((other) => other !== range);
+        reject(error);
+      }
+    });
   }
 
   /** Returns the range that a response with records at `times` answers, or null when it repeats the last one. */

@@ -193,6 +193,25 @@ describe('matching responses', () => {
     expect(await readAirTemps(MONDAY)).toEqual([70]);
   });
 
+  it('reads empty ranges after a response that never came', async () => {
+    const { simulator, client, readAirTemps } = await openWithHistory({ samples: {}, runs: {} });
+    simulator.setFault('missingHistory');
+    await getErrorCode(client.readHistory(createInterval('2026-07-08', '2026-07-09')));
+    simulator.clearFault('missingHistory');
+
+    expect([await readAirTemps(TUESDAY), await readAirTemps(MONDAY)]).toEqual([[], []]);
+  });
+
+  it('does not take a late, empty response for that of the next range', async () => {
+    const { simulator, client, readAirTemps } = await openWithHistory();
+    simulator.setFault('lateHistory');
+    await getErrorCode(client.readHistory(createInterval('2026-07-09', '2026-07-10')));
+    simulator.clearFault('lateHistory');
+    simulator.setFault('slowHistory');
+
+    expect(await readAirTemps(MONDAY)).toEqual([70]);
+  });
+
   it('does not take a repeated response for that of the next range', async () => {
     const { simulator, readAirTemps, replaceResponse } = await openWithHistory();
     replaceResponse(MESSAGE.historyPush - 1, ({ bytes }) => {
