@@ -33,6 +33,8 @@ export class Formatters {
   readonly locale: string;
   readonly uses24HourClock: boolean;
   readonly decimalSeparator: '.' | ',';
+  /** Empty when the device has no currency. */
+  readonly currencySymbol: string;
   /** The seven weekdays, starting with the device's first day of the week. */
   readonly weekdays: Weekday[];
   /** Constructing an Intl object is slow on Hermes. */
@@ -56,6 +58,9 @@ export class Formatters {
         : { minimumFractionDigits: 2, maximumFractionDigits: 2 },
     );
     this.decimalSeparator = this.formatNumber(0.5).includes(',') ? ',' : '.';
+    this.currencySymbol = this.formatCurrency(1)
+      .replace(/\d([.,]\d+)?/, '')
+      .trim();
     this.uses24HourClock =
       device.uses24HourClock ?? !this.getFormat({ hour: 'numeric' }, 'UTC').resolvedOptions().hour12;
     // device.firstWeekday counts from Sunday (1), and WEEKDAYS starts on Monday (2).

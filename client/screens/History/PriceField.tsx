@@ -27,7 +27,7 @@ export function PriceField({ kind, price, onSaved }: PriceFieldProps): ReactElem
   const example = formatters.formatCurrency(EXAMPLE_PRICE);
 
   const savePrice = (): boolean => {
-    const result = parsePrice(text, formatters.decimalSeparator);
+    const result = parsePrice(text, formatters.decimalSeparator, formatters.currencySymbol);
     setErrorCode(result.isValid ? null : result.error);
     if (result.isValid) {
       history.setHeatingPrice(kind, result.value);

@@ -15,6 +15,8 @@ describe.each(['.', ','])('with the decimal separator "%s"', (decimalSeparator) 
     '4.50 per hour',
     '4,50 € de l’heure',
     '４．５',
+    '4, 50',
+    '₱4.50',
   ])('reads "%s" as 4.5', (text) => {
     expect(parsePrice(text, decimalSeparator)).toEqual({ isValid: true, value: 4.5 });
   });
@@ -52,4 +54,12 @@ it.each([
   [',', 1.2],
 ])('lets the decimal separator "%s" decide what "1,200" is', (decimalSeparator, value) => {
   expect(parsePrice('1,200', decimalSeparator)).toEqual({ isValid: true, value });
+});
+
+it.each([
+  ['4,50 kr.', 'kr.'],
+  ['SEK 4.50', 'SEK'],
+  ['S/ 4.50', 'S/'],
+])('reads "%s" on a device whose currency is "%s"', (text, currencySymbol) => {
+  expect(parsePrice(text, '.', currencySymbol)).toEqual({ isValid: true, value: 4.5 });
 });
