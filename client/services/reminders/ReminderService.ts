@@ -29,6 +29,7 @@ import {
 import { listExpectedNotifications } from '@shared/domain/reminders/reminderNotifications';
 import type { CircuitRun } from '@shared/domain/reminders/reminderRuns';
 import { listReminderStatuses, type ReminderStatus } from '@shared/domain/reminders/reminderStatus';
+import { listRunnableSchedules } from '@shared/domain/schedules/scheduleSlots';
 import isEqual from 'fast-deep-equal';
 import { CircuitRunCache } from './CircuitRunCache';
 import { NotificationReconciler } from '../notifications/NotificationReconciler';
@@ -189,9 +190,9 @@ export class ReminderService {
     const circuitIds = statuses
       .filter(({ kind }) => this.stores.reminders.getState()[kind].enabled)
       .flatMap(({ control }) => control.circuitIds);
-    const controlSchedules = (getListWithPlan(this.stores)?.schedules ?? []).filter(({ circuitId }) =>
-      circuitIds.includes(circuitId),
-    );
+    const list = getListWithPlan(this.stores);
+    const schedules = list ? listRunnableSchedules(list) : [];
+    const controlSchedules = schedules.filter(({ circuitId }) => circuitIds.includes(circuitId));
     return this.runCache.listRuns(controlSchedules, this.dependencies.clock.getOffset(), now);
   }
 }
