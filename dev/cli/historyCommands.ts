@@ -52,9 +52,10 @@ function parseDate(parameter: string, text = ''): number {
 /** Takes the pool to be in this computer's time zone, which matters only to a run across a daylight saving change. */
 async function readDays(reader: ControllerReader, dayStarts: number[]): Promise<HistoryDay[]> {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const { adjustsForDst } = await reader.readClock();
   const days: HistoryDay[] = [];
   for (const range of planRequestRanges(dayStarts)) {
-    days.unshift(...splitIntoDays(await reader.readHistory(range), range, timeZone));
+    days.unshift(...splitIntoDays(await reader.readHistory(range), range, { timeZone, adjustsForDst }));
   }
   return days;
 }

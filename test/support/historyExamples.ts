@@ -39,5 +39,9 @@ export function createDays(
       (runs[kind] ?? []).map(([on, off]) => ({ startMs: toMs(on), endMs: toMs(off) })),
     ),
   };
-  return splitIntoDays(records, { startMs: toMs(start), endMs: toMs(end) }, timeZone);
+  return splitIntoDays(
+    records,
+    { startMs: toMs(start), endMs: toMs(end) },
+    { timeZone, adjustsForDst: true },
+  );
 }

@@ -28,14 +28,12 @@ export class HistorySeedService {
     private readonly dependencies: Dependencies,
   ) {}
 
-  /** Reads back only as far as needed. After a failure, the next connection continues from the cache. */
+  /** Reads back only as far as needed. After a failure it uses the weeks that it has, and the next connection continues. */
   async seedFromHistory(): Promise<void> {
     const { stores, platform } = this.context;
     const { loader, spaReadiness } = this.dependencies;
-    if (
-      !stores.config.getState().config?.adapter?.capabilities.hasHistory ||
-      !platform.appState.isForeground()
-    ) {
+    const { config } = stores.config.getState();
+    if (!config?.adapter?.capabilities.hasHistory || !platform.appState.isForeground()) {
       return;
     }
     const { state } = stores.stateCache.getState();
@@ -44,9 +42,11 @@ export class HistorySeedService {
       (!hasSpa || (summarizeWarmUps(days)?.count ?? 0) >= SUFFICIENT_WARM_UP_COUNT) &&
       this.listIdleReadings().every(({ kind }) => days.some((day) => day.runs[kind].length > 0));
     const endMs = loader.getTodayEndMs();
-    const days = await loader
-      .loadBackward({ startMs: endMs - MAX_SEARCH_MS, endMs }, isEnough)
-      .catch(() => []);
+    const days = await loader.loadBackward({ startMs: endMs - MAX_SEARCH_MS, endMs }, isEnough);
+    // A change of adapter or Forget has ended the search, and `days` are another pool's.
+    if (stores.config.getState().config?.id !== config.id) {
+      return;
+    }
 
     const pastWarmUps = hasSpa && summarizeWarmUps(days);
     if (pastWarmUps) {

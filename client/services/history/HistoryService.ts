@@ -69,9 +69,7 @@ export class HistoryService {
     if (!load.errorCode) {
       // Finds out whether the screen can step back. After a failure it can, and that step reports its own.
       const earlierRange = { startMs: period.startMs - MAX_GAP_MS, endMs: period.startMs };
-      this.loader
-        .loadBackward(earlierRange, (days) => !isCurrent() || days.some(hasRecords))
-        .catch(() => undefined);
+      void this.loader.loadBackward(earlierRange, (days) => !isCurrent() || days.some(hasRecords));
     }
   }
 }

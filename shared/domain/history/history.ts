@@ -35,6 +35,8 @@ export const historyDaySchema = historyRecordsSchema.extend({
   endMs: z.number(),
   /** Elapsed time, which differs from the length of `runs` when daylight saving time begins or ends. */
   runMs: z.record(runKindSchema, z.number()),
+  /** The day had not ended in the pool's time zone when it was read, so a clock that was ahead can return to it. */
+  isProvisional: z.boolean().optional(),
 });
 export type HistoryDay = z.infer<typeof historyDaySchema>;
 

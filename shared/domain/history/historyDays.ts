@@ -1,3 +1,4 @@
+import type { ClockOffset } from '../time/clockOffset';
 import { fromZonedWallClockMs, toZonedWallClockMs } from '../time/clockZone';
 import {
   clipIntervals,
@@ -36,11 +37,14 @@ export function planRequestRanges(dayStarts: number[]): TimeInterval[] {
   return ranges;
 }
 
-/**
- * Returns one day for each that `range` touches. `range` starts at a midnight. `timeZone` is the pool's IANA zone,
- * whose daylight saving changes the controller's clock follows.
- */
-export function splitIntoDays(records: HistoryRecords, range: TimeInterval, timeZone: string): HistoryDay[] {
+/** Returns one day for each that `range` touches. `range` starts at a midnight. `clock.timeZone` is the pool's. */
+export function splitIntoDays(
+  records: HistoryRecords,
+  range: TimeInterval,
+  clock: Pick<ClockOffset, 'timeZone' | 'adjustsForDst'>,
+): HistoryDay[] {
+  // A clock that ignores daylight saving time neither skips nor repeats an hour.
+  const timeZone = clock.adjustsForDst ? clock.timeZone : 'UTC';
   const runs = mapRunKinds((kind) => mergeIntervals(clipIntervals(records.runs[kind], range)));
   const epochRuns = mapRunKinds((kind) => {
     const intervals = records.runs[kind].map((run) => toEpochInterval(run, timeZone));

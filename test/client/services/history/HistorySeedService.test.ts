@@ -1,4 +1,5 @@
 import { CIRCUIT, MESSAGE } from '../../../../dev/simulator/createSimulator';
+import { resaveSettings } from '../../../support/resaveSettings';
 import { advanceTimers, startServices } from '../../../support/startServices';
 
 const WITH_HISTORY = { simulator: { hasHistory: true } };
@@ -61,4 +62,33 @@ it('does not delay the live state when history is slow', async () => {
 
   expect(services.stores.connection.getState().controllerStatus).toBe('ready');
   expect(services.stores.spaHeating.getState().rates).toEqual({});
+});
+
+describe('when only the latest week has arrived', () => {
+  async function startWithOneWeek() {
+    const app = await startServices({
+      ...WITH_HISTORY,
+      prepare: ({ simulator }) => simulator.setFault('slowHistory'),
+    });
+    app.simulator.setFault('missingHistory');
+    await advanceTimers(21_000);
+    return app;
+  }
+
+  it('takes the rate from it after the next request has failed', async () => {
+    const { services } = await startWithOneWeek();
+
+    await advanceTimers(30_000);
+
+    expect(services.stores.spaHeating.getState().rates.heater).toBeCloseTo(25, 0);
+  });
+
+  it('gives its rate to no other adapter', async () => {
+    const { services } = await startWithOneWeek();
+
+    await resaveSettings(services, { isAdapterChange: true });
+    await advanceTimers(1_000);
+
+    expect(services.stores.spaHeating.getState().rates).toEqual({});
+  });
 });
