@@ -44,6 +44,7 @@ export function useReadinessContent({
     case 'off':
       return { ...ON, title: t('spaReady:title.on'), subtitle: t('connection.connecting') };
     case 'delayed':
+    case 'measuring':
     case 'noSensor':
     case 'noTarget':
     case 'heatOff':
@@ -70,7 +71,9 @@ export function useReadinessContent({
         icon: 'check',
         tone: 'success',
         title: t('spaReady:title.ready'),
-        subtitle: addStop(t('spaReady:detail.ready', { temperature: formatters.formatTemperature(waterTemp) })),
+        subtitle: addStop(
+          t('spaReady:detail.ready', { temperature: formatters.formatTemperature(waterTemp) }),
+        ),
       };
     case 'warming': {
       const readyTime = formatters.formatTime(readiness.readyAt);
@@ -84,9 +87,13 @@ export function useReadinessContent({
       }
       const remaining =
         currentTemp === null
-          ? t('spaReady:detail.duration', { duration: formatters.formatDuration(readiness.remainingMinutes, 'short') })
+          ? t('spaReady:detail.duration', {
+              duration: formatters.formatDuration(readiness.remainingMinutes, 'short'),
+            })
           : // Two °F values can display as one °C value.
-            t('spaReady:detail.degrees', { degrees: formatters.formatTemperature(Math.max(1, targetTemp - waterTemp)) });
+            t('spaReady:detail.degrees', {
+              degrees: formatters.formatTemperature(Math.max(1, targetTemp - waterTemp)),
+            });
       return {
         ...WARMING,
         title: t('spaReady:title.warming', { time: readyTime }),

@@ -30,7 +30,7 @@ const sampleSchema = z.object({
   at: z.number(),
   /** A whole number in the run's unit. */
   reading: z.number(),
-  /** The app saw the reading step up at `at`, so the water was exactly at the threshold of `reading`. */
+  /** The app saw the reading rise by one degree at `at`, so the water was exactly at the threshold of `reading`. */
   isExact: z.boolean(),
 });
 export type HeatingSample = z.infer<typeof sampleSchema>;
@@ -58,12 +58,11 @@ export function startRun(
 /** Adds a `sample` that is higher than the run's latest one. */
 export function extendRun(run: HeatingRun, sample: HeatingSample): HeatingRun {
   const { first, latest, unit } = run;
-  const riseDegrees = sample.reading - latest.reading;
-  const stepRate = (riseDegrees * FAHRENHEIT_PER_DEGREE[unit]) / ((sample.at - latest.at) / HOUR_MS);
+  const riseF = (sample.reading - latest.reading) * FAHRENHEIT_PER_DEGREE[unit];
+  const stepRate = riseF / ((sample.at - latest.at) / HOUR_MS);
   const isFirstExactSample = sample.isExact && !first.isExact && first.at === latest.at;
   if (isFirstExactSample || stepRate > MAX_RATE_F_PER_HOUR) {
-    // A jump of several degrees lands anywhere between two thresholds.
-    return startRun({ ...sample, isExact: sample.isExact && riseDegrees === 1 }, run);
+    return startRun(sample, run);
   }
   return { ...run, latest: sample, latestRate: latest.isExact && sample.isExact ? stepRate : null };
 }

@@ -34,7 +34,7 @@ export function getReadyNotificationTime(
   const expectedAt = readiness.phase === 'ready' ? now : readyAt;
   const isCloseEnough = expectedAt !== null && Math.abs(expectedAt - fireAt) < TOLERANCE_MS;
   const isStartDelayed = readiness.phase === 'delayed' && readiness.isStarting;
-  return isCloseEnough || isStartDelayed ? fireAt : readyAt;
+  return isCloseEnough || isStartDelayed || readiness.phase === 'measuring' ? fireAt : readyAt;
 }
 
 export function isCommandStoppingSpa(command: Command, state: ControllerState): boolean {

@@ -174,12 +174,12 @@ function recordSample(
   if (run?.source !== source) {
     return startRun({ at: now, reading, isExact: false }, settings);
   }
-  // A reading near a threshold alternates between two values, so a fall of one degree is not a new sample.
+  // A reading near a threshold alternates between two values, but a fall across a gap may be from a restart.
   const riseDegrees = reading - run.latest.reading;
-  if (riseDegrees === 0 || riseDegrees === -1) {
+  if (riseDegrees === 0 || (riseDegrees === -1 && isContinuous(observation))) {
     return run;
   }
-  const sample = { at: now, reading, isExact: riseDegrees > 0 && isContinuous(observation) };
+  const sample = { at: now, reading, isExact: riseDegrees === 1 && isContinuous(observation) };
   const isSteady = riseDegrees > 0 && !hasStalled(run, reading, now);
   return isSteady ? extendRun(run, sample) : startRun(sample, settings);
 }

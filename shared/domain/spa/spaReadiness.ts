@@ -4,7 +4,7 @@ import type { Command } from '../command';
 import type { ControllerState } from '../controllerState';
 import { floorToMinute, MINUTE_MS, roundToMinute } from '../time/timeUnits';
 import { PIPE_FLUSH_MS } from '../water/waterReadings';
-import { hasStalled, predictReadyAt } from './heatingRate';
+import { hasStalled, predictReadyAt, THERMOSTAT_BAND } from './heatingRate';
 import { findSpa } from './spa';
 import type { SpaHeating } from './spaHeating';
 import { estimateWarmUp, type WarmUpKnowledge } from './warmUpEstimate';
@@ -15,6 +15,8 @@ const HEAT_START_TIMEOUT_MS = 2 * MINUTE_MS;
 /** `progress` is 0..1. `readyAt` is a whole minute in epoch milliseconds. */
 export type SpaReadiness =
   | { phase: 'off' | 'noSensor' | 'noTarget' | 'heatOff' | 'ready' }
+  /** The reading is at the target, and is either a thermostat cycle or stale after a start that the app did not see. */
+  | { phase: 'measuring' }
   /** A valve or cool-down delay. Unless `isStarting`, it probably precedes a stop. */
   | { phase: 'delayed'; isStarting: boolean }
   /** 'estimating': no rate is known. 'heaterIdle': the water is below the target and nothing heats it. */
@@ -43,6 +45,10 @@ export function getSpaReadiness(knowledge: WarmUpKnowledge & { heating: SpaHeati
   if (spa.isCirculating !== false && currentTemp === null) {
     return { phase: 'noSensor' };
   }
+  const isNearTarget = (currentTemp ?? -Infinity) >= targetTemp - THERMOSTAT_BAND[state.controllerUnits];
+  if (isMeasuring && isNearTarget && !session.isStartSeen) {
+    return { phase: 'measuring' };
+  }
   if (isMeasuring || currentTemp === null) {
     return describeWarming(guessReadyAt(targetTemp, session.startedAt, knowledge), 0, now);
   }
@@ -52,7 +58,8 @@ export function getSpaReadiness(knowledge: WarmUpKnowledge & { heating: SpaHeati
   }
   const progress = (currentTemp - lowestTemp) / (targetTemp - lowestTemp);
   if (run) {
-    return hasStalled(run, currentTemp, now)
+    // With the cover off and the jets on, the last degrees can take any time.
+    return !isNearTarget && hasStalled(run, currentTemp, now)
       ? { phase: 'stalled', progress }
       : describeWarming(predictReadyAt(run, targetTemp, now), progress, now);
   }

@@ -130,10 +130,11 @@ function mayBeStale(water: BodyWater, body: Body, observation: StateObservation)
   const previousBody = previousState && findBody(previousState, body.kind);
   const previousTemp = previousBody?.currentTemp ?? null;
   const wasWarming = water.measuringUntil !== null || (previousTemp !== null && previousTemp < targetTemp);
-  const wasJustRead = previousTemp !== null && observation.gapMs < MIN_COOLING_MS;
+  const hasHadTimeToCool = observation.gapMs >= MIN_COOLING_MS;
+  const wasJustRead = previousTemp !== null && !hasHadTimeToCool;
   if ((wasWarming || wasJustRead) && mayBeSameRun(body.circuitId, observation)) {
-    // A thermostat stops the heater before the water passes the target.
-    return currentTemp > targetTemp;
+    // Only a fast heater is still on when the reading passes the target, and its warm-up is short.
+    return hasHadTimeToCool && currentTemp > targetTemp;
   }
   const isNearTarget = currentTemp >= targetTemp - THERMOSTAT_BAND[state.controllerUnits];
   return isNearTarget || currentTemp === previousBody?.lastTemp;

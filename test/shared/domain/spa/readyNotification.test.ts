@@ -9,6 +9,7 @@ it.each([
   ['moves for a change of two minutes', buildWarming(32), 10, 32],
   ['stays when the spa is ready on time', { phase: 'ready' }, 29, 30],
   ['stays during the valve delay of a start', { phase: 'delayed', isStarting: true }, 1, 30],
+  ['stays while a doubtful reading is measured', { phase: 'measuring' }, 20, 30],
   ['is cancelled by a cool-down', { phase: 'delayed', isStarting: false }, 10, null],
   ['is cancelled when the spa is ready early', { phase: 'ready' }, 20, null],
   ['is cancelled by a stall', { phase: 'stalled' }, 29, null],

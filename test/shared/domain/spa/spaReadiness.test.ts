@@ -107,7 +107,47 @@ it('does not report ready for a spa found heating with a stale reading above its
   spa.waterTemp = 99;
   spa.spa.targetTemp = 98;
 
-  expect(spa.pollAfterGap(600).phase).toBe('estimating');
+  expect(spa.pollAfterGap(600).phase).toBe('measuring');
+});
+
+it('gives no new time for a thermostat cycle that it finds an hour after the spa was ready', () => {
+  const spa = new ObservedSpa();
+  spa.pollFor(44, 30);
+  spa.waterTemp = 101;
+
+  expect(spa.pollAfterGap(70).phase).toBe('measuring');
+});
+
+it('is ready on a return just after a fast heater has passed the target', () => {
+  const spa = new ObservedSpa({ heater: 50 });
+  spa.pollFor(0.1);
+
+  expect(spa.pollAfterGap(28, 50).phase).toBe('ready');
+});
+
+it('measures a rate from a reading that rises two degrees at a time', () => {
+  const spa = new ObservedSpa();
+  for (let stepCount = 0; stepCount < 7; stepCount++) {
+    spa.pollFor(4);
+    spa.waterTemp += 2;
+  }
+
+  expect(spa.heating.rates.heater).toBeGreaterThan(25);
+});
+
+it('reports no stall for a slow last degree', () => {
+  const spa = new ObservedSpa();
+  spa.pollFor(42, 30);
+
+  expect(spa.pollFor(20).phase).toBe('warming');
+});
+
+it('reports no stall for water that has lost a degree before a restart that it did not see', () => {
+  const spa = new ObservedSpa();
+  spa.pollFor(20, 30);
+  spa.waterTemp -= 1;
+
+  expect(spa.pollAfterGap(40).phase).toBe('warming');
 });
 
 it('reports no stall on a return during a thermostat dip', () => {
