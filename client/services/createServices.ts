@@ -258,6 +258,7 @@ export function createServices(platform: Platform): Services {
     void runIsolated(
       () => reminders.handleCommandResult(result),
       () => spaSequence.handleCommandResult(command, result, origin),
+      () => spaPlan.handleCommandResult(command, result, origin),
       () => result.outcome === 'notWritten' && spaReadiness.isAffectedBy(command) && updateReadyTime(),
     );
   }

@@ -32,11 +32,17 @@ export const SPA_READY_NOTIFICATION_STORE: PersistedStoreDefinition<{
   initialState: { isEnabled: false, hasChosen: false },
 };
 
-/** Epoch milliseconds. A time in the past records that this warm-up has had its notification. */
-export const SPA_READY_TIME_STORE: PersistedStoreDefinition<{ fireAt: number | null }> = {
+const spaReadyTimeSchema = z.object({
+  /** Epoch milliseconds. A time in the past records that this warm-up has had its notification. */
+  fireAt: z.number().nullable(),
+  /** The `startMs` of the plan whose ready time `fireAt` has replaced. */
+  replacedPlanStartMs: z.number().nullable(),
+});
+
+export const SPA_READY_TIME_STORE: PersistedStoreDefinition<z.infer<typeof spaReadyTimeSchema>> = {
   name: 'spaReadyTime',
   scope: 'adapter',
   version: 1,
-  schema: z.object({ fireAt: z.number().nullable() }),
-  initialState: { fireAt: null },
+  schema: spaReadyTimeSchema,
+  initialState: { fireAt: null, replacedPlanStartMs: null },
 };

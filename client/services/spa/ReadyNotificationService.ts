@@ -6,8 +6,15 @@ import type { ScheduledNotification } from '@/services/notifications/Notifier';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { selectIsPermissionMissing } from '@/stores/notificationStore';
 import { replaceIfChanged } from '@/stores/replaceIfChanged';
-import { getReadyNotificationTime, isCommandStoppingSpa } from '@shared/domain/spa/readyNotification';
-import { fromControllerWallClockMs } from '@shared/domain/time/clockOffset';
+import { getListedEggTimer } from '@shared/domain/circuits/eggTimer';
+import {
+  getReadyNotificationTime,
+  isCommandStoppingSpa,
+  replacesPlannedTime,
+} from '@shared/domain/spa/readyNotification';
+import { mayHaveStarted } from '@shared/domain/spa/spaPlan';
+import { getPlanEndMs } from '@shared/domain/spa/spaPlanning';
+import { fromControllerWallClockMs, toControllerWallClockMs } from '@shared/domain/time/clockOffset';
 import { roundToMinute } from '@shared/domain/time/timeUnits';
 
 const ID_PREFIX = 'spaReady.';
@@ -45,8 +52,17 @@ export class ReadyNotificationService {
 
   /** Follows the spaReadiness store. Without a readiness, the time stays as it is. */
   updateFireTime(): Promise<void> {
-    replaceIfChanged(this.context.stores.spaReadyTime, { fireAt: this.getFireTime() });
-    return this.updateNotification();
+    const { spaReadyNotification, spaReadyTime, spaReadiness } = this.context.stores;
+    const { readiness, stop } = spaReadiness.getState();
+    if (this.isStopPending()) {
+      return this.clearFireTime();
+    }
+    const { fireAt } = spaReadyTime.getState();
+    const nextFireAt = readiness ? getReadyNotificationTime(fireAt, readiness, stop, Date.now()) : fireAt;
+    return this.setFireTime(
+      spaReadyNotification.getState().isEnabled ? nextFireAt : null,
+      readiness !== null && replacesPlannedTime(readiness),
+    );
   }
 
   /** Never rejects: `spaReadyScheduling` reports a failure. */
@@ -55,8 +71,7 @@ export class ReadyNotificationService {
   }
 
   clearFireTime(): Promise<void> {
-    replaceIfChanged(this.context.stores.spaReadyTime, { fireAt: null });
-    return this.updateNotification();
+    return this.setFireTime(null, true);
   }
 
   /** Also cancels a notification that is due. */
@@ -64,30 +79,40 @@ export class ReadyNotificationService {
     return this.reconciler.cancelAll();
   }
 
-  private getFireTime(): number | null {
-    const { spaReadyNotification, spaReadyTime, spaReadiness, stateCache, connection } = this.context.stores;
-    const { state } = stateCache.getState();
-    const isStopPending = connection
-      .getState()
-      .pendingCommands.some(({ command }) => state && isCommandStoppingSpa(command, state));
-    if (!spaReadyNotification.getState().isEnabled || isStopPending) {
-      return null;
-    }
-    const { fireAt } = spaReadyTime.getState();
-    const { readiness, stop } = spaReadiness.getState();
-    return readiness ? getReadyNotificationTime(fireAt, readiness, stop, Date.now()) : fireAt;
+  /** `replacesPlan` applies to a plan that has started, and not to one that is still to come. */
+  private setFireTime(fireAt: number | null, replacesPlan: boolean): Promise<void> {
+    const { spaPlan, spaReadyTime } = this.context.stores;
+    const { plan } = spaPlan.getState();
+    const controllerMs = toControllerWallClockMs(Date.now(), this.dependencies.clock.getOffset());
+    const replacedPlanStartMs =
+      replacesPlan && plan && mayHaveStarted(plan, controllerMs)
+        ? plan.startMs
+        : spaReadyTime.getState().replacedPlanStartMs;
+    replaceIfChanged(spaReadyTime, { fireAt, replacedPlanStartMs });
+    return this.updateNotification();
   }
 
-  /** A status from after the plan's start gives an estimate, which replaces the planned time. */
+  private isStopPending(): boolean {
+    const { stateCache, connection } = this.context.stores;
+    const { state } = stateCache.getState();
+    const { pendingCommands } = connection.getState();
+    return state !== null && pendingCommands.some(({ command }) => isCommandStoppingSpa(command, state));
+  }
+
   private getPlanFireTime(): number | null {
-    const { spaPlan, spaReadyNotification, stateCache } = this.context.stores;
+    const { spaPlan, spaReadyNotification, spaReadyTime, schedules } = this.context.stores;
     const { plan } = spaPlan.getState();
-    if (!spaReadyNotification.getState().isEnabled || !plan || plan.scheduleId === null || plan.isDiscarded) {
+    const { list } = schedules.getState();
+    if (!spaReadyNotification.getState().isEnabled || !plan || !list) {
       return null;
     }
-    const toEpochMs = (controllerMs: number): number =>
-      roundToMinute(fromControllerWallClockMs(controllerMs, this.dependencies.clock.getOffset()));
-    return (stateCache.getState().fetchedAt ?? 0) < toEpochMs(plan.startMs) ? toEpochMs(plan.readyMs) : null;
+    const clockOffset = this.dependencies.clock.getOffset();
+    const endMs = getPlanEndMs(plan.startMs, getListedEggTimer(list, plan.definition.circuitId), clockOffset);
+    const willBeReady = plan.scheduleId !== null && !plan.isDiscarded && (endMs ?? Infinity) > plan.readyMs;
+    const isReplaced = spaReadyTime.getState().replacedPlanStartMs === plan.startMs;
+    return willBeReady && !isReplaced
+      ? roundToMinute(fromControllerWallClockMs(plan.readyMs, clockOffset))
+      : null;
   }
 
   private listNotifications(): ScheduledNotification[] {

@@ -1,7 +1,7 @@
 import type { ClockService } from '@/services/clock/ClockService';
 import type { CommandService } from '@/services/CommandService';
 import type { ScheduleService } from '@/services/schedules/ScheduleService';
-import type { ServiceContext } from '@/services/ServiceContext';
+import type { CommandOrigin, ServiceContext } from '@/services/ServiceContext';
 import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import { SerialQueue } from '@shared/async/SerialQueue';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
@@ -10,15 +10,18 @@ import {
   toControllerError,
   type ControllerErrorCode,
 } from '@shared/controller/ControllerError';
-import { assertConfirmed, toWriteResult } from '@shared/controller/writeResult';
+import { assertConfirmed, toWriteResult, type WriteResult } from '@shared/controller/writeResult';
 import { getListedEggTimer } from '@shared/domain/circuits/eggTimer';
+import type { Command } from '@shared/domain/command';
 import type { ControllerState } from '@shared/domain/controllerState';
 import type { ScheduleList } from '@shared/domain/schedules/schedule';
-import { findSpa } from '@shared/domain/spa/spa';
+import { findSpa, isSpaHeatMode } from '@shared/domain/spa/spa';
 import {
   applyScheduleList,
   findPlanRecord,
   getPlanStatus,
+  hasPlannedRunEnded,
+  isPastStart,
   isPlanOver,
   mayHaveStarted,
   SPA_PLAN_DRAFT_ID,
@@ -120,9 +123,23 @@ export class SpaPlanService {
     if (!plan) {
       return;
     }
+    if (!this.hasActivePlan()) {
+      // Kept any longer, a missing plan would claim the equal record that another phone writes for the next week.
+      if (hasPlannedRunEnded(plan, this.getControllerMs())) {
+        this.setPlan(null);
+      }
+      return;
+    }
     this.trackHeatMode(plan, state);
     if (!plan.isDiscarded && isPlanOver(plan, state, this.getControllerMs())) {
       await this.cancelPlan();
+    }
+  }
+
+  /** With the phone locked at the tap, no status shows the owner's new heat mode before the start. */
+  handleCommandResult(command: Command, { outcome }: WriteResult, origin: CommandOrigin): void {
+    if (isSpaHeatMode(command) && origin !== 'sequence' && outcome !== 'notWritten') {
+      this.updatePlan({ enablesHeat: command.heatMode === 'off' });
     }
   }
 
@@ -155,7 +172,10 @@ export class SpaPlanService {
     if (!spa || !list) {
       throw new ControllerError('notReady', 'The controller has no spa, or its schedules have not been read');
     }
-    const clockOffset = this.dependencies.clock.getOffset();
+    const clockOffset = this.context.stores.clock.getState().offset;
+    if (!clockOffset) {
+      throw new ControllerError('clockNotSet', "The controller's clock has no valid reading");
+    }
     const result = planSpaRun(draft, { state, spa, list, clockOffset, controllerMs: this.getControllerMs() });
     if ('refusal' in result) {
       throw new ControllerError(
@@ -176,6 +196,8 @@ export class SpaPlanService {
       spaHeatOverride.setState({
         override: { heatMode, requestedAt: this.toEpochMs(plan.startMs), isApplied: true },
       });
+      this.updatePlan({ enablesHeat: false });
+    } else if (isPastStart(plan, this.getControllerMs())) {
       this.updatePlan({ enablesHeat: false });
     }
   }

@@ -5,7 +5,7 @@ import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import type { WriteResult } from '@shared/controller/writeResult';
 import type { Command } from '@shared/domain/command';
 import type { ControllerState } from '@shared/domain/controllerState';
-import { findSpa, type Spa } from '@shared/domain/spa/spa';
+import { findSpa, isSpaHeatMode, type Spa } from '@shared/domain/spa/spa';
 import { isEndedByTimer, updateHeatOverride } from '@shared/domain/spa/spaHeatOverride';
 import {
   planFinish,
@@ -149,8 +149,4 @@ export class SpaSequenceService {
     publishStep(null);
     return Promise.all(results);
   }
-}
-
-function isSpaHeatMode(command: Command): boolean {
-  return command.type === 'setHeatMode' && command.body === 'spa';
 }

@@ -37,6 +37,11 @@ export function getReadyNotificationTime(
   return isCloseEnough || isStartDelayed || readiness.phase === 'measuring' ? fireAt : readyAt;
 }
 
+/** False while `readiness` says neither when the spa will be ready nor that it will not be. */
+export function replacesPlannedTime({ phase }: SpaReadiness): boolean {
+  return phase !== 'off' && phase !== 'delayed' && phase !== 'measuring' && phase !== 'estimating';
+}
+
 export function isCommandStoppingSpa(command: Command, state: ControllerState): boolean {
   return command.type === 'setCircuit' && !command.isOn && command.circuitId === findSpa(state)?.circuitId;
 }

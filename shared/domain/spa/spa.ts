@@ -1,4 +1,5 @@
 import { mayBeDelayed } from '../circuits/delays';
+import type { Command } from '../command';
 import { findBody, findCircuit, type Body, type ControllerState } from '../controllerState';
 
 export type Spa = Body & { circuitId: number };
@@ -14,4 +15,8 @@ export function findSpa(state: ControllerState): Spa | null {
 /** True when the spa's circuit is known to be off, and no delay is about to start it. */
 export function isSpaStopped(circuitId: number, state: ControllerState): boolean {
   return findCircuit(state, circuitId)?.isOn === false && !mayBeDelayed(state, circuitId);
+}
+
+export function isSpaHeatMode(command: Command): command is Command & { type: 'setHeatMode'; body: 'spa' } {
+  return command.type === 'setHeatMode' && command.body === 'spa';
 }

@@ -55,6 +55,10 @@ export function mayHaveStarted(plan: SpaPlan, controllerMs: number): boolean {
   return controllerMs >= plan.startMs - START_TOLERANCE_MS;
 }
 
+export function isPastStart(plan: SpaPlan, controllerMs: number): boolean {
+  return controllerMs >= plan.startMs + START_TOLERANCE_MS;
+}
+
 /** Returns `plan` with the `scheduleId` that a newly read `list` shows. */
 export function applyScheduleList(plan: SpaPlan, list: ScheduleList, controllerMs: number): SpaPlan {
   const erasedId = mayHaveStarted(plan, controllerMs) ? plan.scheduleId : null;
@@ -63,10 +67,13 @@ export function applyScheduleList(plan: SpaPlan, list: ScheduleList, controllerM
 
 /** True once the run has ended or was missed. A record that is still listed then would run the next week. */
 export function isPlanOver(plan: SpaPlan, state: ControllerState, controllerMs: number): boolean {
-  const runMs = isSpaStopped(plan.definition.circuitId, state)
-    ? 0
-    : getDurationMinutes(plan.definition) * MINUTE_MS;
-  return plan.scheduleId !== null && controllerMs >= plan.startMs + runMs + START_TOLERANCE_MS;
+  const isStopped = isPastStart(plan, controllerMs) && isSpaStopped(plan.definition.circuitId, state);
+  return plan.scheduleId !== null && (isStopped || hasPlannedRunEnded(plan, controllerMs));
+}
+
+/** True once the whole planned run is in the past. */
+export function hasPlannedRunEnded({ startMs, definition }: SpaPlan, controllerMs: number): boolean {
+  return controllerMs >= startMs + getDurationMinutes(definition) * MINUTE_MS + START_TOLERANCE_MS;
 }
 
 /**

@@ -7,7 +7,7 @@ import { validateTarget } from '../target';
 import type { TemperatureUnit } from '../temperature';
 import { fromControllerWallClockMs, toControllerWallClockMs, type ClockOffset } from '../time/clockOffset';
 import type { TimeInterval } from '../time/timeInterval';
-import { floorToDay, MINUTE_MS, MINUTES_PER_DAY, roundToMinute } from '../time/timeUnits';
+import { floorToDay, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY, roundToMinute } from '../time/timeUnits';
 import { getWeekdayAt } from '../time/wallClockTime';
 import type { Spa } from './spa';
 import type { SpaPlan } from './spaPlan';
@@ -17,6 +17,9 @@ import { findWarmUpHeatMode } from './spaSequence';
 
 /** A record that arrives after its start waits a week, and adapters have taken 20 s for one write. */
 const MIN_START_DELAY_MINUTES = 5;
+
+/** With a clock this far off, the weekday that the owner picks is another day. */
+const MAX_DRIFT_MS = 12 * HOUR_MS;
 
 const MARGIN_FACTOR = 1.25;
 const MARGIN_MINUTES = 5;
@@ -42,7 +45,7 @@ interface SpaPlanContext {
 }
 
 export type SpaPlanRefusal =
-  | { cause: 'noSlot' | 'noSlotForTimer' | 'endlessTimer' | 'timerTooShort' | 'invalidTarget' }
+  | { cause: 'wrongClock' | 'noSlot' | 'noSlotForTimer' | 'endlessTimer' | 'timerTooShort' | 'invalidTarget' }
   | { cause: 'startTooSoon'; startMs: number }
   | { cause: 'overlap'; interval: TimeInterval };
 
@@ -71,6 +74,9 @@ export function planSpaRun(
   draft: SpaPlanDraft,
   { state, spa, list, clockOffset, controllerMs }: SpaPlanContext,
 ): { plan: SpaPlan } | { refusal: SpaPlanRefusal } {
+  if (Math.abs(clockOffset.driftMs) >= MAX_DRIFT_MS) {
+    return { refusal: { cause: 'wrongClock' } };
+  }
   const freeCount = countFreeSlots(list, spa.circuitId, state);
   if (1 + getEggTimerSlotChange(list, spa.circuitId, draft.eggTimer) > freeCount) {
     return { refusal: { cause: freeCount === 0 ? 'noSlot' : 'noSlotForTimer' } };

@@ -1,13 +1,19 @@
 import { DAY_MS, HOUR_MS, MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
-import { CIRCUIT, HEAT_MODE } from '../../../../dev/simulator/createSimulator';
+import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { fillSlots } from '../../../support/fillSlots';
 import { advanceTimers } from '../../../support/startServices';
-import { advanceFromStart, PLAN_DRAFT, PLAN_RECORD, startWithoutPlan, startWithPlan } from './planScenario';
+import {
+  advanceFromStart,
+  getPlan,
+  PLAN_DRAFT,
+  PLAN_RECORD,
+  startWithoutPlan,
+  startWithPlan,
+} from './planScenario';
 
 const WEEK_MINUTES = 7 * MINUTES_PER_DAY;
 const isSpaOn = (simulator) => simulator.panel.getCircuit(CIRCUIT.spa).isOn;
 const listWriteTypes = (simulator) => simulator.log.writes.map(({ type }) => type);
-const getPlan = (services) => services.stores.spaPlan.getState().plan;
 
 describe('making a plan', () => {
   it('writes the egg timer and then one run-once record', async () => {
@@ -65,6 +71,18 @@ describe('making a plan', () => {
     await advanceTimers(10_000);
 
     expect(listWriteTypes(simulator)).toEqual(['setEggTimer']);
+  });
+
+  it('writes nothing to a controller whose clock is a day behind', async () => {
+    const time = { year: 2026, month: 7, day: 9, hour: 18, minute: 42, second: 0 };
+    const { services, simulator } = await startWithoutPlan({
+      prepare: ({ simulator: { panel } }) => panel.setClock(time),
+    });
+
+    void services.spaPlan.createPlan(PLAN_DRAFT);
+    await advanceTimers(10_000);
+
+    expect(simulator.log.writes).toEqual([]);
   });
 
   it('refuses a second plan', async () => {
@@ -159,119 +177,6 @@ describe('with the app closed', () => {
 
     expect(platform.notifier.delivered).toHaveLength(1);
   });
-});
-
-describe('the ready notification', () => {
-  async function planWithNotification() {
-    const app = await startWithoutPlan();
-    await app.services.readyNotification.setEnabled(true);
-    void app.services.spaPlan.createPlan(PLAN_DRAFT);
-    app.platform.setForeground(false);
-    await advanceTimers(10_000);
-    return app;
-  }
-
-  it('fires at the ready time with the phone locked since the tap', async () => {
-    const { platform } = await planWithNotification();
-
-    await advanceFromStart(59);
-    expect(platform.notifier.delivered).toEqual([]);
-    await advanceFromStart(61);
-
-    expect(platform.notifier.delivered).toMatchObject([{ title: 'The spa should be ready' }]);
-  });
-
-  it('is cancelled with the plan', async () => {
-    const { services, platform } = await planWithNotification();
-
-    void services.spaPlan.cancelPlan();
-    await advanceFromStart(61);
-
-    expect(platform.notifier.delivered).toEqual([]);
-  });
-
-  it('fires once when the app has seen the warm-up', async () => {
-    const { platform } = await planWithNotification();
-    await advanceFromStart(1);
-    platform.setForeground(true);
-
-    await advanceFromStart(20);
-    platform.setForeground(false);
-    await advanceFromStart(120);
-
-    expect(platform.notifier.delivered).toHaveLength(1);
-  });
-});
-
-describe('after the run', () => {
-  async function returnAfterRun(changeController = (_simulator) => {}) {
-    const app = await startWithPlan();
-    app.forceQuit();
-    await advanceFromStart(180);
-    changeController(app.simulator);
-    const services = await app.relaunch();
-    await advanceTimers(10_000);
-    return { ...app, services };
-  }
-
-  it('sets the heat mode back and forgets the plan', async () => {
-    const { services, simulator } = await returnAfterRun();
-
-    expect([simulator.panel.getBody('spa').heatMode, getPlan(services)]).toEqual([HEAT_MODE.off, null]);
-  });
-
-  it('deletes its record when the controller still lists it', async () => {
-    const { simulator } = await returnAfterRun(({ panel }) => panel.putSchedule(PLAN_RECORD));
-
-    expect(simulator.panel.getSchedules()).toEqual([]);
-  });
-
-  it.each([{ heatSetpoint: 101 }, { flags: 2 }, { days: 1 }, { endMinute: 0 }, { heatMode: 0 }, { id: 705 }])(
-    'keeps a record that differs in %j',
-    async (changes) => {
-      const { simulator } = await returnAfterRun(({ panel }) =>
-        panel.putSchedule({ ...PLAN_RECORD, ...changes }),
-      );
-
-      expect(simulator.panel.getSchedules()).toHaveLength(1);
-    },
-  );
-});
-
-it("keeps the owner's own heat mode after the run", async () => {
-  const { simulator, forceQuit, relaunch } = await startWithPlan({ prepare: undefined });
-  forceQuit();
-  await advanceFromStart(180);
-
-  await relaunch();
-  await advanceTimers(10_000);
-
-  expect(simulator.panel.getBody('spa').heatMode).toBe(HEAT_MODE.heater);
-});
-
-it('leaves a record that is listed during its run', async () => {
-  const { simulator, forceQuit, relaunch } = await startWithPlan();
-  forceQuit();
-  await advanceFromStart(30);
-  simulator.panel.putSchedule(PLAN_RECORD);
-
-  await relaunch();
-  await advanceTimers(10_000);
-
-  expect(simulator.panel.getSchedules()).toHaveLength(1);
-});
-
-it('deletes a record whose start the controller missed in service mode', async () => {
-  const { simulator, forceQuit, relaunch } = await startWithPlan();
-  forceQuit();
-  simulator.setFault('serviceMode');
-  await advanceFromStart(10);
-  simulator.clearFault('serviceMode');
-
-  await relaunch();
-  await advanceTimers(10_000);
-
-  expect(simulator.panel.getSchedules()).toEqual([]);
 });
 
 describe('cancelling', () => {

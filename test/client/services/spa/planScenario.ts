@@ -49,3 +49,7 @@ export async function startWithPlan(options?: EnvironmentOptions) {
 export function advanceFromStart(minuteCount: number) {
   return advanceTimers(PLAN_START_AT + minuteCount * MINUTE_MS - Date.now());
 }
+
+export function getPlan(services) {
+  return services.stores.spaPlan.getState().plan;
+}
