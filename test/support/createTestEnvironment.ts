@@ -25,6 +25,8 @@ afterEach(() => {
     .splice(0)
     .reverse()
     .forEach((task) => task());
+  // The recorded calls of React Native's mocks retain each rendered app, and a worker with a large heap exits too slowly.
+  jest.clearAllMocks();
 });
 
 /** Installs fake timers, and creates a simulator and a phone that are released after the test. */

@@ -11,11 +11,7 @@ import { awaitPreflight, type StateReader } from './StateReader';
 
 type CommandOf<Type extends Command['type']> = Extract<Command, { type: Type }>;
 
-export async function writeCommand(
-  session: HttpSession,
-  reader: StateReader,
-  command: Command,
-): Promise<void> {
+export function writeCommand(session: HttpSession, reader: StateReader, command: Command): Promise<void> {
   switch (command.type) {
     case 'setCircuit':
       return writeCircuit(session, reader, command);

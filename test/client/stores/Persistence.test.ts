@@ -12,7 +12,11 @@ const REJECTED_VALUES = [
 ];
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  // A failing write that is still running would schedule its retry on a real timer, which outlives the test.
+  await jest.advanceTimersByTimeAsync(0);
+  jest.useRealTimers();
+});
 
 function createPersistence(storage, firstDefinition = {}) {
   const secureStorage = new MemoryStorage([['warmside.token', 'secret']]);
