@@ -8,7 +8,9 @@ test('Body detail of the spa', async ({ page, simulator, openConnectedApp, saveS
   await saveScreenshots('body-detail-hint', { isFullHeight: true });
 
   simulator.panel.setCircuit(CIRCUIT.spa, true);
+  await expect(page.getByText('Measuring…').last()).toBeVisible();
   simulator.panel.setWaterTemp('spa', 94);
+  await page.clock.fastForward('03:00');
   await expect(page.getByText('Now 94°')).toBeVisible();
   await saveScreenshots('body-detail');
 });

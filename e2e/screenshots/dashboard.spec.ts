@@ -6,10 +6,12 @@ test('Dashboard while connected', async ({ page, simulator, openConnectedApp, sa
   simulator.panel.setCircuit(CIRCUIT.spa, true);
   simulator.panel.setCircuit(CIRCUIT.poolLight, true);
   simulator.panel.setCircuit(CIRCUIT.fountain, true);
-  simulator.panel.setWaterTemp('spa', 100);
+  simulator.panel.setWaterTemp('spa', 94);
   await openConnectedApp({
     circuitSettings: { controls: { [CIRCUIT.fountain]: { alias: 'Waterfall beside the spa' } } },
   });
+  await page.getByRole('button', { name: 'No thanks' }).click();
+  await expect(page.getByText(/^Ready around/)).toBeVisible();
   await saveScreenshots('dashboard');
 });
 

@@ -82,7 +82,7 @@ export const BodyCard = memo(function BodyCard({
                 <AppText variant="largeTitle" style={[styles.dash, secondaryTextStyle]}>
                   {NO_READING}
                 </AppText>
-                <AppText variant="title" style={textStyle}>
+                <AppText variant={isNarrow ? 'headline' : 'title'} style={textStyle}>
                   {lastReading}
                 </AppText>
               </>
