@@ -3,6 +3,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { runAdminStatement } from '../dev/devDatabase';
+import { insertLinks } from '../dev/insertLinks';
 import { EMAIL, repeatRequest, summarizeReply } from './support/createApiClient';
 import { startLinkedServer, startTestServer, type TestServer } from './support/startTestServer';
 
@@ -61,6 +62,18 @@ describe('a locked table', () => {
     await client.query(`begin; lock table watch_links in ${mode} mode`);
     return () => client.query('commit; begin; lock table watch_links; commit');
   }
+
+  it('does not delay the refusal of a burst of new connections', async () => {
+    const server = await startTestServer();
+    const relayTokens = await insertLinks(server.databaseUrl, 101);
+    const releaseLock = await lockLinks(server, 'access exclusive');
+
+    const replies = relayTokens.map((relayToken) => server.readState(relayToken).then(summarizeReply));
+
+    expect(await Promise.race(replies)).toBe('503 overloaded');
+    await releaseLock();
+    await Promise.all(replies);
+  });
 
   it('keeps no backend waiting after the requests have failed', async () => {
     const server = await startLinkedServer();

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { EMAIL, getWrongCode, repeatRequest, summarizeReply } from './support/createApiClient';
 import { startProxiedServer, startTestServer, type TestServer } from './support/startTestServer';
@@ -120,6 +121,14 @@ describe('the client address', () => {
     await repeatRequest(60, () => attemptFrom(server, firstAddress));
     expect(summarizeReply(await attemptFrom(server, secondAddress))).toBe(expected);
   });
+});
+
+it('allows each client 60 reads of a link status in a minute', async () => {
+  const { createProxiedClient } = await startProxiedServer();
+  const readStatus = (index: number) =>
+    createProxiedClient(index).http.get(`/watch/link/${randomUUID()}/status`);
+  const replies = await repeatRequest(62, (index) => readStatus(index < 61 ? 1 : 2));
+  expect(replies.slice(-3)).toEqual(['200', RATE_LIMITED, '200']);
 });
 
 it('allows one link 120 relay requests in a minute', async () => {

@@ -18,6 +18,7 @@ interface Entry {
 
 /** Holds at most one connection for each link, and closes it `idleTimeoutMs` after its last request. */
 export class ConnectionPool {
+  /** Keyed by the hash of the relay token, so that `admitRequest` needs no database query. */
   private readonly entries = new Map<string, Entry>();
   private openingCount = 0;
 
@@ -26,7 +27,21 @@ export class ConnectionPool {
     private readonly idleTimeoutMs: number,
   ) {}
 
-  /** Throws 'overloaded', without running `task`, when the link has no connection and cannot open one now. */
+  /**
+   * Runs `authenticate`, or throws 'overloaded' when `tokenHash` has no connection and none can open now. Such a
+   * request counts as an opening from its arrival, so a burst is refused before it queues for the database.
+   */
+  async admitRequest<Result>(tokenHash: string, authenticate: () => Promise<Result>): Promise<Result> {
+    if (this.entries.has(tokenHash)) {
+      return authenticate();
+    }
+    if (this.openingCount >= MAX_OPENING_COUNT) {
+      const message = `${MAX_OPENING_COUNT} adapter connections are already opening`;
+      throw new ApiError('overloaded', message, { retryAfterSeconds: 1 });
+    }
+    return this.countOpening(authenticate());
+  }
+
   async useConnection<Result>(
     link: LinkRow,
     task: (connection: LinkConnection) => Promise<Result>,
@@ -38,50 +53,48 @@ export class ConnectionPool {
       return await task(entry.connection);
     } finally {
       entry.requestCount -= 1;
-      if (entry.requestCount === 0 && this.entries.get(link.id) === entry) {
-        entry.idleTimer = setTimeout(() => this.close(link.id), this.idleTimeoutMs);
+      if (entry.requestCount === 0 && this.entries.get(link.tokenHash) === entry) {
+        entry.idleTimer = setTimeout(() => this.close(link.tokenHash), this.idleTimeoutMs);
       }
     }
   }
 
   /** Drops the link's unwritten commands and closes its socket. */
-  close(linkId: string): void {
-    const entry = this.entries.get(linkId);
-    this.entries.delete(linkId);
+  close(tokenHash: string): void {
+    const entry = this.entries.get(tokenHash);
+    this.entries.delete(tokenHash);
     clearTimeout(entry?.idleTimer);
     entry?.connection.controller.stop();
   }
 
   closeAll(): void {
-    [...this.entries.keys()].forEach((linkId) => this.close(linkId));
+    [...this.entries.keys()].forEach((tokenHash) => this.close(tokenHash));
   }
 
-  private getEntry({ id, credentialsVersion }: LinkRow): Entry {
-    const existingEntry = this.entries.get(id);
+  private getEntry({ tokenHash, credentialsVersion }: LinkRow): Entry {
+    const existingEntry = this.entries.get(tokenHash);
     if (existingEntry && existingEntry.credentialsVersion >= credentialsVersion) {
       return existingEntry;
     }
-    this.close(id);
+    this.close(tokenHash);
     const entry = {
-      connection: this.openConnection(id),
+      connection: this.openConnection(tokenHash),
       credentialsVersion,
       requestCount: 0,
     };
-    this.entries.set(id, entry);
+    this.entries.set(tokenHash, entry);
     return entry;
   }
 
-  private openConnection(linkId: string): LinkConnection {
-    if (this.openingCount >= MAX_OPENING_COUNT) {
-      const message = `${MAX_OPENING_COUNT} adapter connections are already opening`;
-      throw new ApiError('overloaded', message, { retryAfterSeconds: 1 });
-    }
-    const connection = new LinkConnection(linkId, this.dependencies);
-    this.openingCount += 1;
-    void waitWithDeadline(
-      performance.now() + OPENING_TIMEOUT_MS,
-      connection.controller.waitForAttempt(),
-    ).then(() => (this.openingCount -= 1));
+  private openConnection(tokenHash: string): LinkConnection {
+    const connection = new LinkConnection(tokenHash, this.dependencies);
+    const deadline = performance.now() + OPENING_TIMEOUT_MS;
+    void this.countOpening(waitWithDeadline(deadline, connection.controller.waitForAttempt()));
     return connection;
+  }
+
+  private countOpening<Result>(step: Promise<Result>): Promise<Result> {
+    this.openingCount += 1;
+    return step.finally(() => (this.openingCount -= 1));
   }
 }

@@ -32,7 +32,7 @@ export class LinkConnection {
   private decrypted: { envelope: string; settings: WatchSettings } | null = null;
 
   constructor(
-    private readonly linkId: string,
+    private readonly tokenHash: string,
     private readonly dependencies: ConnectionDependencies,
   ) {
     this.controller = new ControllerConnection({
@@ -86,9 +86,9 @@ export class LinkConnection {
   /** Reads the link for each attempt, so a revoked or rejected password is not sent again by any instance. */
   private async openClient(signal: AbortSignal): Promise<OpenedPath> {
     const { links, openAdapter, logger } = this.dependencies;
-    const link = await links.findById(this.linkId);
+    const link = await links.findByTokenHash(this.tokenHash);
     if (!link) {
-      throw new ControllerError('cancelled', `linkId ${this.linkId} is revoked`);
+      throw new ControllerError('cancelled', 'The link is revoked');
     }
     if (link.isPasswordRejected) {
       throw new ControllerError('passwordRejected', 'The adapter has rejected the stored password');

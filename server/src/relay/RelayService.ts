@@ -4,6 +4,7 @@ import { executeWatchCommand } from '../../../shared/controller/executeWatchComm
 import { getCommandKey, type Command } from '../../../shared/domain/command';
 import type { RelayCommand, WatchCommandReply } from '../../../shared/domain/watch/watchCommand';
 import type { WatchState } from '../../../shared/domain/watch/watchState';
+import { hashToken } from '../crypto/tokens';
 import { ApiError, toApiError } from '../http/ApiError';
 import { createMemoryCounters } from '../http/RateLimit';
 import type { LinkRepository, LinkRow } from '../watch-link/LinkRepository';
@@ -39,7 +40,10 @@ export class RelayService {
 
   /** Never cached, so a revocation applies to the next request on every instance. */
   async authenticate(relayToken: string): Promise<LinkRow> {
-    const link = requireLink(await this.links.findByToken(relayToken));
+    const tokenHash = hashToken(relayToken);
+    const link = requireLink(
+      await this.connections.admitRequest(tokenHash, () => this.links.findByTokenHash(tokenHash)),
+    );
     await this.getRequestCounter(link.id).consume();
     if (Date.now() - (link.lastContactAt?.getTime() ?? 0) >= CONTACT_RESOLUTION_MS) {
       this.links
@@ -110,7 +114,7 @@ export class RelayService {
   private async getConnectionError(link: LinkRow, connection: LinkConnection): Promise<ApiError> {
     const status = connection.controller.getStatus();
     if (status.phase === 'closed') {
-      requireLink(await this.links.findById(link.id));
+      requireLink(await this.links.findByTokenHash(link.tokenHash));
     }
     if (status.phase !== 'offline') {
       return toAdapterApiError('timeout');

@@ -31,8 +31,8 @@ export class LinkRepository {
       .prepare('select_link_by_token_hash');
   }
 
-  async findByToken(relayToken: string): Promise<LinkRow | undefined> {
-    const [link] = await this.selectByTokenHash.execute({ tokenHash: hashToken(relayToken) });
+  async findByTokenHash(tokenHash: string): Promise<LinkRow | undefined> {
+    const [link] = await this.selectByTokenHash.execute({ tokenHash });
     return link;
   }
 
@@ -101,17 +101,17 @@ export class LinkRepository {
 
   /**
    * If `linkId` is undefined or names the account's link, cancels any `replaceLink` of an earlier request and deletes
-   * the link. Returns the id of the deleted link.
+   * the link. Returns the deleted link.
    */
-  async deleteLink(accountId: string, linkId?: string): Promise<string | undefined> {
+  async deleteLink(accountId: string, linkId?: string): Promise<LinkRow | undefined> {
     const isLink = and(eq(watchLinks.accountId, accountId), linkId ? eq(watchLinks.id, linkId) : undefined);
     const isNamed = linkId ? exists(this.db.select().from(watchLinks).where(isLink)) : undefined;
     await this.db
       .update(sessions)
       .set({ revocationCount: sql`${sessions.revocationCount} + 1` })
       .where(and(eq(sessions.accountId, accountId), isNamed));
-    const [deleted] = await this.db.delete(watchLinks).where(isLink).returning({ id: watchLinks.id });
-    return deleted?.id;
+    const [link] = await this.db.delete(watchLinks).where(isLink).returning();
+    return link;
   }
 
   /** Stores `sentAt` for `commandKey` unless a later one is stored. Returns undefined when the link is revoked. */

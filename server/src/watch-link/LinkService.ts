@@ -1,5 +1,6 @@
 import type { AccountSession } from '../auth/AccountRepository';
 import { ApiError } from '../http/ApiError';
+import { createMemoryCounters } from '../http/RateLimit';
 import type { ConnectionPool } from '../relay/ConnectionPool';
 import type { LinkRepository, LinkRow } from './LinkRepository';
 import type { LoginVerifier } from './LoginVerifier';
@@ -11,6 +12,12 @@ export interface Requester extends AccountSession {
 
 /** What an account can do with its one link. */
 export class LinkService {
+  private readonly getStatusCounter = createMemoryCounters({
+    name: 'statusReadsByNetwork',
+    maxCount: 60,
+    windowSeconds: 60,
+  });
+
   constructor(
     private readonly links: LinkRepository,
     private readonly verifier: LoginVerifier,
@@ -30,6 +37,12 @@ export class LinkService {
     };
   }
 
+  /** Needs no session, so that a phone that has signed out learns whether its link still works. */
+  async isLinkActive(linkId: string, clientNetwork: string): Promise<boolean> {
+    await this.getStatusCounter(clientNetwork).consume();
+    return (await this.links.findById(linkId)) !== undefined;
+  }
+
   /** The previous link keeps working unless the login succeeds. */
   async createLink(request: CreateLinkRequest, requester: Requester): Promise<CreatedLink> {
     const previousLink = await this.links.findByAccount(requester.accountId);
@@ -45,7 +58,7 @@ export class LinkService {
       throw new ApiError('linkCancelled', 'A revocation or a sign-out arrived during the login');
     }
     if (previousLink) {
-      this.connections.close(previousLink.id);
+      this.connections.close(previousLink.tokenHash);
     }
     return createdLink;
   }
@@ -74,9 +87,9 @@ export class LinkService {
 
   /** With `linkId`, a delayed request cannot revoke a newer link. Succeeds when there is nothing to revoke. */
   async revokeLink(accountId: string, linkId?: string): Promise<void> {
-    const deletedLinkId = await this.links.deleteLink(accountId, linkId);
-    if (deletedLinkId) {
-      this.connections.close(deletedLinkId);
+    const deletedLink = await this.links.deleteLink(accountId, linkId);
+    if (deletedLink) {
+      this.connections.close(deletedLink.tokenHash);
     }
   }
 

@@ -9,7 +9,7 @@ import {
   updateLinkRequestSchema,
 } from './schemas';
 
-export function createLinkRouter({ accounts, links, linkService }: Services): Router {
+export function createLinkRouter({ accounts, linkService }: Services): Router {
   const router = Router();
 
   const authenticate = async (request: Request): Promise<Requester> => ({
@@ -39,10 +39,9 @@ export function createLinkRouter({ accounts, links, linkService }: Services): Ro
       response.status(204).end();
     });
 
-  // A phone that has signed out, or whose account was deleted, learns here whether its link still works.
   router.get('/watch/link/:linkId/status', async (request, response) => {
     const { linkId } = parseInput(linkParamsSchema, request.params);
-    response.json({ isActive: (await links.findById(linkId)) !== undefined });
+    response.json({ isActive: await linkService.isLinkActive(linkId, getClientNetwork(request)) });
   });
 
   return router;
