@@ -10,5 +10,5 @@ export const KNOWN_CIRCUITS_STORE: PersistedStoreDefinition<z.infer<typeof known
   scope: 'app',
   version: 1,
   schema: knownCircuitsSchema,
-  initialState: { adapterId: null, model: null, circuits: [] },
+  initialState: { adapterId: null, model: null, host: null, circuits: [] },
 };

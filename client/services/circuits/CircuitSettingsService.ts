@@ -37,9 +37,11 @@ export class CircuitSettingsService {
 
   /** The stored adapter id reveals an adapter change, even when the app was closed before this state arrived. */
   recordCircuits(state: ControllerState): void {
-    const { config, knownCircuits } = this.context.stores;
-    const adapterId = config.getState().config?.adapter?.adapterId ?? null;
-    const installation = describeInstallation(state);
+    const { knownCircuits } = this.context.stores;
+    const { config } = this.context.stores.config.getState();
+    const adapterId = config?.adapter?.adapterId ?? null;
+    const host = config?.adapter?.capabilities.hasPermanentId === false ? config.localHost : null;
+    const installation = describeInstallation(state, host);
     const previous = knownCircuits.getState();
     if (previous.adapterId !== null && previous.adapterId !== adapterId) {
       this.updateSettings((settings) => transferSettings(settings, previous, installation));

@@ -76,3 +76,16 @@ it('keeps the aliases of the same pool through an adapter of the other type', as
 
   expect(getName(services, CIRCUIT.aux3 - CIRCUIT_ID_OFFSET)).toBe('Waterfall');
 });
+
+it('keeps the aliases when a controller behind njsPC gains a circuit', async () => {
+  const { services, simulator } = await startServices({ config: NJSPC_CONFIG });
+  const circuitId = CIRCUIT.aux3 - CIRCUIT_ID_OFFSET;
+  services.circuitSettings.renameControl(String(circuitId), 'Waterfall');
+  simulator.panel.addCircuit(510, 'Slide');
+  await advanceTimers(5_000);
+
+  await resaveSettings(services, { isAdapterChange: true });
+  await advanceTimers(0);
+
+  expect(getName(services, circuitId)).toBe('Waterfall');
+});

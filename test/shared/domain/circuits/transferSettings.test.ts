@@ -10,9 +10,10 @@ const SETTINGS = {
   poolLightsCircuitIds: [502],
 };
 
-function buildInstallation({ model = 'EasyTouch2 8', names = NAMES, firstId = 501 } = {}) {
+function buildInstallation({ model = 'EasyTouch2 8', names = NAMES, firstId = 501, host = null } = {}) {
   return {
     model,
+    host,
     circuits: names.map((controllerName, index) => ({ controllerId: firstId + index, controllerName })),
   };
 }
@@ -54,6 +55,27 @@ it.each([
   const transferred = transferSettings(SETTINGS, buildInstallation(), buildInstallation(differences));
 
   expect(transferred).toEqual(DEFAULT_CIRCUIT_SETTINGS);
+});
+
+describe('an adapter without a permanent id', () => {
+  const host = '192.168.1.60';
+  const transferTo = (differences) =>
+    transferSettings(SETTINGS, buildInstallation({ host }), buildInstallation({ host, ...differences }));
+
+  it('keeps the settings when its controller gains a circuit', () => {
+    expect(transferTo({ names: [...NAMES, 'Slide'] })).toEqual(SETTINGS);
+  });
+
+  it('keeps the other settings when its controller loses a circuit', () => {
+    expect(transferTo({ names: NAMES.slice(0, -1) }).controls).toEqual({ '503': { alias: 'Steps' } });
+  });
+
+  it.each([
+    ['one more circuit at another address', { names: [...NAMES, 'Slide'], host: '192.168.1.61' }],
+    ['other names at the same address', { names: ['Slide', ...NAMES] }],
+  ])('keeps nothing for a pool with %s', (_description, differences) => {
+    expect(transferTo(differences)).toEqual(DEFAULT_CIRCUIT_SETTINGS);
+  });
 });
 
 it('drops the setting of a circuit that no longer exists', () => {
