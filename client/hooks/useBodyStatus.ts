@@ -37,12 +37,12 @@ export function useBodyStatus(body: Body): BodyStatus {
   if (activity === 'idle' || activity === 'unknown') {
     return { text: t(`dashboard:body.activity.${activity}`), icon: null, isWaterMoving: false };
   }
-  if (cachedAt !== null) {
-    return {
-      text: t('dashboard:body.asOf', { time: formatTimestamp(cachedAt) }),
-      icon: null,
-      isWaterMoving: false,
-    };
+  if (!isLive) {
+    const text =
+      cachedAt === null
+        ? t('dashboard:body.activity.unknown')
+        : t('dashboard:body.asOf', { time: formatTimestamp(cachedAt) });
+    return { text, icon: null, isWaterMoving: false };
   }
   if (hasSensorFault(body)) {
     return { text: t('dashboard:body.checkSensor'), icon: 'alert-triangle', isWaterMoving: true };

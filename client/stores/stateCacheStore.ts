@@ -8,7 +8,7 @@ import type { PersistedStoreDefinition } from './StoreDefinition';
 const stateCacheSchema = z.object({
   /** The latest state with status 'ready'. Its identity changes only when a value does. */
   state: controllerStateSchema.nullable(),
-  /** Epoch milliseconds, exact to the minute. */
+  /** Epoch milliseconds, exact to the minute. Null while the age of `state` is unknown. */
   fetchedAt: z.number().nullable(),
 });
 
@@ -23,11 +23,11 @@ export const STATE_CACHE_STORE: PersistedStoreDefinition<z.infer<typeof stateCac
 };
 
 /** An unchanged `state` updates the store, and so the storage, at most once a minute. */
-export function cacheState(store: StateCacheStore, state: ControllerState, fetchedAt: number): void {
+export function cacheState(store: StateCacheStore, state: ControllerState, fetchedAt: number | null): void {
   const cache = store.getState();
   if (!isEqual(cache.state, state)) {
     store.setState({ state, fetchedAt });
-  } else if (floorToMinute(cache.fetchedAt ?? 0) !== floorToMinute(fetchedAt)) {
+  } else if (floorToMinute(cache.fetchedAt ?? 0) !== floorToMinute(fetchedAt ?? 0)) {
     store.setState({ fetchedAt });
   }
 }

@@ -114,7 +114,8 @@ export class ConnectionService {
   createObservation(state: ControllerState): StateObservation {
     const { state: previousState, fetchedAt } = this.context.stores.stateCache.getState();
     const now = Date.now();
-    const gapMs = fetchedAt === null ? Infinity : now - (this.lastStateAt ?? fetchedAt);
+    const previousStateAt = previousState && (this.lastStateAt ?? fetchedAt);
+    const gapMs = previousStateAt === null ? Infinity : now - previousStateAt;
     return { state, previousState, now, gapMs };
   }
 
@@ -124,7 +125,7 @@ export class ConnectionService {
       const { status: _status, ...state } = snapshot;
       this.lastStateAt = Date.now();
       // Values that may be stale are known only to be as recent as the cached ones.
-      const cachedAt = stores.stateCache.getState().fetchedAt ?? this.lastStateAt;
+      const cachedAt = stores.stateCache.getState().fetchedAt;
       cacheState(
         stores.stateCache,
         state,

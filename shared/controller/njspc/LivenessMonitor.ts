@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import { getElapsedMs } from '../../async/timeout';
 import { ControllerError } from '../ControllerError';
 import type { Endpoint } from '../transport';
 
@@ -6,6 +7,9 @@ import type { Endpoint } from '../transport';
 const STALE_READ_COUNT = 3;
 const STALE_COUNTER_MS = 10_000;
 const STALE_TIME_MS = 180_000;
+
+/** A change between two reads that are further apart may itself be old. */
+const MAX_READ_GAP_MS = 15_000;
 
 /** njsPC reads a schedule slot back from the controller within this time after a write. */
 const SCHEDULE_READ_BACK_MS = 2_000;
@@ -26,9 +30,14 @@ export class LivenessMonitor {
   private indicator: number | string | null = null;
   private indicatorSinceMs = 0;
   private readCount = 0;
+  private lastReadAtMs = -Infinity;
+  private hasRecentChange = false;
   private scheduleWrite: { writtenAtMs: number; indicator: number | string | null } | null = null;
 
   recordIndicator(indicator: number | string): void {
+    const isContinuous = getElapsedMs(this.lastReadAtMs) <= MAX_READ_GAP_MS;
+    this.hasRecentChange = isContinuous && (this.hasRecentChange || indicator !== this.indicator);
+    this.lastReadAtMs = Date.now();
     if (indicator !== this.indicator) {
       this.indicator = indicator;
       this.indicatorSinceMs = Date.now();
@@ -37,8 +46,9 @@ export class LivenessMonitor {
     this.readCount += 1;
   }
 
-  hasIndicatorChanged(earlierIndicator: number | string | null): boolean {
-    return this.indicator !== earlierIndicator;
+  /** njsPC does not date its values, so only a change between two recent reads shows that they are current. */
+  hasHeardController(): boolean {
+    return this.hasRecentChange;
   }
 
   assertLive(): void {

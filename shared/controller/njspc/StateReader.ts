@@ -30,7 +30,6 @@ export class StateReader {
   private config: NjspcConfig | null = null;
   private firstAdapterId: string | null = null;
   private latestState: NjspcState | null = null;
-  private firstIndicator: number | string | null = null;
 
   constructor(
     private readonly session: HttpSession,
@@ -54,9 +53,7 @@ export class StateReader {
     if (isLoaded(state) && port?.isClosed) {
       throw new ControllerError('controllerSilent', "njsPC's RS-485 port is closed");
     }
-    const indicator = port?.receivedCount ?? state.time;
-    this.firstIndicator ??= indicator;
-    this.liveness.recordIndicator(indicator);
+    this.liveness.recordIndicator(port?.receivedCount ?? state.time);
     this.latestState = state;
     if (!isLoaded(state)) {
       this.config = null;
@@ -64,9 +61,8 @@ export class StateReader {
     return { state, adapterId };
   }
 
-  /** njsPC does not date its values, so only a change between two polls shows that they are current. */
   hasHeardController(): boolean {
-    return this.liveness.hasIndicatorChanged(this.firstIndicator);
+    return this.liveness.hasHeardController();
   }
 
   /** Rejects with 'notReady' while njsPC is loading, and with 'controllerSilent' when its values are stale. */

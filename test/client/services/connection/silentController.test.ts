@@ -6,6 +6,7 @@ import { getConnectionSummary } from './connectionState';
 /** Leaves the app for an hour, during which the controller runs for ten minutes and then `isSilent` or not. */
 async function leaveForAnHour({ isSilent }) {
   const app = await startServices({ config: NJSPC_CONFIG });
+  await advanceTimers(5_000);
   const leftAt = Date.now();
   app.platform.setForeground(false);
   await advanceTimers(HOUR_MS / 6);
@@ -31,6 +32,18 @@ it('keeps the time of the values on a launch with a silent njsPC', async () => {
   const services = await relaunch();
 
   expect(services.stores.stateCache.getState().fetchedAt).toBe(leftAt);
+});
+
+it('gives no time to the values of an njsPC that was silent from the first connection', async () => {
+  const { services } = await startServices({
+    config: NJSPC_CONFIG,
+    prepare: ({ simulator }) => simulator.setFault('njspcStaleData'),
+  });
+
+  await advanceTimers(15_000);
+
+  expect(getConnectionSummary(services)).toBe('controllerSilent');
+  expect(services.stores.stateCache.getState().fetchedAt).toBeNull();
 });
 
 it('dates the values with the first poll that shows the controller to be live', async () => {

@@ -3,6 +3,7 @@ import { watchContextSchema } from '@shared/domain/watch/watchMessage';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { readWatchExample } from '../../../shared/domain/watch/watchExamples';
 import { createTestEnvironment } from '../../../support/createTestEnvironment';
+import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers, startServices } from '../../../support/startServices';
 
 const IN_BACKGROUND = { device: { isForeground: false } };
@@ -211,4 +212,14 @@ describe('the application context', () => {
     expect(services.stores.watchPairing.getState()).toEqual({ isPaired: true, isAppInstalled: true });
     expect(getContext(platform).state).not.toBeNull();
   });
+});
+
+it("dates njsPC's values from the watch's second request, although each has its own connection", async () => {
+  const { platform } = await startServices({ ...IN_BACKGROUND, config: NJSPC_CONFIG });
+  await sendRequest(platform, { type: 'getContext' });
+  const requestedAt = Date.now();
+
+  const { result } = await sendRequest(platform, { type: 'getContext' });
+
+  expect(result.state.readings.fetchedAt).toBe(requestedAt);
 });
