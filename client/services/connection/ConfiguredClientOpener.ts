@@ -5,7 +5,7 @@ import { ControllerError, PASSWORD_ERROR_CODES, toControllerError } from '@share
 import type { OpenedPath } from '@shared/controller/ReconnectingClient';
 import { getElapsedMs } from '@shared/async/timeout';
 import { connectionPathSchema, type ConnectionPath } from '@shared/domain/adapter';
-import { findMovedAdapter } from './findMovedAdapter';
+import { detectOtherAdapterType, findMovedAdapter } from './findMovedAdapter';
 import { openPath, type PathSettings } from './openPath';
 import { readSavedPassword } from './readSavedPassword';
 import { listPaths, openConcurrently, openInOrder } from './selectPath';
@@ -24,6 +24,8 @@ interface Attempt {
 export class ConfiguredClientOpener {
   private rediscovery: AbortController | null = null;
   private lastRediscoveryAt = -Infinity;
+  /** The latest search has found an adapter of the other type at the saved host. */
+  private hasOtherAdapterType = false;
 
   constructor(
     private readonly context: ServiceContext,
@@ -62,6 +64,7 @@ export class ConfiguredClientOpener {
   cancelRediscovery(): void {
     this.rediscovery?.abort();
     this.lastRediscoveryAt = -Infinity;
+    this.hasOtherAdapterType = false;
   }
 
   private async prepareAttempt(): Promise<Attempt> {
@@ -99,6 +102,9 @@ export class ConfiguredClientOpener {
       if (!signal.aborted) {
         this.handlePathFailure(attempt, path, error);
       }
+      if (error.code === 'adapterNotFound' && this.hasOtherAdapterType) {
+        throw new ControllerError('adapterMismatch', 'An adapter of the other type answers at localHost');
+      }
       throw error;
     }
   }
@@ -133,7 +139,13 @@ export class ConfiguredClientOpener {
     const isIdentifiable = config.adapter?.capabilities.hasPermanentId ?? false;
     const searchesNetwork = networkType === 'lan' && isIdentifiable;
     const endpoint = await findMovedAdapter(this.context, pathSettings, { searchesNetwork, signal });
-    if (endpoint && !signal.aborted) {
+    const hasOtherAdapterType =
+      !endpoint && (await detectOtherAdapterType(this.context, pathSettings, signal));
+    if (signal.aborted) {
+      return;
+    }
+    this.hasOtherAdapterType = hasOtherAdapterType;
+    if (endpoint) {
       updateConfig(this.context.stores.config, { localHost: endpoint.host, localPort: endpoint.port });
       this.onAdapterMoved();
     }

@@ -1,5 +1,6 @@
 import type { ServiceContext } from '@/services/ServiceContext';
-import { getFallbackPort } from '@shared/controller/openLocalAdapter';
+import { toControllerError } from '@shared/controller/ControllerError';
+import { getFallbackPort, openLocalAdapter } from '@shared/controller/openLocalAdapter';
 import type { Endpoint } from '@shared/controller/transport';
 import type { DiscoveredAdapter } from '@shared/domain/adapter';
 import { NJSPC_PORT, SCREENLOGIC_PORT } from '@shared/domain/input/address';
@@ -28,6 +29,34 @@ export async function findMovedAdapter(
     }
   }
   return null;
+}
+
+/** True when an adapter of the other type answers at the saved host, which the saved type's driver cannot tell. */
+export async function detectOtherAdapterType(
+  { platform: { connectTcp, http } }: ServiceContext,
+  { localHost, localPort, adapter }: PathSettings,
+  signal: AbortSignal,
+): Promise<boolean> {
+  if (!adapter) {
+    return false;
+  }
+  const otherDefaultPort = adapter.adapterType === 'njspc' ? SCREENLOGIC_PORT : NJSPC_PORT;
+  const isCustomPort = getFallbackPort(localPort) === null;
+  try {
+    const { client } = await openLocalAdapter({
+      connectTcp,
+      http,
+      endpoint: { host: localHost, port: isCustomPort ? localPort : otherDefaultPort },
+      adapterType: null,
+      expectedAdapterId: adapter.adapterId,
+      password: '',
+      signal,
+    });
+    client.close();
+    return false;
+  } catch (error) {
+    return toControllerError(error, 'offline').code === 'adapterMismatch';
+  }
 }
 
 /** Settings that were saved without a connection can hold the default port of the other adapter type. */

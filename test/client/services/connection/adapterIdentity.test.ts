@@ -74,3 +74,20 @@ it('does not follow an adapter without a permanent id to another address', async
 
   expect(getConnectionSummary(services)).toBe('adapterNotFound');
 });
+
+it.each([
+  ['njsPC', { mode: 'local' }, '192.168.1.60'],
+  ['ScreenLogic', NJSPC_CONFIG, '192.168.1.50'],
+])(
+  "reports a different adapter when the address of %s was saved over the other type's",
+  async (_name, config, localHost) => {
+    const { services, simulator } = await startServices({ config });
+    simulator.settings.macAddress = '00-C0-33-AA-BB-CC';
+    const settings = { ...services.stores.config.getState().config, localHost, password: '' };
+
+    await services.setup.saveSettings(settings, { adapter: null, isAdapterChange: false });
+    await advanceTimers(30_000);
+
+    expect(getConnectionSummary(services)).toBe('adapterMismatch');
+  },
+);
