@@ -80,7 +80,7 @@ test('a pending revocation ends when another phone deletes the account', async (
   await request.delete(`${server.url}/account`, authorize((await server.createLink(EMAIL)).accountToken));
   await openSettings(page);
 
-  await expect(page.getByRole('button', { name: 'Watch access, Off' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Watch access, Not signed in' })).toBeVisible();
 });
 
 test('Settings reports a password that the relay has seen rejected', async ({

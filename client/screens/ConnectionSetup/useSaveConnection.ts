@@ -5,6 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { chooseSaveAction, type SaveQuestion } from '@/services/setup/chooseSaveAction';
 import { findSuccess, type ConnectionSettings, type PathResult } from '@/services/setup/testConnection';
+import type { ControllerConfig } from '@/stores/configStore';
 import { useState } from 'react';
 import type { ConnectionTest } from './useConnectionTest';
 import { useOfferRevocation } from './useOfferRevocation';
@@ -47,8 +48,7 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
     }
     const success = findSuccess(results);
     const savedSettings = success?.settings ?? settings;
-    const isRemoteLoginRemoved =
-      savedSettings.systemName === '' && !!stores.config.getState().config?.systemName;
+    const isRemoteLoginRemoved = removesRemoteLogin(savedSettings, results, stores.config.getState().config);
     await setup.saveSettings(savedSettings, { adapter: success?.adapter ?? null, isAdapterChange });
     if (isRemoteLoginRemoved && !isAdapterChange) {
       await offerRevocation();
@@ -86,4 +86,19 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
     setStatus(await testAndStore(settings, false).catch((): SaveStatus => 'failed'));
   };
   return { status, save };
+}
+
+/** An empty password is still a login when `results` show that the adapter accepts it remotely. */
+function removesRemoteLogin(
+  { systemName, password }: ConnectionSettings,
+  results: PathResult[],
+  savedConfig: ControllerConfig | null,
+): boolean {
+  if (
+    !savedConfig?.systemName ||
+    results.some(({ path, outcome }) => path === 'remote' && outcome === 'connected')
+  ) {
+    return false;
+  }
+  return systemName === '' || (password === '' && savedConfig.hasRemotePassword);
 }

@@ -5,6 +5,7 @@ import { usePendingCreateWarning } from '@/hooks/usePendingCreateWarning';
 import { useRevokeBeforeReset } from '@/hooks/useRevokeBeforeReset';
 import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
+import { describeRequiredSignIn } from '@/lib/revocationText';
 import { showToast } from '@/lib/toast';
 import { useState, type ReactElement } from 'react';
 
@@ -18,13 +19,14 @@ export function ForgetControllerButton(): ReactElement {
   const [isForgetting, setIsForgetting] = useState(false);
 
   const forgetController = async (): Promise<void> => {
-    const isSignedIn = stores.watchAccess.getState().account !== null;
+    const { account, pendingRevocations } = stores.watchAccess.getState();
     const isConfirmed = await confirm({
       title: t('settings:forget.title'),
       message: [
         t('settings:forget.message'),
         ...(pendingCreateWarning ? [`${pendingCreateWarning} ${t('schedules:recovery.forgetAdvice')}`] : []),
-        ...(isSignedIn ? [t('watchAccess:account.forgetMessage')] : []),
+        ...(account ? [t('watchAccess:account.forgetMessage')] : []),
+        ...pendingRevocations.flatMap((revocation) => describeRequiredSignIn(revocation, account, t) ?? []),
       ].join('\n\n'),
       confirmLabel: t('settings:forget.confirm'),
       isDestructive: true,

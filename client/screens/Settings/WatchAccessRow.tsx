@@ -9,7 +9,15 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 type AccessStatus =
-  'notRevoked' | 'off' | 'sessionExpired' | 'unknown' | 'checking' | 'otherLink' | 'attention' | 'online';
+  | 'notRevoked'
+  | 'signedOut'
+  | 'off'
+  | 'sessionExpired'
+  | 'unknown'
+  | 'checking'
+  | 'otherLink'
+  | 'attention'
+  | 'online';
 
 export function WatchAccessRow(): ReactElement {
   return (
@@ -43,7 +51,8 @@ function useAccessStatus(): AccessStatus {
     return 'notRevoked';
   }
   if (account === null) {
-    return 'off';
+    // A link from an earlier installation may still work.
+    return 'signedOut';
   }
   if (account.isSessionExpired) {
     return 'sessionExpired';

@@ -88,6 +88,11 @@ describe('the Settings row', () => {
     expect(screen.getByRole('button', { name: `Watch access, ${status}` })).toBeVisible();
   });
 
+  it('does not say "Off" after a reinstall, when the link may still work', async () => {
+    await renderSettingsWithServer('signedOut');
+    expect(screen.getByRole('button', { name: 'Watch access, Not signed in' })).toBeVisible();
+  });
+
   it('says that a revocation has not arrived', async () => {
     const { server, services } = await renderSettingsWithServer('linked');
     server.isReachable = false;
@@ -97,11 +102,12 @@ describe('the Settings row', () => {
 });
 
 describe('removing the remote login', () => {
-  async function removeRemoteLogin() {
+  async function removeRemoteLogin(labels = ['System name', 'Remote password']) {
     const app = await renderSettingsWithServer('linked');
     await app.press(/^Connection,/);
-    await fillField('System name', '');
-    await fillField('Remote password', '');
+    for (const label of labels) {
+      await fillField(label, '');
+    }
     await app.press('Save');
     await advanceTimers(SYNC_DELAY_MS);
     return app;
@@ -114,6 +120,12 @@ describe('removing the remote login', () => {
     const { answerDialog, server } = await removeRemoteLogin();
     await answerDialog(label);
     expect(server.link).toEqual(expectedLink);
+  });
+
+  it('offers to revoke when only the password is removed', async () => {
+    const { answerDialog, server } = await removeRemoteLogin(['Remote password']);
+    await answerDialog('Revoke');
+    expect(server.link).toBeNull();
   });
 
   it('leaves no copy of the password in the keychain, although access is kept', async () => {
@@ -129,6 +141,13 @@ describe('"Forget controller"', () => {
     const { press, nativeUi } = await renderSettingsWithServer('linked');
     await press('Forget controller');
     expect(nativeUi.dialog.message).toContain('revokes watch access');
+  });
+
+  it('names the account of a link that it cannot revoke', async () => {
+    const { press, nativeUi, services } = await renderSettingsWithServer('linked');
+    await act(() => services.watchAccess.signOut());
+    await press('Forget controller');
+    expect(nativeUi.dialog.message).toContain(`Sign in as ${EMAIL} to revoke it`);
   });
 
   it('leaves no link and no session on the server', async () => {
