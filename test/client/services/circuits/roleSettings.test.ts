@@ -49,6 +49,22 @@ describe('settings of format version 1', () => {
     expect(findMainControl(services, 'poolLights')).toMatchObject({ alias: 'Glow', showOnWatch: false });
   });
 
+  it('of grouped lights stay apart from those of a hidden light in the group', async () => {
+    const controls = {
+      [BOTH_LIGHTS.join('+')]: { alias: 'Glow' },
+      [CIRCUIT.poolLight]: { showOnDashboard: false },
+    };
+    const state = { controls, spaJetsCircuitIds: null, poolLightsCircuitIds: BOTH_LIGHTS };
+    const { services } = await startServices({
+      prepare: ({ platform }) =>
+        void platform.storage.values.set('warmside.circuitSettings', JSON.stringify({ version: 1, state })),
+    });
+
+    services.circuitSettings.assignCircuits('poolLights', [CIRCUIT.poolLight]);
+
+    expect(findMainControl(services, 'poolLights')).toMatchObject({ alias: 'Glow', showOnDashboard: true });
+  });
+
   it('move to their role before an edit while offline', async () => {
     const { platform, simulator, relaunch } = await startServices();
     await advanceTimers(1_000);
