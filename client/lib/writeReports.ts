@@ -1,5 +1,5 @@
 import { isInProgress, type WriteRecord, type WriteRecords } from '@/stores/writesStore';
-import { isCommandDelayed } from '@shared/domain/command';
+import { isCommandApplied, isCommandDelayed } from '@shared/domain/command';
 import { isCommand } from '@shared/domain/writes/action';
 import { getWriteKey, isSwitchOff, type Write } from '@shared/domain/writes/write';
 import type { ToastOptions } from './toast';
@@ -39,9 +39,12 @@ export function buildWriteReports(records: WriteRecords, context: WriteReportCon
 
 function needsReport(record: WriteRecord, { state, isLive }: WriteReportContext): boolean {
   const { write, status, isDismissed } = record;
-  // Its control says "Waiting".
-  const isWaiting = status === 'unknown' && isLive && isCommand(write) && isCommandDelayed(write, state);
-  return !isInProgress(record) && !isDismissed && !isWaiting;
+  // Its control shows the requested value or "Waiting", although a later status can still contradict it.
+  const isShownByControl =
+    isLive &&
+    isCommand(write) &&
+    (isCommandDelayed(write, state) ? status === 'unknown' : isCommandApplied(write, state));
+  return !isInProgress(record) && !isDismissed && !isShownByControl;
 }
 
 function describeGroup(group: RecordGroup, context: WriteReportContext): ToastOptions {

@@ -1,4 +1,3 @@
-import { waitWithTimeout } from '@shared/async/timeout';
 import type { ControllerConnection } from '@shared/controller/ControllerConnection';
 import type { WriteOptions } from '@shared/controller/WriteQueue';
 import type { WriteResult } from '@shared/controller/writeResult';
@@ -15,8 +14,8 @@ import type { WriteTracker } from './writes/WriteTracker';
 /** Stepper taps closer together than this produce one write. */
 export const STEPPER_DEBOUNCE_MS = 600;
 
-/** A notifier or a storage that does not answer delays a write by this long, and does not prevent it. */
-const PREPARATION_TIMEOUT_MS = 3_000;
+/** A notifier or a storage that does not answer delays each write by this long, which an action's expiry allows. */
+const PREPARATION_TIMEOUT_MS = 1_000;
 
 interface CommandListener {
   /** `command` is pending, and its write waits for the result. */
@@ -94,14 +93,12 @@ export class CommandService {
     return this.reportResult(write, result, origin);
   }
 
-  private prepareWrite(write: QueuedWrite): Promise<void> {
-    const storeAndNotify = async (): Promise<void> => {
-      await Promise.all([
-        this.tracker.recordSending(write),
-        isCommand(write) && this.listener.onBeforeWrite(write),
-      ]);
-    };
-    return waitWithTimeout(storeAndNotify(), PREPARATION_TIMEOUT_MS);
+  private async prepareWrite(write: QueuedWrite): Promise<void> {
+    const preparation = Promise.all([
+      this.tracker.recordSending(write),
+      isCommand(write) && this.listener.onBeforeWrite(write),
+    ]);
+    await this.controller.timers.waitWithTimeout(preparation, PREPARATION_TIMEOUT_MS);
   }
 
   private async reportResult(

@@ -12,6 +12,8 @@ const writeRecordSchema = z.object({
   status: z.enum(['queued', 'sent', 'notWritten', 'unknown', 'notApplied']),
   /** Epoch milliseconds of the write, or of the tap until then. */
   sentAt: z.number(),
+  /** Epoch milliseconds. Until then, an earlier write of another value can still take effect. */
+  earlierWriteAppliedBy: z.number(),
   /** Null while in progress. */
   errorCode: z.enum(CONTROLLER_ERROR_CODES).nullable(),
   /** The owner has closed the report of this `status`. */

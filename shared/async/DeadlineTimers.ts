@@ -35,6 +35,14 @@ export class DeadlineTimers {
     return new Promise((resolve) => this.schedule(durationMs, resolve));
   }
 
+  /** Waits for `task` for at most `timeoutMs`, and resolves with whether it has ended. It keeps running after that. */
+  waitWithTimeout(task: Promise<unknown>, timeoutMs: number): Promise<boolean> {
+    return new Promise((resolve, reject) => {
+      const cancelTimer = this.schedule(timeoutMs, () => resolve(false));
+      void task.then(() => resolve(true), reject).finally(cancelTimer);
+    });
+  }
+
   fireDue(): void {
     for (const timer of this.timers) {
       if (getElapsedMs(timer.startedAt) >= timer.delayMs) {

@@ -12,13 +12,6 @@ export function getElapsedMs(startedAt: number): number {
   return Math.abs(Date.now() - startedAt);
 }
 
-/** Waits for `task`, but at most `timeoutMs`. The task keeps running after that, and its result is ignored. */
-export async function waitWithTimeout(task: Promise<void>, timeoutMs: number): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<void>((resolve) => (timer = setTimeout(resolve, timeoutMs)));
-  await Promise.race([task, timeout]).finally(() => clearTimeout(timer));
-}
-
 /** Calls `listener` when `signal` aborts, or at once if it has. Returns a function that removes the listener. */
 export function addAbortListener(signal: AbortSignal, listener: () => void): () => void {
   if (signal.aborted) {

@@ -1,5 +1,4 @@
 import type { DeadlineTimers } from '../async/DeadlineTimers';
-import { waitWithTimeout } from '../async/timeout';
 import { ControllerError, isAmbiguousWriteError, toControllerError } from './ControllerError';
 import { PendingWrite, QUEUE_TIMEOUT_MS } from './PendingWrite';
 
@@ -128,7 +127,7 @@ export class WriteQueue {
       assertWritable();
       if (options.beforeWrite) {
         // The write expires before this timeout, which only releases the queue.
-        await waitWithTimeout(options.beforeWrite(), QUEUE_TIMEOUT_MS);
+        await this.timers.waitWithTimeout(options.beforeWrite(), QUEUE_TIMEOUT_MS);
       }
     };
     const send = (): Promise<void> => {

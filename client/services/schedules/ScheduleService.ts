@@ -11,6 +11,9 @@ import type { Schedule, ScheduleList } from '@shared/domain/schedules/schedule';
 import type { ScheduleRequest } from '@shared/domain/schedules/scheduleValidation';
 import { getScheduleKey } from '@shared/domain/writes/write';
 
+/** A storage that does not answer counts as failed after this long, so that it cannot stall a create after its add. */
+const STORAGE_TIMEOUT_MS = 3_000;
+
 /** Keeps a copy of the controller's schedules, and changes them. The write methods reject with a ControllerError. */
 export class ScheduleService {
   readonly writer: ScheduleWriter;
@@ -31,7 +34,9 @@ export class ScheduleService {
         // A create that "Forget controller" has interrupted writes null, which must not store a value again.
         if (pendingCreate !== storage.read()) {
           this.stores.scheduleRecovery.setState({ pendingCreate });
-          await persistence.flush();
+          if (!(await controller.timers.waitWithTimeout(persistence.flush(), STORAGE_TIMEOUT_MS))) {
+            throw new Error(`pendingCreate was not stored within ${STORAGE_TIMEOUT_MS} ms`);
+          }
         }
       },
     };

@@ -5,7 +5,7 @@ import { getElapsedMs } from '@shared/async/timeout';
 import type { ControllerErrorCode } from '@shared/controller/ControllerError';
 import { toWriteResult, type WriteResult } from '@shared/controller/writeResult';
 import { getReadingField, getWriteKey, type Reading, type Write } from '@shared/domain/writes/write';
-import { reviewRecord } from './reviewRecord';
+import { createRecord, reviewRecord } from './writeRecord';
 
 /** A pending write is read back every second, so an older reading means a silent connection. */
 const MAX_READING_AGE_MS = 2_000;
@@ -31,8 +31,8 @@ export class WriteTracker {
   }
 
   recordQueued(write: Write): void {
-    const record = { write, sentAt: Date.now(), errorCode: null, isDismissed: false };
-    this.putRecord({ ...record, status: 'queued' });
+    const previous = this.context.stores.writes.getState().records[getWriteKey(write)];
+    this.putRecord(createRecord(write, previous, Date.now()));
   }
 
   /** Resolves once stored, so that a write that may have been sent is never reported as not written. */

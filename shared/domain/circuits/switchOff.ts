@@ -31,5 +31,7 @@ export function listSwitchOffControls<Item extends Control>(
   const isSpared = (control: Control): boolean =>
     control.category !== 'light' &&
     (state.isFreezeProtectionOn || isPoolCirculation(control, state) || mayBeWithinSchedule(control));
-  return controls.filter((control) => control.isOn && !isInMainControl(control) && !isSpared(control));
+  // No status says in which direction a delay ends, so it counts as a start.
+  const mayRun = ({ isOn, isDelayed }: Control): boolean => isOn === true || isDelayed;
+  return controls.filter((control) => mayRun(control) && !isInMainControl(control) && !isSpared(control));
 }

@@ -31,6 +31,12 @@ it('lists a circuit that the Dashboard hides', () => {
   expect(listCircuitIds([AUX_ID])).toEqual([[AUX_ID]]);
 });
 
+it('lists a circuit that waits for a delay', () => {
+  const circuits = [buildCircuit(EXTRA_ID, 'Cleaner', { isOn: false, isDelayed: true })];
+
+  expect(listCircuitIds([], { stateChanges: { circuits } })).toEqual([[EXTRA_ID]]);
+});
+
 it('lists grouped lights once', () => {
   const settings = { poolLightsCircuitIds: [POOL_LIGHT_ID, AUX_ID] };
 
