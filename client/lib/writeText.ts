@@ -135,7 +135,7 @@ function describeHeatCommand(
       name,
       mode: getHeatModeName(command.heatMode, state.hasHeatPump, t),
     }),
-    unchanged: body && t(unchangedKey, { name, mode: getHeatModeName(body.heatMode, state.hasHeatPump, t) }),
+    unchanged: body?.heatMode ? t(unchangedKey, { name, mode: getHeatModeName(body.heatMode, state.hasHeatPump, t) }) : undefined,
   };
 }
 

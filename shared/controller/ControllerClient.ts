@@ -3,7 +3,7 @@ import type { EggTimer } from '../domain/circuits/eggTimer';
 import type { Command } from '../domain/command';
 import type { ControllerSnapshot } from '../domain/controllerState';
 import type { ChemistryAlarm } from '../domain/equipment/chemistry';
-import type { ChlorinatorSettings } from '../domain/equipment/chlorinator';
+import type { ChlorinatorSettings, ReportedChlorinatorSettings } from '../domain/equipment/chlorinator';
 import type { EquipmentReadings } from '../domain/equipment/equipmentReadings';
 import type { PumpUnit } from '../domain/equipment/pump';
 import type { HistoryRecords } from '../domain/history/history';
@@ -32,8 +32,8 @@ export interface ControllerReader {
   readEquipment(): Promise<EquipmentReadings>;
   /** The alarms of `readEquipment`, in one request. */
   readChemistryAlarms(): Promise<ChemistryAlarm[]>;
-  /** Rejects with 'equipmentNotInstalled', or with 'notReady' when a value is unknown. */
-  readChlorinatorSettings(): Promise<ChlorinatorSettings>;
+  /** Rejects with 'equipmentNotInstalled' when the controller reports no chlorinator. */
+  readChlorinatorSettings(): Promise<ReportedChlorinatorSettings>;
   /** `range` is up to a week of wall-clock time. Takes up to 30 s, and a failure leaves the connection open. */
   readHistory(range: TimeInterval): Promise<HistoryRecords>;
 }

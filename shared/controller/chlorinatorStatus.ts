@@ -1,4 +1,4 @@
-import type { ChlorinatorReading, ChlorinatorSettings } from '../domain/equipment/chlorinator';
+import type { ChlorinatorReading, ChlorinatorSettings, ReportedChlorinatorSettings } from '../domain/equipment/chlorinator';
 import { ControllerError } from './ControllerError';
 import { toReading } from './readingRange';
 
@@ -16,21 +16,13 @@ export function toChlorinatorReading(status: ChlorinatorStatus, hasSpa: boolean)
   };
 }
 
-/** Throws when there is no `status`, or when a write would have to guess a value that it must preserve. */
-export function toChlorinatorSettings(status: ChlorinatorStatus | null): ChlorinatorSettings {
+/** Throws when there is no `status`. */
+export function toChlorinatorSettings(status: ChlorinatorStatus | null): ReportedChlorinatorSettings {
   if (!status) {
     throw new ControllerError('equipmentNotInstalled', 'The controller reports no chlorinator');
   }
   const { poolOutputPercent, spaOutputPercent, isSuperChlorinating } = toChlorinatorReading(status, true);
   const superChlorinationHours = getHours(status) ?? (isSuperChlorinating ? null : 0);
-  if (
-    poolOutputPercent === null ||
-    spaOutputPercent === null ||
-    isSuperChlorinating === null ||
-    superChlorinationHours === null
-  ) {
-    throw new ControllerError('notReady', `A chlorinator setting is unknown in ${JSON.stringify(status)}`);
-  }
   return { poolOutputPercent, spaOutputPercent, isSuperChlorinating, superChlorinationHours };
 }
 

@@ -20,9 +20,12 @@ export function getBodyActivity(
   return body.heatSource === 'solar' && hasHeatPump ? 'heatPump' : (body.heatSource ?? 'circulating');
 }
 
-/** The controller's Manual Heat option runs the heater while `heatMode` is 'off'. */
-export function isHeatEnabled(body: Pick<Body, 'heatMode' | 'heating'>): boolean {
-  return body.heatMode !== 'off' || body.heating === true;
+/** The controller's Manual Heat option runs the heater while `heatMode` is 'off'. Null means unknown. */
+export function isHeatEnabled({ heatMode, heating }: Pick<Body, 'heatMode' | 'heating'>): boolean | null {
+  if (heatMode === null) {
+    return heating || null;
+  }
+  return heatMode !== 'off' || heating;
 }
 
 /** Water flows past the sensor, and its reading is missing or impossible. */

@@ -56,6 +56,18 @@ export function isCommandApplied(command: Command, state: ControllerState): bool
   }
 }
 
+/** True when `state` reports the value that `command` sets as unknown. */
+export function isCommandValueUnknown(command: Command, state: ControllerState): boolean {
+  switch (command.type) {
+    case 'setCircuit':
+      return findCircuit(state, command.circuitId)?.isOn === null;
+    case 'setTarget':
+      return findBody(state, command.body)?.targetTemp === null;
+    case 'setHeatMode':
+      return findBody(state, command.body)?.heatMode === null;
+  }
+}
+
 export function isCommandDelayed(command: Command, state: ControllerState): boolean {
   return command.type === 'setCircuit' && mayBeDelayed(state, command.circuitId);
 }

@@ -7,7 +7,7 @@ export type BodyKind = z.infer<typeof bodyKindSchema>;
 export const heatModeSchema = z.enum(['off', 'heater', 'solarPreferred', 'solar']);
 export type HeatMode = z.infer<typeof heatModeSchema>;
 
-/** 'other' is a mode that the app cannot select, or one that the adapter does not name. */
+/** 'other' is a mode that the app cannot select. */
 export const reportedHeatModeSchema = z.enum([...heatModeSchema.options, 'other']);
 export type ReportedHeatMode = z.infer<typeof reportedHeatModeSchema>;
 
@@ -31,7 +31,7 @@ export const bodySchema = z.object({
   targetTemp: z.number().nullable(),
   minTarget: z.number(),
   maxTarget: z.number(),
-  heatMode: reportedHeatModeSchema,
+  heatMode: reportedHeatModeSchema.nullable(),
   supportedHeatModes: z.array(heatModeSchema),
   heating: z.boolean().nullable(),
   /** A heat pump or solar panels are lowering the temperature. */

@@ -39,8 +39,8 @@ export function HeatModeSection({ body, hasHeatPump }: HeatModeSectionProps): Re
   const isPending = useIsCommandPending('setHeatMode', body.kind);
 
   const supportedModes = heatModeSchema.options.filter((mode) => body.supportedHeatModes.includes(mode));
-  const isSupportedMode = supportedModes.some((mode) => mode === body.heatMode);
-  const modes = isSupportedMode ? supportedModes : [...supportedModes, body.heatMode];
+  const unsupportedMode = supportedModes.some((mode) => mode === body.heatMode) ? null : body.heatMode;
+  const modes = unsupportedMode ? [...supportedModes, unsupportedMode] : supportedModes;
   const selectMode = (mode: ReportedHeatMode): void => {
     if (mode !== body.heatMode && mode !== 'other') {
       playSelectionHaptic();
@@ -66,7 +66,7 @@ export function HeatModeSection({ body, hasHeatPump }: HeatModeSectionProps): Re
           ))}
         </Grid>
       </View>
-      {isSupportedMode ? null : <Footnote>{t('dashboard:detail.otherHeatMode')}</Footnote>}
+      {unsupportedMode ? <Footnote>{t('dashboard:detail.otherHeatMode')}</Footnote> : null}
     </>
   );
 }

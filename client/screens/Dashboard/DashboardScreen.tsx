@@ -7,6 +7,7 @@ import { useForecasts } from '../../hooks/useForecasts';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useServices } from '@/hooks/useServices';
 import type { ReactElement } from 'react';
+import { AirSensorHint } from './AirSensorHint';
 import { BodyCards } from './BodyCards';
 import { ControlsSection } from './ControlsSection';
 import { DashboardColumns } from './DashboardColumns';
@@ -30,6 +31,7 @@ export function DashboardScreen(): ReactElement {
       <DashboardHeader airTemp={state?.airTemp ?? null} />
       <ConnectionBanner />
       <FreezeBanner />
+      <AirSensorHint />
       {state ? (
         <DashboardColumns
           water={

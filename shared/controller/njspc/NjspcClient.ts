@@ -3,7 +3,7 @@ import type { EggTimer } from '../../domain/circuits/eggTimer';
 import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import type { ChemistryAlarm } from '../../domain/equipment/chemistry';
-import type { ChlorinatorSettings } from '../../domain/equipment/chlorinator';
+import type { ChlorinatorSettings, ReportedChlorinatorSettings } from '../../domain/equipment/chlorinator';
 import type { EquipmentReadings } from '../../domain/equipment/equipmentReadings';
 import type { LightShow } from '../../domain/lightShow';
 import type { ScheduleDefinition, ScheduleList } from '../../domain/schedules/schedule';
@@ -94,7 +94,7 @@ export class NjspcClient implements ControllerClient {
     return (await this.readEquipment()).chemistryAlarms;
   }
 
-  async readChlorinatorSettings(): Promise<ChlorinatorSettings> {
+  async readChlorinatorSettings(): Promise<ReportedChlorinatorSettings> {
     return toChlorinatorSettings(getChlorinatorStatus(await this.reader.readLoadedState()));
   }
 

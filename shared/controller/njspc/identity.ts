@@ -33,13 +33,13 @@ export function assertSupported(state: NjspcState, wasSupported: boolean): void 
 function isVersionTooOld({ appVersion = '', controllerType, status, circuits }: NjspcState): boolean {
   const [major = NaN, minor = NaN] = appVersion.split('.').map((part) => parseInt(part, 10));
   const lacksControllerType = controllerType === undefined && status.name === 'ready' && circuits.length > 0;
-  return major < 7 || (major === 7 && minor < 2) || lacksControllerType;
+  return Number.isNaN(major) ? lacksControllerType : major < 7 || (major === 7 && minor < 2);
 }
 
 /** On first detecting a controller, njsPC reports "ready" for a moment with no circuits. */
 export function isLoaded(state: NjspcState): boolean {
   const { controllerType = 'unknown', status, circuits, temps } = state;
-  const hasSettings = [state.mode, state.freeze, state.equipment].every((value) => value !== undefined);
+  const hasSettings = [state.model, state.mode, state.freeze, state.equipment].every((value) => value !== undefined);
   const hasValues = circuits.length > 0 && temps.bodies.length > 0 && ['F', 'C'].includes(temps.units ?? '');
   return SUPPORTED_TYPES.includes(controllerType) && status.name === 'ready' && hasSettings && hasValues;
 }

@@ -97,7 +97,9 @@ export function buildSnapshot(state: NjspcState, config: NjspcConfig): Controlle
 }
 
 function buildBody(kind: BodyKind, state: NjspcState, circuits: Circuit[], config: NjspcConfig): Body | null {
-  const body = findNjspcBody(state, kind);
+  // Shared equipment always serves a spa, so its missing record means unknown values and not a pool-only model.
+  const isInstalled = kind === 'spa' && state.equipment?.shared === true;
+  const body = findNjspcBody(state, kind) ?? (isInstalled ? { id: BODY_IDS[kind] } : undefined);
   if (!body) {
     return null;
   }
@@ -112,7 +114,7 @@ function buildBody(kind: BodyKind, state: NjspcState, circuits: Circuit[], confi
     lastTemp,
     targetTemp: toTemperature('target', body.setPoint, unit),
     ...STANDARD_TARGET_LIMITS[unit],
-    heatMode: decodeHeatMode(body.heatMode),
+    heatMode: body.heatMode === undefined ? null : decodeHeatMode(body.heatMode),
     supportedHeatModes: listHeatModes(config.heatModesByBodyId.get(body.id) ?? []),
     ...describeHeatStatus(HEAT_STATUSES.get(body.heatStatus) ?? 'unknown'),
   };
@@ -121,7 +123,8 @@ function buildBody(kind: BodyKind, state: NjspcState, circuits: Circuit[], confi
 /** Returns null for an unused circuit. */
 function buildCircuit(circuit: NjspcCircuit, { eggTimers }: NjspcConfig): Circuit | null {
   const bodyKind = bodyKindSchema.options.find((kind) => BODY_CIRCUIT_IDS[kind] === circuit.id);
-  const controllerName = (circuit.name ?? bodyKind ?? '').trim();
+  // An unused circuit has no name either, but one that is on needs its switch.
+  const controllerName = (circuit.name ?? bodyKind ?? (circuit.isOn ? `#${circuit.id}` : '')).trim();
   const typeName = circuit.type?.name ?? bodyKind ?? 'generic';
   if (controllerName === '' || typeName === 'notused' || isUnusedName(controllerName)) {
     return null;

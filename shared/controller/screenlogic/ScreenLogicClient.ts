@@ -3,7 +3,7 @@ import type { EggTimer } from '../../domain/circuits/eggTimer';
 import type { Command } from '../../domain/command';
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import type { ChemistryAlarm } from '../../domain/equipment/chemistry';
-import type { ChlorinatorSettings } from '../../domain/equipment/chlorinator';
+import type { ChlorinatorSettings, ReportedChlorinatorSettings } from '../../domain/equipment/chlorinator';
 import type { EquipmentReadings } from '../../domain/equipment/equipmentReadings';
 import type { HistoryRecords } from '../../domain/history/history';
 import type { LightShow } from '../../domain/lightShow';
@@ -109,7 +109,7 @@ export class ScreenLogicClient implements ControllerClient {
     return decodeAlarms(await this.session.readOptional(ALARM_FLAGS_REQUEST), this.cache.getSnapshot());
   }
 
-  async readChlorinatorSettings(): Promise<ChlorinatorSettings> {
+  async readChlorinatorSettings(): Promise<ReportedChlorinatorSettings> {
     return toChlorinatorSettings(await readChlorinatorStatus(this.session, this.cache.getInstallation()));
   }
 

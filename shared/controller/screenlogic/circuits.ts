@@ -36,20 +36,17 @@ export function isHighSetpointCircuit({ functionCode }: CircuitConfig, model: Co
   return model.layout === 'poolOnly' && functionCode === BODY_FUNCTION_CODES.spa;
 }
 
-/** Joins by circuit id. A circuit that `status` lacks has no known state and is omitted. */
+/** Joins by circuit id. A circuit that `status` lacks has an unknown state. */
 export function buildCircuits(descriptions: CircuitDescription[], status: ReadyStatus): Circuit[] {
-  return descriptions.flatMap((description) => {
+  return descriptions.map((description) => {
     const circuitStatus = status.circuits.find(({ circuitId }) => circuitId === description.controllerId);
-    if (!circuitStatus) {
-      return [];
-    }
     const isDelayed =
-      circuitStatus.isDelayed ||
+      circuitStatus?.isDelayed ||
       (description.function === 'pool' && status.delays.pool) ||
       (description.function === 'spa' && status.delays.spa) ||
       (description.isCleaner && status.delays.cleaner);
     // With the spread first, V8 creates a hidden class for each object, which slows the relay.
-    return [{ isOn: circuitStatus.isOn, isDelayed, ...description }];
+    return { isOn: circuitStatus?.isOn ?? null, isDelayed, ...description };
   });
 }
 

@@ -114,12 +114,12 @@ function buildBody(
 
 /** The status is the same whether a heat pump heats or cools, so the temperatures decide. */
 function getHeatStatus(
-  { heatSource }: BodyStatus,
+  { heatStatus }: BodyStatus,
   { lastTemp, targetTemp }: Pick<Body, 'lastTemp' | 'targetTemp'>,
   config: ControllerConfig,
 ): HeatStatus {
-  if (heatSource !== 'solar' || !hasEquipment(config, 'cooling')) {
-    return heatSource ?? 'idle';
+  if (heatStatus !== 'solar' || !hasEquipment(config, 'cooling')) {
+    return heatStatus;
   }
   if (lastTemp === null || targetTemp === null) {
     return 'unknown';

@@ -16,10 +16,13 @@ export interface ChlorinatorSettings {
   superChlorinationHours: number;
 }
 
-/** Null means not installed, not measured or invalid. `superChlorinationHours` is also null while it is off. */
-export type ChlorinatorReading = { saltPpm: number | null } & {
+/** Null means missing or invalid. */
+export type ReportedChlorinatorSettings = {
   [Name in keyof ChlorinatorSettings]: ChlorinatorSettings[Name] | null;
 };
+
+/** `spaOutputPercent` is also null without a spa, and `superChlorinationHours` while that is off. */
+export type ChlorinatorReading = ReportedChlorinatorSettings & { saltPpm: number | null };
 
 /** Holds only the values that the owner has touched. */
 export const chlorinatorChangeSchema = z.object({
@@ -41,7 +44,7 @@ export function validateChlorinatorChange(change: ChlorinatorChange): string | n
   return null;
 }
 
-export function applyChlorinatorChange<Settings extends Omit<ChlorinatorReading, 'saltPpm'>>(
+export function applyChlorinatorChange<Settings extends ReportedChlorinatorSettings>(
   settings: Settings,
   change: ChlorinatorChange,
 ): Settings {
@@ -50,16 +53,20 @@ export function applyChlorinatorChange<Settings extends Omit<ChlorinatorReading,
   return { ...settings, ...change, isSuperChlorinating };
 }
 
-/** Does not compare the hours of a super-chlorination, which count down. */
+/** Returns undefined when a changed value is unknown. Does not compare the hours, which count down. */
 export function isChlorinatorChangeApplied(
-  { poolOutputPercent, spaOutputPercent, superChlorinationHours }: ChlorinatorChange,
-  reading: Omit<ChlorinatorReading, 'saltPpm'>,
-): boolean {
-  return (
-    (poolOutputPercent === undefined || reading.poolOutputPercent === poolOutputPercent) &&
-    (spaOutputPercent === undefined || reading.spaOutputPercent === spaOutputPercent) &&
-    (superChlorinationHours === undefined || reading.isSuperChlorinating === superChlorinationHours > 0)
-  );
+  change: ChlorinatorChange,
+  settings: ReportedChlorinatorSettings,
+): boolean | undefined {
+  const expectedSettings = applyChlorinatorChange(settings, change);
+  const differingValues = (['poolOutputPercent', 'spaOutputPercent', 'isSuperChlorinating'] as const)
+    .filter((name) => settings[name] !== expectedSettings[name])
+    .map((name) => settings[name]);
+  return differingValues.includes(null) ? undefined : differingValues.length === 0;
+}
+
+export function hasAllSettings(settings: ReportedChlorinatorSettings): settings is ChlorinatorSettings {
+  return !Object.values(settings).includes(null);
 }
 
 /** Returns the next output above (1) or below (-1) `percent`, or null at a limit. */

@@ -65,12 +65,15 @@ export function findCircuitPreset(
   return presets.find((preset) => preset.presetIndex === presetIndex) ?? presets[0];
 }
 
-/** Returns undefined when `pumps` lacks the pump. */
+/** Returns undefined when `pumps` lacks the pump, or the preset's value is unknown. */
 export function isPumpSpeedApplied(
   { pumpNumber, preset, value }: PumpSpeedChange,
   pumps: PumpReading[],
 ): boolean | undefined {
   const pump = pumps.find((candidate) => candidate.pumpNumber === pumpNumber);
   const currentPreset = pump && findCircuitPreset(pump, preset);
-  return pump && currentPreset?.value === value && currentPreset.unit === preset.unit;
+  if (!pump || currentPreset?.value === null) {
+    return undefined;
+  }
+  return currentPreset?.value === value && currentPreset.unit === preset.unit;
 }

@@ -20,9 +20,12 @@ export type HeatOverride = z.infer<typeof heatOverrideSchema>;
 /** Returns null once `reportedMode` shows that the write had no effect or that the owner chose another mode. */
 export function updateHeatOverride(
   override: HeatOverride,
-  reportedMode: ReportedHeatMode,
+  reportedMode: ReportedHeatMode | null,
   now: number,
 ): HeatOverride | null {
+  if (reportedMode === null) {
+    return override;
+  }
   if (reportedMode === override.heatMode) {
     return override.isApplied ? override : { ...override, isApplied: true };
   }

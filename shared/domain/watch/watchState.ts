@@ -181,6 +181,8 @@ function buildBody(
     convertForDisplay(value, state.controllerUnits, displayUnit);
   const getLabel = (heatMode: ReportedHeatMode): HeatModeLabel =>
     state.hasHeatPump ? (HEAT_PUMP_LABELS[heatMode] ?? heatMode) : heatMode;
+  // The format has no unknown heat mode, and 'other' selects none of the options.
+  const heatMode = body.heatMode ?? 'other';
   const setpointControl =
     state.hasDualSetpoints && body.circuitId !== null
       ? findCircuitControl(buildControls(state, circuitSettings), body.circuitId)
@@ -192,9 +194,9 @@ function buildBody(
     lastTemp: body.lastTemp === null ? null : convertToDisplayUnit(body.lastTemp),
     target: { targetTemp: body.targetTemp, displayTemp: convertToDisplayUnit(body.targetTemp) },
     targetOptions: listTargetOptions(body, state.controllerUnits, displayUnit),
-    heatMode: body.heatMode,
-    heatModeLabel: getLabel(body.heatMode),
-    heatModeOptions: body.supportedHeatModes.map((heatMode) => ({ heatMode, label: getLabel(heatMode) })),
+    heatMode,
+    heatModeLabel: getLabel(heatMode),
+    heatModeOptions: body.supportedHeatModes.map((mode) => ({ heatMode: mode, label: getLabel(mode) })),
     isHeating: body.heating === true,
     needsSpaMode: body.kind === 'spa' && body.isCirculating === false && !state.hasDualSetpoints,
   };

@@ -45,6 +45,24 @@ describe.each(Object.entries(HOSTS))('the chlorinator through %s', (_, host) => 
     expect(readings.chlorinator).toMatchObject({ isSuperChlorinating: false, poolOutputPercent: 50 });
   });
 
+  it('stops a super-chlorination whose hours are impossible', async () => {
+    const { simulator, runCommand } = await createCli(host);
+    simulator.panel.getEquipment().chlorinator.superChlorinationEndsAtMs = Date.now() + 96 * HOUR_MS;
+
+    const { readings } = await runCommand('set-super-chlorination', 'off');
+
+    expect(readings.chlorinator).toMatchObject({ isSuperChlorinating: false });
+  });
+
+  it('writes nothing while a setting that it must preserve is impossible', async () => {
+    const { simulator, runCommand } = await createCli(host);
+    simulator.panel.getEquipment().chlorinator.spaOutputPercent = 255;
+
+    const { errorCode } = await runCommand('set-chlorinator', 'pool', '30');
+
+    expect([errorCode, simulator.log.writes]).toEqual(['notReady', []]);
+  });
+
   it('keeps the spa output that a pool-only controller holds', async () => {
     const { simulator, runCommand } = await createCli(host);
     simulator.setScenario('poolOnly');

@@ -1,4 +1,4 @@
-import type { HeatSource } from '../../../domain/controllerState';
+import type { HeatStatus } from '../../heatStatus';
 import type { PayloadReader } from '../PayloadReader';
 import { encodeControllerPayload, type Request } from './request';
 
@@ -8,22 +8,26 @@ const FREEZE_PROTECTION_BIT = 0x08;
 const BODY_RECORD_LENGTH = 24;
 const CIRCUIT_RECORD_LENGTH = 12;
 
-const IDLE_HEAT_STATUS = 0;
-const SINGLE_HEAT_SOURCES: Record<number, HeatSource> = { 1: 'solar', 2: 'heater' };
+/** Indexed by heat status code. A higher code also means heating, unless it is all ones in a byte or more. */
+const HEAT_STATUSES: HeatStatus[] = ['idle', 'solar', 'heater'];
+const FIRST_INVALID_HEAT_STATUS = 0xff;
+
+/** Indexed by circuit state code. */
+const CIRCUIT_STATES = [false, true];
 
 export const BODY_CODES = { pool: 0, spa: 1 } as const;
 
 export interface BodyStatus {
   bodyCode: number;
   lastTemp: number;
-  heatSource: HeatSource | null;
+  heatStatus: HeatStatus;
   heatSetpoint: number;
   heatModeCode: number;
 }
 
 export interface CircuitStatus {
   circuitId: number;
-  isOn: boolean;
+  isOn: boolean | null;
   isDelayed: boolean;
 }
 
@@ -84,17 +88,17 @@ export function decodeStatus(reader: PayloadReader): Status {
 function decodeBody(reader: PayloadReader): BodyStatus {
   const bodyCode = reader.readUint32();
   const lastTemp = reader.readInt32();
-  const heatStatus = reader.readInt32();
-  const heatSource = heatStatus === IDLE_HEAT_STATUS ? null : (SINGLE_HEAT_SOURCES[heatStatus] ?? 'combined');
+  const heatCode = reader.readUint32();
+  const heatStatus = HEAT_STATUSES[heatCode] ?? (heatCode < FIRST_INVALID_HEAT_STATUS ? 'combined' : 'unknown');
   const heatSetpoint = reader.readInt32();
   reader.skipBytes(4); // Cool setpoint
   const heatModeCode = reader.readInt32();
-  return { bodyCode, lastTemp, heatSource, heatSetpoint, heatModeCode };
+  return { bodyCode, lastTemp, heatStatus, heatSetpoint, heatModeCode };
 }
 
 function decodeCircuit(reader: PayloadReader): CircuitStatus {
   const circuitId = reader.readUint32();
-  const isOn = reader.readUint32() !== 0;
+  const isOn = CIRCUIT_STATES[reader.readUint32()] ?? null;
   reader.skipBytes(3); // Colour bytes
   const isDelayed = reader.readUint8() !== 0;
   return { circuitId, isOn, isDelayed };

@@ -22,6 +22,15 @@ it.each(ADAPTERS)(
   },
 );
 
+it.each(ADAPTERS)('on %s asks to check an air sensor with an impossible reading', async (_, config) => {
+  await renderConnectedApp({
+    config,
+    prepare: ({ simulator }) => simulator.panel.updateEquipment({ airTemp: 255 }),
+  });
+
+  expect(screen.getByText('No air temperature. Check the air sensor.')).toBeOnTheScreen();
+});
+
 it('sets a usual target in place of an impossible one before it warms the spa', async () => {
   const { simulator, user } = await renderConnectedApp({
     prepare: ({ simulator }) => {

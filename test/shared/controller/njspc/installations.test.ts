@@ -2,7 +2,7 @@ import { openLocalAdapter } from '@shared/controller/openLocalAdapter';
 import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
 import { buildControls } from '@shared/domain/circuits/control';
 import { isCommandApplied, isCommandDelayed } from '@shared/domain/command';
-import { findBody } from '@shared/domain/controllerState';
+import { findBody, findCircuit } from '@shared/domain/controllerState';
 import { listScheduleWarnings } from '@shared/domain/schedules/scheduleWarnings';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
 import { getErrorCode, openClient, reloadState, runUntilSettled } from '../driverHarness';
@@ -25,6 +25,7 @@ describe.each([null, undefined])('a field that is %s', (missingValue) => {
 
   it.each([
     ['setPoint', { targetTemp: null }],
+    ['heatMode', { heatMode: null }],
     ['heatStatus', { heating: null }],
     ['temp', { currentTemp: null }],
     ['type', { isCirculating: true }],
@@ -33,6 +34,21 @@ describe.each([null, undefined])('a field that is %s', (missingValue) => {
     editJson(STATE_PATH, ({ temps }) => (temps.bodies[0][field] = missingValue));
 
     expect(findBody(await reloadState(client), 'pool')).toMatchObject(expected);
+  });
+
+  it("in the spa's record keeps the spa, with unknown values", async () => {
+    const { client, editJson } = await openInterceptedHost();
+    editJson(STATE_PATH, ({ temps }) => (temps.bodies[1] = missingValue));
+
+    expect(findBody(await reloadState(client), 'spa')).toMatchObject({ targetTemp: null, heatMode: null });
+  });
+
+  it('in the name of a circuit that is on keeps the circuit', async () => {
+    const { simulator, client, editJson } = await openInterceptedHost();
+    simulator.panel.setCircuit(CIRCUIT.jets, true);
+    editJson(STATE_PATH, ({ circuits }) => (circuits[1].name = missingValue));
+
+    expect(findCircuit(await reloadState(client), 2)).toMatchObject({ controllerName: '#2', isOn: true });
   });
 
   it("in the spa's isOn leaves the circulation of both bodies unknown", async () => {
@@ -45,7 +61,7 @@ describe.each([null, undefined])('a field that is %s', (missingValue) => {
     ]);
   });
 
-  it.each(['mode', 'freeze', 'equipment'])('in %s gives no values', async (field) => {
+  it.each(['model', 'controllerType', 'mode', 'freeze', 'equipment'])('in %s gives no values', async (field) => {
     const { client, editJson } = await openInterceptedHost();
     editJson(STATE_PATH, (state) => (state[field] = missingValue));
 

@@ -1,11 +1,45 @@
 import { buildControls } from '@shared/domain/circuits/control';
 import { DEFAULT_CIRCUIT_SETTINGS } from '@shared/domain/circuits/circuitSettings';
-import { findBody } from '@shared/domain/controllerState';
+import { findBody, findCircuit } from '@shared/domain/controllerState';
 import { CIRCUIT, HEAT_MODE, MESSAGE } from '../../../../dev/simulator/createSimulator';
 import { reloadState, runUntilSettled } from '../driverHarness';
 import { openInterceptedClient, replacePayload } from './interceptFrames';
 
 const POOL_HEAT_STATUS_OFFSET = 28;
+const SPA_CIRCUIT_ID_OFFSET = 72;
+const SPA_CIRCUIT_STATE_OFFSET = 76;
+
+async function readStateWith(offset: number, value: number) {
+  const { client, replaceResponse } = await openInterceptedClient();
+  replaceResponse(
+    MESSAGE.status,
+    replacePayload((payload) => {
+      payload.writeInt32LE(value, offset);
+      return payload;
+    }),
+  );
+  return reloadState(client);
+}
+
+describe.each([255, -1])('the impossible value %i', (value) => {
+  it('as a heat status is unknown', async () => {
+    const state = await readStateWith(POOL_HEAT_STATUS_OFFSET, value);
+
+    expect(findBody(state, 'pool')).toMatchObject({ heating: null, heatSource: null });
+  });
+
+  it('as a circuit state is unknown', async () => {
+    const state = await readStateWith(SPA_CIRCUIT_STATE_OFFSET, value);
+
+    expect(findCircuit(state, CIRCUIT.spa)?.isOn).toBeNull();
+  });
+});
+
+it('keeps a circuit that the status lacks, with an unknown state', async () => {
+  const state = await readStateWith(SPA_CIRCUIT_ID_OFFSET, 999);
+
+  expect(findBody(state, 'spa')).toMatchObject({ circuitId: CIRCUIT.spa, isCirculating: null });
+});
 
 describe('heat status 1', () => {
   it.each([
