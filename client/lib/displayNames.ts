@@ -12,7 +12,11 @@ export function getBodyName(body: Body, state: ControllerState, controls: Contro
   return state.hasDualSetpoints && control ? getControlName(control, t) : t(`bodies.${body.kind}`);
 }
 
-export function getHeatModeName(heatMode: ReportedHeatMode | null, hasHeatPump: boolean, t: Translate): string {
+export function getHeatModeName(
+  heatMode: ReportedHeatMode | null,
+  hasHeatPump: boolean,
+  t: Translate,
+): string {
   if (heatMode === null) {
     return t('heatModes.unknown');
   }

@@ -135,7 +135,9 @@ function describeHeatCommand(
       name,
       mode: getHeatModeName(command.heatMode, state.hasHeatPump, t),
     }),
-    unchanged: body?.heatMode ? t(unchangedKey, { name, mode: getHeatModeName(body.heatMode, state.hasHeatPump, t) }) : undefined,
+    unchanged: body?.heatMode
+      ? t(unchangedKey, { name, mode: getHeatModeName(body.heatMode, state.hasHeatPump, t) })
+      : undefined,
   };
 }
 

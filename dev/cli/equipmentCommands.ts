@@ -81,7 +81,7 @@ export const EQUIPMENT_COMMANDS: CliCommand[] = [
 ];
 
 function parseHours(text: string): number {
-  const { value } = parseQuantity('HOURS', text, ['h', 'hour', 'hours']);
+  const { value } = parseQuantity('HOURS', text, ['h', 'hr', 'hrs', 'hour', 'hours']);
   if (value === 0) {
     throw new UsageError(`HOURS must be 1 to ${MAX_SUPER_CHLORINATION_HOURS}, or off`);
   }

@@ -10,17 +10,20 @@ export function parseInteger(parameter: string, text = ''): number {
   return Number(digits);
 }
 
-/** Accepts "2400", "2,400" and "2400 rpm". `unit` is null when `text` names none of `units`. */
+/** Accepts "2400", "2,400", "2.400", "2400.0" and "2400 rpm". `unit` is null when `text` names none of `units`. */
 export function parseQuantity(
   parameter: string,
   text = '',
   units: string[],
 ): { value: number; unit: string | null } {
   const [, digits = '', unitText = ''] =
-    /^(\d{1,3}(?:[, ]\d{3})+|\d{1,9}) *(\D*)$/.exec(normalizeTypedText(text)) ?? [];
+    /^(\d{1,3}(?:[,. ]\d{3})+|\d{1,9})(?:[.,]00?)? *(\D*)$/.exec(normalizeTypedText(text)) ?? [];
   const unit = units.find((candidate) => isSameKeyword(candidate, unitText)) ?? null;
-  if (digits === '' || (unit === null && unitText !== '')) {
+  if (digits === '') {
     throw new UsageError(`${parameter} must be a whole number, not "${text}"`);
+  }
+  if (unit === null && unitText !== '') {
+    throw new UsageError(`The unit of ${parameter} must be one of ${units.join(', ')}, not "${unitText}"`);
   }
   return { value: Number(digits.replace(/\D/g, '')), unit };
 }

@@ -64,6 +64,7 @@ test('Equipment with an alarm, and its sheets', async ({
 });
 
 test('An unknown reading and target', async ({ page, simulator, openConnectedApp, saveScreenshots }) => {
+  simulator.panel.updateEquipment({ airTemp: 255 });
   simulator.setFault('shortedSensor');
   simulator.panel.setCircuit(CIRCUIT.spa, true);
   simulator.panel.updateBody('spa', { targetTemp: 255 });

@@ -1,4 +1,8 @@
-import type { ChlorinatorReading, ChlorinatorSettings, ReportedChlorinatorSettings } from '../domain/equipment/chlorinator';
+import type {
+  ChlorinatorReading,
+  ChlorinatorSettings,
+  ReportedChlorinatorSettings,
+} from '../domain/equipment/chlorinator';
 import { ControllerError } from './ControllerError';
 import { toReading } from './readingRange';
 

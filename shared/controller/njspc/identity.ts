@@ -39,7 +39,9 @@ function isVersionTooOld({ appVersion = '', controllerType, status, circuits }: 
 /** On first detecting a controller, njsPC reports "ready" for a moment with no circuits. */
 export function isLoaded(state: NjspcState): boolean {
   const { controllerType = 'unknown', status, circuits, temps } = state;
-  const hasSettings = [state.model, state.mode, state.freeze, state.equipment].every((value) => value !== undefined);
+  const hasSettings = [state.model, state.mode, state.freeze, state.equipment].every(
+    (value) => value !== undefined,
+  );
   const hasValues = circuits.length > 0 && temps.bodies.length > 0 && ['F', 'C'].includes(temps.units ?? '');
   return SUPPORTED_TYPES.includes(controllerType) && status.name === 'ready' && hasSettings && hasValues;
 }

@@ -41,7 +41,8 @@ export function createChlorinatorSteps(
       const settings = await readSettings();
       const hours = change.superChlorinationHours;
       return (
-        isChlorinatorChangeApplied(change, settings) === true && (!hours || settings.superChlorinationHours === hours)
+        isChlorinatorChangeApplied(change, settings) === true &&
+        (!hours || settings.superChlorinationHours === hours)
       );
     },
   };

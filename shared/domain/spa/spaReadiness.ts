@@ -36,7 +36,7 @@ export function getSpaReadiness(knowledge: WarmUpKnowledge & { heating: SpaHeati
   if (mayBeDelayed(state, spa.circuitId)) {
     return { phase: 'delayed', isStarting: isMeasuring };
   }
-  if (!isHeatEnabled(spa)) {
+  if (isHeatEnabled(spa) === false) {
     return { phase: 'heatOff' };
   }
   if (targetTemp === null) {

@@ -104,7 +104,8 @@ export function planSwitchOff(input: SpaSequenceInput, circuitIds: number[]): Sp
 /** Sets the heat mode back to Off only when a warm-up has changed it. */
 function planSpaStop(spa: Spa, input: SpaSequenceInput): SpaStep[] {
   const { heatMode } = applyPendingCommands(spa, input.pendingCommands);
-  const isOverridden = input.enabledHeatMode !== null && (heatMode === null || heatMode === input.enabledHeatMode);
+  const isOverridden =
+    input.enabledHeatMode !== null && (heatMode === null || heatMode === input.enabledHeatMode);
   return [
     ...planSwitch('stopSpa', spa.circuitId, false, input),
     ...(isOverridden ? planHeatOff(spa, input) : []),

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { hasActiveDelay } from '../circuits/delays';
 import { getListedEggTimer } from '../circuits/eggTimer';
-import { commandSchema, getCommandKey, isCommandApplied, isCommandDelayed, isCommandValueUnknown } from '../command';
+import {
+  commandSchema,
+  getCommandKey,
+  isCommandApplied,
+  isCommandDelayed,
+  isCommandValueUnknown,
+} from '../command';
 import type { ControllerState } from '../controllerState';
 import { isChlorinatorChangeApplied } from '../equipment/chlorinator';
 import type { EquipmentReadings } from '../equipment/equipmentReadings';
@@ -95,7 +101,9 @@ export function isWriteApplied(write: Write, reading: Reading): boolean | undefi
     case 'setTarget':
     case 'setHeatMode':
       // No status says in which direction a delay ends.
-      return state && !isCommandDelayed(write, state) && !isCommandValueUnknown(write, state) ? isCommandApplied(write, state) : undefined;
+      return state && !isCommandDelayed(write, state) && !isCommandValueUnknown(write, state)
+        ? isCommandApplied(write, state)
+        : undefined;
     case 'cancelDelays':
       return state && !hasActiveDelay(state);
     case 'startLightShow':

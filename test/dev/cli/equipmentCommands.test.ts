@@ -18,7 +18,7 @@ async function createCli(host: string) {
 }
 
 describe.each(Object.entries(HOSTS))('the chlorinator through %s', (_, host) => {
-  it.each(['65', '65%', ' 65 % '])('takes the pool output "%s" and keeps the spa output', async (percent) => {
+  it.each(['65', '65%', ' 65 % ', '65.0'])('takes the pool output "%s" and keeps the spa output', async (percent) => {
     const { runCommand } = await createCli(host);
 
     const { readings } = await runCommand('set-chlorinator', 'pool', percent);
@@ -109,6 +109,7 @@ describe.each(Object.entries(HOSTS))('the chlorinator through %s', (_, host) => 
 describe('set-pump-speed', () => {
   it.each([
     ['500', '3,100 RPM', { presetIndex: 1, value: 3100, unit: 'rpm' }],
+    ['500', '3.100', { presetIndex: 1, value: 3100, unit: 'rpm' }],
     ['507', '40', { presetIndex: 2, value: 40, unit: 'gpm' }],
   ])("sets circuit %s to %s in the preset's unit", async (circuitId, value, expected) => {
     const { runCommand } = await createCli(HOSTS.screenlogic);

@@ -89,7 +89,8 @@ function decodeBody(reader: PayloadReader): BodyStatus {
   const bodyCode = reader.readUint32();
   const lastTemp = reader.readInt32();
   const heatCode = reader.readUint32();
-  const heatStatus = HEAT_STATUSES[heatCode] ?? (heatCode < FIRST_INVALID_HEAT_STATUS ? 'combined' : 'unknown');
+  const heatStatus =
+    HEAT_STATUSES[heatCode] ?? (heatCode < FIRST_INVALID_HEAT_STATUS ? 'combined' : 'unknown');
   const heatSetpoint = reader.readInt32();
   reader.skipBytes(4); // Cool setpoint
   const heatModeCode = reader.readInt32();

@@ -57,7 +57,9 @@ describe.each([
     editState(omitValue);
     await advanceTimers(POLL_TIME_MS);
 
-    expect(await platform.notifier.listScheduled()).toMatchObject([{ id: expect.stringContaining('spaHeat') }]);
+    expect(await platform.notifier.listScheduled()).toMatchObject([
+      { id: expect.stringContaining('spaHeat') },
+    ]);
   });
 
   it('the heat is not reported as off', async () => {

@@ -61,12 +61,15 @@ describe.each([null, undefined])('a field that is %s', (missingValue) => {
     ]);
   });
 
-  it.each(['model', 'controllerType', 'mode', 'freeze', 'equipment'])('in %s gives no values', async (field) => {
-    const { client, editJson } = await openInterceptedHost();
-    editJson(STATE_PATH, (state) => (state[field] = missingValue));
+  it.each(['model', 'controllerType', 'mode', 'freeze', 'equipment'])(
+    'in %s gives no values',
+    async (field) => {
+      const { client, editJson } = await openInterceptedHost();
+      editJson(STATE_PATH, (state) => (state[field] = missingValue));
 
-    expect(await runUntilSettled(client.readSnapshot())).toEqual({ status: 'synchronizing' });
-  });
+      expect(await runUntilSettled(client.readSnapshot())).toEqual({ status: 'synchronizing' });
+    },
+  );
 
   it.each(['setPoint', 'heatMode', 'id'])("in the pool's %s blocks a heat command", async (field) => {
     const { client, writes, editJson } = await openInterceptedHost({ scenario: 'celsius' });
