@@ -192,7 +192,7 @@ export class SpaPlanService {
     const heatMode = findSpa(state)?.heatMode;
     if (!mayHaveStarted(plan, this.getControllerMs())) {
       this.updatePlan({ enablesHeat: heatMode === 'off' || spaHeatOverride.getState().override !== null });
-    } else if (plan.enablesHeat && heatMode === plan.definition.heatMode) {
+    } else if (plan.enablesHeat && heatMode && heatMode === plan.definition.heatMode) {
       spaHeatOverride.setState({
         override: { heatMode, requestedAt: this.toEpochMs(plan.startMs), isApplied: true },
       });

@@ -18,13 +18,16 @@ async function createCli(host: string) {
 }
 
 describe.each(Object.entries(HOSTS))('the chlorinator through %s', (_, host) => {
-  it.each(['65', '65%', ' 65 % ', '65.0'])('takes the pool output "%s" and keeps the spa output', async (percent) => {
-    const { runCommand } = await createCli(host);
+  it.each(['65', '65%', ' 65 % ', '65.0'])(
+    'takes the pool output "%s" and keeps the spa output',
+    async (percent) => {
+      const { runCommand } = await createCli(host);
 
-    const { readings } = await runCommand('set-chlorinator', 'pool', percent);
+      const { readings } = await runCommand('set-chlorinator', 'pool', percent);
 
-    expect(readings.chlorinator).toMatchObject({ poolOutputPercent: 65, spaOutputPercent: 10 });
-  });
+      expect(readings.chlorinator).toMatchObject({ poolOutputPercent: 65, spaOutputPercent: 10 });
+    },
+  );
 
   it('keeps the time left of a super-chlorination when an output changes', async () => {
     const { runCommand } = await createCli(host);
