@@ -1,6 +1,7 @@
 import type { ControllerSnapshot } from '../../domain/controllerState';
 import { ControllerError, toControllerError } from '../ControllerError';
 import { getElapsedMs } from '../../async/timeout';
+import { QUEUE_TIMEOUT_MS } from '../PendingWrite';
 import type { HttpSession } from './HttpSession';
 import { assertSupported, identifyAdapter, isLoaded } from './identity';
 import type { LivenessMonitor } from './LivenessMonitor';
@@ -141,12 +142,16 @@ export class StateReader {
   }
 }
 
-/** Awaits a read that precedes a write. Its failure rejects with 'offline', which means that nothing was written. */
+/** Awaits a read that precedes a write. Each rejection has a code that means that nothing was written. */
 export async function awaitPreflight<T>(read: Promise<T>): Promise<T> {
-  try {
-    return await read;
-  } catch (thrown) {
+  const startedAt = Date.now();
+  const result = await read.catch((thrown: unknown) => {
     const error = toControllerError(thrown, 'offline');
     throw error.code === 'notReady' ? error : new ControllerError('offline', `Not written: ${error.message}`);
+  });
+  // When a suspended process resumes, the response can come before the read's overdue timeout.
+  if (getElapsedMs(startedAt) >= QUEUE_TIMEOUT_MS) {
+    throw new ControllerError('expired', `Not written: the preceding read took over ${QUEUE_TIMEOUT_MS} ms`);
   }
+  return result;
 }

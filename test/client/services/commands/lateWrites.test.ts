@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { CIRCUIT } from '../../../../dev/simulator/createSimulator';
+import { NJSPC_CONFIG } from '../../../support/seedStorage';
 import { advanceTimers, startServices } from '../../../support/startServices';
 import { createSwitchCommand, sendTracked } from './sendTracked';
 
@@ -19,6 +20,22 @@ it('drops a waiting command when the process resumes hours later, before its tim
 
   expect(result).toEqual({ outcome: 'notWritten', errorCode: 'expired' });
   expect(simulator.log.writes).toMatchObject([{ circuitId: CIRCUIT.poolLight }]);
+});
+
+it('drops a command when the process resumes during the read that precedes it on njsPC', async () => {
+  const { services, simulator } = await startServices({
+    config: NJSPC_CONFIG,
+    simulator: { roundTripMs: 80 },
+  });
+  await advanceTimers(2_000);
+  const result = sendTracked(services, { type: 'setHeatMode', body: 'pool', heatMode: 'heater' });
+  await advanceTimers(10);
+
+  jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+  await advanceTimers(2_000);
+
+  expect(result).toEqual({ outcome: 'notWritten', errorCode: 'expired' });
+  expect(simulator.log.writes).toEqual([]);
 });
 
 it('writes later commands after a beforeWrite that never returns', async () => {
