@@ -17,7 +17,7 @@ export const STEPPER_DEBOUNCE_MS = 600;
 /** A notifier or a storage that does not answer delays each write by this long, which an action's expiry allows. */
 const PREPARATION_TIMEOUT_MS = 1_000;
 
-interface CommandListener {
+export interface CommandListener {
   /** `command` is pending, and its write waits for the result. */
   onBeforeWrite(command: Command): Promise<void>;
   onResult(command: Command, result: WriteResult, origin: CommandOrigin): void;

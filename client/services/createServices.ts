@@ -7,57 +7,15 @@ import type { Command } from '@shared/domain/command';
 import type { ControllerSnapshot } from '@shared/domain/controllerState';
 import type { StateObservation } from '@shared/domain/observation';
 import type { Write } from '@shared/domain/writes/write';
-import { CircuitSettingsService } from './circuits/CircuitSettingsService';
-import { ClockService } from './clock/ClockService';
-import { CommandService } from './CommandService';
-import { ConnectionService } from './connection/ConnectionService';
-import { ChemistryAlarmMonitor } from './equipment/ChemistryAlarmMonitor';
-import { EquipmentService } from './equipment/EquipmentService';
-import { HistoryLoader } from './history/HistoryLoader';
-import { HistorySeedService } from './history/HistorySeedService';
-import { HistoryService } from './history/HistoryService';
-import { LightShowService } from './lights/LightShowService';
-import { LocaleService } from './locale/LocaleService';
-import { NotificationPermissionMonitor } from './notifications/NotificationPermissionMonitor';
+import { constructServices, type ServiceInstances } from './constructServices';
 import type { Platform, Unsubscribe } from './Platform';
-import { ReminderService } from './reminders/ReminderService';
 import { runIsolated } from './runIsolated';
-import { ScheduleService } from './schedules/ScheduleService';
 import { createServiceContext, type CommandOrigin, type ServiceContext } from './ServiceContext';
-import { SetupService } from './setup/SetupService';
-import { ReadyNotificationService } from './spa/ReadyNotificationService';
-import { SpaPlanService } from './spa/SpaPlanService';
-import { SpaReadinessService } from './spa/SpaReadinessService';
-import { SpaSequenceService } from './spa/SpaSequenceService';
-import { WaterService } from './water/WaterService';
-import { WatchBridge } from './watch/WatchBridge';
-import { WatchAccessService } from './watchAccess/WatchAccessService';
-import { WriteTracker } from './writes/WriteTracker';
 
 /** What the screens use: they read `stores` and call the services. */
-export interface Services extends Pick<ServiceContext, 'stores' | 'events'> {
+export interface Services extends ServiceInstances, Pick<ServiceContext, 'stores' | 'events'> {
   /** Resolves when the stored data has loaded and every service has started. */
   startup: Promise<void>;
-  locale: LocaleService;
-  connection: ConnectionService;
-  commands: CommandService;
-  writeTracker: WriteTracker;
-  setup: SetupService;
-  circuitSettings: CircuitSettingsService;
-  schedules: ScheduleService;
-  clock: ClockService;
-  notificationPermission: NotificationPermissionMonitor;
-  reminders: ReminderService;
-  water: WaterService;
-  spaReadiness: SpaReadinessService;
-  spaSequence: SpaSequenceService;
-  spaPlan: SpaPlanService;
-  readyNotification: ReadyNotificationService;
-  lightShows: LightShowService;
-  equipment: EquipmentService;
-  history: HistoryService;
-  watchAccess: WatchAccessService;
-  watchBridge: WatchBridge;
   dispose(): void;
 }
 
@@ -68,36 +26,16 @@ export interface Services extends Pick<ServiceContext, 'stores' | 'events'> {
 export function createServices(platform: Platform): Services {
   const context = createServiceContext(platform);
   const { persistence, stores, events } = context;
-  const locale = new LocaleService(context);
-  const connection = new ConnectionService(context);
-  const { controller } = connection;
-  const writeTracker = new WriteTracker(context);
-  const commands = new CommandService(context, controller, writeTracker, {
+  const services = constructServices(context, {
     onBeforeWrite: handleBeforeWrite,
     onResult: handleCommandResult,
-  });
-  const setup = new SetupService(context, connection, {
     onAdapterChange: handleAdapterChange,
     onForget: handleForget,
   });
-  const circuitSettings = new CircuitSettingsService(context);
-  const schedules = new ScheduleService(context, controller, writeTracker);
-  const clock = new ClockService(context, controller, writeTracker);
-  const permission = new NotificationPermissionMonitor(context);
-  const reminders = new ReminderService(context, { controller, locale, permission, clock });
-  const water = new WaterService(stores);
-  const spaReadiness = new SpaReadinessService(stores, { water, clock });
-  const spaSequence = new SpaSequenceService(stores, commands);
-  const spaPlan = new SpaPlanService(context, { controller, commands, schedules, clock });
-  const readyNotification = new ReadyNotificationService(context, { clock, locale, permission });
-  const lightShows = new LightShowService(stores, commands);
-  const equipment = new EquipmentService(context, controller, commands, writeTracker);
-  const historyLoader = new HistoryLoader(context, controller, clock);
-  const history = new HistoryService(stores, historyLoader);
-  const historySeed = new HistorySeedService(context, { loader: historyLoader, clock, water, spaReadiness });
-  const chemistryAlarms = new ChemistryAlarmMonitor(context, controller);
-  const watchAccess = new WatchAccessService(context, locale);
-  const watchBridge = new WatchBridge(context, { controller, commands, locale, watchAccess });
+  const { locale, connection, writeTracker, circuitSettings, schedules, clock, reminders } = services;
+  const { water, spaReadiness, spaSequence, spaPlan, readyNotification, notificationPermission } = services;
+  const { lightShows, equipment, chemistryAlarms, history, historySeed, watchAccess, watchBridge } = services;
+  const { controller } = connection;
 
   async function startServices(): Promise<void> {
     const rejectedStoreNames = await persistence.load(() =>
@@ -111,7 +49,7 @@ export function createServices(platform: Platform): Services {
       () => writeTracker.closeInterruptedWrites(),
       subscribeToSources,
       () => connection.applyAppState(),
-      () => permission.readPermission(),
+      () => notificationPermission.readPermission(),
       () => reminders.updateChannelName(),
       () => reminders.updateNotifications(),
       () => watchAccess.requestSync(),
@@ -119,7 +57,7 @@ export function createServices(platform: Platform): Services {
   }
 
   function subscribeToSources(): void {
-    const { config, preferences, stateCache, notificationPermission } = stores;
+    const { config, preferences, stateCache } = stores;
     controller.events
       .on('status', handleConnectionStatus)
       .on('snapshot', handleSnapshot)
@@ -140,7 +78,7 @@ export function createServices(platform: Platform): Services {
     callOnChange(
       [
         stores.reminders,
-        notificationPermission,
+        stores.notificationPermission,
         stateCache,
         stores.circuitSettings,
         stores.circuitStarts,
@@ -151,7 +89,7 @@ export function createServices(platform: Platform): Services {
       ],
       () => reminders.updateNotifications(),
     );
-    callOnChange([notificationPermission, stores.locale, stores.spaPlan], () =>
+    callOnChange([stores.notificationPermission, stores.locale, stores.spaPlan], () =>
       readyNotification.updateNotification(),
     );
     // A new password has no event of its own, but the config is saved with it.
@@ -175,7 +113,7 @@ export function createServices(platform: Platform): Services {
       () => locale.applySettings(),
       () => !isForeground && writeTracker.pauseReports(),
       () => connection.applyAppState(),
-      () => isForeground && permission.readPermission(),
+      () => isForeground && notificationPermission.readPermission(),
       () => reminders.updateNotifications(),
       () => watchAccess.requestSync(),
     );
@@ -319,30 +257,5 @@ export function createServices(platform: Platform): Services {
   const startup = startServices();
   // The watch module replays its buffered events to the first subscription of any kind, so this one is first.
   const subscriptions = [watchBridge.subscribeToRequests(startup)];
-  return {
-    stores,
-    events,
-    startup,
-    locale,
-    connection,
-    commands,
-    writeTracker,
-    setup,
-    circuitSettings,
-    schedules,
-    clock,
-    notificationPermission: permission,
-    reminders,
-    water,
-    spaReadiness,
-    spaSequence,
-    spaPlan,
-    readyNotification,
-    lightShows,
-    equipment,
-    history,
-    watchAccess,
-    watchBridge,
-    dispose,
-  };
+  return { ...services, stores, events, startup, dispose };
 }

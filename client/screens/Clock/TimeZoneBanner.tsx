@@ -24,7 +24,7 @@ export function TimeZoneBanner(): ReactElement | null {
       message={t('clock:zone.message', {
         time: formatters.formatWallClockTime(getSyncTime(nowMs, poolZone)),
       })}
-      action={{ title: t('clock:zone.adopt'), onPress: () => chooseZone(deviceZone) }}
+      action={{ title: t('clock:zone.useDeviceZone'), onPress: () => chooseZone(deviceZone) }}
     />
   );
 }

@@ -14,7 +14,7 @@ export interface SaveOptions {
   isAdapterChange: boolean;
 }
 
-interface SetupListener {
+export interface SetupListener {
   /** The new settings are stored, and the connection is closed until the result resolves. */
   onAdapterChange(): Promise<void>;
   /** Every store is reset, and the connection is closed. */
