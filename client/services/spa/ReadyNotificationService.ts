@@ -9,7 +9,7 @@ import { replaceIfChanged } from '@/stores/replaceIfChanged';
 import { getListedEggTimer } from '@shared/domain/circuits/eggTimer';
 import {
   getReadyNotificationTime,
-  isCommandStoppingSpa,
+  isCommandStoppingWarmUp,
   replacesPlannedTime,
 } from '@shared/domain/spa/readyNotification';
 import { mayHaveStarted } from '@shared/domain/spa/spaPlan';
@@ -96,7 +96,7 @@ export class ReadyNotificationService {
     const { stateCache, connection } = this.context.stores;
     const { state } = stateCache.getState();
     const { pendingCommands } = connection.getState();
-    return state !== null && pendingCommands.some(({ command }) => isCommandStoppingSpa(command, state));
+    return state !== null && pendingCommands.some(({ command }) => isCommandStoppingWarmUp(command, state));
   }
 
   private getPlanFireTime(): number | null {

@@ -20,7 +20,7 @@ import {
   applyScheduleList,
   findPlanRecord,
   getPlanStatus,
-  hasPlannedRunEnded,
+  isMissingPlanObsolete,
   isPastStart,
   isPlanOver,
   mayHaveStarted,
@@ -125,7 +125,7 @@ export class SpaPlanService {
     }
     if (!this.hasActivePlan()) {
       // Kept any longer, a missing plan would claim the equal record that another phone writes for the next week.
-      if (hasPlannedRunEnded(plan, this.getControllerMs())) {
+      if (isMissingPlanObsolete(plan, state, this.getControllerMs())) {
         this.setPlan(null);
       }
       return;

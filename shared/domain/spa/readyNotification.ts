@@ -1,7 +1,7 @@
 import type { Command } from '../command';
 import type { ControllerState } from '../controllerState';
 import { MINUTE_MS } from '../time/timeUnits';
-import { findSpa } from './spa';
+import { findSpa, isSpaHeatMode } from './spa';
 import type { SpaReadiness } from './spaReadiness';
 import { isStoppingBeforeReady, type SpaStop } from './spaStop';
 
@@ -42,6 +42,8 @@ export function replacesPlannedTime({ phase }: SpaReadiness): boolean {
   return phase !== 'off' && phase !== 'delayed' && phase !== 'measuring' && phase !== 'estimating';
 }
 
-export function isCommandStoppingSpa(command: Command, state: ControllerState): boolean {
-  return command.type === 'setCircuit' && !command.isOn && command.circuitId === findSpa(state)?.circuitId;
+export function isCommandStoppingWarmUp(command: Command, state: ControllerState): boolean {
+  return isSpaHeatMode(command)
+    ? command.heatMode === 'off'
+    : command.type === 'setCircuit' && !command.isOn && command.circuitId === findSpa(state)?.circuitId;
 }

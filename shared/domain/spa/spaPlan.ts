@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getListedEggTimer } from '../circuits/eggTimer';
-import type { ControllerState } from '../controllerState';
+import { findCircuit, type ControllerState } from '../controllerState';
 import { scheduleDefinitionSchema, type Schedule, type ScheduleList } from '../schedules/schedule';
 import { hasDefinition } from '../schedules/scheduleComparison';
 import { getDurationMinutes } from '../schedules/scheduleRuns';
@@ -71,8 +71,16 @@ export function isPlanOver(plan: SpaPlan, state: ControllerState, controllerMs: 
   return plan.scheduleId !== null && (isStopped || hasPlannedRunEnded(plan, controllerMs));
 }
 
-/** True once the whole planned run is in the past. */
-export function hasPlannedRunEnded({ startMs, definition }: SpaPlan, controllerMs: number): boolean {
+/**
+ * True once there is nothing to report about a plan that the controller does not list. A running spa may be the plan's
+ * own run, whose record was erased before the app had read it back.
+ */
+export function isMissingPlanObsolete(plan: SpaPlan, state: ControllerState, controllerMs: number): boolean {
+  const isSpaOn = findCircuit(state, plan.definition.circuitId)?.isOn === true;
+  return (isSpaOn && mayHaveStarted(plan, controllerMs)) || hasPlannedRunEnded(plan, controllerMs);
+}
+
+function hasPlannedRunEnded({ startMs, definition }: SpaPlan, controllerMs: number): boolean {
   return controllerMs >= startMs + getDurationMinutes(definition) * MINUTE_MS + START_TOLERANCE_MS;
 }
 

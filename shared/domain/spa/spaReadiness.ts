@@ -68,15 +68,14 @@ export function getSpaReadiness(knowledge: WarmUpKnowledge & { heating: SpaHeati
     : { phase: 'heaterIdle', progress };
 }
 
-/** True for a command that switches the spa, sets its target or enables its heat. */
+/** True for a command that switches the spa, or sets its target or heat mode. */
 export function isCommandForWarmUp(command: Command, state: ControllerState): boolean {
   switch (command.type) {
     case 'setCircuit':
       return command.circuitId === findSpa(state)?.circuitId;
     case 'setTarget':
-      return command.body === 'spa';
     case 'setHeatMode':
-      return command.body === 'spa' && command.heatMode !== 'off';
+      return command.body === 'spa';
   }
 }
 

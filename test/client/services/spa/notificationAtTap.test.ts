@@ -137,3 +137,15 @@ it('cancels it when the controller ignores the start', async () => {
 
   expect(await notifier.listScheduled()).toEqual([]);
 });
+
+it('cancels it when the app is closed at the tap that turns the heat off', async () => {
+  const app = await startWithColdSpa();
+  await tapAndLock(app);
+  await returnAfter(10, app);
+
+  void app.services.commands.setHeatMode('spa', 'off');
+  await advanceTimers(0);
+  app.forceQuit();
+
+  expect(await app.notifier.listScheduled()).toEqual([]);
+});

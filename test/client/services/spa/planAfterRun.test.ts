@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '@shared/domain/time/timeUnits';
-import { HEAT_MODE } from '../../../../dev/simulator/createSimulator';
+import { CIRCUIT, HEAT_MODE } from '../../../../dev/simulator/createSimulator';
 import { advanceTimers } from '../../../support/startServices';
 import { advanceFromStart, getPlan, PLAN_RECORD, startWithPlan } from './planScenario';
 
@@ -92,6 +92,14 @@ describe('a plan that someone has deleted at the panel', () => {
     await advanceFromStart(125);
 
     expect(simulator.panel.getBody('spa').heatMode).toBe(HEAT_MODE.heater);
+  });
+
+  it('is forgotten when the spa runs at the planned time', async () => {
+    const { simulator, relaunch } = await startWithMissingPlan();
+    await advanceFromStart(10);
+    simulator.panel.setCircuit(CIRCUIT.spa, true);
+
+    expect(getPlan(await relaunch())).toBeNull();
   });
 
   it("leaves another phone's equal plan for the next week", async () => {
