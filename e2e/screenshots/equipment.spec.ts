@@ -13,7 +13,7 @@ test('Equipment', async ({ page, simulator, openConnectedApp, saveScreenshots })
   simulator.setFault('invalidPumpReading');
   simulator.panel.updateEquipment({ chemistry: { ph: 8.1, orpMillivolts: 590 } });
   await page.getByRole('switch', { name: 'Pool circulation' }).click();
-  await page.getByRole('button', { name: 'Equipment, A delay is active' }).click();
+  await page.getByRole('button', { name: 'Equipment, Delay active' }).click();
   await expect(page.getByText('Pool delay')).toBeVisible();
   await saveScreenshots('equipment-delay', { isFullHeight: true });
 

@@ -77,7 +77,7 @@ describe('on njsPC', () => {
     });
 
     expect(screen.queryByText('Waiting')).toBeNull();
-    expect(screen.getByText('A delay is active')).toBeOnTheScreen();
+    expect(screen.getByText('Delay active')).toBeOnTheScreen();
   });
 
   it('keeps a reminder armed, and says "Unknown", while a circuit has no state', async () => {
