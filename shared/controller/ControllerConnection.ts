@@ -1,5 +1,6 @@
 import { EventEmitter } from 'eventemitter3';
 import { DeadlineTimers } from '../async/DeadlineTimers';
+import { getElapsedMs } from '../async/timeout';
 import type { AdapterInfo } from '../domain/adapter';
 import type { Command, PendingCommand } from '../domain/command';
 import type { ControllerSnapshot, ControllerState } from '../domain/controllerState';
@@ -7,11 +8,12 @@ import { isCommand, type Action, type QueuedWrite } from '../domain/writes/actio
 import type { OperationRequest } from '../domain/writes/operationRequest';
 import { CommandQueue } from './CommandQueue';
 import { ConnectionLifetime } from './ConnectionLifetime';
-import type {
-  ControllerClient,
-  ControllerEvent,
-  ControllerReader,
-  ControllerWriter,
+import {
+  REMOTE_TIMEOUT_MS,
+  type ControllerClient,
+  type ControllerEvent,
+  type ControllerReader,
+  type ControllerWriter,
 } from './ControllerClient';
 import { ControllerError, toControllerError } from './ControllerError';
 import { addOperation } from './operations/addOperation';
@@ -203,8 +205,8 @@ export class ControllerConnection {
   }
 
   /**
-   * Runs one write of a VerifiedOperation in the serial queue. Rejects with 'offline' or 'notReady', without running `operation`, unless
-   * the client that is open now is still open and ready at its turn.
+   * Runs one write of a VerifiedOperation in the serial queue. Rejects with 'offline' or 'notReady', without running
+   * `operation`, unless the client that is open now is still open and ready at its turn.
    */
   async write<T>(operation: (writer: ControllerWriter, adapter: AdapterInfo) => Promise<T>): Promise<T> {
     const client = this.getClient();
@@ -247,6 +249,7 @@ export class ControllerConnection {
     readSnapshot: (client: ControllerClient) => Promise<ControllerSnapshot>,
   ): Promise<void> {
     const client = this.getClient();
+    const requestedAt = Date.now();
     let snapshot: ControllerSnapshot;
     try {
       snapshot = await readSnapshot(client);
@@ -255,6 +258,10 @@ export class ControllerConnection {
       this.reconnectingClient.reportFailure(client, error);
       throw error;
     }
+    // A process that resumes from a suspension first receives the response from before it.
+    if (getElapsedMs(requestedAt) > REMOTE_TIMEOUT_MS) {
+      throw new ControllerError('expired', `The snapshot was requested over ${REMOTE_TIMEOUT_MS} ms ago`);
+    }
     if (client === this.reconnectingClient.client) {
       this.reconnectingClient.reportHealthy();
       this.handleSnapshot(snapshot);
@@ -262,7 +269,7 @@ export class ControllerConnection {
   }
 
   private async poll(): Promise<void> {
-    // updateSnapshot has already reported a failed poll to reconnectingClient.
+    // updateSnapshot has reported a failed read to reconnectingClient, and the next poll replaces an expired one.
     await this.updateSnapshot((client) => client.readSnapshot()).catch(() => undefined);
     this.lifetime.fireOverdueTimers();
   }
