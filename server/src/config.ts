@@ -14,7 +14,6 @@ const encryptionKeySchema = z
   .transform((entry) => entry.split(':'))
   .pipe(z.tuple([z.string(), keySchema]))
   .transform(([keyId, key]) => ({ keyId, key }));
-export type EncryptionKey = z.infer<typeof encryptionKeySchema>;
 
 const wholeNumberSchema = z.string().regex(/^\d+$/, 'Expected a whole number').transform(Number);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const adapterTypeSchema = z.enum(['screenlogic', 'njspc']);
+const adapterTypeSchema = z.enum(['screenlogic', 'njspc']);
 export type AdapterType = z.infer<typeof adapterTypeSchema>;
 
 export const connectionPathSchema = z.enum(['local', 'remote']);

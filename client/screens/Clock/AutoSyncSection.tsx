@@ -25,12 +25,12 @@ export function AutoSyncSection(): ReactElement {
   const enableAutoSync = async (): Promise<void> => {
     setIsEnabling(true);
     const { timeZone } = clock.getOffset();
-    const answer = await confirmCorrection(getSyncTime(Date.now(), timeZone), timeZone);
-    if (answer === 'accepted') {
+    const confirmation = await confirmCorrection(getSyncTime(Date.now(), timeZone), timeZone);
+    if (confirmation === 'accepted') {
       // The question has named the zone.
       await clock.confirmTimeZone(timeZone);
     }
-    if (answer !== 'declined') {
+    if (confirmation !== 'declined') {
       await clock.setAutoSync(true);
     }
     setIsEnabling(false);

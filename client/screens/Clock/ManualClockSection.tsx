@@ -35,8 +35,9 @@ export function ManualClockSection(): ReactElement {
   const isYearValid = isSettableYear(time.year);
   const applyTime = async (): Promise<void> => {
     setIsApplying(true);
-    const answer = await confirmCorrection(getTime(Date.now()), pickedFields ? null : timeZone);
-    const result = answer === 'declined' ? null : await toWriteResult(clock.setTime(getTime(Date.now())));
+    const confirmation = await confirmCorrection(getTime(Date.now()), pickedFields ? null : timeZone);
+    const result =
+      confirmation === 'declined' ? null : await toWriteResult(clock.setTime(getTime(Date.now())));
     setIsApplying(false);
     if (result?.outcome === 'confirmed') {
       setPickedFields(null);

@@ -9,7 +9,7 @@ export type ControlRole = (typeof CONTROL_ROLES)[number];
 export const ASSIGNABLE_ROLES = ['spaJets', 'poolLights'] as const;
 export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number];
 
-export const controlSettingSchema = z.object({
+const controlSettingSchema = z.object({
   alias: z.string().optional(),
   showOnDashboard: z.boolean().optional(),
   showOnWatch: z.boolean().optional(),

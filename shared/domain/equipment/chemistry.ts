@@ -7,7 +7,7 @@ export interface ChemistryReading {
 }
 
 /** Most urgent first: a fault or an empty tank explains the levels that follow from it. */
-export const CHEMISTRY_ALARMS = [
+const CHEMISTRY_ALARMS = [
   'probeFault',
   'noFlow',
   'phTankEmpty',

@@ -12,7 +12,7 @@ export const PUMP_LIMITS: Record<PumpUnit, { minimum: number; maximum: number; s
 export type PumpCondition = 'solar' | 'heater' | 'freeze' | 'other';
 
 /** The speed or flow at which the pump runs while a circuit is on. */
-export const circuitPresetSchema = z.object({
+const circuitPresetSchema = z.object({
   /** 0..7, its position on the pump. */
   presetIndex: z.number().int(),
   circuitId: z.number().int(),

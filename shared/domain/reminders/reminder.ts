@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Control } from '../circuits/control';
 import { MINUTE_MS } from '../time/timeUnits';
 
-export const reminderKindSchema = z.enum(['spaHeat', 'spaMode', 'spaJets']);
+const reminderKindSchema = z.enum(['spaHeat', 'spaMode', 'spaJets']);
 export type ReminderKind = z.infer<typeof reminderKindSchema>;
 export const REMINDER_KINDS = reminderKindSchema.options;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { heatModeSchema } from '../controllerState';
 
-export const weekdaySchema = z.enum(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']);
+const weekdaySchema = z.enum(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']);
 export type Weekday = z.infer<typeof weekdaySchema>;
 export const WEEKDAYS = weekdaySchema.options;
 

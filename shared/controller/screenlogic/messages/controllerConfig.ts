@@ -12,7 +12,7 @@ const TRAILER_LENGTH = 16;
 
 const PUMP_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7];
 
-export const EQUIPMENT_FLAGS = {
+const EQUIPMENT_FLAGS = {
   solar: 0x1,
   heatPump: 0x2,
   chlorinator: 0x4,
