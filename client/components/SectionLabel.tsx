@@ -1,4 +1,5 @@
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useLayout';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
@@ -11,8 +12,9 @@ interface SectionLabelProps {
 }
 
 export function SectionLabel({ title, detail, action }: SectionLabelProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.container, action ? styles.withAction : null]}>
+    <View style={[styles.container, action && !isLargeText ? styles.withAction : null]}>
       <AppText role="heading" variant="label">
         {title}
       </AppText>

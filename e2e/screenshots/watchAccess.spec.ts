@@ -11,7 +11,7 @@ import {
   test,
 } from '../support/serverFixtures';
 
-const LONG_EMAIL = 'alexandra.montgomeryfields@poolandspaowners.example.com';
+const LONG_EMAIL = 'poolequipmentnotifications@poolandspaowners.example.com';
 
 // The server reports the last contact in real time.
 test.use({ startTimeMs: null });

@@ -131,7 +131,7 @@ describe('the button', () => {
   it('invents no duration without a rate', async () => {
     await renderConnectedApp();
 
-    expect(screen.getByRole('button', { name: WARM_UP })).toHaveTextContent(/No time estimate yet$/);
+    expect(screen.getByRole('button', { name: WARM_UP })).toHaveTextContent(/No estimate yet$/);
   });
 });
 
