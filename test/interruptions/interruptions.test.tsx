@@ -1,3 +1,4 @@
+import { QUEUE_TIMEOUT_MS } from '@shared/controller/PendingWrite';
 import { MINUTE_MS } from '@shared/domain/time/timeUnits';
 import { act, screen, within } from '@testing-library/react-native';
 import { ADAPTERS } from '../support/adapters';
@@ -98,6 +99,7 @@ describe.each(ADAPTERS)('on %s', (adapterName, config, idOffset) => {
       await action.arrange?.(app);
       await advanceTimers(6_000);
       const valuesBefore = readControllerValues(simulator);
+      const expiresAt = Date.now() + QUEUE_TIMEOUT_MS;
 
       await startAndInterrupt(
         app,
@@ -121,6 +123,10 @@ describe.each(ADAPTERS)('on %s', (adapterName, config, idOffset) => {
         changes.filter(({ report }) => texts.some((text) => report.test(text)));
       expect({
         values,
+        // An interrupted create is finished or removed on the next connection.
+        lateWrites: simulator.log.writes.filter(
+          ({ type, timeMs }) => timeMs > expiresAt && !['setSchedule', 'deleteSchedule'].includes(type),
+        ),
         missingAfterLock: interruption.isHarmless ? missing : [],
         madeOutOfOrder: action.needsEarlierChanges
           ? made.filter((change, index) => change !== action.changes[index])
@@ -130,6 +136,7 @@ describe.each(ADAPTERS)('on %s', (adapterName, config, idOffset) => {
         stillUnknown: recovery.remainingTexts.filter((text) => !definiteTexts.includes(text)),
       }).toEqual({
         values: { ...valuesBefore, ...Object.fromEntries(made.map(({ key, value }) => [key, value])) },
+        lateWrites: [],
         missingAfterLock: [],
         madeOutOfOrder: [],
         madeButCalledFailed: [],
