@@ -13,7 +13,7 @@ async function switchJetsBehindSettings() {
 it('does not render a change while the tab is hidden', async () => {
   await switchJetsBehindSettings();
 
-  expect(screen.getByRole('switch', { name: 'Spa jets', includeHiddenElements: true })).not.toBeChecked();
+  expect(screen.getByLabelText('Spa jets', { includeHiddenElements: true })).not.toBeChecked();
 });
 
 it('shows a change that arrived while the tab was hidden', async () => {

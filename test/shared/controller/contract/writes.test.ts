@@ -1,5 +1,5 @@
 import { mayBeDelayed } from '@shared/domain/circuits/delays';
-import { findBody, findCircuit } from '@shared/domain/controllerState';
+import { findBody } from '@shared/domain/controllerState';
 import { CIRCUIT, HEAT_MODE } from '../../../../dev/simulator/createSimulator';
 import { reloadState, runUntilSettled } from '../driverHarness';
 import { DRIVERS } from './drivers';
