@@ -99,7 +99,7 @@ export function useConnectionForm(savedSettings: ConnectionSettings): Connection
     discovery,
     saveStatus,
     isLocalPasswordRequired,
-    startTest: () => submitForm((settings) => test.run(settings, setup.getSavedAdapter())),
+    startTest: () => submitForm((settings) => test.runTest(settings, setup.getSavedAdapter())),
     startSave: () => submitForm(save),
     fillFromAdapter,
   };

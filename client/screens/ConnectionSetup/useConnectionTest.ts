@@ -12,7 +12,7 @@ interface TestState {
 
 export interface ConnectionTest extends TestState {
   /** Resolves with null when `reset`, a later test or unmounting has cancelled this one. */
-  run(settings: ConnectionSettings, expectedAdapter: AdapterInfo | null): Promise<PathResult[] | null>;
+  runTest(settings: ConnectionSettings, expectedAdapter: AdapterInfo | null): Promise<PathResult[] | null>;
   /** Cancels a running test and clears the results. */
   reset(): void;
 }
@@ -30,7 +30,7 @@ export function useConnectionTest(onResults: (results: PathResult[]) => void): C
     runningTest.current?.abort();
     setState(IDLE_STATE);
   };
-  const run: ConnectionTest['run'] = async (settings, expectedAdapter) => {
+  const runTest: ConnectionTest['runTest'] = async (settings, expectedAdapter) => {
     runningTest.current?.abort();
     runningTest.current = new AbortController();
     const { signal } = runningTest.current;
@@ -49,5 +49,5 @@ export function useConnectionTest(onResults: (results: PathResult[]) => void): C
     setState({ results, activePath: null });
     return results;
   };
-  return { ...state, run, reset };
+  return { ...state, runTest, reset };
 }

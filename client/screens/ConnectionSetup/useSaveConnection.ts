@@ -60,7 +60,7 @@ export function useSaveConnection(test: ConnectionTest): SaveConnection {
     settings: ConnectionSettings,
     isAdapterChange: boolean,
   ): Promise<SaveStatus> => {
-    const results = await test.run(settings, isAdapterChange ? null : setup.getSavedAdapter());
+    const results = await test.runTest(settings, isAdapterChange ? null : setup.getSavedAdapter());
     if (!results) {
       return 'idle';
     }
