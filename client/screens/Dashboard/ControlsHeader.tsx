@@ -6,6 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { useTranslate } from '@/hooks/useTranslate';
 import { listSwitchOffControls } from '@shared/domain/circuits/switchOff';
 import type { ControllerState } from '@shared/domain/controllerState';
+import { listRunnableSchedules } from '@shared/domain/schedules/scheduleSlots';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SwitchOffSheet } from './SwitchOffSheet';
@@ -21,7 +22,8 @@ interface ControlsHeaderProps {
 export function ControlsHeader({ state, controls, controllerMs }: ControlsHeaderProps): ReactElement {
   const t = useTranslate();
   const canControl = useCanControl();
-  const schedules = useStore(useServices().stores.schedules, ({ list }) => list?.schedules ?? null);
+  const { list } = useStore(useServices().stores.schedules);
+  const schedules = list && listRunnableSchedules(list);
   const switchOffControls = listSwitchOffControls(controls, { state, schedules, controllerMs });
   return (
     <SectionLabel
