@@ -18,7 +18,7 @@ it('acceptance check 1: a first connection shows "Connected (Local)" and then re
 it('acceptance check 2: Automatic mode goes remote within 13 seconds when the local adapter is gone', async () => {
   await renderApp({
     config: { mode: 'auto' },
-    prepare: ({ simulator }) => simulator.setFault('localUnreachable'),
+    prepareEnvironment: ({ simulator }) => simulator.setFault('localUnreachable'),
   });
 
   await advanceTimers(13_000);
@@ -29,7 +29,7 @@ it('acceptance check 2: Automatic mode goes remote within 13 seconds when the lo
 it('acceptance check 3: Local-only mode goes offline without a remote attempt', async () => {
   const { simulator, services } = await renderApp({
     config: { mode: 'local' },
-    prepare: ({ simulator }) => simulator.setFault('localUnreachable'),
+    prepareEnvironment: ({ simulator }) => simulator.setFault('localUnreachable'),
   });
 
   await advanceTimers(30_000);

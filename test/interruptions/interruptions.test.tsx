@@ -92,7 +92,7 @@ describe.each(ADAPTERS)('on %s', (adapterName, config, idOffset) => {
       const renderedApp = await renderConnectedApp({
         config,
         simulator: { roundTripMs: 80, hasSchedules: false },
-        prepare: loseResponsesWhileUnplugged,
+        prepareEnvironment: loseResponsesWhileUnplugged,
       });
       const app = { ...renderedApp, ...createLockablePhone(renderedApp) };
       const { services, simulator } = app;

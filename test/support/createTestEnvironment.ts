@@ -15,7 +15,7 @@ export interface EnvironmentOptions extends SeedOptions {
   /** Epoch milliseconds at which the fake timers start. */
   now?: number;
   /** Runs once, before the first launch: sets faults, equipment or stored values. */
-  prepare?(environment: { simulator: Simulator; platform: TestPlatform }): void | Promise<void>;
+  prepareEnvironment?(environment: { simulator: Simulator; platform: TestPlatform }): void | Promise<void>;
 }
 
 const cleanupTasks: (() => void)[] = [];
@@ -43,7 +43,7 @@ export async function createTestEnvironment(options: EnvironmentOptions) {
     options.platform,
   );
   await seedStorage(platform, simulator, options);
-  await options.prepare?.({ simulator, platform });
+  await options.prepareEnvironment?.({ simulator, platform });
   platform.storage.writeCount = 0;
   platform.secureStorage.writeCount = 0;
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 
 const renderWithUnreadableStorage = () =>
-  renderApp({ config: {}, prepare: ({ platform }) => void (platform.storage.failsReads = true) });
+  renderApp({ config: {}, prepareEnvironment: ({ platform }) => void (platform.storage.failsReads = true) });
 
 it('says that the settings cannot be read, instead of offering a new setup', async () => {
   await renderWithUnreadableStorage();

@@ -71,7 +71,8 @@ describe('a launch at which the storage cannot be read', () => {
 
 it('logs a stored value that it cannot use', async () => {
   const { services } = await startServices({
-    prepare: ({ platform }) => void platform.storage.values.set('warmside.lightShow', '{"version":99}'),
+    prepareEnvironment: ({ platform }) =>
+      void platform.storage.values.set('warmside.lightShow', '{"version":99}'),
   });
 
   expect(services.stores.connectionLog.getState().entries).toContainEqual(

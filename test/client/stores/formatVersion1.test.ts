@@ -24,7 +24,7 @@ async function startWithVersion1Values() {
     config: null,
     now: RECORDED_AT_MS,
     device: { isForeground: false },
-    prepare: ({ platform }) => {
+    prepareEnvironment: ({ platform }) => {
       for (const [key, value] of Object.entries(storedValues)) {
         platform.storage.values.set(key, JSON.stringify(value));
       }

@@ -99,9 +99,9 @@ describe.each(Object.entries(HOSTS))('the chlorinator through %s', (_, host) => 
       'equipmentNotInstalled',
       (simulator) => simulator.panel.updateEquipment({ equipmentFlags: EQUIPMENT_FLAG.firstPump }),
     ],
-  ])('refuses "%s" with %s before any write', async (commandLine, expectedCode, prepare) => {
+  ])('refuses "%s" with %s before any write', async (commandLine, expectedCode, prepareSimulator) => {
     const { simulator, runCommand } = await createCli(host);
-    prepare(simulator);
+    prepareSimulator(simulator);
 
     const { errorCode } = await runCommand(...commandLine.split(' '));
 

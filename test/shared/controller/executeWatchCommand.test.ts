@@ -16,7 +16,7 @@ const GROUPED_LIGHTS_ON = { ...LIGHTS_ON, controlId: `${CIRCUIT.poolLight}+${CIR
 async function runCommand(command, { faults = [], simulatorOptions = {}, ...options } = {}) {
   const { services, simulator } = await startServices({
     simulator: simulatorOptions,
-    prepare: (environment) => faults.forEach((fault) => environment.simulator.setFault(fault)),
+    prepareEnvironment: (environment) => faults.forEach((fault) => environment.simulator.setFault(fault)),
   });
   let latestResult;
   void executeWatchCommand(

@@ -74,7 +74,7 @@ describe('heat mode', () => {
   it('keeps a Celsius target when the mode changes', async () => {
     const { user } = await openBody('Pool', {
       simulator: { scenario: 'celsius' },
-      prepare: ({ simulator }) => simulator.panel.updateBody('pool', { targetTemp: 28 }),
+      prepareEnvironment: ({ simulator }) => simulator.panel.updateBody('pool', { targetTemp: 28 }),
     });
 
     await user.press(getHeatMode('Heater'));
@@ -101,7 +101,8 @@ describe('heat mode', () => {
     ['0xFFFF8038', ['Off', 'Heater']],
   ])('lists the modes of equipment flags %s', async (flags, expectedModes) => {
     await openBody('Spa', {
-      prepare: ({ simulator }) => simulator.panel.updateEquipment({ equipmentFlags: Number(flags) }),
+      prepareEnvironment: ({ simulator }) =>
+        simulator.panel.updateEquipment({ equipmentFlags: Number(flags) }),
     });
 
     expect(listHeatModes()).toEqual(expectedModes);
@@ -111,7 +112,7 @@ describe('heat mode', () => {
     'shows reported mode %i as "Other", and keeps it when the target changes',
     async (heatMode) => {
       const { user, simulator } = await openBody('Pool', {
-        prepare: ({ simulator }) => simulator.panel.updateBody('pool', { heatMode }),
+        prepareEnvironment: ({ simulator }) => simulator.panel.updateBody('pool', { heatMode }),
       });
 
       await user.press(getRaiseButton());
@@ -124,7 +125,7 @@ describe('heat mode', () => {
 
   it('replaces "Other" when the user picks a mode', async () => {
     const { user, simulator } = await openBody('Pool', {
-      prepare: ({ simulator }) => simulator.panel.updateBody('pool', { heatMode: 5 }),
+      prepareEnvironment: ({ simulator }) => simulator.panel.updateBody('pool', { heatMode: 5 }),
     });
 
     await user.press(getHeatMode('Off'));

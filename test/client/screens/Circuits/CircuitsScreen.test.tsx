@@ -18,7 +18,7 @@ const WITH_ALIAS = { circuitSettings: { controls: { [CIRCUIT.aux3]: { alias: 'Wa
 describe('names', () => {
   it('shows accented, UTF-16 and padded controller names as text', async () => {
     await openCircuits({
-      prepare: ({ simulator: { panel } }) => {
+      prepareEnvironment: ({ simulator: { panel } }) => {
         panel.updateCircuit(CIRCUIT.aux3, { name: 'Lumière   ' });
         panel.updateCircuit(CIRCUIT.fountain, { name: 'Baño', nameEncoding: 'utf16' });
       },
@@ -133,8 +133,9 @@ describe('assignment', () => {
   });
 
   it('assigns Spa jets on a controller where none were detected', async () => {
-    const prepare = ({ simulator }) => simulator.panel.updateCircuit(CIRCUIT.jets, { name: 'Air Blower' });
-    const { user, simulator, relaunch } = await openCircuits({ prepare });
+    const prepareEnvironment = ({ simulator }) =>
+      simulator.panel.updateCircuit(CIRCUIT.jets, { name: 'Air Blower' });
+    const { user, simulator, relaunch } = await openCircuits({ prepareEnvironment });
 
     await user.press(screen.getByRole('button', { name: /^Spa jets, Not set up/ }));
     await user.press(screen.getByRole('checkbox', { name: /^Air Blower/ }));
@@ -169,7 +170,7 @@ describe('before the first state', () => {
   async function openUnplugged() {
     const { user } = await renderApp({
       config: {},
-      prepare: ({ simulator }) => simulator.setFault('unplugged'),
+      prepareEnvironment: ({ simulator }) => simulator.setFault('unplugged'),
     });
     await user.press(screen.getByLabelText('Circuits'));
   }

@@ -31,7 +31,10 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
   });
 
   it('refuses a timer when no slot is free', async () => {
-    const { user, simulator } = await openCircuit({ config, prepare: (app) => fillSlots(app.simulator) });
+    const { user, simulator } = await openCircuit({
+      config,
+      prepareEnvironment: (app) => fillSlots(app.simulator),
+    });
 
     await selectOption(user, TITLE, '45 min');
     await advanceTimers(1_000);
@@ -43,7 +46,8 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
 
 it('shows a duration that only the panel offers', async () => {
   await openCircuit({
-    prepare: ({ simulator }) => simulator.panel.updateCircuit(CIRCUIT.aux3, { eggTimerMinutes: 77 }),
+    prepareEnvironment: ({ simulator }) =>
+      simulator.panel.updateCircuit(CIRCUIT.aux3, { eggTimerMinutes: 77 }),
   });
 
   expect(screen.getByLabelText(`${TITLE}, 1 h 17 min`)).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import { pickDateTime, pressButton } from '../../../support/userActions';
 async function renderClock(clockChanges = {}, { fault, ...options } = {}) {
   const app = await renderConnectedApp({
     ...options,
-    prepare: ({ simulator }) => {
+    prepareEnvironment: ({ simulator }) => {
       simulator.panel.setClock({ ...simulator.panel.getClock(), ...clockChanges });
       if (fault) {
         simulator.setFault(fault);

@@ -15,7 +15,7 @@ async function renderOfflineApp() {
 }
 
 it('shows a skeleton, and no switch or temperature, during the first load', async () => {
-  await renderApp({ config: {}, prepare: ({ simulator }) => simulator.setFault('timeout') });
+  await renderApp({ config: {}, prepareEnvironment: ({ simulator }) => simulator.setFault('timeout') });
 
   expect(screen.getByRole('progressbar', { name: 'Loading…' })).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).toBeNull();
@@ -80,7 +80,7 @@ it('keeps the last values and disables the controls while the controller synchro
 });
 
 it('says that schedules are paused in service mode', async () => {
-  await renderConnectedApp({ prepare: ({ simulator }) => simulator.setFault('serviceMode') });
+  await renderConnectedApp({ prepareEnvironment: ({ simulator }) => simulator.setFault('serviceMode') });
 
   expect(screen.getByText(/schedules are paused until the outdoor panel is set to Auto/)).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ it('says that schedules are paused in service mode', async () => {
 it('shows freeze protection with a signed air temperature', async () => {
   await renderConnectedApp({
     simulator: { scenario: 'celsius' },
-    prepare: ({ simulator }) => {
+    prepareEnvironment: ({ simulator }) => {
       simulator.panel.updateEquipment({ airTemp: -3 });
       simulator.setFault('freezeProtection');
     },
@@ -115,7 +115,7 @@ it("leads to the system's settings when local network access is denied", async (
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const { user } = await renderConnectedApp({
     device: { localNetworkPermission: 'denied' },
-    prepare: ({ simulator }) => simulator.setFault('localUnreachable'),
+    prepareEnvironment: ({ simulator }) => simulator.setFault('localUnreachable'),
   });
 
   await user.press(screen.getByRole('button', { name: 'Open Settings' }));

@@ -86,7 +86,7 @@ it('asks again after the sheet was closed', async () => {
 });
 
 it('asks when the spa never turns off', async () => {
-  const { user } = await renderConnectedApp({ prepare: setSpaTimer(1620) });
+  const { user } = await renderConnectedApp({ prepareEnvironment: setSpaTimer(1620) });
 
   await pressButton(user, WARM_UP);
 
@@ -94,7 +94,7 @@ it('asks when the spa never turns off', async () => {
 });
 
 it('takes one tap with a timer under 12 hours', async () => {
-  const { user, simulator } = await renderConnectedApp({ prepare: setSpaTimer(180) });
+  const { user, simulator } = await renderConnectedApp({ prepareEnvironment: setSpaTimer(180) });
 
   await pressButton(user, WARM_UP, SEQUENCE_DURATION_MS);
 
@@ -102,7 +102,7 @@ it('takes one tap with a timer under 12 hours', async () => {
 });
 
 it('offers only the present timer when no slot is free', async () => {
-  const { user } = await renderConnectedApp({ prepare: ({ simulator }) => fillSlots(simulator) });
+  const { user } = await renderConnectedApp({ prepareEnvironment: ({ simulator }) => fillSlots(simulator) });
 
   await pressButton(user, WARM_UP);
 
@@ -113,7 +113,7 @@ it('offers only the present timer when no slot is free', async () => {
 });
 
 it('warns before a warm-up that the timer would end first', async () => {
-  const app = await renderConnectedApp({ prepare: setSpaTimer(20) });
+  const app = await renderConnectedApp({ prepareEnvironment: setSpaTimer(20) });
   await rememberRate(app);
 
   await pressButton(app.user, WARM_UP);
@@ -123,7 +123,7 @@ it('warns before a warm-up that the timer would end first', async () => {
 
 describe('the button', () => {
   it('says how long the warm-up takes and when the spa turns off', async () => {
-    await rememberRate(await renderConnectedApp({ prepare: setSpaTimer(180) }));
+    await rememberRate(await renderConnectedApp({ prepareEnvironment: setSpaTimer(180) }));
 
     expect(screen.getByRole('button', { name: WARM_UP })).toHaveTextContent(/About 1 h · off after 3 h/);
   });
@@ -137,7 +137,7 @@ describe('the button', () => {
 
 it('asks for a temperature when the target is below the water', async () => {
   const { user, simulator } = await renderConnectedApp({
-    prepare: (environment) => {
+    prepareEnvironment: (environment) => {
       setSpaTimer(180)(environment);
       environment.simulator.panel.updateBody('spa', { targetTemp: 60 });
     },

@@ -123,7 +123,8 @@ it('keeps the button outside the switch, where a screen reader reaches it', asyn
 
 it('has no button without colour lights', async () => {
   await renderConnectedApp({
-    prepare: ({ simulator }) => simulator.panel.updateEquipment({ equipmentFlags: EQUIPMENT_FLAG.solar }),
+    prepareEnvironment: ({ simulator }) =>
+      simulator.panel.updateEquipment({ equipmentFlags: EQUIPMENT_FLAG.solar }),
   });
 
   expect(screen.queryByRole('button', { name: 'Light shows' })).toBeNull();

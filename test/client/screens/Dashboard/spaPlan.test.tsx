@@ -64,7 +64,7 @@ describe('the sheet', () => {
   });
 
   it('names the cause of a refusal', async () => {
-    await openSheet({ prepare: ({ simulator }) => fillSlots(simulator, 1) });
+    await openSheet({ prepareEnvironment: ({ simulator }) => fillSlots(simulator, 1) });
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^The plan and its timer take two schedule slots/);
     expect(screen.getByRole('button', { name: 'Plan it' })).toBeDisabled();
@@ -96,7 +96,7 @@ describe('the sheet', () => {
 
 it.each<[string, EnvironmentOptions]>([
   ['njsPC', { config: NJSPC_CONFIG }],
-  ['a PSL4', { prepare: ({ simulator }) => simulator.panel.updateEquipment({ hardwareType: 6 }) }],
+  ['a PSL4', { prepareEnvironment: ({ simulator }) => simulator.panel.updateEquipment({ hardwareType: 6 }) }],
 ])('offers no "Later" on %s', async (_, options) => {
   await renderConnectedApp(options);
 

@@ -10,7 +10,7 @@ const OFFER = 'Get a notification when the spa is ready?';
 /** At 6:42 PM the spa is off, and takes an hour to reach its target. */
 async function renderWithRate(eggTimerMinutes = 180) {
   const app = await renderConnectedApp({
-    prepare: ({ simulator: { panel } }) => {
+    prepareEnvironment: ({ simulator: { panel } }) => {
       panel.setWaterTemp('spa', 77);
       panel.updateCircuit(CIRCUIT.spa, { eggTimerMinutes });
     },

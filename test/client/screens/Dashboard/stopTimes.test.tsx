@@ -20,7 +20,7 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
   });
 
   it("says when a scheduled run stops, by the controller's clock", async () => {
-    await renderConnectedApp({ config, prepare: runLightSchedule });
+    await renderConnectedApp({ config, prepareEnvironment: runLightSchedule });
 
     expect(getTile('Pool lights')).toHaveTextContent(/On until 11:00\sPM/);
   });
@@ -69,7 +69,7 @@ it('lists the coming changes in order', async () => {
 });
 
 it('gives no time in service mode, which pauses the schedules', async () => {
-  const { simulator } = await renderConnectedApp({ prepare: runLightSchedule });
+  const { simulator } = await renderConnectedApp({ prepareEnvironment: runLightSchedule });
 
   await act(async () => simulator.setFault('serviceMode'));
   await advanceTimers(5_000);

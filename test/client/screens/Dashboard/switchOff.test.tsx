@@ -5,7 +5,7 @@ import { pressButton } from '../../../support/userActions';
 
 async function renderWithCircuitsOn(...circuitIds) {
   const app = await renderConnectedApp({
-    prepare: ({ simulator }) =>
+    prepareEnvironment: ({ simulator }) =>
       circuitIds.forEach((circuitId) => simulator.panel.setCircuit(circuitId, true)),
   });
   await advanceTimers(1_000);

@@ -25,7 +25,10 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
   });
 
   it('hides an invalid pump reading', async () => {
-    await renderEquipment({ config, prepare: ({ simulator }) => simulator.setFault('invalidPumpReading') });
+    await renderEquipment({
+      config,
+      prepareEnvironment: ({ simulator }) => simulator.setFault('invalidPumpReading'),
+    });
 
     expect(screen.queryByText(/^(Running|Stopped)$/)).toBeNull();
     expect(screen.getByText('Pool output')).toBeOnTheScreen();
@@ -34,7 +37,7 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
   it('says in words whether pH and ORP are in their usual ranges', async () => {
     await renderEquipment({
       config,
-      prepare: ({ simulator }) =>
+      prepareEnvironment: ({ simulator }) =>
         simulator.panel.updateEquipment({ chemistry: { ph: 8.1, orpMillivolts: 720 } }),
     });
 
@@ -49,7 +52,7 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
   it('hides a missing probe', async () => {
     await renderEquipment({
       config,
-      prepare: ({ simulator }) =>
+      prepareEnvironment: ({ simulator }) =>
         simulator.panel.updateEquipment({ chemistry: { ph: 7.4, orpMillivolts: 0 } }),
     });
 
@@ -70,7 +73,7 @@ describe.each(ADAPTERS)('on %s', (_, config) => {
 
 it('hides a refused pump and keeps the connection', async () => {
   const { simulator } = await renderEquipment({
-    prepare: ({ simulator }) => simulator.setFault('pumpRequestRefused'),
+    prepareEnvironment: ({ simulator }) => simulator.setFault('pumpRequestRefused'),
   });
 
   await advanceTimers(20_000);
@@ -131,7 +134,7 @@ it('shows no stale reading while offline', async () => {
 
 it('has no entry without equipment that reports', async () => {
   await renderConnectedApp({
-    prepare: ({ simulator }) => simulator.panel.updateEquipment({ equipmentFlags: 0 }),
+    prepareEnvironment: ({ simulator }) => simulator.panel.updateEquipment({ equipmentFlags: 0 }),
   });
 
   expect(screen.queryByRole('button', { name: /^Equipment/ })).toBeNull();

@@ -7,7 +7,7 @@ import { pressButton } from '../../../support/userActions';
 async function renderWithAlarms(alarmFlags: number, config = {}) {
   const app = await renderConnectedApp({
     config,
-    prepare: ({ simulator }) => simulator.panel.updateEquipment({ alarmFlags }),
+    prepareEnvironment: ({ simulator }) => simulator.panel.updateEquipment({ alarmFlags }),
   });
   await advanceTimers(0);
   return app;

@@ -78,7 +78,8 @@ describe('the notice about the pump', () => {
   // It is Friday 18:42.
   const renderSheet = async (endMinute: number) => {
     const app = await renderEquipment({
-      prepare: ({ simulator }) => void simulator.panel.putSchedule({ id: 700, startMinute: 480, endMinute }),
+      prepareEnvironment: ({ simulator }) =>
+        void simulator.panel.putSchedule({ id: 700, startMinute: 480, endMinute }),
     });
     await pressButton(app.user, 'Super-chlorinate…');
     return app;

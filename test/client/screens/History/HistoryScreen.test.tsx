@@ -40,7 +40,7 @@ const HISTORY: SimulatedHistory = {
 async function openHistory(options: EnvironmentOptions = {}, fault?: Fault) {
   const app = await renderConnectedApp({
     ...options,
-    prepare: ({ simulator }) => {
+    prepareEnvironment: ({ simulator }) => {
       simulator.setHistory(HISTORY);
       if (fault) {
         simulator.setFault(fault);

@@ -64,8 +64,8 @@ it('opens the system settings from "Allow notifications" after a denial', async 
 });
 
 it('offers a retry when a notification cannot be scheduled', async () => {
-  const prepare = ({ simulator }) => simulator.panel.setCircuit(CIRCUIT.spa, true);
-  const { user, platform } = await openReminders({ prepare });
+  const prepareEnvironment = ({ simulator }) => simulator.panel.setCircuit(CIRCUIT.spa, true);
+  const { user, platform } = await openReminders({ prepareEnvironment });
   const schedule = jest.spyOn(platform.notifier, 'schedule').mockRejectedValue(new Error('schedule failed'));
   await user.press(screen.getByRole('switch', { name: 'Spa Mode' }));
   await advanceTimers(0);

@@ -74,8 +74,9 @@ describe('a target on a body whose heat is Off', () => {
   const NO_HEAT_TEXT = /this schedule won't heat the water/;
 
   async function startTargetSchedule() {
-    const prepare = ({ simulator }) => simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off });
-    const app = await startSchedule('Spa Mode', [], { prepare });
+    const prepareEnvironment = ({ simulator }) =>
+      simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off });
+    const app = await startSchedule('Spa Mode', [], { prepareEnvironment });
     await app.user.press(screen.getByRole('switch', { name: 'Set a target' }));
     return app;
   }

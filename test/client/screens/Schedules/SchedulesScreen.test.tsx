@@ -19,7 +19,7 @@ describe('a row', () => {
 
   it("changes to Run by the controller's clock", async () => {
     await renderSchedules([LIGHT_RECORD], {
-      prepare: ({ simulator }) =>
+      prepareEnvironment: ({ simulator }) =>
         simulator.panel.setClock({ ...simulator.panel.getClock(), minute: 59, second: 50 }),
     });
 
@@ -38,7 +38,7 @@ describe('a row', () => {
     const record = { circuitId: CIRCUIT.spa, flags: SCHEDULE_FLAG.applySetpoint, heatSetpoint: 101 };
 
     await renderSchedules([record], {
-      prepare: ({ simulator }) => simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off }),
+      prepareEnvironment: ({ simulator }) => simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off }),
     });
 
     expect(screen.getByText(/Heat off · Target 101°/)).toBeOnTheScreen();
@@ -65,19 +65,19 @@ describe('slots', () => {
   });
 
   it.each([0, 5])('count the egg timers beside %i schedules', async (count) => {
-    await renderSchedules(buildRecords(count), { prepare: setSevenEggTimers });
+    await renderSchedules(buildRecords(count), { prepareEnvironment: setSevenEggTimers });
 
     expect(screen.getByText(`${count + 7} of 12 slots, 7 by timers`)).toBeOnTheScreen();
   });
 
   it('list no egg timer', async () => {
-    await renderSchedules([LIGHT_RECORD], { prepare: setSevenEggTimers });
+    await renderSchedules([LIGHT_RECORD], { prepareEnvironment: setSevenEggTimers });
 
     expect(screen.queryByRole('img', { name: 'Locked' })).toBeNull();
   });
 
   it('refuse a new schedule when all are used', async () => {
-    const { user } = await renderSchedules(buildRecords(5), { prepare: setSevenEggTimers });
+    const { user } = await renderSchedules(buildRecords(5), { prepareEnvironment: setSevenEggTimers });
 
     await pressButton(user, 'Add schedule');
 
@@ -88,7 +88,7 @@ describe('slots', () => {
   describe('with one schedule too many', () => {
     const renderSurplus = () =>
       renderSchedules([...buildRecords(5), { ...LIGHT_RECORD, startMinute: 18 * 60 }], {
-        prepare: setSevenEggTimers,
+        prepareEnvironment: setSevenEggTimers,
       });
 
     it('say during its hours that it will not run', async () => {
@@ -172,7 +172,7 @@ describe('a refused list', () => {
     let isRefused = true;
     const app = await renderSchedules([LIGHT_RECORD], {
       config: NJSPC_CONFIG,
-      prepare: ({ platform }) =>
+      prepareEnvironment: ({ platform }) =>
         void platform.http.interceptors.request.use((request) =>
           isRefused ? { ...request, url: request.url.replace('options/schedules', 'missing') } : request,
         ),

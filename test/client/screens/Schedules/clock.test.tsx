@@ -25,7 +25,9 @@ it('follows a time set at the panel while the tab is open', async () => {
 });
 
 it('asks about the time zone when the clock differs by whole hours', async () => {
-  await renderSchedules([LIGHT_RECORD], { prepare: ({ simulator }) => changeClock(simulator, { hour: 15 }) });
+  await renderSchedules([LIGHT_RECORD], {
+    prepareEnvironment: ({ simulator }) => changeClock(simulator, { hour: 15 }),
+  });
 
   expect(screen.getByText(/Is the pool in another time zone\?$/)).toBeOnTheScreen();
 });

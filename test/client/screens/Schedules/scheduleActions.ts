@@ -12,9 +12,9 @@ export async function renderSchedules(records = [], options: EnvironmentOptions 
   const app = await renderConnectedApp({
     ...options,
     simulator: { hasSchedules: false, ...options.simulator },
-    prepare: (environment) => {
+    prepareEnvironment: (environment) => {
       records.forEach((record) => environment.simulator.panel.putSchedule(record));
-      return options.prepare?.(environment);
+      return options.prepareEnvironment?.(environment);
     },
   });
   await app.user.press(screen.getByLabelText('Schedules'));

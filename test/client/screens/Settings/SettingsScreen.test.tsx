@@ -14,7 +14,9 @@ async function openSettings(options = {}, buttonName?: string) {
   return app;
 }
 
-const WITH_REMOTE_FALLBACK = { prepare: ({ simulator }) => simulator.setFault('localUnreachable') };
+const WITH_REMOTE_FALLBACK = {
+  prepareEnvironment: ({ simulator }) => simulator.setFault('localUnreachable'),
+};
 
 it('applies a language at once', async () => {
   const { user } = await openSettings();

@@ -20,7 +20,7 @@ describe('before linking', () => {
 
   it('says that no watch is paired', async () => {
     await renderWatchAccess('signedIn', {
-      prepare: ({ platform }) => platform.watchSession.pairing.setState({ isPaired: false }),
+      prepareEnvironment: ({ platform }) => platform.watchSession.pairing.setState({ isPaired: false }),
     });
     expect(screen.getByText('Pair an Apple Watch with this phone')).toBeVisible();
   });

@@ -40,7 +40,7 @@ it('keeps Spa jets on the dashboard when it gets a hidden circuit', async () => 
 describe('settings of format version 1', () => {
   it('move to their role with the first state', async () => {
     const { services } = await startServices({
-      prepare: ({ platform }) =>
+      prepareEnvironment: ({ platform }) =>
         void platform.storage.values.set('warmside.circuitSettings', VERSION_1_VALUE),
     });
 
@@ -56,7 +56,7 @@ describe('settings of format version 1', () => {
     };
     const state = { controls, spaJetsCircuitIds: null, poolLightsCircuitIds: BOTH_LIGHTS };
     const { services } = await startServices({
-      prepare: ({ platform }) =>
+      prepareEnvironment: ({ platform }) =>
         void platform.storage.values.set('warmside.circuitSettings', JSON.stringify({ version: 1, state })),
     });
 

@@ -86,7 +86,7 @@ describe.each(ADAPTERS)('through %s', (_, config) => {
 
 it('only measures a slow clock while auto sync is off', async () => {
   const { services, simulator } = await startServices({
-    prepare: ({ simulator }) => simulator.panel.setClock(parseTime('2026-07-10T18:35')),
+    prepareEnvironment: ({ simulator }) => simulator.panel.setClock(parseTime('2026-07-10T18:35')),
   });
   await advanceTimers(MINUTE_MS);
 
@@ -96,7 +96,7 @@ it('only measures a slow clock while auto sync is off', async () => {
 it("skips auto sync when the adapter's host sets the clock", async () => {
   const { simulator } = await connectWithAutoSync('2026-07-10T18:35', {
     config: NJSPC_CONFIG,
-    prepare: ({ simulator }) => simulator.setFault('njspcServerClock'),
+    prepareEnvironment: ({ simulator }) => simulator.setFault('njspcServerClock'),
   });
 
   expect(simulator.log.writes).toEqual([]);
@@ -104,7 +104,7 @@ it("skips auto sync when the adapter's host sets the clock", async () => {
 
 it('reports a correction that the controller ignores, and does not resend it', async () => {
   const { services, simulator } = await connectWithAutoSync('2026-07-10T18:35', {
-    prepare: ({ simulator }) => simulator.setFault('ignoreCommands'),
+    prepareEnvironment: ({ simulator }) => simulator.setFault('ignoreCommands'),
   });
 
   expect(services.stores.writes.getState().records.setClock.errorCode).toBe('notConfirmed');
@@ -133,7 +133,7 @@ it('moves the clock to a newly confirmed zone', async () => {
 
 it('has the measured offset after an offline launch', async () => {
   const { simulator, relaunch } = await startServices({
-    prepare: ({ simulator }) => simulator.panel.setClock(parseTime('2026-07-10T18:35')),
+    prepareEnvironment: ({ simulator }) => simulator.panel.setClock(parseTime('2026-07-10T18:35')),
   });
   simulator.setFault('unplugged');
 

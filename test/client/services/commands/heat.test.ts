@@ -104,7 +104,7 @@ it('leaves an unknown heat mode alone when the target changes', async () => {
 
 it('refuses a heat mode that the equipment lacks', async () => {
   const { services } = await startServices({
-    prepare: ({ simulator }) => simulator.panel.updateEquipment({ equipmentFlags: 0x18 }),
+    prepareEnvironment: ({ simulator }) => simulator.panel.updateEquipment({ equipmentFlags: 0x18 }),
   });
 
   const result = sendTracked(services, { type: 'setHeatMode', body: 'spa', heatMode: 'solar' });

@@ -10,7 +10,7 @@ it.each([
   ['resetAfterLookup', 'remoteUnreachable'],
   ['passwordRejected', 'passwordRejected'],
 ])('reports the fault %s as %s on a Wi-Fi network without the adapter', async (fault, expectedCode) => {
-  const { services } = await startServices({ prepare: prepareFaults('localUnreachable', fault) });
+  const { services } = await startServices({ prepareEnvironment: prepareFaults('localUnreachable', fault) });
 
   await advanceTimers(RETRY_DURATION_MS);
 
@@ -18,7 +18,10 @@ it.each([
 });
 
 it('reports a missing password, not a rejected one', async () => {
-  const { services } = await startServices({ password: '', prepare: prepareFaults('localUnreachable') });
+  const { services } = await startServices({
+    password: '',
+    prepareEnvironment: prepareFaults('localUnreachable'),
+  });
 
   await advanceTimers(RETRY_DURATION_MS);
 
@@ -34,7 +37,7 @@ it('connects remotely to an adapter that has no password', async () => {
 it.each(['', 'wrong'])('does not blame the password "%s" for an unplugged adapter', async (password) => {
   const { services, simulator } = await startServices({
     password,
-    prepare: prepareFaults('localUnreachable'),
+    prepareEnvironment: prepareFaults('localUnreachable'),
   });
   await advanceTimers(3_000);
 
@@ -48,7 +51,7 @@ it("connects on the adapter's subnet after another subnet has rejected the passw
   const { services, simulator, platform } = await startServices({
     config: { mode: 'local' },
     password: 'wrong',
-    prepare: prepareFaults('localPasswordRequired'),
+    prepareEnvironment: prepareFaults('localPasswordRequired'),
   });
 
   simulator.clearFault('localPasswordRequired');

@@ -10,7 +10,7 @@ describe('Automatic mode on Wi-Fi', () => {
   });
 
   it('goes remote after 3 s when the local login never answers', async () => {
-    const { services } = await startServices({ prepare: prepareFaults('localLoginTimeout') });
+    const { services } = await startServices({ prepareEnvironment: prepareFaults('localLoginTimeout') });
 
     await advanceTimers(2_999);
     expect(getConnectionSummary(services)).toBe('connecting');
@@ -19,7 +19,7 @@ describe('Automatic mode on Wi-Fi', () => {
   });
 
   it('records the path that worked', async () => {
-    const { services } = await startServices({ prepare: prepareFaults('localUnreachable') });
+    const { services } = await startServices({ prepareEnvironment: prepareFaults('localUnreachable') });
 
     await advanceTimers(3_000);
 
@@ -27,7 +27,7 @@ describe('Automatic mode on Wi-Fi', () => {
   });
 
   it('is offline after 13 s when neither path answers', async () => {
-    const { services } = await startServices({ prepare: prepareFaults('unplugged') });
+    const { services } = await startServices({ prepareEnvironment: prepareFaults('unplugged') });
 
     await advanceTimers(13_000);
 
@@ -35,7 +35,7 @@ describe('Automatic mode on Wi-Fi', () => {
   });
 
   it('logs each attempt with its path, duration and result', async () => {
-    const { services } = await startServices({ prepare: prepareFaults('localUnreachable') });
+    const { services } = await startServices({ prepareEnvironment: prepareFaults('localUnreachable') });
 
     await advanceTimers(3_000);
 
@@ -59,7 +59,10 @@ describe('Automatic mode on cellular', () => {
   const device = { networkType: 'cellular' };
 
   it('goes remote without waiting for the local timeout', async () => {
-    const { services } = await startServices({ device, prepare: prepareFaults('localUnreachable') });
+    const { services } = await startServices({
+      device,
+      prepareEnvironment: prepareFaults('localUnreachable'),
+    });
 
     expect(getConnectionSummary(services)).toBe('remote');
   });
@@ -74,8 +77,8 @@ describe('Automatic mode on cellular', () => {
   });
 
   it('reports the remote error when both paths fail', async () => {
-    const prepare = prepareFaults('localUnreachable', 'remoteNotConfigured');
-    const { services } = await startServices({ device, prepare });
+    const prepareEnvironment = prepareFaults('localUnreachable', 'remoteNotConfigured');
+    const { services } = await startServices({ device, prepareEnvironment });
 
     await advanceTimers(3_000);
 
@@ -87,7 +90,7 @@ describe('single-path modes', () => {
   it('never contacts the dispatcher in Local only', async () => {
     const { simulator } = await startServices({
       config: { mode: 'local' },
-      prepare: prepareFaults('localUnreachable'),
+      prepareEnvironment: prepareFaults('localUnreachable'),
     });
 
     await advanceTimers(60_000);
@@ -98,7 +101,7 @@ describe('single-path modes', () => {
   it('never contacts the local address in Remote only', async () => {
     const { simulator } = await startServices({
       config: { mode: 'remote' },
-      prepare: prepareFaults('dispatcherTimeout'),
+      prepareEnvironment: prepareFaults('dispatcherTimeout'),
     });
 
     await advanceTimers(60_000);
@@ -110,7 +113,10 @@ describe('single-path modes', () => {
 describe('local network permission', () => {
   it('reports a denial while the local path fails', async () => {
     const device = { localNetworkPermission: 'denied' };
-    const { services } = await startServices({ device, prepare: prepareFaults('localUnreachable') });
+    const { services } = await startServices({
+      device,
+      prepareEnvironment: prepareFaults('localUnreachable'),
+    });
 
     expect(services.stores.connection.getState().isLocalNetworkDenied).toBe(true);
   });

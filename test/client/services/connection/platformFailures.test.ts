@@ -6,7 +6,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('an unreadable keychain', () => {
   function startWithUnreadableKeychain(...faults) {
     return startServices({
-      prepare: ({ simulator, platform }) => {
+      prepareEnvironment: ({ simulator, platform }) => {
         platform.secureStorage.failsReads = true;
         prepareFaults(...faults)({ simulator });
       },
@@ -45,7 +45,7 @@ describe('an unreadable keychain', () => {
 
 it('connects when the network type cannot be read', async () => {
   const { services } = await startServices({
-    prepare: ({ platform }) =>
+    prepareEnvironment: ({ platform }) =>
       void jest.spyOn(platform.network, 'getType').mockRejectedValue(new Error('getType failed')),
   });
 
@@ -63,7 +63,7 @@ it("reports the remote error on cellular with React Native's Promise.any, which 
   );
   const { services } = await startServices({
     device: { networkType: 'cellular' },
-    prepare: prepareFaults('localUnreachable', 'remoteNotConfigured'),
+    prepareEnvironment: prepareFaults('localUnreachable', 'remoteNotConfigured'),
   });
 
   await advanceTimers(3_000);

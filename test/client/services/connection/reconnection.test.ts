@@ -46,7 +46,7 @@ it('looks the adapter up again and authenticates when its remote port changes', 
 it('backs off while the adapter stays unreachable', async () => {
   const { services } = await startServices({
     config: { mode: 'remote' },
-    prepare: prepareFaults('remoteNotConfigured'),
+    prepareEnvironment: prepareFaults('remoteNotConfigured'),
   });
 
   await advanceTimers(60_000);
@@ -118,7 +118,7 @@ describe('a rejected password', () => {
   it('does not stop Automatic mode from retrying the local path', async () => {
     const { services, simulator } = await startServices({
       password: 'wrong',
-      prepare: prepareFaults('localUnreachable'),
+      prepareEnvironment: prepareFaults('localUnreachable'),
     });
     await advanceTimers(10_000);
 

@@ -2,7 +2,7 @@ import { advanceTimers, startServices } from '../../../support/startServices';
 import { countAttempts, getConnectionSummary, prepareFaults } from './connectionState';
 
 async function startRemotely(options = {}) {
-  const app = await startServices({ prepare: prepareFaults('localUnreachable'), ...options });
+  const app = await startServices({ prepareEnvironment: prepareFaults('localUnreachable'), ...options });
   await advanceTimers(3_000);
   return app;
 }

@@ -37,7 +37,7 @@ it('keeps the time of the values on a launch with a silent njsPC', async () => {
 it('gives no time to the values of an njsPC that was silent from the first connection', async () => {
   const { services } = await startServices({
     config: NJSPC_CONFIG,
-    prepare: ({ simulator }) => simulator.setFault('njspcStaleData'),
+    prepareEnvironment: ({ simulator }) => simulator.setFault('njspcStaleData'),
   });
 
   await advanceTimers(15_000);

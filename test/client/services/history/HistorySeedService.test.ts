@@ -26,7 +26,7 @@ it("dates an idle body's reading by the end of its last run", async () => {
 it('leaves a reading undated when the last recorded run ended at another temperature', async () => {
   const { services } = await startServices({
     ...WITH_HISTORY,
-    prepare: ({ simulator }) => simulator.panel.setWaterTemp('spa', 99),
+    prepareEnvironment: ({ simulator }) => simulator.panel.setWaterTemp('spa', 99),
   });
 
   expect(services.stores.water.getState().bodies.spa.lastReading).toEqual({ temp: 99, at: null });
@@ -57,7 +57,7 @@ it('requests only today at a later launch', async () => {
 it('does not delay the live state when history is slow', async () => {
   const { services } = await startServices({
     ...WITH_HISTORY,
-    prepare: ({ simulator }) => simulator.setFault('slowHistory'),
+    prepareEnvironment: ({ simulator }) => simulator.setFault('slowHistory'),
   });
 
   expect(services.stores.connection.getState().controllerStatus).toBe('ready');
@@ -68,7 +68,7 @@ describe('when only the latest week has arrived', () => {
   async function startWithOneWeek() {
     const app = await startServices({
       ...WITH_HISTORY,
-      prepare: ({ simulator }) => simulator.setFault('slowHistory'),
+      prepareEnvironment: ({ simulator }) => simulator.setFault('slowHistory'),
     });
     app.simulator.setFault('missingHistory');
     await advanceTimers(21_000);

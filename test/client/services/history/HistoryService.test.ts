@@ -255,7 +255,7 @@ it.each([
     const { startMs, endMs } = createInterval('2026-03-08T00:00', '2026-03-08T06:00');
     const { services } = await startServices({
       config: { timeZone: 'America/New_York' },
-      prepare: ({ simulator }) => {
+      prepareEnvironment: ({ simulator }) => {
         simulator.panel.setClock(simulator.panel.getClock(), adjustsForDst);
         simulator.setHistory({ samples: {}, runs: { pool: [[startMs, endMs]] } });
       },

@@ -185,7 +185,7 @@ describe('controller status', () => {
 
 describe('schedules', () => {
   it('notifies with the app closed, and asks to open the app in the last notification', async () => {
-    const { notifier, forceQuit } = await startWithReminder({ prepare: addJetsSchedule });
+    const { notifier, forceQuit } = await startWithReminder({ prepareEnvironment: addJetsSchedule });
 
     forceQuit();
     await advanceTimers(14 * 24 * 60 * MINUTE_MS);
@@ -201,7 +201,7 @@ describe('schedules', () => {
 
   it('notifies once for a run that starts while the app is open', async () => {
     const { notifier } = await startWithReminder({
-      prepare: addJetsSchedule,
+      prepareEnvironment: addJetsSchedule,
       simulator: { runsSchedules: true },
     });
 
@@ -211,7 +211,7 @@ describe('schedules', () => {
   });
 
   it('schedules nothing again after a restart', async () => {
-    const { notifier, relaunch } = await startWithReminder({ prepare: addJetsSchedule });
+    const { notifier, relaunch } = await startWithReminder({ prepareEnvironment: addJetsSchedule });
     await advanceTimers(1_300);
 
     await relaunch();
@@ -246,7 +246,7 @@ describe('text', () => {
 describe('permission', () => {
   it('schedules an armed reminder on returning from the system settings', async () => {
     const { simulator, platform, notifier } = await startWithReminder({
-      prepare: (environment) => void (environment.platform.notifier.promptAnswer = 'denied'),
+      prepareEnvironment: (environment) => void (environment.platform.notifier.promptAnswer = 'denied'),
     });
     simulator.panel.setCircuit(CIRCUIT.jets, true);
     await advanceTimers(5_000);
@@ -264,7 +264,7 @@ describe('permission', () => {
 
 describe('reset', () => {
   it('cancels every notification when the controller is forgotten', async () => {
-    const { services, notifier } = await startWithReminder({ prepare: addJetsSchedule });
+    const { services, notifier } = await startWithReminder({ prepareEnvironment: addJetsSchedule });
 
     await services.setup.forgetController();
 

@@ -6,7 +6,7 @@ import { advanceTimers, startServices } from '../../../support/startServices';
 /** The schedule is beyond the controller's slots. The time is Friday, 18:42, and the delay one hour. */
 async function startWithSurplusSchedule(startMinute: number, endMinute: number) {
   const app = await startServices({
-    prepare: ({ simulator }) => {
+    prepareEnvironment: ({ simulator }) => {
       fillSlots(simulator);
       simulator.panel.putSchedule({ circuitId: CIRCUIT.spa, startMinute, endMinute, days: DAY.fri });
     },

@@ -28,7 +28,7 @@ it('loads a schedule that was added at the panel', async () => {
 
 it('loads when synchronizing ends', async () => {
   const { services, simulator } = await startServices({
-    prepare: ({ simulator }) => simulator.setFault('synchronizing'),
+    prepareEnvironment: ({ simulator }) => simulator.setFault('synchronizing'),
   });
   expect(getSchedules(services)).toBeUndefined();
 

@@ -14,7 +14,7 @@ import {
 async function startWithRecord(options = {}, record = {}) {
   const app = await startEmptyController({
     ...options,
-    prepare: ({ simulator }) => void simulator.panel.putSchedule({ ...LIGHT_RECORD, ...record }),
+    prepareEnvironment: ({ simulator }) => void simulator.panel.putSchedule({ ...LIGHT_RECORD, ...record }),
   });
   const [shownRecord] = app.services.stores.schedules.getState().list.schedules;
   return { ...app, shownRecord, scheduleId: app.simulator.panel.getSchedules()[0].id };

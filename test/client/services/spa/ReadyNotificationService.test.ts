@@ -13,7 +13,7 @@ async function startWarming() {
 
 it('schedules nothing by default', async () => {
   const { simulator, platform } = await startServices({
-    prepare: ({ platform }) => void (platform.notifier.permission = 'granted'),
+    prepareEnvironment: ({ platform }) => void (platform.notifier.permission = 'granted'),
   });
   simulator.panel.setCircuit(CIRCUIT.spa, true);
 

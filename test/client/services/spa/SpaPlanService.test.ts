@@ -76,7 +76,7 @@ describe('making a plan', () => {
   it('writes nothing to a controller whose clock is a day behind', async () => {
     const time = { year: 2026, month: 7, day: 9, hour: 18, minute: 42, second: 0 };
     const { services, simulator } = await startWithoutPlan({
-      prepare: ({ simulator: { panel } }) => panel.setClock(time),
+      prepareEnvironment: ({ simulator: { panel } }) => panel.setClock(time),
     });
 
     void services.spaPlan.createPlan(PLAN_DRAFT);

@@ -8,7 +8,7 @@ import { listWriteTypes } from '../schedules/scheduleScenario';
 function startWithHeatOff(options = {}) {
   return startServices({
     ...options,
-    prepare: ({ simulator }) => simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off }),
+    prepareEnvironment: ({ simulator }) => simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off }),
   });
 }
 

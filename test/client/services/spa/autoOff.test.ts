@@ -8,7 +8,7 @@ async function startWithColdSpa(config, heatMode: number = HEAT_MODE.off) {
   const app = await startServices({
     config,
     simulator: { runsSchedules: true },
-    prepare: ({ simulator }) => {
+    prepareEnvironment: ({ simulator }) => {
       simulator.panel.setWaterTemp('spa', 77);
       simulator.panel.updateBody('spa', { heatMode });
     },

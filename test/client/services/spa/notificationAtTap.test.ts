@@ -8,7 +8,7 @@ async function startWithColdSpa({ config, eggTimerMinutes = 120, hasRate = true,
   const app = await startServices({
     config,
     simulator: { runsSchedules: true },
-    prepare: ({ simulator: { panel } }) => {
+    prepareEnvironment: ({ simulator: { panel } }) => {
       panel.setWaterTemp('spa', 77);
       panel.updateBody('spa', { heatMode: HEAT_MODE.off });
       panel.updateCircuit(CIRCUIT.spa, { eggTimerMinutes });

@@ -39,7 +39,7 @@ describe('after the run', () => {
 });
 
 it("keeps the owner's own heat mode after the run", async () => {
-  const { simulator, forceQuit, relaunch } = await startWithPlan({ prepare: undefined });
+  const { simulator, forceQuit, relaunch } = await startWithPlan({ prepareEnvironment: undefined });
   forceQuit();
   await advanceFromStart(180);
 

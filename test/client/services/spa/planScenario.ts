@@ -31,7 +31,7 @@ const PLAN_START_AT = START_TIME_MS + 60 * MINUTE_MS;
 export async function startWithoutPlan(options: EnvironmentOptions = {}) {
   const app = await startServices({
     simulator: { hasSchedules: false, runsSchedules: true },
-    prepare: ({ simulator }) => simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off }),
+    prepareEnvironment: ({ simulator }) => simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off }),
     ...options,
   });
   await advanceTimers(1_000);

@@ -8,7 +8,7 @@ const POLL_TIME_MS = 12_000;
 async function startOnNjspc() {
   const app = await startServices({
     config: NJSPC_CONFIG,
-    prepare: ({ simulator }) => simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off }),
+    prepareEnvironment: ({ simulator }) => simulator.panel.updateBody('spa', { heatMode: HEAT_MODE.off }),
   });
   await advanceTimers(POLL_TIME_MS);
   /** Returns a function that ends the editing. */

@@ -203,7 +203,8 @@ describe('the application context', () => {
 
   it('is first published when the watch app is installed', async () => {
     const { services, platform } = await startServices({
-      prepare: (environment) => environment.platform.watchSession.pairing.setState({ isAppInstalled: false }),
+      prepareEnvironment: (environment) =>
+        environment.platform.watchSession.pairing.setState({ isAppInstalled: false }),
     });
     expect(platform.watchSession.context.getState().json).toBeNull();
 

@@ -231,7 +231,7 @@ describe('revocation', () => {
     const state = { account: null, link: null, pendingRevocationLinkId: server.createLink().linkId };
     const { services } = await startServices({
       platform: { http: server.http },
-      prepare: ({ platform }) =>
+      prepareEnvironment: ({ platform }) =>
         platform.storage.values.set('warmside.watchAccess', JSON.stringify({ version: 1, state })),
     });
     await services.watchAccess.signIn(EMAIL, SIGN_IN_CODE);
