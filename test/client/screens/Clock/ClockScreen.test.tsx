@@ -112,7 +112,7 @@ it("names the pool's zone while the phone is in another, until the phone's is ad
   expect(screen.getByText(/^The controller is 9 hours behind/)).toBeOnTheScreen();
 });
 
-it("undoes the adoption of the phone's zone while abroad", async () => {
+it("undoes the change to the phone's zone while abroad", async () => {
   const app = await renderClock({}, { device: { timeZone: 'Europe/Paris' } });
   await pressButton(app.user, "Use this device's time zone");
 
@@ -128,7 +128,7 @@ it('keeps the zone when the move that auto sync would make is declined', async (
   await selectZone(app, 'Paris · 3:42\u00a0AM');
   await answerDialog(app, 'Cancel');
 
-  expect(screen.getByRole('button', { name: /^Pool's time zone, Phoenix/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Pool's time zone, Phoenix/)).toBeOnTheScreen();
 });
 
 it('asks where the pool is when auto sync has held back a large correction', async () => {

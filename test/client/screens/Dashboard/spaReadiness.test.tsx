@@ -62,7 +62,7 @@ it('warns that the egg timer ends first, and offers a longer one', async () => {
   await switchSpa(await renderWithRate(20), true);
 
   expect(screen.getByText("It will stop before it's ready")).toBeOnTheScreen();
-  expect(screen.getByText('Turns off after')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Turns off after, /)).toBeOnTheScreen();
 });
 
 it('says that a timer lengthened during the run may not apply to it', async () => {
